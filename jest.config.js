@@ -1,0 +1,15 @@
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+  testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@tests/(.*)$': '<rootDir>/tests/$1' },
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/mockNativeModules.ts'],
+  setupFilesAfterEnv: ['<rootDir>/tests/resetState.ts'],
+});
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  // The first test of a file also pays for transforming React Native's lazily loaded modules.
+  testTimeout: 120_000,
+};
