@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { colors, spacing, type Tone } from '@/constants';
+
+import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ListRowProps = {
+  title: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon disc, for example with an avatar. */
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  toggle?: { isOn: boolean; onChange: (isOn: boolean) => void; isDisabled?: boolean };
+};
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  onPress,
+  toggle,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
+      <View style={styles.texts}>
+        <Text variant="button" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {toggle && (
+        <Switch
+          aria-label={title}
+          value={toggle.isOn}
+          onValueChange={toggle.onChange}
+          disabled={toggle.isDisabled}
+          trackColor={{ false: colors.controlBorder, true: colors.primary }}
+          thumbColor={colors.page}
+        />
+      )}
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '45%' },
+});

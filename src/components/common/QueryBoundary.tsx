@@ -1,0 +1,57 @@
+import type { FetchStatus } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SkeletonList } from './Skeleton';
+import { StateMessage } from './StateMessage';
+
+/** The part of a `useQuery` or `useInfiniteQuery` result that selects the state to render. */
+export type QueryState<Data> = {
+  data: Data | undefined;
+  isError: boolean;
+  fetchStatus: FetchStatus;
+  refetch: () => Promise<unknown>;
+};
+
+type QueryBoundaryProps<Data> = {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+  skeleton?: ReactNode;
+  errorTitle?: string;
+  isCompact?: boolean;
+};
+
+/** Renders cached data whenever it exists; otherwise the offline, error or loading state. */
+export function QueryBoundary<Data>({
+  query,
+  children,
+  skeleton,
+  errorTitle,
+  isCompact,
+}: QueryBoundaryProps<Data>): ReactElement {
+  const { t } = useTranslation();
+
+  if (query.data !== undefined) return <>{children(query.data)}</>;
+  if (query.fetchStatus === 'paused') {
+    return (
+      <StateMessage
+        kind="offline"
+        title={t('components.offlineTitle')}
+        description={t('components.offlineDescription')}
+        isCompact={isCompact}
+      />
+    );
+  }
+  if (query.isError && query.fetchStatus === 'idle') {
+    return (
+      <StateMessage
+        kind="error"
+        title={errorTitle ?? t('components.errorTitle')}
+        description={t('components.errorDescription')}
+        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+        isCompact={isCompact}
+      />
+    );
+  }
+  return <>{skeleton ?? <SkeletonList count={isCompact ? 2 : 5} />}</>;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants';
+
+import { Button } from './Button';
+import type { LabeledAction } from './LabeledAction';
+import { Text } from './Text';
+
+type SectionHeaderProps = { title: string; action?: LabeledAction; trailing?: ReactNode };
+
+export function SectionHeader({ title, action, trailing }: SectionHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="cardTitle" style={styles.title}>
+        {title}
+      </Text>
+      {trailing}
+      {action && <Button {...action} variant="text" size="small" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  title: { flex: 1 },
+});

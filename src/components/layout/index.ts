@@ -1,0 +1,4 @@
+export * from './FormScreen';
+export * from './Header';
+export * from './Screen';
+export * from './ScrollScreen';

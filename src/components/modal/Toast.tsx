@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, {
+  hideMessage,
+  showMessage,
+  type MessageOptions,
+} from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, Text, Touchable, type LabeledAction } from '@/components/common';
+import { colors, radii, shadows, sizes, spacing } from '@/constants';
+
+const defaultDurationMs = 2500;
+const extendedDurationMs = 5000;
+
+type ToastOptions = { isError?: boolean; action?: LabeledAction };
+type ToastMessage = MessageOptions & ToastOptions;
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const duration = options.action || options.isError ? extendedDurationMs : defaultDurationMs;
+  const toastMessage: ToastMessage = { message, duration, ...options };
+  showMessage(toastMessage);
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost(): ReactElement {
+  return <FlashMessage position="top" accessible={false} MessageComponent={Toast} />;
+}
+
+function Toast({ message: { message, isError, action } }: { message: ToastMessage }): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  function runAction(): void {
+    hideMessage();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.toast, { marginTop: insets.top + spacing.sm }]}>
+      <Icon
+        name={isError ? 'alert-circle' : 'checkmark-circle'}
+        color={isError ? 'star' : 'primaryFill'}
+      />
+      <Text
+        role="alert"
+        variant="bodySmall"
+        weight="medium"
+        color="onPrimary"
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Text variant="button" color="primaryFill">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.buttonMedium,
+    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+    backgroundColor: colors.text,
+    ...shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { alignItems: 'center', justifyContent: 'center' },
+});
