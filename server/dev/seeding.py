@@ -1,0 +1,31 @@
+"""Runs each seed once per database, so that a new seed also reaches an existing database."""
+
+from sqlalchemy import text
+
+from dev.seeds.accounts import seed_accounts
+from dev.seeds.context import Seed, SeedContext
+from dev.settings import DevSettings
+from sallang.context import AppContext
+
+SEEDS: list[Seed] = [
+    seed_accounts,
+]
+
+# In a schema of its own, which the migrations do not compare.
+CREATE_SEED_TABLE = text(
+    "CREATE SCHEMA IF NOT EXISTS dev;"
+    "CREATE TABLE IF NOT EXISTS dev.completed_seeds (name text PRIMARY KEY)"
+)
+CLAIM_SEED = text(
+    "INSERT INTO dev.completed_seeds VALUES (:name) ON CONFLICT DO NOTHING RETURNING name"
+)
+
+
+def run_pending_seeds(context: AppContext, settings: DevSettings) -> None:
+    with context.database.begin_transaction() as session:
+        session.execute(CREATE_SEED_TABLE)
+    for seed in SEEDS:
+        with context.database.begin_transaction() as session:
+            if session.scalar(CLAIM_SEED, {"name": seed.__name__}):
+                current_time = context.services.clock.get_current_time()
+                seed(SeedContext(session, settings, context, current_time))

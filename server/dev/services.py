@@ -1,0 +1,30 @@
+"""The stand-ins that the dev entry passes in place of the real services."""
+
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, Request
+
+from dev.clock import AdjustableClock
+from dev.settings import DevSettings
+from sallang.services import Services
+
+
+@dataclass(frozen=True)
+class DevServices(Services):
+    clock: AdjustableClock
+
+
+def create_dev_services(settings: DevSettings) -> DevServices:
+    clock = AdjustableClock()
+    return DevServices(
+        clock=clock,
+    )
+
+
+async def get_dev_services(request: Request) -> DevServices:
+    services: DevServices = request.app.state.context.services
+    return services
+
+
+StandIns = Annotated[DevServices, Depends(get_dev_services)]

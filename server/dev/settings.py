@@ -1,0 +1,31 @@
+"""Settings of the dev server, with a default for everything that production requires."""
+
+from pathlib import Path
+
+from pydantic import SecretStr
+
+from sallang.core.settings import Settings
+
+REPOSITORY_ROOT = Path(__file__).resolve().parents[2]
+
+
+class DevSettings(Settings):
+    database_url: str = "postgresql://localhost/sallang_dev"
+    secret_key: SecretStr = SecretStr("the-public-secret-key-of-the-dev-server")
+    rate_limit_multiplier: int = 10_000
+    host: str = "127.0.0.1"
+    port: int = 8000
+    data_dir: Path = Path("../shared/data")
+
+    @property
+    def data_directory(self) -> Path | None:
+        """DATA_DIR, which is relative to the repository root, or None if it does not exist."""
+        directory = (REPOSITORY_ROOT / self.data_dir).resolve()
+        return directory if directory.is_dir() else None
+
+
+def load_dev_settings() -> DevSettings:
+    settings = DevSettings()
+    if "public_url" not in settings.model_fields_set:
+        settings.public_url = f"http://{settings.host}:{settings.port}"
+    return settings

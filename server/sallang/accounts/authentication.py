@@ -1,0 +1,69 @@
+"""The dependencies that guard routes."""
+
+import uuid
+from dataclasses import dataclass
+from typing import Annotated, Any
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
+
+from sallang.accounts.models import Credential, User
+from sallang.accounts.tokens import read_credential_id
+from sallang.context import Context
+from sallang.core.clock import CurrentTime
+from sallang.core.database import DatabaseSession
+from sallang.core.errors import ForbiddenError, UnauthorizedError
+from sallang.core.rate_limits import RateLimit, enforce_rate_limit
+
+
+@dataclass(frozen=True)
+class AuthenticatedUser:
+    id: uuid.UUID
+    nickname: str | None
+    is_suspended: bool
+    credential_id: uuid.UUID
+
+
+SELECT_AUTHENTICATED_USER = (
+    select(User.id, User.nickname, User.suspended_at.is_not(None), Credential.id)
+    .join(Credential)
+    .where(Credential.id == bindparam("credential_id"))
+)
+
+
+def authenticate_user(
+    authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
+    session: DatabaseSession,
+    context: Context,
+) -> AuthenticatedUser:
+    credential_id = read_credential_id(authorization.credentials, context.settings.secret_key)
+    parameters = {"credential_id": credential_id}
+    row = session.connection().execute(SELECT_AUTHENTICATED_USER, parameters).first()
+    if row is None:
+        raise UnauthorizedError("The bearer token has been revoked.")
+    return AuthenticatedUser(*row)
+
+
+CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_user)]
+
+
+async def reject_suspended_user(user: CurrentUser) -> AuthenticatedUser:
+    if user.is_suspended:
+        raise ForbiddenError("account_suspended", "A suspended account cannot publish content.")
+    return user
+
+
+# For routes that publish to other users. A suspended user can still read and care for their dogs.
+UnsuspendedUser = Annotated[AuthenticatedUser, Depends(reject_suspended_user)]
+
+
+def limit_per_user(limit: RateLimit) -> Any:
+    """Return a route dependency that applies `limit` to each user."""
+
+    def count_request(
+        user: CurrentUser, session: DatabaseSession, context: Context, current_time: CurrentTime
+    ) -> None:
+        enforce_rate_limit(session, context.settings, limit, str(user.id), current_time)
+
+    return Depends(count_request)

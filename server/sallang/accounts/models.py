@@ -1,0 +1,47 @@
+import enum
+import uuid
+from datetime import datetime
+
+from geoalchemy2 import WKBElement
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from sallang.core.geography import Coordinate, create_point_column
+from sallang.core.models import Entity
+
+
+class Language(enum.StrEnum):
+    KOREAN = "ko"
+    ENGLISH = "en"
+
+
+class User(Entity):
+    __tablename__ = "users"
+    __table_args__ = (Index(None, "home_location", postgresql_using="gist"),)
+
+    nickname: Mapped[str | None]
+    # The case-folded nickname. SQL `lower()` would depend on the database's locale.
+    nickname_key: Mapped[str | None] = mapped_column(unique=True)
+    language: Mapped[Language] = mapped_column(default=Language.KOREAN)
+    recovery_code_hash: Mapped[bytes | None] = mapped_column(unique=True)
+    home_lat: Mapped[float | None]
+    home_lon: Mapped[float | None]
+    home_location: Mapped[WKBElement | None] = create_point_column("home_lat", "home_lon")
+    suspended_at: Mapped[datetime | None]
+
+    @property
+    def home_area(self) -> Coordinate | None:
+        if self.home_lat is None or self.home_lon is None:
+            return None
+        return Coordinate(lat=self.home_lat, lon=self.home_lon)
+
+
+class Credential(Entity):
+    """One phone's device secret. Deleting the row revokes every token issued for it."""
+
+    __tablename__ = "credentials"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    secret_hash: Mapped[bytes] = mapped_column(unique=True)

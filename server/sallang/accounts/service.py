@@ -1,0 +1,43 @@
+"""The user's profile."""
+
+import unicodedata
+import uuid
+
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session
+
+from sallang.accounts.models import User
+from sallang.accounts.schemas import ProfileUpdate
+from sallang.core.errors import ConflictError
+from sallang.core.geography import Coordinate, round_coordinate
+
+# About 550 m of latitude, and 440 m of longitude in Korea.
+HOME_AREA_STEP_DEGREES = 0.005
+
+
+def set_nickname(session: Session, user_id: uuid.UUID, nickname: str) -> User:
+    user = session.get_one(User, user_id)
+    user.nickname = nickname
+    user.nickname_key = unicodedata.normalize("NFKC", nickname).casefold()
+    try:
+        session.flush()
+    except IntegrityError as error:
+        raise ConflictError("nickname_taken", "Another user has this nickname.") from error
+    return user
+
+
+def set_home_area(user: User, home_area: Coordinate | None) -> None:
+    if home_area is None:
+        user.home_lat = user.home_lon = None
+        return
+    rounded_area = round_coordinate(home_area, HOME_AREA_STEP_DEGREES)
+    user.home_lat, user.home_lon = rounded_area.lat, rounded_area.lon
+
+
+def update_profile(session: Session, user_id: uuid.UUID, changes: ProfileUpdate) -> User:
+    user = session.get_one(User, user_id)
+    if "home_area" in changes.model_fields_set:
+        set_home_area(user, changes.home_area)
+    if changes.language is not None:
+        user.language = changes.language
+    return user

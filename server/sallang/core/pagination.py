@@ -1,0 +1,84 @@
+"""Keyset pagination on a timestamp and an id."""
+
+import uuid
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from typing import Annotated, Any, Generic, TypeVar
+
+from fastapi import Depends, Query
+from sqlalchemy import Select, SQLColumnExpression, tuple_
+
+from sallang.core.schemas import ApiModel
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+
+EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+MICROSECOND = timedelta(microseconds=1)
+CURSOR_PATTERN = r"^[0-9]{1,16}_[0-9a-f]{32}$"
+
+ItemT = TypeVar("ItemT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+SortKey = tuple[datetime, uuid.UUID]
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    limit: int = DEFAULT_PAGE_SIZE
+    last_sort_key: SortKey | None = None
+
+
+def encode_cursor(sort_key: SortKey) -> str:
+    timestamp, row_id = sort_key
+    return f"{(timestamp - EPOCH) // MICROSECOND}_{row_id.hex}"
+
+
+def decode_cursor(cursor: str) -> SortKey:
+    microseconds, row_id = cursor.split("_")
+    return EPOCH + int(microseconds) * MICROSECOND, uuid.UUID(row_id)
+
+
+async def get_page_request(
+    cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PageRequest:
+    return PageRequest(limit, decode_cursor(cursor) if cursor else None)
+
+
+Pagination = Annotated[PageRequest, Depends(get_page_request)]
+
+
+def paginate_statement(
+    statement: SelectT,
+    page_request: PageRequest,
+    timestamp_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[uuid.UUID],
+    *,
+    is_oldest_first: bool = False,
+) -> SelectT:
+    """Order and limit `statement`. It selects one extra row, which `create_page` consumes."""
+    sort_key = tuple_(timestamp_column, id_column)
+    if last_sort_key := page_request.last_sort_key:
+        statement = statement.where(
+            sort_key > last_sort_key if is_oldest_first else sort_key < last_sort_key
+        )
+    if is_oldest_first:
+        statement = statement.order_by(timestamp_column, id_column)
+    else:
+        statement = statement.order_by(timestamp_column.desc(), id_column.desc())
+    return statement.limit(page_request.limit + 1)
+
+
+def create_page(
+    items: Sequence[ItemT], page_request: PageRequest, get_sort_key: Callable[[ItemT], SortKey]
+) -> Page[ItemT]:
+    page_items = list(items[: page_request.limit])
+    has_next_page = len(items) > page_request.limit
+    next_cursor = encode_cursor(get_sort_key(page_items[-1])) if has_next_page else None
+    return Page(items=page_items, next_cursor=next_cursor)

@@ -1,0 +1,26 @@
+"""Settings, each read from the environment variable of the same name in upper case."""
+
+from pathlib import Path
+
+from pydantic import Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations and CLI commands need."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
+
+
+class Settings(DatabaseSettings):
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://.*[^/]$")
+    media_directory: Path = Path("var/media")
+    rate_limit_multiplier: int = Field(default=1, ge=1)
+
+
+def describe_settings_error(error: ValidationError) -> str:
+    problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+    return f"Invalid environment variables. {'; '.join(problems)}."

@@ -1,0 +1,22 @@
+"""The production entry: `uvicorn sallang.main:app`."""
+
+from pydantic import ValidationError
+
+from sallang.application import create_app
+from sallang.core.clock import SystemClock
+from sallang.core.log_configuration import configure_logging
+from sallang.core.settings import Settings, describe_settings_error
+from sallang.services import Services
+
+try:
+    settings = Settings()
+except ValidationError as error:
+    raise SystemExit(describe_settings_error(error)) from None
+
+configure_logging()
+app = create_app(
+    settings,
+    Services(
+        clock=SystemClock(),
+    ),
+)

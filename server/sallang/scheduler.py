@@ -1,0 +1,60 @@
+"""The table of scheduled jobs. Every API process schedules them, and one runs each firing."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import UTC, datetime
+
+from apscheduler.schedulers.background import BackgroundScheduler
+from apscheduler.triggers.cron import CronTrigger
+
+from sallang.context import AppContext
+from sallang.core.clock import SEOUL_TIME_ZONE
+from sallang.core.job_locks import claim_job_run
+from sallang.core.rate_limits import delete_expired_counters
+
+# Each running job holds the connection of its claim besides the one that it works on.
+MAX_CONCURRENT_JOBS = 4
+
+
+@dataclass(frozen=True)
+class Job:
+    run: Callable[[AppContext], None]
+    trigger: CronTrigger
+
+    @property
+    def name(self) -> str:
+        return self.run.__name__
+
+
+def create_trigger(**cron_fields: int | str) -> CronTrigger:
+    return CronTrigger(timezone=SEOUL_TIME_ZONE, **cron_fields)
+
+
+def prune_rate_limit_counters(context: AppContext) -> None:
+    with context.database.begin_transaction() as session:
+        delete_expired_counters(session, context.services.clock.get_current_time())
+
+
+JOBS = [
+    Job(prune_rate_limit_counters, create_trigger(minute=17)),
+]
+
+
+def run_job_once(job: Job, context: AppContext) -> None:
+    # APScheduler fires on system time, so the claim does not use the injected clock.
+    system_time = datetime.now(UTC)
+    next_run_at = job.trigger.get_next_fire_time(None, system_time)
+    with context.database.begin_transaction() as session:
+        if claim_job_run(session, job.name, system_time, next_run_at):
+            job.run(context)
+
+
+def create_scheduler(context: AppContext) -> BackgroundScheduler:
+    scheduler = BackgroundScheduler(
+        timezone=SEOUL_TIME_ZONE,
+        executors={"default": {"type": "threadpool", "max_workers": MAX_CONCURRENT_JOBS}},
+        job_defaults={"coalesce": True, "misfire_grace_time": None},
+    )
+    for job in JOBS:
+        scheduler.add_job(run_job_once, job.trigger, args=(job, context), name=job.name)
+    return scheduler
