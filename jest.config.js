@@ -1,3 +1,5 @@
+process.env.EXPO_PUBLIC_API_URL = 'https://api.sallang.test';
+
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,

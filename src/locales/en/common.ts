@@ -29,6 +29,8 @@ export const common: Translation<typeof source> = {
   tabs: { map: 'Map', feed: 'Feed', log: 'Log', ranking: 'Ranking', my: 'My' },
   dogSizes: { small: 'Small', medium: 'Medium', large: 'Large' },
   time: {
+    datePattern: 'MMM d, yyyy',
+    monthDayPattern: 'EEE, MMM d',
     justNow: 'just now',
     minutesAgo: '{{count}} min ago',
     hoursAgo: '{{count}} hours ago',
@@ -54,6 +56,7 @@ export const common: Translation<typeof source> = {
     payload_too_large: 'That is too large to send',
     validation_failed: 'Check what you entered',
     rate_limited: 'Too many attempts. Please try again later.',
+    invalid_character: "This contains a character that can't be used",
     unknown: 'Something went wrong. Please try again.',
   },
 };

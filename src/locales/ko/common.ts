@@ -26,6 +26,8 @@ export const common = {
   tabs: { map: '지도', feed: '동네', log: '기록', ranking: '랭킹', my: '마이' },
   dogSizes: { small: '소형견', medium: '중형견', large: '대형견' },
   time: {
+    datePattern: 'yyyy년 M월 d일',
+    monthDayPattern: 'M월 d일 (EEE)',
     justNow: '방금 전',
     minutesAgo: '{{count}}분 전',
     hoursAgo: '{{count}}시간 전',
@@ -49,6 +51,7 @@ export const common = {
     payload_too_large: '용량이 너무 커요',
     validation_failed: '입력한 내용을 확인해 주세요',
     rate_limited: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요',
+    invalid_character: '쓸 수 없는 문자가 들어 있어요',
     unknown: '문제가 생겼어요. 다시 시도해 주세요',
   },
 };

@@ -1,0 +1,17 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
+import type { ConnectivityService } from './connectivity';
+import type { DateTimePickerProps } from './dateTimePicker';
+import type { LocationService } from './location';
+import type { SecureStorage } from './secureStorage';
+import type { SharingService } from './sharing';
+
+/** Everything that needs a phone. The entry point chooses the implementations. */
+export type DeviceServices = {
+  connectivity: ConnectivityService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  location: LocationService;
+  SafeAreaProvider: ComponentType<PropsWithChildren>;
+  secureStorage: SecureStorage;
+  sharing: SharingService;
+};

@@ -1,0 +1,17 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { DeviceServices } from '../deviceServices';
+import { nativeConnectivity } from './nativeConnectivity';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { nativeLocation } from './nativeLocation';
+import { nativeSecureStorage } from './nativeSecureStorage';
+import { nativeSharing } from './nativeSharing';
+
+export const nativeServices: DeviceServices = {
+  connectivity: nativeConnectivity,
+  DateTimePicker: NativeDateTimePicker,
+  location: nativeLocation,
+  SafeAreaProvider,
+  secureStorage: nativeSecureStorage,
+  sharing: nativeSharing,
+};
