@@ -35,6 +35,8 @@ module.exports = defineConfig([
       'import/no-unresolved': 'off',
     },
   },
+  // Declaration merging needs interfaces that only extend others.
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-empty-object-type': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     // jest.mock factories are hoisted above imports, so they load modules with require.

@@ -48,7 +48,8 @@ function matchRoute(route: string, pathname: string): RegExpMatchArray | null {
 async function handleRequest(request: Request): Promise<Response> {
   const url = new URL(request.url);
   const candidates = handlers.filter(
-    ({ method, route }) => method === request.method.toLowerCase() && matchRoute(route, url.pathname),
+    ({ method, route }) =>
+      method === request.method.toLowerCase() && matchRoute(route, url.pathname),
   );
   const handler = candidates.find(({ route }) => route === url.pathname) ?? candidates[0];
   if (!handler) return createErrorResponse(404, 'not_found');

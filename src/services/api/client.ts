@@ -66,5 +66,6 @@ export async function getResponseData<Data>(request: Promise<{ data?: Data }>): 
 /** Options of `api.useInfiniteQuery` for a route that returns `{items, nextCursor}`. */
 export const cursorPagination = {
   initialPageParam: null,
-  getNextPageParam: (page: { nextCursor?: string | null }): string | null => page.nextCursor ?? null,
+  getNextPageParam: (page: { nextCursor?: string | null }): string | null =>
+    page.nextCursor ?? null,
 };

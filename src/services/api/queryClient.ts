@@ -11,13 +11,10 @@ function shouldRetry(failureCount: number, error: Error): boolean {
   return error.code === 'unreachable' || (error.status ?? 0) >= 500;
 }
 
-// With networkMode "always", an offline request fails at once instead of pausing. A query keeps
-// its cached data beside the error.
+// Offline, a query pauses until the device reconnects, and a mutation fails at once.
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      networkMode: 'always',
-      refetchOnReconnect: true,
       retry: shouldRetry,
       staleTime: 30_000,
       gcTime: CACHE_MAX_AGE_MS,

@@ -7,5 +7,6 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const nativeConnectivity: ConnectivityService = {
   // `isConnected` is null until the state is known.
-  subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  subscribe: (listener) =>
+    NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
 };

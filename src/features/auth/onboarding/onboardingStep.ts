@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+export type OnboardingStepProps = {
+  /** The progress indicator, to pass as the screen's `title`. */
+  progress: ReactElement;
+  /** Advances to the next step, after saving or skipping. */
+  onComplete: () => void;
+};

@@ -1,0 +1,9 @@
+import type { account as source } from '../ko/account';
+import type { Translation } from '../translation';
+
+export const account: Translation<typeof source> = {
+  sections: { activity: 'My activity', settings: 'Settings', about: 'About', account: 'Account' },
+  language: 'Language',
+  languages: { device: 'Device language', ko: '한국어', en: 'English' },
+  recoveryCodeDescription: 'Needed when you change phones',
+};

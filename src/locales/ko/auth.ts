@@ -1,0 +1,50 @@
+export const auth = {
+  profileError: '내 정보를 불러오지 못했어요',
+  onboardingProgress: '{{total}}단계 중 {{step}}단계',
+  signIn: {
+    tagline: '전화로 묻지 않아도\n같이 갈 수 있는 곳',
+    start: '살랑 시작하기',
+    recover: '복구 코드로 계정 찾기',
+    consent: '시작하면 아래 내용에 동의하게 돼요',
+  },
+  nickname: {
+    title: '어떻게 불러 드릴까요?',
+    description: '후기와 동네 글, 돌봄 기록에 보이는 이름이에요.',
+    label: '닉네임',
+    placeholder: '예: 코코엄마',
+    hint: '2~12자, 나중에 바꿀 수 있어요',
+    edit: '닉네임 바꾸기',
+  },
+  recoveryCode: {
+    title: '복구 코드',
+    heading: '휴대폰이 바뀌어도\n기록은 그대로',
+    description:
+      '살랑에는 비밀번호가 없어요. 휴대폰을 바꾸거나 잃어버렸을 때는 복구 코드로만 계정을 찾을 수 있어요.',
+    replacementNotice: '새 코드를 받으면 이전 코드는 쓸 수 없어요.',
+    issue: '복구 코드 받기',
+    issuedTitle: '안전한 곳에 보관해 주세요',
+    issuedDescription: '이 코드는 지금만 볼 수 있어요. 휴대폰 밖에도 적어 두세요.',
+    warning: '코드를 아는 사람은 누구나 내 계정을 쓸 수 있어요.',
+    confirm: '보관했어요',
+  },
+  recovery: {
+    title: '계정 찾기',
+    heading: '복구 코드를 입력해 주세요',
+    description: '계정을 이 휴대폰으로 옮겨요. 전에 쓰던 휴대폰에서는 로그아웃돼요.',
+    hint: '대소문자와 하이픈은 달라도 괜찮아요',
+    submit: '계정 찾기',
+    successTitle: '계정을 찾았어요',
+    successDescription: '방금 쓴 코드는 만료됐어요. 새 복구 코드를 보관해 주세요.',
+  },
+  signOut: {
+    title: '로그아웃',
+    heading: '로그아웃하기 전에\n복구 코드를 받아 주세요',
+    submit: '보관했어요, 로그아웃',
+    confirmTitle: '로그아웃할까요?',
+    confirmMessage: '복구 코드가 없으면 이 계정으로 돌아올 수 없어요.',
+  },
+  apiErrors: {
+    nickname_taken: '이미 쓰고 있는 닉네임이에요',
+    invalid_recovery_code: '맞지 않거나 이미 사용한 코드예요',
+  },
+};

@@ -1,0 +1,50 @@
+import { createPathConfigForStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+
+import { OnboardingScreen } from '@/features/auth/onboarding/OnboardingScreen';
+import { useProfile } from '@/providers/ProfileProvider';
+
+import { NavigationRoot } from './NavigationRoot';
+import { rootStack } from './rootStack';
+import { SignedInEffects } from './SignedInEffects';
+
+const OnboardingStack = createNativeStackNavigator();
+const RootStack = rootStack.getComponent();
+
+const linkingConfig = {
+  initialRouteName: 'Tabs',
+  screens: createPathConfigForStaticNavigation(rootStack) ?? {},
+} as const;
+
+type SignedInNavigatorProps = { initialUrl: string | null; onUrlHandled: () => void };
+
+export function SignedInNavigator({
+  initialUrl,
+  onUrlHandled,
+}: SignedInNavigatorProps): ReactElement {
+  const profile = useProfile();
+  const [isOnboarding, setIsOnboarding] = useState(profile.nickname === null);
+
+  if (isOnboarding) {
+    return (
+      <NavigationRoot key="onboarding">
+        <OnboardingStack.Navigator screenOptions={{ headerShown: false }}>
+          <OnboardingStack.Screen name="Onboarding">
+            {() => <OnboardingScreen onComplete={() => setIsOnboarding(false)} />}
+          </OnboardingStack.Screen>
+        </OnboardingStack.Navigator>
+      </NavigationRoot>
+    );
+  }
+  return (
+    <NavigationRoot
+      key="main"
+      linking={{ prefixes: ['sallang://'], config: linkingConfig, getInitialURL: () => initialUrl }}
+      onStateChange={onUrlHandled}
+    >
+      <RootStack />
+      <SignedInEffects />
+    </NavigationRoot>
+  );
+}

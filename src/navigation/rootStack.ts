@@ -1,0 +1,24 @@
+import type { StaticParamList } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import type { AuthParamList } from './AuthNavigator';
+import { accountRoutes } from './routes/accountRoutes';
+import { legalRoutes } from './routes/legalRoutes';
+import { tabs } from './tabs';
+
+export const rootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs: tabs,
+    ...accountRoutes,
+    ...legalRoutes,
+  },
+});
+
+type RootStackParamList = StaticParamList<typeof rootStack>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList, AuthParamList {}
+  }
+}
