@@ -1,4 +1,5 @@
 export * from './ChoiceField';
+export * from './DateTimeField';
 export * from './Field';
 export * from './FormCard';
 export * from './FormChoiceField';

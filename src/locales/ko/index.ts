@@ -1,2 +1,5 @@
+export { account } from './account';
+export { auth } from './auth';
 export { common } from './common';
 export { components } from './components';
+export { legal } from './legal';
