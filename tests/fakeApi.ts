@@ -94,9 +94,10 @@ export const fakeApi = {
     method: M,
     route: Path,
   ): RecordedRequest<RequestBody<paths[Path][M]>>[] {
-    return requests.filter(
+    const matches: RecordedRequest[] = requests.filter(
       (request) => request.method === method && request.route === route,
-    ) as RecordedRequest<never>[];
+    );
+    return matches as RecordedRequest<RequestBody<paths[Path][M]>>[];
   },
 
   reset(): void {

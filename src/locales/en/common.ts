@@ -57,6 +57,9 @@ export const common: Translation<typeof source> = {
     validation_failed: 'Check what you entered',
     rate_limited: 'Too many attempts. Please try again later.',
     invalid_character: "This contains a character that can't be used",
+    account_suspended: 'This account is suspended',
+    conflict: 'Something changed in the meantime. Please check again.',
+    service_unavailable: 'This is unavailable right now. Please try again later.',
     unknown: 'Something went wrong. Please try again.',
   },
 };

@@ -52,6 +52,9 @@ export const common = {
     validation_failed: '입력한 내용을 확인해 주세요',
     rate_limited: '요청이 너무 많아요. 잠시 후 다시 시도해 주세요',
     invalid_character: '쓸 수 없는 문자가 들어 있어요',
+    account_suspended: '이용이 정지된 계정이에요',
+    conflict: '그사이 내용이 바뀌었어요. 다시 확인해 주세요',
+    service_unavailable: '지금은 이용할 수 없어요. 잠시 후 다시 시도해 주세요',
     unknown: '문제가 생겼어요. 다시 시도해 주세요',
   },
 };
