@@ -1,0 +1,102 @@
+"""Reading one place."""
+
+import uuid
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import bindparam, exists, or_, select
+from sqlalchemy.orm import Session
+
+from sallang.core.clock import to_seoul_date
+from sallang.core.errors import NotFoundError
+from sallang.places.business_status import list_status_changes
+from sallang.places.day_types import WEEKDAYS, get_day_closure_mask, is_public_holiday
+from sallang.places.enums import PlaceStatus
+from sallang.places.hours import HolidayHours
+from sallang.places.models import IS_LISTED, Place
+from sallang.places.schemas import PlaceDetail
+from sallang.places.summaries import SUMMARY_COLUMNS, get_summary_fields
+from sallang.places.timetable import decode_timetable, select_day_hours
+from sallang.saved_places.models import SavedPlace
+
+_user_id = bindparam("user_id", type_=Place.created_by.type)
+_SELECT_DETAIL = select(
+    *SUMMARY_COLUMNS,
+    Place.region1,
+    Place.region2,
+    Place.region3,
+    Place.phone,
+    Place.parking,
+    Place.photo_urls,
+    Place.admission_policy_json.label("admission_policy"),
+    Place.hours_json.label("hours"),
+    Place.holiday_hours_json.label("holiday_hours"),
+    Place.closure_rules_json.label("closure_rules"),
+    Place.closure_mask,
+    Place.hours_text,
+    Place.check_in_time,
+    Place.check_out_time,
+    Place.source_date,
+    Place.last_confirmed_at,
+    Place.confirmation_count,
+    exists()
+    .where(SavedPlace.user_id == _user_id, SavedPlace.place_id == Place.id)
+    .label("is_saved"),
+    Place.created_by.is_not_distinct_from(_user_id).label("is_creator"),
+    Place.verified_owner_id.is_not_distinct_from(_user_id).label("is_owner"),
+).where(
+    Place.id == bindparam("place_id"),
+    or_(Place.status != PlaceStatus.REJECTED, Place.created_by == _user_id),
+)
+
+
+def _create_not_found_error(place_id: uuid.UUID) -> NotFoundError:
+    return NotFoundError("place_not_found", f"No place has the id {place_id}.")
+
+
+def get_listed_place(session: Session, place_id: uuid.UUID, *, lock: bool = False) -> Place:
+    """Return a pending or active place, or raise a 404. `lock` takes its row lock."""
+    statement = select(Place).where(Place.id == place_id, IS_LISTED)
+    if lock:
+        # FOR NO KEY UPDATE, which does not block inserts that refer to the place.
+        statement = statement.with_for_update(key_share=True).execution_options(
+            populate_existing=True
+        )
+    place = session.scalar(statement)
+    if place is None:
+        raise _create_not_found_error(place_id)
+    return place
+
+
+def _get_today_hours(fields: dict[str, Any], current_time: datetime) -> HolidayHours:
+    today = to_seoul_date(current_time)
+    if not fields["hours"]:
+        return "unknown"
+    if fields["closure_mask"] & get_day_closure_mask(today):
+        return "closed"
+    return select_day_hours(
+        fields["hours"],
+        fields["holiday_hours"],
+        WEEKDAYS[today.weekday()],
+        is_holiday=is_public_holiday(today),
+    )
+
+
+def get_place_detail(
+    session: Session, place_id: uuid.UUID, user_id: uuid.UUID, current_time: datetime
+) -> PlaceDetail:
+    """Return the place as `user_id` sees it. Only its creator sees a rejected place."""
+    parameters = {"place_id": place_id, "user_id": user_id}
+    row = session.connection().execute(_SELECT_DETAIL, parameters).first()
+    if row is None:
+        raise _create_not_found_error(place_id)
+    fields = row._asdict() | get_summary_fields(row, current_time)
+    timetable = decode_timetable(row.encoded_timetable) if row.encoded_timetable else None
+    fields.update(
+        admission_policy=row.admission_policy or {},
+        closure_rules=row.closure_rules or [],
+        today_hours=_get_today_hours(fields, current_time),
+        is_public_holiday=is_public_holiday(to_seoul_date(current_time)),
+        status_changes=list_status_changes(timetable, current_time),
+    )
+    return PlaceDetail.model_validate(fields)

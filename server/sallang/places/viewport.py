@@ -1,0 +1,169 @@
+"""The places and clusters of a map view, in one statement.
+
+Matches are grouped on a square grid, and a group of one is returned as a place. A wide view
+reads its fully covered cells from `place_cell_counts`, so it scans only the places at its edges.
+"""
+
+from datetime import datetime
+from functools import cache
+from math import ceil, log2
+from typing import Any
+
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Double,
+    Integer,
+    Select,
+    and_,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    literal_column,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from sallang.places.filters import (
+    MapQuery,
+    build_attribute_conditions,
+    build_place_conditions,
+    get_filter_parameters,
+)
+from sallang.places.grid import CELL_SIZE_DEGREES, BoundingBox, partition_cells
+from sallang.places.models import ALL_PLACES_MINUTE, IS_ON_MAP, Place, PlaceCellCount
+from sallang.places.schemas import Cluster, Viewport
+from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
+from sallang.places.timetable import MINUTES_PER_DAY_TYPE
+
+# A view spans at most 9 x 13 = 117 squares, within the API's limit of 200 items.
+MAX_SQUARES_ACROSS = 8
+MAX_SQUARES_DOWN = 12
+# About 1 m.
+MIN_SQUARE_SIZE_DEGREES = 2**-17
+# A view that is not wide and has at most this many matches is not clustered.
+MAX_UNCLUSTERED_PLACES = 60
+
+AnySelect = Select[*tuple[Any, ...]]
+_square_size = bindparam("square_size", type_=Double)
+_inner_cells = bindparam("inner_cells", type_=ARRAY(Integer))
+_scanned_cells = bindparam("scanned_cells", type_=ARRAY(Integer))
+
+
+def get_square_size(box: BoundingBox) -> float:
+    """Return a power of two, so that clusters stay put during a pan and align with the cells."""
+    width, height = box.max_lon - box.min_lon, box.max_lat - box.min_lat
+    size = max(width / MAX_SQUARES_ACROSS, height / MAX_SQUARES_DOWN, MIN_SQUARE_SIZE_DEGREES)
+    return 2.0 ** ceil(log2(size))
+
+
+def _select_places(*conditions: ColumnElement[bool]) -> AnySelect:
+    return select(
+        literal_column("1", Integer).label("place_count"),
+        Place.lat.label("lat_sum"),
+        Place.lon.label("lon_sum"),
+        Place.sequence_number.label("sequence_number_sum"),
+    ).where(IS_ON_MAP, *conditions)
+
+
+def _select_inner_cells(*, has_categories: bool) -> AnySelect:
+    place_count = func.sum(PlaceCellCount.place_count)
+    return (
+        select(
+            place_count,
+            func.sum(PlaceCellCount.lat_sum),
+            func.sum(PlaceCellCount.lon_sum),
+            cast(func.sum(PlaceCellCount.sequence_number_sum), BigInteger),
+        )
+        .where(
+            PlaceCellCount.axis_minute.between(bindparam("first_minute"), bindparam("last_minute")),
+            *build_attribute_conditions(PlaceCellCount, has_categories=has_categories),
+        )
+        .group_by(PlaceCellCount.cell_number)
+        .having(place_count > 0, func.min(PlaceCellCount.cell_number) == any_(_inner_cells))
+    )
+
+
+@cache
+def _build_statement(*, is_wide: bool, has_categories: bool, is_open_now: bool) -> AnySelect:
+    conditions = build_place_conditions(has_categories=has_categories, is_open_now=is_open_now)
+    scanned_places = _select_places(Place.cell_number == any_(_scanned_cells), *conditions)
+    sources = [scanned_places]
+    if is_wide:
+        sources.append(_select_inner_cells(has_categories=has_categories))
+    if is_wide and is_open_now:
+        is_inner = Place.cell_number == any_(_inner_cells)
+        sources.append(_select_places(Place.has_irregular_hours.expression, is_inner, *conditions))
+    matches = union_all(*sources).subquery("matches")
+
+    row = func.floor(matches.c.lat_sum / matches.c.place_count / _square_size).label("row")
+    column = func.floor(matches.c.lon_sum / matches.c.place_count / _square_size).label("column")
+    group_keys: list[ColumnElement[Any]] = [row, column]
+    if not is_wide:
+        is_crowded = scanned_places.offset(literal_column(str(MAX_UNCLUSTERED_PLACES))).exists()
+        group_keys.append(case((~is_crowded, matches.c.sequence_number_sum)))
+    groups = (
+        select(
+            row,
+            column,
+            cast(func.sum(matches.c.place_count), Integer).label("place_count"),
+            func.sum(matches.c.lat_sum).label("lat_sum"),
+            func.sum(matches.c.lon_sum).label("lon_sum"),
+            func.min(matches.c.sequence_number_sum).label("sequence_number"),
+        )
+        .group_by(*group_keys)
+        .subquery("groups")
+    )
+    single_place = (
+        select(*SUMMARY_COLUMNS)
+        .where(and_(groups.c.place_count == 1, Place.sequence_number == groups.c.sequence_number))
+        .limit(literal_column("1"))
+        .lateral("single_place")
+    )
+    return (
+        select(single_place, *groups.c["row", "column", "place_count", "lat_sum", "lon_sum"])
+        .select_from(groups.outerjoin(single_place, literal_column("true")))
+        .order_by(groups.c.sequence_number)
+    )
+
+
+def _build_cluster(group: tuple[Any, ...], square_size: float, view: BoundingBox) -> Cluster:
+    row, column, place_count, lat_sum, lon_sum = group
+    square = BoundingBox(*(index * square_size for index in (column, row, column + 1, row + 1)))
+    return Cluster(
+        lat=round(lat_sum / place_count, 6),
+        lon=round(lon_sum / place_count, 6),
+        place_count=place_count,
+        bbox=square.intersect(view),
+    )
+
+
+def get_viewport(session: Session, query: MapQuery, current_time: datetime) -> Viewport:
+    square_size = get_square_size(query.bbox)
+    is_wide = square_size >= CELL_SIZE_DEGREES
+    inner_cells, edge_cells = partition_cells(query.bbox)
+    parameters = get_filter_parameters(query, current_time)
+    last_minute = parameters["today_minute"]
+    first_minute = last_minute - last_minute % MINUTES_PER_DAY_TYPE
+    parameters.update(
+        square_size=square_size,
+        inner_cells=inner_cells,
+        scanned_cells=edge_cells if is_wide else edge_cells + inner_cells,
+        first_minute=first_minute if query.open_now else ALL_PLACES_MINUTE,
+        last_minute=last_minute if query.open_now else ALL_PLACES_MINUTE,
+    )
+    statement = _build_statement(
+        is_wide=is_wide, has_categories=bool(query.category), is_open_now=query.open_now
+    )
+    viewport = Viewport(places=[], clusters=[])
+    for row in session.connection().execute(statement, parameters).all():
+        if row.id is None:
+            group = tuple(row[len(SUMMARY_COLUMNS) :])
+            viewport.clusters.append(_build_cluster(group, square_size, query.bbox))
+        else:
+            viewport.places.append(build_summary(row, current_time))
+    return viewport

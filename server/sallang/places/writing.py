@@ -1,0 +1,116 @@
+"""The one write path of places, which keeps their derived columns consistent."""
+
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import Range
+from sqlalchemy.orm import Session
+
+from sallang.core.geography import Coordinate
+from sallang.places.admission import Conditions, get_admission_mask, resolve_admission
+from sallang.places.models import Place
+from sallang.places.precedence import Authority, PlaceChanges, apply_changes
+from sallang.places.timetable import compile_timetable, encode_timetable
+from sallang.regions.models import Region, Station
+from sallang.regions.service import create_outside_korea_error, find_regions
+from sallang.regions.stations import find_nearby_stations
+from sallang.search.document import build_search_vector
+from sallang.search.text import normalize_search_text
+
+BATCH_SIZE = 1000
+
+
+def _derive_admission(place: Place) -> None:
+    admission = resolve_admission(place.admission_policy, place.review_conditions)
+    place.effective_admission = admission
+    place.admission_mask = get_admission_mask(admission)
+
+
+def _derive_timetable(place: Place) -> None:
+    timetable = compile_timetable(place.hours, place.holiday_hours, place.closure_rules)
+    place.encoded_timetable = encode_timetable(timetable) if timetable else None
+    axis_ranges = timetable.get_axis_ranges() if timetable else []
+    place.open_minutes = [Range(start, end) for start, end in axis_ranges]
+    place.closure_mask = timetable.closure_mask if timetable else 0
+    place.has_irregular_hours = timetable.is_irregular() if timetable else False
+
+
+def _derive_region_and_search_terms(place: Place, region: Region, stations: list[Station]) -> None:
+    place.region_code = region.code
+    place.region1 = region.region1
+    place.region2 = region.region2
+    place.region3 = region.region3
+    place.region_label = region.label
+    place.name_length = len(normalize_search_text(place.name))
+    place.search_vector = build_search_vector(place.name, place.category, region, stations)
+
+
+def _derive_columns(session: Session, places: Sequence[Place]) -> list[Place]:
+    """Return the places that lie outside every region, whose columns are left unchanged."""
+    coordinates = [Coordinate(lat=place.lat, lon=place.lon) for place in places]
+    with session.no_autoflush:
+        regions = find_regions(session, coordinates)
+        station_lists = find_nearby_stations(session, coordinates)
+    unlocated_places = []
+    for place, region, stations in zip(places, regions, station_lists, strict=True):
+        if region is None:
+            unlocated_places.append(place)
+            continue
+        _derive_region_and_search_terms(place, region, stations)
+        _derive_admission(place)
+        _derive_timetable(place)
+    return unlocated_places
+
+
+def save_places(session: Session, places: Sequence[Place], current_time: datetime) -> None:
+    """Insert or update `places`. Raises a 422 on `lat` if one lies outside every region."""
+    for start in range(0, len(places), BATCH_SIZE):
+        batch = places[start : start + BATCH_SIZE]
+        if unlocated_places := _derive_columns(session, batch):
+            raise create_outside_korea_error(f"The place {unlocated_places[0].name!r}")
+        for place in batch:
+            place.created_at = place.created_at or current_time
+            place.updated_at = current_time
+        session.add_all(batch)
+        session.flush()
+
+
+def save_place(session: Session, place: Place, current_time: datetime) -> None:
+    save_places(session, [place], current_time)
+
+
+def update_place(
+    session: Session,
+    place: Place,
+    changes: PlaceChanges,
+    authority: Authority,
+    current_time: datetime,
+) -> bool:
+    """Apply `changes` under field precedence, save, and return whether a value changed."""
+    is_changed = apply_changes(place, changes, authority)
+    if is_changed:
+        save_place(session, place, current_time)
+    return is_changed
+
+
+def set_review_aggregates(
+    place: Place, rating_count: int, rating_sum: int, conditions: Conditions
+) -> None:
+    """Store what the visible reviews say. The caller holds the row lock of `place`."""
+    place.rating_count = rating_count
+    place.rating_sum = rating_sum
+    place.review_conditions = conditions
+    _derive_admission(place)
+
+
+def rederive_all_places(session: Session) -> None:
+    """Recompute the derived columns after the regions or the stations have been replaced."""
+    statement = select(Place).order_by(Place.sequence_number).limit(BATCH_SIZE).with_for_update()
+    last_sequence_number = 0
+    while batch := session.scalars(
+        statement.where(Place.sequence_number > last_sequence_number)
+    ).all():
+        last_sequence_number = batch[-1].sequence_number
+        _derive_columns(session, batch)
+        session.flush()
