@@ -2,7 +2,8 @@
 
 import sqlalchemy as sa
 from alembic import op
-from geoalchemy2 import Geography
+from geoalchemy2 import Geography, Geometry
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -16,12 +17,122 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_schedules")),
     )
     op.create_table(
+        "place_cell_counts",
+        sa.Column("axis_minute", sa.Integer(), nullable=False),
+        sa.Column("cell_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "cafe",
+                "restaurant",
+                "lodging",
+                "park",
+                "pharmacy",
+                "hospital",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("admission_mask", sa.SmallInteger(), nullable=False),
+        sa.Column("place_count", sa.Integer(), nullable=False),
+        sa.Column("lat_sum", sa.Double(), nullable=False),
+        sa.Column("lon_sum", sa.Double(), nullable=False),
+        sa.Column("sequence_number_sum", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "axis_minute",
+            "cell_number",
+            "category",
+            "admission_mask",
+            name=op.f("pk_place_cell_counts"),
+        ),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.LargeBinary(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
         prefixes=["UNLOGGED"],
+    )
+    op.create_table(
+        "regions",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("region1", sa.Text(), nullable=False),
+        sa.Column("region2", sa.Text(), nullable=False),
+        sa.Column("region3", sa.Text(), nullable=False),
+        sa.Column("region1_en", sa.Text(), nullable=False),
+        sa.Column("region2_en", sa.Text(), nullable=False),
+        sa.Column("region3_en", sa.Text(), nullable=False),
+        sa.Column("region3_aliases", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "boundary",
+            Geometry(
+                geometry_type="MULTIPOLYGON",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "lat",
+            sa.Double(),
+            sa.Computed(
+                "ST_Y(ST_PointOnSurface(boundary))",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "lon",
+            sa.Double(),
+            sa.Computed(
+                "ST_X(ST_PointOnSurface(boundary))",
+            ),
+            nullable=False,
+        ),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_regions")),
+    )
+    op.create_index(
+        "ix_regions_boundary", "regions", ["boundary"], unique=False, postgresql_using="gist"
+    )
+    op.create_index(
+        "ix_regions_search_vector",
+        "regions",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "stations",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("aliases", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+            ),
+            sa.Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
+            nullable=True,
+        ),
+        sa.PrimaryKeyConstraint("name", "lat", "lon", name=op.f("pk_stations")),
+    )
+    op.create_index(
+        "ix_stations_location", "stations", ["location"], unique=False, postgresql_using="gist"
     )
     op.create_table(
         "users",
@@ -154,12 +265,252 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_flags_status_created_at"), "flags", ["status", "created_at"], unique=False
     )
+    op.create_table(
+        "places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "cafe",
+                "restaurant",
+                "lodging",
+                "park",
+                "pharmacy",
+                "hospital",
+                name="category",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column(
+            "location_precision",
+            sa.Enum(
+                "exact",
+                "approximate",
+                "district",
+                name="locationprecision",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "parking",
+            sa.Enum(
+                "none",
+                "free",
+                "paid",
+                "available",
+                "unknown",
+                name="parking",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("pet_policy", sa.Text(), nullable=True),
+        sa.Column(
+            "admission_policy",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column(
+            "hours", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "holiday_hours",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column(
+            "closure_rules",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("hours_text", sa.Text(), nullable=True),
+        sa.Column("check_in_time", sa.Text(), nullable=True),
+        sa.Column("check_out_time", sa.Text(), nullable=True),
+        sa.Column("field_authorities", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "official",
+                "public",
+                "report",
+                "owner",
+                name="placesource",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "active",
+                "rejected",
+                "closed",
+                name="placestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("official_external_id", sa.Text(), nullable=True),
+        sa.Column("public_external_id", sa.Text(), nullable=True),
+        sa.Column("source_date", sa.Date(), nullable=True),
+        sa.Column("left_official_list_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspect_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("confirmation_count", sa.Integer(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("verified_owner_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("rating_count", sa.Integer(), nullable=False),
+        sa.Column("rating_sum", sa.Integer(), nullable=False),
+        sa.Column(
+            "review_conditions",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("region_code", sa.Text(), nullable=False),
+        sa.Column("region1", sa.Text(), nullable=False),
+        sa.Column("region2", sa.Text(), nullable=False),
+        sa.Column("region3", sa.Text(), nullable=False),
+        sa.Column("region_label", sa.Text(), nullable=False),
+        sa.Column("effective_admission", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("admission_mask", sa.SmallInteger(), nullable=False),
+        sa.Column("encoded_timetable", sa.Text(), nullable=True),
+        sa.Column("open_minutes", postgresql.INT4MULTIRANGE(), nullable=False),
+        sa.Column("closure_mask", sa.BigInteger(), nullable=False),
+        sa.Column("has_irregular_hours", sa.Boolean(), nullable=False),
+        sa.Column("name_length", sa.Integer(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "cell_number",
+            sa.Integer(),
+            sa.Computed(
+                "floor(lat / 0.5) * 1000 + floor(lon / 0.5)",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+            ),
+            sa.Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_places_created_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["verified_owner_id"],
+            ["users.id"],
+            name=op.f("fk_places_verified_owner_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+        sa.UniqueConstraint("official_external_id", name=op.f("uq_places_official_external_id")),
+        sa.UniqueConstraint("public_external_id", name=op.f("uq_places_public_external_id")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_places_sequence_number")),
+    )
+    op.create_index(op.f("ix_places_created_by"), "places", ["created_by"], unique=False)
+    op.create_index(
+        "ix_places_irregular_hours",
+        "places",
+        ["cell_number"],
+        unique=False,
+        postgresql_include=[
+            "lat",
+            "lon",
+            "sequence_number",
+            "category",
+            "admission_mask",
+            "closure_mask",
+            "open_minutes",
+        ],
+        postgresql_where=sa.text(
+            "places.status IN ('pending', 'active') AND places.location_precision <> 'district' AND places.has_irregular_hours"
+        ),
+    )
+    op.create_index(
+        "ix_places_location", "places", ["location"], unique=False, postgresql_using="gist"
+    )
+    op.create_index(
+        "ix_places_search_vector",
+        "places",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 64},
+    )
+    op.create_index(
+        op.f("ix_places_verified_owner_id"), "places", ["verified_owner_id"], unique=False
+    )
+    op.create_index(
+        "ix_places_viewport",
+        "places",
+        ["cell_number", "lat", "lon"],
+        unique=False,
+        postgresql_include=[
+            "sequence_number",
+            "category",
+            "admission_mask",
+            "closure_mask",
+            "open_minutes",
+        ],
+        postgresql_where=sa.text(
+            "places.status IN ('pending', 'active') AND places.location_precision <> 'district'"
+        ),
+    )
+    op.create_table(
+        "saved_places",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_saved_places_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_saved_places_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "place_id", name=op.f("pk_saved_places")),
+    )
+    op.create_index(op.f("ix_saved_places_place_id"), "saved_places", ["place_id"], unique=False)
+    op.create_index(
+        op.f("ix_saved_places_user_id_created_at_place_id"),
+        "saved_places",
+        ["user_id", "created_at", "place_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("saved_places")
+    op.drop_table("places")
     op.drop_table("flags")
     op.drop_table("credentials")
     op.drop_table("blocks")
     op.drop_table("users")
+    op.drop_table("stations")
+    op.drop_table("regions")
     op.drop_table("rate_limit_counters")
+    op.drop_table("place_cell_counts")
     op.drop_table("job_schedules")

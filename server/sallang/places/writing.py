@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from sallang.core.geography import Coordinate
 from sallang.places.admission import Conditions, get_admission_mask, resolve_admission
+from sallang.places.enums import LocationPrecision
 from sallang.places.models import Place
 from sallang.places.precedence import Authority, PlaceChanges, apply_changes
 from sallang.places.timetable import compile_timetable, encode_timetable
@@ -37,6 +38,8 @@ def _derive_timetable(place: Place) -> None:
 
 
 def _derive_region_and_search_terms(place: Place, region: Region, stations: list[Station]) -> None:
+    if place.location_precision == LocationPrecision.DISTRICT:
+        region, stations = region.copy_without_neighborhood(), []
     place.region_code = region.code
     place.region1 = region.region1
     place.region2 = region.region2

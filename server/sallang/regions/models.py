@@ -54,6 +54,19 @@ class Region(Base):
     def address(self) -> str:
         return " ".join(name for name in (self.region1, self.region2, self.region3) if name)
 
+    def copy_without_neighborhood(self) -> "Region":
+        """Return a transient region, for a location that is known only to the district."""
+        return Region(
+            code=self.code,
+            region1=self.region1,
+            region2=self.region2,
+            region3="",
+            region1_en=self.region1_en,
+            region2_en=self.region2_en,
+            region3_en="",
+            region3_aliases=[],
+        )
+
 
 class Station(Base):
     __tablename__ = "stations"

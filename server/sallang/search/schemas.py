@@ -3,12 +3,12 @@ from typing import Annotated
 from fastapi import Query
 
 from sallang.core.schemas import ApiModel
+from sallang.core.text import limit_text
 from sallang.places.schemas import PlaceSummary
 
-# In code points. A syllable in NFD takes up to three.
-MAX_QUERY_LENGTH = 200
+MAX_QUERY_LENGTH = 100
 
-SearchText = Annotated[str, Query(alias="q", max_length=MAX_QUERY_LENGTH)]
+SearchText = Annotated[str, Query(alias="q"), limit_text(0, MAX_QUERY_LENGTH)]
 
 
 class SearchResults(ApiModel):

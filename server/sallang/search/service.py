@@ -1,0 +1,84 @@
+"""Place search: every word must match the name, the category, a region or a station."""
+
+from collections.abc import Callable, Sequence
+from datetime import datetime
+from math import dist
+from typing import Any
+
+from sqlalchemy.orm import Session
+
+from sallang.core.geography import Coordinate
+from sallang.places.distance import get_origin_parameters
+from sallang.places.schemas import PlaceSummary
+from sallang.places.summaries import build_summary
+from sallang.regions.stations import find_stations_by_name
+from sallang.search import tsquery
+from sallang.search.category_words import CATEGORIES_BY_WORD, split_category_word
+from sallang.search.document import Field
+from sallang.search.statements import SELECT_NEAREST_OF_CATEGORY, SELECT_RANKED_PLACES
+from sallang.search.text import split_tokens
+
+SEOUL_CITY_HALL = Coordinate(lat=37.5665, lon=126.9780)
+
+# The size of a typo query grows with the square of both.
+MAX_WORDS_FOR_TYPO = 6
+MAX_LENGTH_FOR_TYPO = 30
+
+Rows = Sequence[Sequence[Any]]
+
+
+def _resolve_origin(session: Session, words: list[str], origin: Coordinate) -> Coordinate:
+    """Measure from a station that the query names: the nearest one, if several share the name."""
+    names = [word for word in words if len(word) > 2 and word.endswith("역")]
+    stations = find_stations_by_name(session, names) if names else []
+    coordinates = [Coordinate(lat=station.lat, lon=station.lon) for station in stations]
+    return min(
+        coordinates,
+        key=lambda station: dist((station.lat, station.lon), (origin.lat, origin.lon)),
+        default=origin,
+    )
+
+
+def _select_ranked_rows(
+    session: Session,
+    query: str,
+    words: list[str],
+    tokens: list[str],
+    build_name_query: Callable[[str], str],
+    origin: Coordinate,
+) -> Rows:
+    """`query` selects the places. The other arguments rank them."""
+    parameters = get_origin_parameters(origin) | {
+        "query": query,
+        "name_query": tsquery.join_all(map(build_name_query, tokens)),
+        "word_name_queries": [build_name_query(word) for word in words],
+        "word_lengths": [len(word) for word in words],
+        "query_length": sum(map(len, words)),
+        "neighborhood_query": tsquery.build_area_query(words, [Field.NEIGHBORHOOD]),
+        "district_query": tsquery.build_area_query(words, [Field.DISTRICT]),
+    }
+    return session.connection().execute(SELECT_RANKED_PLACES, parameters).all()
+
+
+def _select_rows(session: Session, tokens: list[str], origin: Coordinate) -> Rows:
+    words = [word for token in tokens for word in split_category_word(token)]
+    if len(words) == 1 and words[0] in CATEGORIES_BY_WORD:
+        parameters = get_origin_parameters(origin) | {"category": CATEGORIES_BY_WORD[words[0]]}
+        return session.connection().execute(SELECT_NEAREST_OF_CATEGORY, parameters).all()
+
+    origin = _resolve_origin(session, words, origin)
+    query = tsquery.build_exact_query(words)
+    rows = _select_ranked_rows(session, query, words, tokens, tsquery.build_name_query, origin)
+    if rows or len(words) > MAX_WORDS_FOR_TYPO or sum(map(len, words)) > MAX_LENGTH_FOR_TYPO:
+        return rows
+    query = tsquery.build_typo_query(words)
+    return _select_ranked_rows(session, query, words, words, tsquery.build_typo_name_query, origin)
+
+
+def search_places(
+    session: Session, text: str, origin: Coordinate | None, current_time: datetime
+) -> list[PlaceSummary]:
+    """Rank by match quality, then by distance from `origin`, then by id."""
+    tokens = split_tokens(text)
+    rows = _select_rows(session, tokens, origin or SEOUL_CITY_HALL) if tokens else []
+    return [build_summary(row, current_time) for row in rows]

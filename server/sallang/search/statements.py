@@ -1,0 +1,108 @@
+"""The SQL of place search."""
+
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Integer,
+    Text,
+    and_,
+    bindparam,
+    case,
+    cast,
+    column,
+    func,
+    literal_column,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
+
+from sallang.core.geography import to_geography
+from sallang.places.distance import SQUARED_DISTANCE
+from sallang.places.models import IS_LISTED, Place
+from sallang.places.summaries import SUMMARY_COLUMNS
+from sallang.regions.models import DISTRICT_CODE_LENGTH
+
+MAX_RESULTS = 10
+_limit = literal_column(str(MAX_RESULTS), Integer)
+
+
+def _match(query: ColumnElement[Any]) -> ColumnElement[bool]:
+    return Place.search_vector.bool_op("@@")(query)
+
+
+def _match_parameter(name: str) -> ColumnElement[bool]:
+    return _match(bindparam(name, type_=TSQUERY))
+
+
+_words = (
+    func.unnest(
+        cast(bindparam("word_name_queries", type_=ARRAY(Text)), ARRAY(TSQUERY)),
+        bindparam("word_lengths", type_=ARRAY(Integer)),
+    )
+    .table_valued(column("name_query"), column("length"))
+    .render_derived("words")
+)
+# The number of characters in the name that the query's words account for.
+_covered_length = (
+    select(func.sum(_words.c.length)).where(_match(_words.c.name_query)).correlate(Place)
+).scalar_subquery()
+_query_length = bindparam("query_length", type_=Integer)
+_is_query_in_name = _match_parameter("name_query")
+
+# Lower is better. The tiers are coarse, so that distance orders the branches of a chain.
+_quality_tier = case(
+    (and_(Place.name_length <= _query_length, _covered_length >= Place.name_length), 0),
+    (and_(Place.name_length == _query_length + 1, _is_query_in_name), 1),
+    (_is_query_in_name, 2),
+    else_=3,
+)
+# Tells apart regions of one name: neighbourhoods by district, and districts by province.
+_matched_region = case(
+    (
+        _match_parameter("neighborhood_query"),
+        func.left(Place.region_code, DISTRICT_CODE_LENGTH),
+    ),
+    (_match_parameter("district_query"), Place.region1),
+)
+_matches = (
+    select(
+        Place.id,
+        _quality_tier.label("tier"),
+        SQUARED_DISTANCE.label("distance"),
+        _matched_region.collate("C").label("region"),
+    )
+    .where(IS_LISTED, _match_parameter("query"))
+    .subquery("matches")
+)
+_rank_in_region = func.row_number().over(
+    partition_by=_matches.c.region, order_by=_matches.c["tier", "distance", "id"]
+)
+_is_first_of_region = and_(_matches.c.region.is_not(None), _rank_in_region == 1)
+_results = (
+    select(_matches)
+    .order_by(
+        (_matches.c.tier == 0).desc(),
+        _is_first_of_region.desc(),
+        *_matches.c["tier", "distance", "id"],
+    )
+    .limit(_limit)
+    .subquery("results")
+)
+
+# The best match of each same-named region gets a row. The rows are then shown in rank order.
+SELECT_RANKED_PLACES = (
+    select(*SUMMARY_COLUMNS)
+    .join_from(_results, Place, Place.id == _results.c.id)
+    .order_by(*_results.c["tier", "distance", "id"])
+)
+
+# Walks the spatial index outwards, where ranking would sort a whole category.
+_origin = to_geography(bindparam("origin_lat", type_=Double), bindparam("origin_lon", type_=Double))
+SELECT_NEAREST_OF_CATEGORY = (
+    select(*SUMMARY_COLUMNS)
+    .where(IS_LISTED, Place.category == bindparam("category"))
+    .order_by(Place.location.op("<->")(_origin), Place.id)
+    .limit(_limit)
+)
