@@ -28,4 +28,6 @@ def load_dev_settings() -> DevSettings:
     settings = DevSettings()
     if "public_url" not in settings.model_fields_set:
         settings.public_url = f"http://{settings.host}:{settings.port}"
+    if settings.tile_bundle_path is None and settings.data_directory:
+        settings.tile_bundle_path = next(settings.data_directory.glob("*.mbtiles"), None)
     return settings

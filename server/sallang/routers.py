@@ -1,7 +1,17 @@
 """Every router of the API."""
 
 from sallang.accounts.router import router as accounts_router
+from sallang.places.router import router as places_router
+from sallang.regions.router import router as regions_router
+from sallang.saved_places.router import router as saved_places_router
+from sallang.search.router import router as search_router
+from sallang.tiles.router import router as tiles_router
 
 ROUTERS = [
     accounts_router,
+    places_router,
+    search_router,
+    regions_router,
+    saved_places_router,
+    tiles_router,
 ]

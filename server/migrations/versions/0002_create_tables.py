@@ -82,17 +82,13 @@ def upgrade() -> None:
         sa.Column(
             "lat",
             sa.Double(),
-            sa.Computed(
-                "ST_Y(ST_PointOnSurface(boundary))",
-            ),
+            sa.Computed("ST_Y(ST_PointOnSurface(boundary))", persisted=True),
             nullable=False,
         ),
         sa.Column(
             "lon",
             sa.Double(),
-            sa.Computed(
-                "ST_X(ST_PointOnSurface(boundary))",
-            ),
+            sa.Computed("ST_X(ST_PointOnSurface(boundary))", persisted=True),
             nullable=False,
         ),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
@@ -365,8 +361,6 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("official_external_id", sa.Text(), nullable=True),
-        sa.Column("public_external_id", sa.Text(), nullable=True),
         sa.Column("source_date", sa.Date(), nullable=True),
         sa.Column("left_official_list_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("suspect_since", sa.DateTime(timezone=True), nullable=True),
@@ -399,9 +393,7 @@ def upgrade() -> None:
         sa.Column(
             "cell_number",
             sa.Integer(),
-            sa.Computed(
-                "floor(lat / 0.5) * 1000 + floor(lon / 0.5)",
-            ),
+            sa.Computed("floor(lat / 0.5) * 1000 + floor(lon / 0.5)", persisted=True),
             nullable=False,
         ),
         sa.Column(
@@ -427,8 +419,6 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
-        sa.UniqueConstraint("official_external_id", name=op.f("uq_places_official_external_id")),
-        sa.UniqueConstraint("public_external_id", name=op.f("uq_places_public_external_id")),
         sa.UniqueConstraint("sequence_number", name=op.f("uq_places_sequence_number")),
     )
     op.create_index(op.f("ix_places_created_by"), "places", ["created_by"], unique=False)

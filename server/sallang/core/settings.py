@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, FilePath, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -18,6 +18,7 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://.*[^/]$")
     media_directory: Path = Path("var/media")
+    tile_bundle_path: FilePath | None = None
     rate_limit_multiplier: int = Field(default=1, ge=1)
 
 

@@ -81,7 +81,9 @@ def _iterate_statuses(
 
 
 def _build_change(status: BusinessStatus, day: date, minute: int) -> StatusChange:
-    return StatusChange(at=datetime.combine(day, time(*divmod(minute, 60)), SEOUL_TIME_ZONE), status=status)
+    return StatusChange(
+        at=datetime.combine(day, time(*divmod(minute, 60)), SEOUL_TIME_ZONE), status=status
+    )
 
 
 def list_status_changes(timetable: Timetable | None, now: datetime) -> list[StatusChange]:

@@ -95,7 +95,7 @@ class Place(Entity):
 
     # Derived by the database.
     sequence_number: Mapped[int] = mapped_column(Identity(), unique=True)
-    cell_number: Mapped[int] = mapped_column(Computed(CELL_NUMBER_SQL))
+    cell_number: Mapped[int] = mapped_column(Computed(CELL_NUMBER_SQL, persisted=True))
     location: Mapped[WKBElement | None] = create_point_column()
 
     __table_args__ = (

@@ -30,8 +30,12 @@ class Region(Base):
         Geometry("MULTIPOLYGON", srid=4326, spatial_index=False), deferred=True
     )
     # The centre, which is inside the boundary.
-    lat: Mapped[float] = mapped_column(Computed("ST_Y(ST_PointOnSurface(boundary))"))
-    lon: Mapped[float] = mapped_column(Computed("ST_X(ST_PointOnSurface(boundary))"))
+    lat: Mapped[float] = mapped_column(
+        Computed("ST_Y(ST_PointOnSurface(boundary))", persisted=True)
+    )
+    lon: Mapped[float] = mapped_column(
+        Computed("ST_X(ST_PointOnSurface(boundary))", persisted=True)
+    )
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 
     __table_args__ = (

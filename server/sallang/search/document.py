@@ -44,7 +44,7 @@ def _list_name_lexemes(name: str) -> list[str]:
 
 @lru_cache(maxsize=4096)
 def _list_prefixes(name: str) -> tuple[str, ...]:
-    """People shorten a Korean name (성수 for 성수동1가, 홍대 for 홍대입구역), not an English one."""
+    """People shorten Korean names (성수 for 성수동1가), but not English ones."""
     if len(name) > 2 and is_syllable(name[0]):
         return tuple(name[:length] for length in range(2, len(name) + 1))
     return (name,)

@@ -21,7 +21,11 @@ def get_detail(client, place):
 def test_detail_names_the_region_of_the_coordinate(client, session):
     detail = get_detail(client, create_place(session))
 
-    assert [detail[f"region{level}"] for level in (1, 2, 3)] == ["서울특별시", "성동구", "성수동1가"]
+    assert [detail[f"region{level}"] for level in (1, 2, 3)] == [
+        "서울특별시",
+        "성동구",
+        "성수동1가",
+    ]
     assert detail["regionLabel"] == "서울 성동구 성수동1가"
 
 
