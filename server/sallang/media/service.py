@@ -1,0 +1,106 @@
+"""The life cycle of an upload: uploaded, attached to content, released, deleted."""
+
+import secrets
+import uuid
+from collections.abc import Iterable
+from datetime import datetime, timedelta
+from pathlib import Path
+from typing import BinaryIO
+
+from sqlalchemy import delete, or_, update
+from sqlalchemy.orm import Session
+
+from sallang.context import AppContext
+from sallang.core.errors import FieldError
+from sallang.media.images import convert_upload
+from sallang.media.models import Media, MediaPurpose, MediaStatus
+from sallang.media.storage import delete_files, write_files
+
+PUBLIC_URL_PREFIX = "/media/"
+PRIVATE_URL_PREFIX = "/media/private/"
+UNATTACHED_MEDIA_LIFETIME = timedelta(days=1)
+
+
+def create_media(
+    session: Session,
+    media_directory: Path,
+    uploader_id: uuid.UUID,
+    file: BinaryIO,
+    current_time: datetime,
+    purpose: MediaPurpose = MediaPurpose.PUBLIC,
+) -> str:
+    """Store the image in `file` and return its URL."""
+    contents = convert_upload(file)
+    prefix = PUBLIC_URL_PREFIX if purpose is MediaPurpose.PUBLIC else PRIVATE_URL_PREFIX
+    url = f"{prefix}{secrets.token_hex(16)}.jpg"
+    session.add(Media(url=url, uploader_id=uploader_id, purpose=purpose, created_at=current_time))
+    session.flush()
+    write_files(media_directory, url, contents)
+    return url
+
+
+def attach_media(
+    session: Session,
+    user_id: uuid.UUID,
+    urls: Iterable[str | None],
+    *,
+    previous_urls: Iterable[str | None] = (),
+    purpose: MediaPurpose = MediaPurpose.PUBLIC,
+    field: str = "photoUrls",
+) -> None:
+    """Make `urls` the photos of one piece of content, and release the other `previous_urls`.
+
+    Raises a 422 on `field` unless each added URL is an unattached upload of `user_id` with
+    `purpose`. None stands for an empty optional photo and is ignored.
+    """
+    current_url_set = set(filter(None, urls))
+    previous_url_set = set(filter(None, previous_urls))
+    if added_urls := current_url_set - previous_url_set:
+        attached_urls = session.scalars(
+            update(Media)
+            .where(
+                Media.url.in_(added_urls),
+                Media.uploader_id == user_id,
+                Media.purpose == purpose,
+                Media.status == MediaStatus.UPLOADED,
+            )
+            .values(status=MediaStatus.ATTACHED)
+            .returning(Media.url)
+        )
+        if invalid_urls := added_urls - set(attached_urls):
+            message = f"{min(invalid_urls)} is not your unattached upload with purpose {purpose}."
+            raise FieldError(field, "invalid_photo", message)
+    release_media(session, previous_url_set - current_url_set)
+
+
+def release_media(session: Session, urls: Iterable[str | None]) -> None:
+    """Stop serving the photos of deleted content. `delete_unused_media` deletes their files."""
+    if released_urls := list(filter(None, urls)):
+        session.execute(
+            update(Media).where(Media.url.in_(released_urls)).values(status=MediaStatus.RELEASED)
+        )
+
+
+def release_personal_media(session: Session, user_id: uuid.UUID) -> list[str]:
+    """Release the private and the unattached uploads of an account, and return their URLs."""
+    is_personal = or_(Media.purpose != MediaPurpose.PUBLIC, Media.status == MediaStatus.UPLOADED)
+    statement = (
+        update(Media)
+        .where(Media.uploader_id == user_id, is_personal)
+        .values(status=MediaStatus.RELEASED)
+        .returning(Media.url)
+    )
+    return list(session.scalars(statement))
+
+
+def delete_unused_media(context: AppContext) -> None:
+    """Delete released uploads, and those that were not attached within a day."""
+    expiry_time = context.services.clock.get_current_time() - UNATTACHED_MEDIA_LIFETIME
+    statement = delete(Media).where(
+        Media.status != MediaStatus.ATTACHED,
+        or_(Media.status == MediaStatus.RELEASED, Media.created_at <= expiry_time),
+    )
+    # The rows are committed last, so that an interrupted run leaves no file without a row.
+    with context.database.begin_transaction() as session:
+        for url in session.scalars(statement.returning(Media.url)):
+            delete_files(context.settings.media_directory, url)
