@@ -1,6 +1,7 @@
 """Every router of the API."""
 
 from sallang.accounts.router import router as accounts_router
+from sallang.media.router import router as media_router
 from sallang.places.router import router as places_router
 from sallang.regions.router import router as regions_router
 from sallang.saved_places.router import router as saved_places_router
@@ -14,4 +15,5 @@ ROUTERS = [
     regions_router,
     saved_places_router,
     tiles_router,
+    media_router,
 ]

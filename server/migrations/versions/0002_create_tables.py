@@ -262,6 +262,45 @@ def upgrade() -> None:
         op.f("ix_flags_status_created_at"), "flags", ["status", "created_at"], unique=False
     )
     op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "public",
+                "log_photo",
+                "claim_document",
+                name="mediapurpose",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "uploaded", "attached", "released", name="mediastatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+        sa.UniqueConstraint("url", name=op.f("uq_media_url")),
+    )
+    op.create_index(
+        op.f("ix_media_created_at"),
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("status <> 'attached'"),
+    )
+    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
+    op.create_table(
         "places",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -495,6 +534,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("saved_places")
     op.drop_table("places")
+    op.drop_table("media")
     op.drop_table("flags")
     op.drop_table("credentials")
     op.drop_table("blocks")
