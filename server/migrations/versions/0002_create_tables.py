@@ -11,6 +11,50 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "address_points",
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("neighborhood", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.PrimaryKeyConstraint("address", name=op.f("pk_address_points")),
+    )
+    op.create_table(
+        "import_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "regions",
+                "stations",
+                "public_facilities",
+                "official_list",
+                name="importkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("input_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "running", "succeeded", "failed", name="importstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("record_count", sa.Integer(), nullable=False),
+        sa.Column("created_count", sa.Integer(), nullable=False),
+        sa.Column("updated_count", sa.Integer(), nullable=False),
+        sa.Column("removed_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("warnings", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_runs")),
+    )
+    op.create_index("ix_import_runs_created_at", "import_runs", ["created_at", "id"], unique=False)
+    op.create_table(
         "job_schedules",
         sa.Column("job_name", sa.Text(), nullable=False),
         sa.Column("next_run_at", sa.DateTime(timezone=True), nullable=False),
@@ -544,3 +588,5 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_table("place_cell_counts")
     op.drop_table("job_schedules")
+    op.drop_table("import_runs")
+    op.drop_table("address_points")

@@ -1,0 +1,1 @@
+"""Imports of regions, stations and the two government place lists."""
