@@ -4,10 +4,12 @@ from sqlalchemy import text
 
 from dev.seeds.accounts import seed_accounts
 from dev.seeds.context import Seed, SeedContext
+from dev.seeds.imports import seed_real_data
 from dev.settings import DevSettings
 from sallang.context import AppContext
 
 SEEDS: list[Seed] = [
+    seed_real_data,
     seed_accounts,
 ]
 

@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 
 from dev.clock import AdjustableClock
+from dev.place_sources import StoredOfficialList, StoredPermitRegister
 from dev.settings import DevSettings
 from sallang.services import Services
 
@@ -19,6 +20,8 @@ def create_dev_services(settings: DevSettings) -> DevServices:
     clock = AdjustableClock()
     return DevServices(
         clock=clock,
+        official_list_source=StoredOfficialList(settings.data_directory),
+        permit_register=StoredPermitRegister(settings.data_directory),
     )
 
 

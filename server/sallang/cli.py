@@ -6,8 +6,10 @@ from pathlib import Path
 import typer
 
 from sallang.application import create_api
+from sallang.imports.commands import import_cli
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(import_cli, name="import")
 
 
 @cli.callback()

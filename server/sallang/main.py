@@ -6,6 +6,8 @@ from sallang.application import create_app
 from sallang.core.clock import SystemClock
 from sallang.core.log_configuration import configure_logging
 from sallang.core.settings import Settings, describe_settings_error
+from sallang.imports.mfds.list_client import MfdsClient
+from sallang.imports.mfds.permit_client import create_permit_register
 from sallang.services import Services
 
 try:
@@ -18,5 +20,7 @@ app = create_app(
     settings,
     Services(
         clock=SystemClock(),
+        official_list_source=MfdsClient(),
+        permit_register=create_permit_register(settings.data_portal_service_key),
     ),
 )

@@ -11,6 +11,7 @@ from sallang.context import AppContext
 from sallang.core.clock import SEOUL_TIME_ZONE
 from sallang.core.job_locks import claim_job_run
 from sallang.core.rate_limits import delete_expired_counters
+from sallang.imports.jobs import import_official_list
 from sallang.media.service import delete_unused_media
 
 # Each running job holds the connection of its claim besides the one that it works on.
@@ -37,6 +38,7 @@ def prune_rate_limit_counters(context: AppContext) -> None:
 
 
 JOBS = [
+    Job(import_official_list, create_trigger(hour=4, minute=30)),
     Job(prune_rate_limit_counters, create_trigger(minute=17)),
     Job(delete_unused_media, create_trigger(minute="*/5")),
 ]

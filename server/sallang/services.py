@@ -3,8 +3,12 @@
 from dataclasses import dataclass
 
 from sallang.core.clock import Clock
+from sallang.imports.sources import OfficialListSource, PermitRegister
 
 
 @dataclass(frozen=True)
 class Services:
     clock: Clock
+    official_list_source: OfficialListSource
+    # None without DATA_PORTAL_SERVICE_KEY.
+    permit_register: PermitRegister | None

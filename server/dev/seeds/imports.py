@@ -20,7 +20,9 @@ def seed_real_data(context: SeedContext) -> None:
         return
     app_context = context.app_context
     with create_progress_display() as progress:
-        progress.console.out(f"Loading the data in {directory}. This happens once.", highlight=False)
+        progress.console.out(
+            f"Loading the data in {directory}. This happens once.", highlight=False
+        )
         runner = ImportRunner(app_context.database, app_context.services.clock, progress)
         for run in _run_imports(runner, app_context, directory):
             if run.status is ImportStatus.FAILED:

@@ -444,8 +444,11 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("official_external_id", sa.Text(), nullable=True),
+        sa.Column("public_external_id", sa.Text(), nullable=True),
         sa.Column("source_date", sa.Date(), nullable=True),
         sa.Column("left_official_list_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("left_public_data_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("suspect_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_confirmed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("confirmation_count", sa.Integer(), nullable=False),
@@ -502,6 +505,8 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
+        sa.UniqueConstraint("official_external_id", name=op.f("uq_places_official_external_id")),
+        sa.UniqueConstraint("public_external_id", name=op.f("uq_places_public_external_id")),
         sa.UniqueConstraint("sequence_number", name=op.f("uq_places_sequence_number")),
     )
     op.create_index(op.f("ix_places_created_by"), "places", ["created_by"], unique=False)

@@ -14,7 +14,15 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
 
 
-class Settings(DatabaseSettings):
+class DataPortalSettings(BaseSettings):
+    """One data.go.kr key serves every API that its account has applied for."""
+
+    model_config = DatabaseSettings.model_config
+
+    data_portal_service_key: SecretStr | None = None
+
+
+class Settings(DatabaseSettings, DataPortalSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://.*[^/]$")
     media_directory: Path = Path("var/media")

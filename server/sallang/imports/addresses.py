@@ -44,7 +44,8 @@ _LOT_PATTERN = re.compile(rf" (?P<street>[^\s(,]+(?:[동리]|\d가)) (?P<prefix>
 _ROAD_PATTERN = re.compile(rf" (?P<street>[^\s(,]+(?: \d+\S*길)?) (?P<prefix>지하 ?)?{_NUMBER}")
 _NEIGHBORHOOD_PATTERN = re.compile(r"(?<![^\s(,])[가-힣][가-힣\d]*(?:동|\d가)(?=[,)])")
 _EXPANDED_ROAD_PATTERN = re.compile(
-    r"(?<= )\S*(?:광역시|특별시|특별자치[시도]|경기도|강원도|(?:충청|전라|경상)[남북]도)\S*[로길](?= )"
+    r"(?<= )\S*(?:광역시|특별시|특별자치[시도]|경기도|강원도|(?:충청|전라|경상)[남북]도)"
+    r"\S*[로길](?= )"
 )
 
 
@@ -108,7 +109,7 @@ def parse_address(text: str) -> Address | None:
 
 
 def repair_road_name(address_text: str, road_name: str) -> str:
-    """Undo the facility file's expansion of provinces inside roads (동대구광역시로 for 동대구로)."""
+    """Undo KCISA's expansion of province names inside roads (동대구광역시로 for 동대구로)."""
     match = _EXPANDED_ROAD_PATTERN.search(address_text)
     return address_text.replace(match[0], road_name) if match and road_name else address_text
 

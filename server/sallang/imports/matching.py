@@ -63,7 +63,9 @@ def match_places(
     place_ids: dict[str, uuid.UUID] = {}
     listed_place_ids = set()
     candidates_by_building: dict[str, list[_Candidate]] = defaultdict(list)
-    for place_id, external_id, name, category, address, is_place_listed in session.execute(statement):
+    for place_id, external_id, name, category, address, is_place_listed in session.execute(
+        statement
+    ):
         if is_place_listed:
             listed_place_ids.add(place_id)
         if external_id is not None and external_id in venues:

@@ -129,4 +129,6 @@ def read_stations(path: Path, encoding: str) -> list[StationRecord]:
         )
         for row in read_table(path, STATION_COLUMNS, encoding)
     )
-    return list({(station.name, station.lat, station.lon): station for station in stations}.values())
+    return list(
+        {(station.name, station.lat, station.lon): station for station in stations}.values()
+    )

@@ -62,9 +62,7 @@ def read_workbook(file: Path | io.BytesIO, columns: Columns) -> Iterator[TableRo
         [["" if cell is None else str(cell) for cell in row] for row in sheet.values]
         for sheet in _load_workbook(file).worksheets
     ]
-    rows = min(
-        sheets, key=lambda rows: len(_find_missing_columns(rows[:MAX_HEADER_ROW], columns))
-    )
+    rows = min(sheets, key=lambda rows: len(_find_missing_columns(rows[:MAX_HEADER_ROW], columns)))
     return _map_rows(rows, columns)
 
 

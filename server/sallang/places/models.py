@@ -58,8 +58,12 @@ class Place(Entity):
     # Provenance and moderation. No derived column depends on these, so assign them directly.
     source: Mapped[PlaceSource]
     status: Mapped[PlaceStatus]
+    official_external_id: Mapped[str | None] = mapped_column(unique=True)
+    public_external_id: Mapped[str | None] = mapped_column(unique=True)
     source_date: Mapped[date | None]
     left_official_list_at: Mapped[datetime | None]
+    # Set while the place is closed because its row left the public facility file.
+    left_public_data_at: Mapped[datetime | None]
     suspect_since: Mapped[datetime | None]
     last_confirmed_at: Mapped[datetime | None]
     confirmation_count: Mapped[int] = mapped_column(default=0)

@@ -119,15 +119,17 @@ def _close_removed_places(context: ImportContext, matches: PlaceMatches) -> None
 def _save_address_points(session: Session, locations: Mapping[str, AddressLocation]) -> None:
     """Upsert the points. An address stays valid after its venue has left the file."""
     column_types = {"address": Text(), "neighborhood": Text(), "lat": Double(), "lon": Double()}
-    arrays = [func.unnest(bindparam(name, type_=ARRAY(type_))) for name, type_ in column_types.items()]
+    arrays = [
+        func.unnest(bindparam(name, type_=ARRAY(type_))) for name, type_ in column_types.items()
+    ]
     insertion = insert(AddressPoint).from_select(list(column_types), select(*arrays))
     new_values = {name: insertion.excluded[name] for name in AddressLocation._fields}
     statement = insertion.on_conflict_do_update(
         index_elements=[AddressPoint.address],
         set_=new_values,
-        where=tuple_(AddressPoint.neighborhood, AddressPoint.lat, AddressPoint.lon).is_distinct_from(
-            tuple_(*new_values.values())
-        ),
+        where=tuple_(
+            AddressPoint.neighborhood, AddressPoint.lat, AddressPoint.lon
+        ).is_distinct_from(tuple_(*new_values.values())),
     )
     addresses = list(locations)
     for start in range(0, len(addresses), _ADDRESS_BATCH_SIZE):

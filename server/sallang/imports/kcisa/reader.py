@@ -143,7 +143,8 @@ def _parse_facility(
         restriction_text=restriction_text,
         has_parking=_parse_flag(row, "주차 가능여부"),
         indoor_flag=_parse_flag(row, "장소(실내) 여부"),
-        admits_dogs=admits_pets and not excludes_dogs(name, description, size_text, restriction_text),
+        admits_dogs=admits_pets
+        and not excludes_dogs(name, description, size_text, restriction_text),
         written_on=_parse_date(row, "최종작성일"),
     )
 

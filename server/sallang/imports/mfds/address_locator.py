@@ -50,7 +50,9 @@ class AddressLocator:
         if location := self._locate_on_road(address):
             return location
         if points := self._points_by_locality.get((address.area, address.locality)):
-            precision = LocationPrecision.DISTRICT if address.town else LocationPrecision.APPROXIMATE
+            precision = (
+                LocationPrecision.DISTRICT if address.town else LocationPrecision.APPROXIMATE
+            )
             return _pick_central_point(points, precision)
         points = self._points_by_area.get(address.area, [])
         district_points = [point for point in points if point.address.district == address.district]

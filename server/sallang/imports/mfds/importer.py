@@ -99,7 +99,9 @@ def _locate_listings(
     locator = load_address_locator(context.session)
     locations = {external_id: permit.location for external_id, permit in permits.items()}
     for external_id, listing in listings.items():
-        if external_id not in permits and (location := locator.locate_address(listing.parsed_address)):
+        if external_id not in permits and (
+            location := locator.locate_address(listing.parsed_address)
+        ):
             locations[external_id] = location
     return locations
 

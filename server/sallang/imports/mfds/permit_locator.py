@@ -109,7 +109,9 @@ def _search_building(register: PermitRegister, listing: Listing) -> Permit | Non
             and permit_address.building_key == address.building_key
         ]
         if permits:
-            return max(permits, key=lambda permit: (_is_own_permit(permit, listing), permit.is_open))
+            return max(
+                permits, key=lambda permit: (_is_own_permit(permit, listing), permit.is_open)
+            )
     return None
 
 
@@ -119,7 +121,9 @@ def _is_own_permit(permit: Permit, listing: Listing) -> bool:
 
 def _convert_location(session: Session, permit: Permit) -> Location | None:
     projected_point = permit.projected_point
-    if projected_point is None or not all(0 < abs(value) < _MAX_PROJECTED_METERS for value in projected_point):
+    if projected_point is None or not all(
+        0 < abs(value) < _MAX_PROJECTED_METERS for value in projected_point
+    ):
         return None
     point = func.ST_Transform(func.ST_Point(*projected_point, PERMIT_SRID), 4326)
     lat, lon = session.execute(select(func.ST_Y(point), func.ST_X(point))).one()

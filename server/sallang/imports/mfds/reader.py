@@ -48,4 +48,6 @@ def read_listings(rows: Iterable[TableRow], result: ImportResult) -> dict[str, L
 
     # A venue with two permits is listed twice. Sorting picks one whatever the order of the rows.
     listings.sort(key=lambda listing: (listing.business_type, listing.name, listing.address))
-    return {build_external_id(listing.name, listing.parsed_address): listing for listing in listings}
+    return {
+        build_external_id(listing.name, listing.parsed_address): listing for listing in listings
+    }

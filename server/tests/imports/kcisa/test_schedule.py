@@ -133,7 +133,9 @@ def test_stay_times_need_a_check_out_on_the_next_day(text, expected_times):
 
 
 day_hours = st.builds(
-    lambda open_hour, duration: DayHours(open=f"{open_hour:02}:00", close=f"{open_hour + duration:02}:30"),
+    lambda open_hour, duration: DayHours(
+        open=f"{open_hour:02}:00", close=f"{open_hour + duration:02}:30"
+    ),
     st.integers(0, 12),
     st.integers(0, 11),
 )
@@ -142,7 +144,9 @@ day_hours = st.builds(
 @given(st.dictionaries(st.sampled_from(Weekday), day_hours, min_size=1))
 def test_formatted_week_round_trips(hours):
     letters = dict(zip(Weekday, "월화수목금토일", strict=True))
-    hours_text = ", ".join(f"{letters[day]} {times.open}~{times.close}" for day, times in hours.items())
+    hours_text = ", ".join(
+        f"{letters[day]} {times.open}~{times.close}" for day, times in hours.items()
+    )
     days_off_text = ", ".join(letters[day] for day in Weekday if day not in hours)
 
     assert parse_schedule(hours_text, days_off_text) == Schedule(hours)
