@@ -5,12 +5,15 @@ from sqlalchemy import text
 from dev.seeds.accounts import seed_accounts
 from dev.seeds.context import Seed, SeedContext
 from dev.seeds.imports import seed_real_data
+from dev.seeds.places import seed_demo_places, seed_sample_places
 from dev.settings import DevSettings
 from sallang.context import AppContext
 
 SEEDS: list[Seed] = [
     seed_real_data,
     seed_accounts,
+    seed_sample_places,
+    seed_demo_places,
 ]
 
 # In a schema of its own, which the migrations do not compare.

@@ -46,7 +46,7 @@ def get_filter_parameters(query: MapQuery, current_time: datetime) -> dict[str, 
     """Return the values of the bound parameters in this module's conditions."""
     size_bit = SIZE_BITS[query.dog_size] if query.dog_size else 0
     today, yesterday = get_axis_positions(current_time)
-    return query.bbox._asdict() | {
+    return vars(query.bbox) | {
         "categories": [category.value for category in query.category],
         "required_mask": size_bit | (INDOOR_BIT if query.indoor else 0),
         "today_minute": today.minute,

@@ -1,5 +1,6 @@
 """The fixed grid that partitions places for the viewport index and the aggregated counts."""
 
+from dataclasses import dataclass
 from math import floor
 from typing import NamedTuple
 
@@ -10,7 +11,8 @@ CELL_NUMBER_SQL = (
 )
 
 
-class BoundingBox(NamedTuple):
+@dataclass(frozen=True)
+class BoundingBox:
     min_lon: float
     min_lat: float
     max_lon: float

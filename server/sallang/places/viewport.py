@@ -134,11 +134,12 @@ def _build_statement(*, is_wide: bool, has_categories: bool, is_open_now: bool) 
 def _build_cluster(group: tuple[Any, ...], square_size: float, view: BoundingBox) -> Cluster:
     row, column, place_count, lat_sum, lon_sum = group
     square = BoundingBox(*(index * square_size for index in (column, row, column + 1, row + 1)))
+    box = square.intersect(view)
     return Cluster(
         lat=round(lat_sum / place_count, 6),
         lon=round(lon_sum / place_count, 6),
         place_count=place_count,
-        bbox=square.intersect(view),
+        bbox=(box.min_lon, box.min_lat, box.max_lon, box.max_lat),
     )
 
 

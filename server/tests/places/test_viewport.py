@@ -170,7 +170,12 @@ def test_counts_add_up_in_random_views(client, session):
 
     for _ in range(40):
         center, radius = random.choice(places), 2 ** random.uniform(-6, 2)
-        bounds = [center.lon - radius, center.lat - radius, center.lon + radius, center.lat + radius]
+        bounds = [
+            center.lon - radius,
+            center.lat - radius,
+            center.lon + radius,
+            center.lat + radius,
+        ]
         expected_count = sum(
             abs(place.lat - center.lat) <= radius and abs(place.lon - center.lon) <= radius
             for place in places

@@ -81,7 +81,9 @@ def test_word_order_does_not_change_labelled_results(client, session):
     assert search_labels(client, "Maru café") == search_labels(client, "café Maru")
 
 
-@pytest.mark.parametrize("query", ["펜션", "숙소", "hotel", "강릉 펜션", "강릉펜션", "애견 동반 펜션"])
+@pytest.mark.parametrize(
+    "query", ["펜션", "숙소", "hotel", "강릉 펜션", "강릉펜션", "애견 동반 펜션"]
+)
 def test_category_word_finds_the_category(client, session, query):
     create_place(session, GANGNEUNG, name="꼬리별", category=Category.LODGING)
     create_place(session, GANGNEUNG, name="한낮")
@@ -144,7 +146,9 @@ def test_ten_equal_matches_are_ordered_by_id(client, query):
     assert ids == sorted(ids)
 
 
-@pytest.mark.parametrize("query", ["강남역 카페", "강남역카페", "강남 역 카페", "Gangnam station cafe"])
+@pytest.mark.parametrize(
+    "query", ["강남역 카페", "강남역카페", "강남 역 카페", "Gangnam station cafe"]
+)
 def test_station_finds_places_within_walking_distance(client, session, query):
     create_place(session, GANGNAM, name="가까운 곳")
     create_place(session, Coordinate(lat=37.48, lon=127.1), name="먼 곳")
@@ -160,7 +164,8 @@ def test_station_results_start_at_the_station(client, session):
 
 
 @pytest.mark.parametrize(
-    "query", ["솔방울정원", "솔빵울정원", "솔방정원", "솔방울울정원", "솔울방정원", "솔벙울", "정완"]
+    "query",
+    ["솔방울정원", "솔빵울정원", "솔방정원", "솔방울울정원", "솔울방정원", "솔벙울", "정완"],
 )
 def test_one_typing_error_is_forgiven(client, session, query):
     create_place(session, name="솔방울정원")
