@@ -1,0 +1,28 @@
+"""The definition of every kind of notification."""
+
+import uuid
+from collections import defaultdict
+from collections.abc import Iterable
+
+from sqlalchemy.orm import Session
+
+from sallang.notifications.definition import NotificationContent, NotificationDefinition
+from sallang.notifications.models import NotificationKind
+
+SubjectKey = tuple[NotificationKind, uuid.UUID]
+
+DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {}
+
+
+def load_contents(
+    session: Session, subject_keys: Iterable[SubjectKey]
+) -> dict[SubjectKey, NotificationContent]:
+    """Load the content of the subjects that still exist, with one call per kind."""
+    subject_ids_by_kind: dict[NotificationKind, set[uuid.UUID]] = defaultdict(set)
+    for kind, subject_id in subject_keys:
+        subject_ids_by_kind[kind].add(subject_id)
+    return {
+        (kind, subject_id): content
+        for kind, subject_ids in subject_ids_by_kind.items()
+        for subject_id, content in DEFINITIONS[kind].load_contents(session, subject_ids).items()
+    }

@@ -1,0 +1,113 @@
+"""The inbox, the notification settings and the push token of a phone."""
+
+import uuid
+
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from sallang.accounts.models import Credential, User
+from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.notifications.models import (
+    MutedGroup,
+    Notification,
+    NotificationGroup,
+    PushRegistration,
+)
+from sallang.notifications.registry import DEFINITIONS, load_contents
+from sallang.notifications.schemas import InboxItem, NotificationSetting, PushTokenRequest
+
+IS_OWN = Notification.recipient_id == bindparam("user_id")
+SELECT_INBOX = (
+    select(
+        Notification.id,
+        Notification.kind,
+        Notification.subject_id,
+        Notification.is_read,
+        Notification.created_at,
+        User.language,
+    )
+    .join(User)
+    .where(IS_OWN)
+)
+COUNT_UNREAD = select(func.count()).where(IS_OWN, ~Notification.is_read)
+# A row that is being pushed is skipped, so that a slow gateway cannot block the request.
+SELECT_UNREAD_IDS = (
+    select(Notification.id).where(IS_OWN, ~Notification.is_read).with_for_update(skip_locked=True)
+)
+MARK_READ = update(Notification).where(Notification.id.in_(SELECT_UNREAD_IDS)).values(is_read=True)
+
+
+def register_push_token(
+    session: Session, credential_id: uuid.UUID, request: PushTokenRequest
+) -> None:
+    """Make the token this phone's only one, and take it from any account that had it."""
+    # Serialises the concurrent registrations of one phone.
+    session.execute(select(Credential.id).where(Credential.id == credential_id).with_for_update())
+    session.execute(delete(PushRegistration).where(PushRegistration.credential_id == credential_id))
+    values = {
+        "credential_id": credential_id,
+        "platform": request.platform,
+        "environment": request.environment,
+    }
+    session.execute(
+        insert(PushRegistration)
+        .values(token=request.token, **values)
+        .on_conflict_do_update(index_elements=[PushRegistration.token], set_=values)
+    )
+
+
+def list_inbox(session: Session, user_id: uuid.UUID, page_request: PageRequest) -> Page[InboxItem]:
+    statement = paginate_statement(
+        SELECT_INBOX, page_request, Notification.created_at, Notification.id
+    )
+    rows = session.connection().execute(statement, {"user_id": user_id}).all()
+    row_page = create_page(rows, page_request, lambda row: (row.created_at, row.id))
+    contents = load_contents(session, ((row.kind, row.subject_id) for row in row_page.items))
+    items = []
+    for row in row_page.items:
+        if content := contents.get((row.kind, row.subject_id)):
+            text = content.get_text(row.language)
+            items.append(
+                InboxItem(
+                    id=row.id,
+                    kind=row.kind,
+                    group=DEFINITIONS[row.kind].group,
+                    title=text.title,
+                    body=text.body,
+                    path=content.path,
+                    is_read=row.is_read,
+                    is_outdated=content.is_outdated,
+                    created_at=row.created_at,
+                )
+            )
+    return Page(items=items, next_cursor=row_page.next_cursor)
+
+
+def count_unread(session: Session, user_id: uuid.UUID) -> int:
+    return session.connection().execute(COUNT_UNREAD, {"user_id": user_id}).scalar_one()
+
+
+def mark_inbox_read(session: Session, user_id: uuid.UUID) -> None:
+    session.connection().execute(MARK_READ, {"user_id": user_id})
+
+
+def list_settings(session: Session, user_id: uuid.UUID) -> list[NotificationSetting]:
+    muted_groups = set(
+        session.scalars(select(MutedGroup.group).where(MutedGroup.user_id == user_id))
+    )
+    return [
+        NotificationSetting(group=group, is_enabled=group not in muted_groups)
+        for group in NotificationGroup
+    ]
+
+
+def set_group_enabled(
+    session: Session, user_id: uuid.UUID, group: NotificationGroup, *, is_enabled: bool
+) -> None:
+    if is_enabled:
+        session.execute(delete(MutedGroup).filter_by(user_id=user_id, group=group))
+    else:
+        session.execute(
+            insert(MutedGroup).values(user_id=user_id, group=group).on_conflict_do_nothing()
+        )
