@@ -345,6 +345,82 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "muted_notification_groups",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "group",
+            sa.Enum(
+                "lost_dog_alerts",
+                "lost_report_updates",
+                "comments",
+                "shop",
+                "moderation",
+                name="notificationgroup",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_muted_notification_groups_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "group", name=op.f("pk_muted_notification_groups")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "lost_dog_alert",
+                "lost_report_filed",
+                "lost_report_expiring",
+                "sighting",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("occurrence_key", sa.Text(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failed_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "subject_id",
+            "kind",
+            "occurrence_key",
+            "recipient_id",
+            name=op.f("uq_notifications_subject_id_kind_occurrence_key_recipient_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_notifications_next_attempt_at"),
+        "notifications",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "places",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -559,6 +635,29 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "push_registrations",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("credential_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "environment",
+            sa.Enum("production", "sandbox", name="pushenvironment", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["credential_id"],
+            ["credentials.id"],
+            name=op.f("fk_push_registrations_credential_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_registrations")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_push_registrations_credential_id")),
+    )
+    op.create_table(
         "saved_places",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("place_id", sa.Uuid(), nullable=False),
@@ -582,7 +681,10 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("saved_places")
+    op.drop_table("push_registrations")
     op.drop_table("places")
+    op.drop_table("notifications")
+    op.drop_table("muted_notification_groups")
     op.drop_table("media")
     op.drop_table("flags")
     op.drop_table("credentials")

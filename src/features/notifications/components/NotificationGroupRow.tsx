@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconDisc, ListRow } from '@/components/common';
+import { showToast } from '@/components/modal';
+import { api, type Schemas } from '@/services/api/client';
+import { getErrorMessage } from '@/services/api/errors';
+import { invalidateRoutes } from '@/services/api/queryClient';
+
+import { groupStyles } from '../groups';
+
+export function NotificationGroupRow({
+  group,
+  isEnabled,
+}: Schemas['NotificationSetting']): ReactElement {
+  const { t } = useTranslation();
+  const update = api.useMutation('put', '/me/notification-settings/{group}', {
+    scope: { id: `notification-setting-${group}` },
+    onSuccess: () => invalidateRoutes('/me/notification-settings'),
+    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+  });
+  return (
+    <ListRow
+      leading={<IconDisc {...groupStyles[group]} />}
+      title={t(`notifications.groups.${group}.title`)}
+      description={t(`notifications.groups.${group}.description`)}
+      toggle={{
+        isOn: update.isPending ? update.variables.body.isEnabled : isEnabled,
+        onChange: (isOn) =>
+          update.mutate({ params: { path: { group } }, body: { isEnabled: isOn } }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryBoundary, Text } from '@/components/common';
+import { ScrollScreen } from '@/components/layout';
+import { api } from '@/services/api/client';
+
+import { NotificationGroupRow } from '../components/NotificationGroupRow';
+import { NotificationPermissionBanner } from '../components/NotificationPermissionBanner';
+
+export function NotificationSettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const settings = api.useQuery('get', '/me/notification-settings');
+  return (
+    <ScrollScreen title={t('notifications.settings.title')}>
+      <NotificationPermissionBanner />
+      <QueryBoundary query={settings} errorTitle={t('notifications.settings.errorTitle')}>
+        {({ items }) => (
+          <>
+            <View>
+              {items.map((setting) => (
+                <NotificationGroupRow key={setting.group} {...setting} />
+              ))}
+            </View>
+            <Text variant="caption" color="textSecondary">
+              {t('notifications.settings.footnote')}
+            </Text>
+          </>
+        )}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+}

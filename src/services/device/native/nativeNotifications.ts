@@ -1,0 +1,83 @@
+import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { MAX_REMINDER_COUNT, type NotificationService, type Reminder } from '../notifications';
+
+async function scheduleReminders(reminders: Reminder[]): Promise<void> {
+  const upcomingReminders = reminders
+    .filter(({ scheduledAt }) => scheduledAt.getTime() > Date.now())
+    .sort((first, second) => first.scheduledAt.getTime() - second.scheduledAt.getTime())
+    .slice(0, MAX_REMINDER_COUNT);
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  for (const { id, title, body, path, scheduledAt } of upcomingReminders) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { path }, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: scheduledAt,
+        channelId: 'reminders',
+      },
+    });
+  }
+}
+
+// Replacements run in sequence, so that an older one cannot add to a newer one's reminders.
+let lastReplacement: Promise<unknown> = Promise.resolve();
+
+export const nativeNotifications: NotificationService = {
+  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
+  requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+
+  async configure(channelNames) {
+    Notifications.setNotificationHandler({
+      handleNotification: async ({ request }) => {
+        // The live status and silent pushes have no path, and must not interrupt.
+        const isAlert = typeof request.content.data?.path === 'string';
+        return {
+          shouldShowBanner: isAlert,
+          shouldShowList: true,
+          shouldPlaySound: isAlert,
+          shouldSetBadge: false,
+        };
+      },
+    });
+    if (Platform.OS !== 'android') return;
+    const importance = Notifications.AndroidImportance.HIGH;
+    for (const [channelId, name] of Object.entries(channelNames)) {
+      await Notifications.setNotificationChannelAsync(channelId, { name, importance });
+    }
+  },
+
+  async getPushToken() {
+    const { data: token } = await Notifications.getDevicePushTokenAsync();
+    if (Platform.OS === 'android') return { token, platform: 'android' };
+    // An App Store build has no provisioning profile, and reports null.
+    const isSandbox = (await getIosPushNotificationServiceEnvironmentAsync()) === 'development';
+    return { token, platform: 'ios', environment: isSandbox ? 'sandbox' : 'production' };
+  },
+
+  subscribeToArrivals(listener) {
+    const subscription = Notifications.addNotificationReceivedListener(() => listener());
+    return () => subscription.remove();
+  },
+
+  subscribeToTaps(listener) {
+    function handleResponse({ notification }: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      const path = notification.request.content.data?.path;
+      if (typeof path === 'string') listener(path);
+    }
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+
+  replaceReminders(reminders) {
+    const replacement = lastReplacement.then(() => scheduleReminders(reminders));
+    lastReplacement = Promise.allSettled([replacement]);
+    return replacement;
+  },
+};
