@@ -5,6 +5,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, Depends, Request
 
+from dev.push_router import router as push_router
 from dev.seeds.accounts import DEMO_ACCOUNTS, DemoAccount
 from dev.services import StandIns
 from sallang.context import Context
@@ -24,6 +25,7 @@ async def require_loopback_client(request: Request) -> None:
 
 
 router = APIRouter(prefix="/dev", dependencies=[Depends(require_loopback_client)])
+router.include_router(push_router)
 
 
 class ClockUpdate(ApiModel):

@@ -7,6 +7,7 @@ from fastapi import Depends, Request
 
 from dev.clock import AdjustableClock
 from dev.place_sources import StoredOfficialList, StoredPermitRegister
+from dev.push_sender import FakePushSender
 from dev.settings import DevSettings
 from sallang.services import Services
 
@@ -14,12 +15,14 @@ from sallang.services import Services
 @dataclass(frozen=True)
 class DevServices(Services):
     clock: AdjustableClock
+    push_sender: FakePushSender
 
 
 def create_dev_services(settings: DevSettings) -> DevServices:
     clock = AdjustableClock()
     return DevServices(
         clock=clock,
+        push_sender=FakePushSender(),
         official_list_source=StoredOfficialList(settings.data_directory),
         permit_register=StoredPermitRegister(settings.data_directory),
     )

@@ -8,6 +8,7 @@ from sallang.core.log_configuration import configure_logging
 from sallang.core.settings import Settings, describe_settings_error
 from sallang.imports.mfds.list_client import MfdsClient
 from sallang.imports.mfds.permit_client import create_permit_register
+from sallang.push.gateways import GatewayPushSender, create_push_gateways
 from sallang.services import Services
 
 try:
@@ -16,10 +17,13 @@ except ValidationError as error:
     raise SystemExit(describe_settings_error(error)) from None
 
 configure_logging()
+clock = SystemClock()
+push_gateways = create_push_gateways(settings, clock)
 app = create_app(
     settings,
     Services(
-        clock=SystemClock(),
+        clock=clock,
+        push_sender=GatewayPushSender(push_gateways),
         official_list_source=MfdsClient(),
         permit_register=create_permit_register(settings.data_portal_service_key),
     ),

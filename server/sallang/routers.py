@@ -2,6 +2,7 @@
 
 from sallang.accounts.router import router as accounts_router
 from sallang.media.router import router as media_router
+from sallang.notifications.router import router as notifications_router
 from sallang.places.router import router as places_router
 from sallang.regions.router import router as regions_router
 from sallang.saved_places.router import router as saved_places_router
@@ -16,4 +17,5 @@ ROUTERS = [
     saved_places_router,
     tiles_router,
     media_router,
+    notifications_router,
 ]

@@ -13,9 +13,11 @@ from sallang.core.job_locks import claim_job_run
 from sallang.core.rate_limits import delete_expired_counters
 from sallang.imports.jobs import import_official_list
 from sallang.media.service import delete_unused_media
+from sallang.notifications.delivery import deliver_notifications, prune_notifications
 
 # Each running job holds the connection of its claim besides the one that it works on.
 MAX_CONCURRENT_JOBS = 4
+QUEUE_POLL_INTERVAL_SECONDS = 0.5
 
 
 @dataclass(frozen=True)
@@ -41,7 +43,11 @@ JOBS = [
     Job(import_official_list, create_trigger(hour=4, minute=30)),
     Job(prune_rate_limit_counters, create_trigger(minute=17)),
     Job(delete_unused_media, create_trigger(minute="*/5")),
+    Job(prune_notifications, create_trigger(hour=4, minute=40)),
 ]
+
+# These run in every process at once, and share their work through row locks.
+QUEUE_WORKERS = [deliver_notifications]
 
 
 def run_job_once(job: Job, context: AppContext) -> None:
@@ -56,9 +62,20 @@ def run_job_once(job: Job, context: AppContext) -> None:
 def create_scheduler(context: AppContext) -> BackgroundScheduler:
     scheduler = BackgroundScheduler(
         timezone=SEOUL_TIME_ZONE,
-        executors={"default": {"type": "threadpool", "max_workers": MAX_CONCURRENT_JOBS}},
+        executors={
+            "default": {"type": "threadpool", "max_workers": MAX_CONCURRENT_JOBS},
+            "queues": {"type": "threadpool", "max_workers": len(QUEUE_WORKERS)},
+        },
         job_defaults={"coalesce": True, "misfire_grace_time": None},
     )
     for job in JOBS:
         scheduler.add_job(run_job_once, job.trigger, args=(job, context), name=job.name)
+    for worker in QUEUE_WORKERS:
+        scheduler.add_job(
+            worker,
+            "interval",
+            seconds=QUEUE_POLL_INTERVAL_SECONDS,
+            args=(context,),
+            executor="queues",
+        )
     return scheduler

@@ -4,11 +4,13 @@ from dataclasses import dataclass
 
 from sallang.core.clock import Clock
 from sallang.imports.sources import OfficialListSource, PermitRegister
+from sallang.push.sender import PushSender
 
 
 @dataclass(frozen=True)
 class Services:
     clock: Clock
+    push_sender: PushSender
     official_list_source: OfficialListSource
     # None without DATA_PORTAL_SERVICE_KEY.
     permit_register: PermitRegister | None

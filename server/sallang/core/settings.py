@@ -27,6 +27,12 @@ class Settings(DatabaseSettings, DataPortalSettings):
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://.*[^/]$")
     media_directory: Path = Path("var/media")
     tile_bundle_path: FilePath | None = None
+    apns_key_file: FilePath | None = None
+    apns_key_id: str | None = None
+    apns_team_id: str | None = None
+    apns_bundle_id: str = "app.sallang"
+    fcm_service_account_file: FilePath | None = None
+    flyer_font_file: FilePath | None = None
     rate_limit_multiplier: int = Field(default=1, ge=1)
 
 

@@ -34,6 +34,7 @@ class ApnsClient:
         self, credentials: ApnsCredentials, transport: GatewayTransport, clock: Clock
     ) -> None:
         self._credentials = credentials
+        self._signing_key = jwt.Key.load(credentials.private_key, "ES256")
         self._transport = transport
         self._clock = clock
         self._token_cache = BearerTokenCache(self._sign_provider_token, clock)
@@ -73,7 +74,7 @@ class ApnsClient:
     def _sign_provider_token(self, current_time: datetime) -> str:
         return jwt.encode(
             {"iss": self._credentials.team_id, "iat": current_time},
-            self._credentials.private_key,
+            self._signing_key,
             algorithm="ES256",
             headers={"kid": self._credentials.key_id},
         )

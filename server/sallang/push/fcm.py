@@ -30,6 +30,7 @@ class ServiceAccount(BaseModel):
 class FcmClient:
     def __init__(self, account: ServiceAccount, transport: GatewayTransport, clock: Clock) -> None:
         self._account = account
+        self._signing_key = jwt.Key.load(account.private_key.get_secret_value(), "RS256")
         self._transport = transport
         self._token_cache = BearerTokenCache(self._fetch_access_token, clock)
 
@@ -65,7 +66,7 @@ class FcmClient:
             "iat": current_time,
             "exp": current_time + timedelta(hours=1),
         }
-        assertion = jwt.encode(claims, self._account.private_key.get_secret_value(), "RS256")
+        assertion = jwt.encode(claims, self._signing_key, "RS256")
         response = self._transport.post(
             OAUTH_TOKEN_URL, data={"grant_type": OAUTH_GRANT_TYPE, "assertion": assertion}
         )

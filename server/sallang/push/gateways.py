@@ -16,7 +16,7 @@ from sallang.push.transport import GatewayTransport
 logger = logging.getLogger(__name__)
 
 ALERT_TIME_TO_LIVE = timedelta(days=1)
-APNS_NOT_CONFIGURED = "iOS push needs APNS_KEY_FILE, APNS_KEY_ID, APNS_TEAM_ID and APNS_BUNDLE_ID."
+APNS_NOT_CONFIGURED = "iOS push needs APNS_KEY_FILE, APNS_KEY_ID and APNS_TEAM_ID."
 FCM_NOT_CONFIGURED = "Android push needs FCM_SERVICE_ACCOUNT_FILE."
 
 
@@ -39,12 +39,7 @@ class PushGateways:
 def create_push_gateways(settings: Settings, clock: Clock) -> PushGateways:
     transport = GatewayTransport()
     apns_client = fcm_client = None
-    if (
-        settings.apns_key_file
-        and settings.apns_key_id
-        and settings.apns_team_id
-        and settings.apns_bundle_id
-    ):
+    if settings.apns_key_file and settings.apns_key_id and settings.apns_team_id:
         credentials = ApnsCredentials(
             private_key=settings.apns_key_file.read_text(),
             key_id=settings.apns_key_id,
@@ -72,7 +67,10 @@ class GatewayPushSender:
         if token.platform is PushPlatform.IOS:
             self._gateways.get_apns_client().send(
                 token,
-                {"aps": {"alert": {"title": title, "body": body}, "sound": "default"}, "body": data},
+                {
+                    "aps": {"alert": {"title": title, "body": body}, "sound": "default"},
+                    "body": data,
+                },
                 push_type="alert",
                 time_to_live=ALERT_TIME_TO_LIVE,
                 collapse_id=data["notificationId"],

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { mapValues } from 'lodash';
+import mapValues from 'lodash/mapValues';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 

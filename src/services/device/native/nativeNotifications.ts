@@ -3,6 +3,16 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { MAX_REMINDER_COUNT, type NotificationService, type Reminder } from '../notifications';
+import type { PermissionStatus } from '../permissions';
+
+/** `status` is not used: Android 13 reports it as denied before the user has been asked. */
+function toPermissionStatus({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
 
 async function scheduleReminders(reminders: Reminder[]): Promise<void> {
   const upcomingReminders = reminders
@@ -27,8 +37,8 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
 let lastReplacement: Promise<unknown> = Promise.resolve();
 
 export const nativeNotifications: NotificationService = {
-  getPermission: async () => (await Notifications.getPermissionsAsync()).status,
-  requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
+  getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+  requestPermission: async () => toPermissionStatus(await Notifications.requestPermissionsAsync()),
 
   async configure(channelNames) {
     Notifications.setNotificationHandler({
