@@ -1,0 +1,17 @@
+import type { DeviceServices } from '@/services/device/deviceServices';
+
+import { browserConnectivity } from './browserConnectivity';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserLocation } from './browserLocation';
+import { BrowserSafeAreaProvider } from './BrowserSafeAreaProvider';
+import { browserSecureStorage } from './browserSecureStorage';
+import { browserSharing } from './browserSharing';
+
+export const browserServices: DeviceServices = {
+  connectivity: browserConnectivity,
+  DateTimePicker: BrowserDateTimePicker,
+  location: browserLocation,
+  SafeAreaProvider: BrowserSafeAreaProvider,
+  secureStorage: browserSecureStorage,
+  sharing: browserSharing,
+};

@@ -1,0 +1,3 @@
+export * from './actions';
+export * from './fixtures';
+export * from './users';
