@@ -32,15 +32,19 @@ export function exportWebApp(): void {
   const sourceHash = hashSources();
   if (existsSync(HASH_PATH) && readFileSync(HASH_PATH, 'utf8') === sourceHash) return;
   console.log('Exporting the dev entry for the browser');
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify', 'dev'], {
-    cwd: REPOSITORY_ROOT,
-    env: {
-      ...process.env,
-      EXPO_PUBLIC_API_URL: API_PATH_PREFIX,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
+  execFileSync(
+    'npx',
+    ['expo', 'export', '--no-minify', '--platform', 'web', '--output-dir', 'dist', 'dev'],
+    {
+      cwd: REPOSITORY_ROOT,
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_API_URL: API_PATH_PREFIX,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+      },
+      stdio: ['ignore', 'ignore', 'inherit'],
     },
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  );
   writeFileSync(HASH_PATH, sourceHash);
 }
