@@ -6,6 +6,8 @@ import type { LocationService } from '@/services/device/location';
 import type { PermissionStatus } from '@/services/device/permissions';
 import type { SecureStorage } from '@/services/device/secureStorage';
 
+import { FakeMapView } from './FakeMapView';
+
 export const SEONGSU = { lat: 37.5446, lon: 127.0559 };
 
 export function createFakeSecureStorage(initialItems: Record<string, string> = {}): SecureStorage {
@@ -31,6 +33,7 @@ export function createFakeDeviceServices(): DeviceServices {
     // Pick a value with fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date).
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     location: createFakeLocation(),
+    MapView: FakeMapView,
     SafeAreaProvider,
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

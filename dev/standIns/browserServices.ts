@@ -6,11 +6,13 @@ import { browserLocation } from './browserLocation';
 import { BrowserSafeAreaProvider } from './BrowserSafeAreaProvider';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSharing } from './browserSharing';
+import { LeafletMapView } from './LeafletMapView';
 
 export const browserServices: DeviceServices = {
   connectivity: browserConnectivity,
   DateTimePicker: BrowserDateTimePicker,
   location: browserLocation,
+  MapView: LeafletMapView,
   SafeAreaProvider: BrowserSafeAreaProvider,
   secureStorage: browserSecureStorage,
   sharing: browserSharing,

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { AuthParamList } from './AuthNavigator';
 import { accountRoutes } from './routes/accountRoutes';
 import { legalRoutes } from './routes/legalRoutes';
+import { placeRoutes } from './routes/placeRoutes';
 import { tabs } from './tabs';
 
 export const rootStack = createNativeStackNavigator({
@@ -12,6 +13,7 @@ export const rootStack = createNativeStackNavigator({
     Tabs: tabs,
     ...accountRoutes,
     ...legalRoutes,
+    ...placeRoutes,
   },
 });
 

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { MyScreen } from '@/features/account/screens/MyScreen';
+import { MapScreen } from '@/features/map/screens/MapScreen';
 
 import { TabBar } from './TabBar';
 
@@ -8,6 +9,7 @@ export const tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
   tabBar: (props) => <TabBar {...props} />,
   screens: {
+    Map: { screen: MapScreen, linking: 'map' },
     My: { screen: MyScreen, linking: 'my' },
   },
 });

@@ -2,13 +2,15 @@ import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApiError, getErrorMessage } from '@/services/api/errors';
+
 import { SkeletonList } from './Skeleton';
 import { StateMessage } from './StateMessage';
 
 /** The part of a `useQuery` or `useInfiniteQuery` result that selects the state to render. */
 export type QueryState<Data> = {
   data: Data | undefined;
-  isError: boolean;
+  error: unknown;
   fetchStatus: FetchStatus;
   refetch: () => Promise<unknown>;
 };
@@ -42,16 +44,19 @@ export function QueryBoundary<Data>({
       />
     );
   }
-  if (query.isError && query.fetchStatus === 'idle') {
-    return (
-      <StateMessage
-        kind="error"
-        title={errorTitle ?? t('components.errorTitle')}
-        description={t('components.errorDescription')}
-        action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-        isCompact={isCompact}
-      />
-    );
+  if (!query.error || query.fetchStatus === 'fetching') {
+    return <>{skeleton ?? <SkeletonList count={isCompact ? 2 : 5} />}</>;
   }
-  return <>{skeleton ?? <SkeletonList count={isCompact ? 2 : 5} />}</>;
+  if (query.error instanceof ApiError && query.error.status === 404) {
+    return <StateMessage kind="error" title={getErrorMessage(query.error)} isCompact={isCompact} />;
+  }
+  return (
+    <StateMessage
+      kind="error"
+      title={errorTitle ?? t('components.errorTitle')}
+      description={t('components.errorDescription')}
+      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+      isCompact={isCompact}
+    />
+  );
 }

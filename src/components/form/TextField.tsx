@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { Text } from '@/components/common';
 import { colors, fontFamilies, radii, sizes, spacing, typography } from '@/constants';
+import { countGraphemes } from '@/utils/graphemes';
 
 import { Field, type FieldProps } from './Field';
 

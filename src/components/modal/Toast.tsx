@@ -10,14 +10,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, Touchable, type LabeledAction } from '@/components/common';
 import { colors, radii, shadows, sizes, spacing } from '@/constants';
 
-const defaultDurationMs = 2500;
-const extendedDurationMs = 5000;
+const DEFAULT_DURATION_MS = 2500;
+const EXTENDED_DURATION_MS = 5000;
 
 type ToastOptions = { isError?: boolean; action?: LabeledAction };
 type ToastMessage = MessageOptions & ToastOptions;
 
 export function showToast(message: string, options: ToastOptions = {}): void {
-  const duration = options.action || options.isError ? extendedDurationMs : defaultDurationMs;
+  const duration = options.action || options.isError ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS;
   const toastMessage: ToastMessage = { message, duration, ...options };
   showMessage(toastMessage);
   AccessibilityInfo.announceForAccessibility(message);

@@ -3,6 +3,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 import type { ConnectivityService } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { LocationService } from './location';
+import type { MapViewProps } from './map/mapView';
 import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
 
@@ -11,6 +12,7 @@ export type DeviceServices = {
   connectivity: ConnectivityService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   location: LocationService;
+  MapView: ComponentType<MapViewProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   secureStorage: SecureStorage;
   sharing: SharingService;

@@ -15,6 +15,13 @@ export function MyScreen(): ReactElement {
   return (
     <ScrollScreen isTabRoot title={t('common.tabs.my')}>
       <ProfileCard />
+      <MenuSection title={t('account.sections.activity')}>
+        <ListRow
+          icon="bookmark"
+          title={t('places.saved.title')}
+          onPress={() => navigation.navigate('SavedPlaces')}
+        />
+      </MenuSection>
       <MenuSection title={t('account.sections.settings')}>
         <LanguageRow />
       </MenuSection>

@@ -1,6 +1,7 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { DeviceServices } from '../deviceServices';
+import { NativeMapView } from '../map/NativeMapView';
 import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeLocation } from './nativeLocation';
@@ -11,6 +12,7 @@ export const nativeServices: DeviceServices = {
   connectivity: nativeConnectivity,
   DateTimePicker: NativeDateTimePicker,
   location: nativeLocation,
+  MapView: NativeMapView,
   SafeAreaProvider,
   secureStorage: nativeSecureStorage,
   sharing: nativeSharing,

@@ -1,0 +1,95 @@
+import { sumBy } from 'lodash';
+
+import { clusterThresholds, markerSizes } from '@/constants';
+import type { PlaceSummary } from '@/features/places/types';
+import { i18n } from '@/locales/i18n';
+import type { Schemas } from '@/services/api/client';
+import { captionSize, type MapMarker } from '@/services/device/map/mapView';
+import type { MarkerImageName } from '@/services/device/map/markerImages';
+import { projectCoordinate, type Point } from '@/utils/mercator';
+
+// openapi-fetch widens the `bbox` tuple of a response to an array.
+export type Cluster = Omit<Schemas['Cluster'], 'bbox'> & { bbox: number[] };
+export type Viewport = { places: PlaceSummary[]; clusters: Cluster[] };
+export type ViewportMarker = MapMarker & ({ place: PlaceSummary } | { cluster: Cluster });
+
+const MINIMUM_CAPTION_ZOOM = 14;
+const MAXIMUM_CAPTION_COUNT = 15;
+
+export function countPlaces({ places, clusters }: Viewport): number {
+  return places.length + sumBy(clusters, 'placeCount');
+}
+
+function getPlaceImage(place: PlaceSummary, isSelected: boolean): MarkerImageName {
+  if (isSelected) return `${place.category}_selected`;
+  return place.locationPrecision === 'exact' ? place.category : `${place.category}_approximate`;
+}
+
+function createPlaceMarker(place: PlaceSummary, isSelected: boolean): ViewportMarker {
+  const { id, lat, lon, name } = place;
+  const accessibilityLabel = `${name}, ${i18n.t(`places.categories.${place.category}`)}`;
+  return {
+    id,
+    lat,
+    lon,
+    image: getPlaceImage(place, isSelected),
+    accessibilityLabel,
+    isSelected,
+    place,
+  };
+}
+
+function createClusterMarker(cluster: Cluster): ViewportMarker {
+  const { lat, lon, placeCount } = cluster;
+  const threshold =
+    clusterThresholds.findLast((count) => count <= placeCount) ?? clusterThresholds[0];
+  const accessibilityLabel = i18n.t('map.cluster', { count: placeCount });
+  return {
+    id: `cluster:${lat},${lon}`,
+    lat,
+    lon,
+    image: `cluster_${threshold}`,
+    accessibilityLabel,
+    cluster,
+  };
+}
+
+/** Whether a caption below `owner` would overlap the image or the caption of a marker at `other`. */
+function isCaptionBlocked(owner: Point, other: Point): boolean {
+  const offsetY = other.y - owner.y;
+  return (
+    Math.abs(other.x - owner.x) < captionSize.width * 0.75 &&
+    offsetY > -captionSize.height &&
+    offsetY < markerSizes.regular + captionSize.height
+  );
+}
+
+function addCaptions(markers: ViewportMarker[], zoom: number): ViewportMarker[] {
+  const points = markers.map((marker) => projectCoordinate(marker, zoom));
+  let captionCount = 0;
+  return markers.map((marker, index) => {
+    if (!('place' in marker) || captionCount === MAXIMUM_CAPTION_COUNT) return marker;
+    const ownPoint = projectCoordinate(marker, zoom);
+    if (
+      points.some((point, otherIndex) => otherIndex !== index && isCaptionBlocked(ownPoint, point))
+    )
+      return marker;
+    captionCount += 1;
+    return { ...marker, caption: marker.place.name };
+  });
+}
+
+/** The selected place keeps its marker even when the view has merged it into a cluster. */
+export function createMarkers(
+  viewport: Viewport | undefined,
+  selectedPlace: PlaceSummary | undefined,
+  zoom: number,
+): ViewportMarker[] {
+  const otherPlaces = viewport?.places.filter((place) => place.id !== selectedPlace?.id) ?? [];
+  const markers = [
+    ...(selectedPlace ? [createPlaceMarker(selectedPlace, true)] : []),
+    ...otherPlaces.map((place) => createPlaceMarker(place, false)),
+    ...(viewport?.clusters.map(createClusterMarker) ?? []),
+  ];
+  return zoom >= MINIMUM_CAPTION_ZOOM ? addCaptions(markers, zoom) : markers;
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, type IconName } from '@/components/common';
+import type { Tone } from '@/constants';
+import { i18n } from '@/locales/i18n';
+
+import { formatWeightLimit, sizeConditions } from '../conditions';
+import type { PlaceSummary } from '../types';
+
+const conditions = [...sizeConditions, 'indoor', 'leashRequired'] as const;
+
+type Condition = (typeof conditions)[number];
+
+function describeCondition(
+  condition: Condition,
+  value: boolean | null,
+): { label: string; tone: Tone; icon?: IconName } {
+  const subject = i18n.t(`places.conditions.${condition}`);
+  if (value === null)
+    return { label: i18n.t('places.conditions.unknown', { subject }), tone: 'neutral' };
+  if (condition === 'leashRequired') {
+    return value
+      ? { label: i18n.t('places.conditions.leashYes'), tone: 'cream' }
+      : { label: i18n.t('places.conditions.leashNo'), tone: 'success' };
+  }
+  return value
+    ? {
+        label: i18n.t('places.conditions.allowed', { subject }),
+        tone: 'success',
+        icon: 'checkmark',
+      }
+    : { label: i18n.t('places.conditions.refused', { subject }), tone: 'danger', icon: 'close' };
+}
+
+export function ConditionChips({ place }: { place: PlaceSummary }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.chips}>
+      {place.weightLimit && (
+        <Badge label={formatWeightLimit(place.weightLimit)} tone="cream" icon="scale-outline" />
+      )}
+      {conditions.map((condition) => {
+        const { label, ...badgeProps } = describeCondition(condition, place[condition]);
+        const isFromReviews = place.conditionsFromReviews.includes(condition);
+        return (
+          <Badge
+            key={condition}
+            label={isFromReviews ? t('places.conditions.fromReviews', { label }) : label}
+            {...badgeProps}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

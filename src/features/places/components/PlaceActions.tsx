@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { dialPhoneNumber, openDirections } from '../externalLinks';
+import type { PlaceDetail } from '../types';
+import { PlaceActionButton } from './PlaceActionButton';
+
+export function PlaceActions({ place }: { place: PlaceDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { phone } = place;
+  return (
+    <View style={styles.row}>
+      {phone ? (
+        <PlaceActionButton
+          icon="call-outline"
+          label={t('places.actions.call')}
+          onPress={() => dialPhoneNumber(phone)}
+        />
+      ) : null}
+      <PlaceActionButton
+        icon="navigate-outline"
+        label={t('places.actions.directions')}
+        onPress={() => openDirections(place)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+});

@@ -1,0 +1,30 @@
+import { Linking, Platform } from 'react-native';
+
+import { showToast } from '@/components/modal';
+import { i18n } from '@/locales/i18n';
+
+import type { PlaceSummary } from './types';
+
+/** Apple Maps on iOS. On Android, a `geo:` URI lets the user choose among their map apps. */
+function getDirectionsUrl(place: PlaceSummary): string {
+  const isExact = place.locationPrecision === 'exact';
+  const destination = isExact
+    ? `${place.lat},${place.lon}`
+    : encodeURIComponent(place.address || place.regionLabel);
+  if (Platform.OS === 'ios') return `maps://?daddr=${destination}`;
+  // Parentheses delimit the label of a geo: URI.
+  const label = encodeURIComponent(place.name.replace(/[()]/g, ' '));
+  return `geo:0,0?q=${destination}${isExact ? `(${label})` : ''}`;
+}
+
+function openExternalUrl(url: string): void {
+  Linking.openURL(url).catch(() => showToast(i18n.t('places.actions.noApp'), { isError: true }));
+}
+
+export function openDirections(place: PlaceSummary): void {
+  openExternalUrl(getDirectionsUrl(place));
+}
+
+export function dialPhoneNumber(phoneNumber: string): void {
+  openExternalUrl(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`);
+}

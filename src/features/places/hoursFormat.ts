@@ -1,0 +1,39 @@
+import { i18n } from '@/locales/i18n';
+
+import type { PlaceDetail } from './types';
+
+export const weekdays = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+
+type DaySchedule = PlaceDetail['todayHours'];
+
+/** In `hours`, a missing weekday is a day off and a null one is unknown. */
+export function getWeekdaySchedule(
+  hours: NonNullable<PlaceDetail['hours']>,
+  weekday: (typeof weekdays)[number],
+): DaySchedule {
+  return weekday in hours ? (hours[weekday] ?? 'unknown') : 'closed';
+}
+
+/** "11:00–21:00 · 쉬는 시간 15:00–17:00" */
+export function formatDaySchedule(schedule: DaySchedule): string {
+  if (schedule === 'closed') return i18n.t('places.hours.dayOff');
+  if (schedule === 'unknown') return i18n.t('places.hours.unknown');
+  const { open, close, breakStart, breakEnd } = schedule;
+  const closeText = close < open ? i18n.t('places.hours.nextDay', { time: close }) : close;
+  const range =
+    open === '00:00' && close === '24:00' ? i18n.t('places.hours.allDay') : `${open}–${closeText}`;
+  if (!breakStart) return range;
+  return `${range} · ${i18n.t('places.hours.break', { range: `${breakStart}–${breakEnd}` })}`;
+}
+
+export function formatClosureRule(rule: PlaceDetail['closureRules'][number]): string {
+  if ('holiday' in rule) {
+    return i18n.t('places.hours.holidayClosure', {
+      holiday: i18n.t(`places.hours.holidays.${rule.holiday}`),
+    });
+  }
+  return i18n.t('places.hours.monthlyClosure', {
+    week: i18n.t(`places.hours.weeks.${rule.week}`),
+    weekday: i18n.t(`places.hours.weekdays.${rule.weekday}`),
+  });
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryBoundary, StateMessage } from '@/components/common';
+import { useUserLocation } from '@/features/map/hooks/useUserLocation';
+import { PlaceRow } from '@/features/places/components/PlaceRow';
+import type { Coordinate } from '@/utils/mercator';
+
+import { useSearchQuery } from '../queries';
+
+type SearchResultsProps = {
+  text: string;
+  /** Ranks equal matches by distance when the device's position is unknown. */
+  mapCenter?: Coordinate;
+  onSelect: (placeId: string) => void;
+};
+
+export function SearchResults({ text, mapCenter, onSelect }: SearchResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const { coordinate } = useUserLocation();
+  const searchQuery = useSearchQuery(text, coordinate ?? mapCenter);
+  return (
+    <QueryBoundary query={searchQuery} errorTitle={t('search.failed')}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <StateMessage title={t('search.empty')} />
+        ) : (
+          <View>
+            {items.map((place) => (
+              <PlaceRow
+                key={place.id}
+                place={place}
+                origin={coordinate}
+                onPress={() => onSelect(place.id)}
+              />
+            ))}
+          </View>
+        )
+      }
+    </QueryBoundary>
+  );
+}

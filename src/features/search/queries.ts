@@ -1,0 +1,17 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+
+import { api, type Schemas } from '@/services/api/client';
+import type { Coordinate } from '@/utils/mercator';
+
+/** `origin` breaks ties by distance. The request holds it, so results are not written to disk. */
+export function useSearchQuery(
+  text: string,
+  origin: Coordinate | null | undefined,
+): UseQueryResult<Schemas['SearchResults'], unknown> {
+  return api.useQuery(
+    'get',
+    '/search',
+    { params: { query: { q: text, lat: origin?.lat, lon: origin?.lon } } },
+    { placeholderData: keepPreviousData, meta: { persistLimit: 0 } },
+  );
+}
