@@ -1,0 +1,95 @@
+"""The client of Open-Meteo, which distributes the four global models and CAMS air quality."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from http import HTTPStatus
+
+import httpx
+from pydantic import SecretStr
+
+from sallang.core.geography import Coordinate
+from sallang.weather.open_meteo_parsing import (
+    FIELD_BY_AIR_QUALITY_VARIABLE,
+    FIELD_BY_FORECAST_VARIABLE,
+    LocationResponse,
+    parse_air_quality_series,
+    parse_model_series,
+    parse_response,
+)
+from sallang.weather.providers import WeatherProviderError
+from sallang.weather.readings import PAST_HOUR_COUNT, FeedData, ForecastSource, Series
+
+MODEL_ID_BY_SOURCE = {
+    ForecastSource.ECMWF: "ecmwf_ifs025",
+    ForecastSource.GFS: "gfs_seamless",
+    ForecastSource.ICON: "icon_seamless",
+    ForecastSource.JMA: "jma_seamless",
+}
+# The last of 24 hours of advice can concern the following evening, and a stored forecast ages.
+FORECAST_HOUR_COUNT = 60
+MAX_ERROR_TEXT_LENGTH = 200
+
+
+@contextmanager
+def _convert_errors(url: str) -> Iterator[None]:
+    try:
+        yield
+    except (httpx.HTTPError, IndexError, ValueError) as error:
+        raise WeatherProviderError(f"GET {url} failed with {type(error).__name__}.") from None
+
+
+@dataclass(frozen=True)
+class OpenMeteoClient:
+    http_client: httpx.Client
+    forecast_base_url: str
+    air_quality_base_url: str
+    api_key: SecretStr | None
+
+    def fetch_forecasts(self, center: Coordinate) -> FeedData:
+        url = f"{self.forecast_base_url}/v1/forecast"
+        parameters = {
+            "models": ",".join(MODEL_ID_BY_SOURCE.values()),
+            "hourly": ",".join(FIELD_BY_FORECAST_VARIABLE),
+            "wind_speed_unit": "ms",
+        }
+        with _convert_errors(url):
+            response = self._fetch_response(url, center, parameters)
+            data: FeedData = {
+                source: series
+                for source, model_id in MODEL_ID_BY_SOURCE.items()
+                if (series := parse_model_series(response, model_id))
+            }
+        if not data:
+            raise WeatherProviderError(f"GET {url} has no temperature of a requested model.")
+        return data
+
+    def fetch_air_quality(self, center: Coordinate) -> Series:
+        url = f"{self.air_quality_base_url}/v1/air-quality"
+        parameters = {"hourly": ",".join(FIELD_BY_AIR_QUALITY_VARIABLE)}
+        with _convert_errors(url):
+            return parse_air_quality_series(self._fetch_response(url, center, parameters))
+
+    def _fetch_response(
+        self, url: str, center: Coordinate, parameters: dict[str, str]
+    ) -> LocationResponse:
+        response = self.http_client.get(
+            url,
+            params={
+                "latitude": center.lat,
+                "longitude": center.lon,
+                "timeformat": "unixtime",
+                "past_hours": PAST_HOUR_COUNT,
+                "forecast_hours": FORECAST_HOUR_COUNT,
+                **parameters,
+            },
+            headers={"x-api-key": self.api_key.get_secret_value()} if self.api_key else {},
+        )
+        if not response.is_success:
+            is_rate_limited = response.status_code == HTTPStatus.TOO_MANY_REQUESTS
+            raise WeatherProviderError(
+                f"GET {url} answered {response.status_code}: "
+                f"{response.text[:MAX_ERROR_TEXT_LENGTH]}",
+                is_daily_quota_exceeded=is_rate_limited and "Daily" in response.text,
+            )
+        return parse_response(response.content)

@@ -1,0 +1,144 @@
+from datetime import datetime
+
+import httpx
+import pytest
+from pydantic import SecretStr
+
+from sallang.core.geography import Coordinate
+from sallang.weather.open_meteo import OpenMeteoClient
+from sallang.weather.open_meteo_parsing import parse_model_series, parse_response
+from sallang.weather.providers import WeatherProviderError
+from sallang.weather.readings import Reading
+from tests.factories.weather import create_hour
+
+CENTER = Coordinate(lat=37.5336, lon=127.0466)
+
+
+def create_response(**columns):
+    hourly = {"time": [int(create_hour(12).timestamp())], **columns}
+    return httpx.Response(200, json={"utc_offset_seconds": 0, "hourly_units": {}, "hourly": hourly})
+
+
+@pytest.fixture
+def create_open_meteo(create_http_client):
+    def create_client(response):
+        http_client, requests = create_http_client(response)
+        client = OpenMeteoClient(
+            http_client, "https://forecast.test", "https://air.test", SecretStr("key")
+        )
+        return client, requests
+
+    return create_client
+
+
+def test_four_models_are_requested_at_once_in_metres_per_second(create_open_meteo):
+    open_meteo, requests = create_open_meteo(create_response(temperature_2m_gfs_seamless=[3]))
+
+    open_meteo.fetch_forecasts(CENTER)
+
+    (request,) = requests
+    assert request.url.params["models"] == "ecmwf_ifs025,gfs_seamless,icon_seamless,jma_seamless"
+    assert request.url.params["wind_speed_unit"] == "ms"
+
+
+def test_key_is_sent_in_a_header(create_open_meteo):
+    open_meteo, requests = create_open_meteo(create_response(pm10=[3]))
+
+    open_meteo.fetch_air_quality(CENTER)
+
+    assert (requests[0].url.host, requests[0].headers["x-api-key"]) == ("air.test", "key")
+
+
+def test_model_without_temperatures_is_left_out(create_open_meteo):
+    response = create_response(
+        temperature_2m_gfs_seamless=[None],
+        precipitation_gfs_seamless=[0],
+        temperature_2m_jma_seamless=[3],
+    )
+
+    assert list(create_open_meteo(response)[0].fetch_forecasts(CENTER)) == ["jma"]
+
+
+@pytest.mark.parametrize(
+    ("code", "expected_type"),
+    [(3, "none"), (48, "none"), (51, "rain"), (67, "rain"), (71, "snow"), (86, "snow")],
+)
+def test_weather_code_gives_the_precipitation_type(create_open_meteo, code, expected_type):
+    response = create_response(temperature_2m_gfs_seamless=[3], weather_code_gfs_seamless=[code])
+
+    data = create_open_meteo(response)[0].fetch_forecasts(CENTER)
+
+    assert data["gfs"][create_hour(12)].precipitation_type == expected_type
+
+
+@pytest.mark.parametrize(
+    "response",
+    [
+        httpx.Response(400, json={"error": True, "reason": "Invalid model"}),
+        httpx.Response(200, content=b'{"latitude":37.5,"hourly":{"time":[17'),
+        httpx.Response(200, json=[]),
+        create_response(temperature_2m_gfs_seamless=[1, 2]),
+        httpx.ConnectTimeout("timeout"),
+    ],
+)
+def test_unusable_response_is_a_failure(create_open_meteo, response):
+    with pytest.raises(WeatherProviderError):
+        create_open_meteo(response)[0].fetch_forecasts(CENTER)
+
+
+@pytest.mark.parametrize(("period", "is_daily"), [("Daily", True), ("Minutely", False)])
+def test_only_the_daily_limit_reports_the_daily_quota(create_open_meteo, period, is_daily):
+    body = {"error": True, "reason": f"{period} API request limit exceeded."}
+
+    with pytest.raises(WeatherProviderError) as failure:
+        create_open_meteo(httpx.Response(429, json=body))[0].fetch_forecasts(CENTER)
+
+    assert failure.value.is_daily_quota_exceeded is is_daily
+
+
+def test_recorded_models_are_read_by_suffix(create_open_meteo, load_recording):
+    open_meteo, _ = create_open_meteo(load_recording("open_meteo_multi_model_berlin.json"))
+
+    data = open_meteo.fetch_forecasts(CENTER)
+
+    first_hour = datetime.fromisoformat("2026-10-01T00:00+02:00")
+    temperatures = {source: series[first_hour].temperature for source, series in data.items()}
+    assert temperatures == {"ecmwf": 16.6, "gfs": 17.5, "icon": 17.3}
+
+
+def test_recorded_local_times_take_the_response_offset(create_open_meteo, load_recording):
+    open_meteo, _ = create_open_meteo(load_recording("open_meteo_multi_model_current_zurich.json"))
+
+    reading = open_meteo.fetch_forecasts(CENTER)["gfs"][datetime.fromisoformat("2026-10-03T11:00Z")]
+
+    assert (reading.temperature, reading.sky) == (20.9, "overcast")
+
+
+def test_recorded_jma_has_no_probability_and_converted_wind(load_recording):
+    response = parse_response(load_recording("open_meteo_jma_two_locations_japan.json").content)
+
+    series = parse_model_series(response, "jma_msm")
+
+    assert series[datetime.fromisoformat("2026-09-10T00:00+09:00")] == Reading(
+        temperature=27.7,
+        wind_speed=15.5 / 3.6,
+        precipitation=0,
+        precipitation_type="none",
+        sky="clear",
+        weather_code=1,
+    )
+
+
+def test_recorded_columns_without_a_suffix_belong_to_no_source(create_open_meteo, load_recording):
+    open_meteo, _ = create_open_meteo(load_recording("open_meteo_one_model_covering.json"))
+
+    with pytest.raises(WeatherProviderError, match="no temperature of a requested model"):
+        open_meteo.fetch_forecasts(CENTER)
+
+
+def test_recorded_air_quality_is_read(create_open_meteo, load_recording):
+    open_meteo, _ = create_open_meteo(load_recording("open_meteo_air_quality_netherlands.json"))
+
+    series = open_meteo.fetch_air_quality(CENTER)
+
+    assert series[datetime.fromisoformat("2026-10-02T22:00Z")] == Reading(pm10=25.1, pm2_5=20.5)
