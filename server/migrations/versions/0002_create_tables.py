@@ -214,6 +214,44 @@ def upgrade() -> None:
         postgresql_using="gist",
     )
     op.create_table(
+        "weather_cell_feeds",
+        sa.Column("cell_x", sa.Integer(), nullable=False),
+        sa.Column("cell_y", sa.Integer(), nullable=False),
+        sa.Column(
+            "feed",
+            sa.Enum(
+                "kma_forecast",
+                "kma_observation",
+                "kma_nowcast",
+                "global_models",
+                "air_quality",
+                name="feed",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payload", sa.Text(), nullable=True),
+        sa.Column("fetched_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_fetching", sa.Boolean(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("cell_x", "cell_y", "feed", name=op.f("pk_weather_cell_feeds")),
+    )
+    op.create_table(
+        "weather_provider_usage",
+        sa.Column(
+            "provider",
+            sa.Enum("kma", "open_meteo", name="provider", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("call_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("provider", "day", name=op.f("pk_weather_provider_usage")),
+    )
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -689,6 +727,8 @@ def downgrade() -> None:
     op.drop_table("flags")
     op.drop_table("credentials")
     op.drop_table("blocks")
+    op.drop_table("weather_provider_usage")
+    op.drop_table("weather_cell_feeds")
     op.drop_table("users")
     op.drop_table("stations")
     op.drop_table("regions")

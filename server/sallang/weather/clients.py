@@ -12,7 +12,7 @@ def create_kma_client(settings: Settings) -> KmaClient:
     return KmaClient(
         httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS),
         settings.kma_base_url,
-        settings.kma_service_key,
+        settings.data_portal_service_key,
     )
 
 

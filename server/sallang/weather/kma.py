@@ -72,7 +72,7 @@ class KmaClient:
 
     def _fetch_page(self, operation: str, cell: GridCell, base_time: datetime) -> DataPortalPage:
         if self.service_key is None:
-            raise WeatherProviderError("KMA_SERVICE_KEY is not set.")
+            raise WeatherProviderError("DATA_PORTAL_SERVICE_KEY is not set.")
         parameters: dict[str, str | int] = {
             "dataType": "JSON",
             "pageNo": 1,

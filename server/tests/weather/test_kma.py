@@ -103,7 +103,7 @@ def test_code_22_reports_the_daily_quota(create_kma):
 def test_missing_key_names_its_setting(create_http_client):
     kma = KmaClient(create_http_client()[0], "https://kma.test", service_key=None)
 
-    with pytest.raises(WeatherProviderError, match="KMA_SERVICE_KEY"):
+    with pytest.raises(WeatherProviderError, match="DATA_PORTAL_SERVICE_KEY"):
         kma.fetch_forecast(SEOUL_CELL, create_hour(12))
 
 
