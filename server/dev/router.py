@@ -8,6 +8,7 @@ from fastapi import APIRouter, Depends, Request
 from dev.push_router import router as push_router
 from dev.seeds.accounts import DEMO_ACCOUNTS, DemoAccount
 from dev.services import StandIns
+from dev.weather_router import router as weather_router
 from sallang.context import Context
 from sallang.core.errors import ForbiddenError, NotFoundError
 from sallang.core.pagination import Page
@@ -26,6 +27,7 @@ async def require_loopback_client(request: Request) -> None:
 
 router = APIRouter(prefix="/dev", dependencies=[Depends(require_loopback_client)])
 router.include_router(push_router)
+router.include_router(weather_router)
 
 
 class ClockUpdate(ApiModel):

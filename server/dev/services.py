@@ -9,12 +9,15 @@ from dev.clock import AdjustableClock
 from dev.place_sources import StoredOfficialList, StoredPermitRegister
 from dev.push_sender import FakePushSender
 from dev.settings import DevSettings
+from dev.weather import FakeWeatherProvider
 from sallang.services import Services
 
 
 @dataclass(frozen=True)
 class DevServices(Services):
     clock: AdjustableClock
+    kma_provider: FakeWeatherProvider
+    global_model_provider: FakeWeatherProvider
     push_sender: FakePushSender
 
 
@@ -25,6 +28,8 @@ def create_dev_services(settings: DevSettings) -> DevServices:
         push_sender=FakePushSender(),
         official_list_source=StoredOfficialList(settings.data_directory),
         permit_register=StoredPermitRegister(settings.data_directory),
+        kma_provider=FakeWeatherProvider(clock),
+        global_model_provider=FakeWeatherProvider(clock),
     )
 
 

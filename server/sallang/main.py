@@ -10,6 +10,7 @@ from sallang.imports.mfds.list_client import MfdsClient
 from sallang.imports.mfds.permit_client import create_permit_register
 from sallang.push.gateways import GatewayPushSender, create_push_gateways
 from sallang.services import Services
+from sallang.weather.clients import create_kma_client, create_open_meteo_client
 
 try:
     settings = Settings()
@@ -26,5 +27,7 @@ app = create_app(
         push_sender=GatewayPushSender(push_gateways),
         official_list_source=MfdsClient(),
         permit_register=create_permit_register(settings.data_portal_service_key),
+        kma_provider=create_kma_client(settings),
+        global_model_provider=create_open_meteo_client(settings),
     ),
 )

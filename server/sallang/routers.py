@@ -8,6 +8,7 @@ from sallang.regions.router import router as regions_router
 from sallang.saved_places.router import router as saved_places_router
 from sallang.search.router import router as search_router
 from sallang.tiles.router import router as tiles_router
+from sallang.weather.router import router as weather_router
 
 ROUTERS = [
     accounts_router,
@@ -18,4 +19,5 @@ ROUTERS = [
     tiles_router,
     media_router,
     notifications_router,
+    weather_router,
 ]

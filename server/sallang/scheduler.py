@@ -14,6 +14,7 @@ from sallang.core.rate_limits import delete_expired_counters
 from sallang.imports.jobs import import_official_list
 from sallang.media.service import delete_unused_media
 from sallang.notifications.delivery import deliver_notifications, prune_notifications
+from sallang.weather.refresh import prune_forecasts, refresh_forecasts
 
 # Each running job holds the connection of its claim besides the one that it works on.
 MAX_CONCURRENT_JOBS = 4
@@ -44,6 +45,8 @@ JOBS = [
     Job(prune_rate_limit_counters, create_trigger(minute=17)),
     Job(delete_unused_media, create_trigger(minute="*/5")),
     Job(prune_notifications, create_trigger(hour=4, minute=40)),
+    Job(refresh_forecasts, create_trigger(minute="*/2")),
+    Job(prune_forecasts, create_trigger(hour=3, minute=41)),
 ]
 
 # These run in every process at once, and share their work through row locks.

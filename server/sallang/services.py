@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from sallang.core.clock import Clock
 from sallang.imports.sources import OfficialListSource, PermitRegister
 from sallang.push.sender import PushSender
+from sallang.weather.providers import GlobalModelProvider, KmaProvider
 
 
 @dataclass(frozen=True)
@@ -14,3 +15,5 @@ class Services:
     official_list_source: OfficialListSource
     # None without DATA_PORTAL_SERVICE_KEY.
     permit_register: PermitRegister | None
+    kma_provider: KmaProvider
+    global_model_provider: GlobalModelProvider

@@ -34,6 +34,12 @@ class Settings(DatabaseSettings, DataPortalSettings):
     fcm_service_account_file: FilePath | None = None
     flyer_font_file: FilePath | None = None
     rate_limit_multiplier: int = Field(default=1, ge=1)
+    kma_base_url: str = "https://apis.data.go.kr/1360000/VilageFcstInfoService_2.0"
+    kma_daily_call_limit: int = Field(default=10_000, ge=10)
+    open_meteo_forecast_base_url: str = "https://api.open-meteo.com"
+    open_meteo_air_quality_base_url: str = "https://air-quality-api.open-meteo.com"
+    open_meteo_api_key: SecretStr | None = None
+    open_meteo_daily_call_limit: int = Field(default=10_000, ge=10)
 
 
 def describe_settings_error(error: ValidationError) -> str:
