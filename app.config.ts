@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFF8DE' },
   },
   plugins: [
@@ -36,6 +37,7 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4462D0' }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     '@react-native-community/datetimepicker',
   ],

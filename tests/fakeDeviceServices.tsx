@@ -7,6 +7,7 @@ import type { PermissionStatus } from '@/services/device/permissions';
 import type { SecureStorage } from '@/services/device/secureStorage';
 
 import { FakeMapView } from './FakeMapView';
+import { createFakeNotifications } from './fakeNotifications';
 
 export const SEONGSU = { lat: 37.5446, lon: 127.0559 };
 
@@ -34,6 +35,7 @@ export function createFakeDeviceServices(): DeviceServices {
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
     location: createFakeLocation(),
     MapView: FakeMapView,
+    notifications: createFakeNotifications(),
     SafeAreaProvider,
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

@@ -3,6 +3,7 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserLocation } from './browserLocation';
+import { browserNotifications } from './browserNotifications';
 import { BrowserSafeAreaProvider } from './BrowserSafeAreaProvider';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSharing } from './browserSharing';
@@ -13,6 +14,7 @@ export const browserServices: DeviceServices = {
   DateTimePicker: BrowserDateTimePicker,
   location: browserLocation,
   MapView: LeafletMapView,
+  notifications: browserNotifications,
   SafeAreaProvider: BrowserSafeAreaProvider,
   secureStorage: browserSecureStorage,
   sharing: browserSharing,

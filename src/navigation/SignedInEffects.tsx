@@ -1,7 +1,9 @@
 import { useLanguageSync } from '@/features/account/hooks/useLanguageSync';
+import { usePushNotifications } from '@/features/notifications/hooks/usePushNotifications';
 
 /** Runs the features' hooks that last for the whole session, inside the navigation container. */
 export function SignedInEffects(): null {
   useLanguageSync();
+  usePushNotifications();
   return null;
 }

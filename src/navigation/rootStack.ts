@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { AuthParamList } from './AuthNavigator';
 import { accountRoutes } from './routes/accountRoutes';
 import { legalRoutes } from './routes/legalRoutes';
+import { notificationRoutes } from './routes/notificationRoutes';
 import { placeRoutes } from './routes/placeRoutes';
 import { tabs } from './tabs';
 
@@ -13,6 +14,7 @@ export const rootStack = createNativeStackNavigator({
     Tabs: tabs,
     ...accountRoutes,
     ...legalRoutes,
+    ...notificationRoutes,
     ...placeRoutes,
   },
 });

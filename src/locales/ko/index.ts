@@ -4,5 +4,6 @@ export { common } from './common';
 export { components } from './components';
 export { legal } from './legal';
 export { map } from './map';
+export { notifications } from './notifications';
 export { places } from './places';
 export { search } from './search';

@@ -4,6 +4,7 @@ import type { ConnectivityService } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map/mapView';
+import type { NotificationService } from './notifications';
 import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
 
@@ -13,6 +14,7 @@ export type DeviceServices = {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
+  notifications: NotificationService;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   secureStorage: SecureStorage;
   sharing: SharingService;

@@ -23,6 +23,11 @@ export function MyScreen(): ReactElement {
         />
       </MenuSection>
       <MenuSection title={t('account.sections.settings')}>
+        <ListRow
+          icon="notifications"
+          title={t('notifications.settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
         <LanguageRow />
       </MenuSection>
       <MenuSection title={t('account.sections.about')}>

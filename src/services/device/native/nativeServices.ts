@@ -5,6 +5,7 @@ import { NativeMapView } from '../map/NativeMapView';
 import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeLocation } from './nativeLocation';
+import { nativeNotifications } from './nativeNotifications';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSharing } from './nativeSharing';
 
@@ -13,6 +14,7 @@ export const nativeServices: DeviceServices = {
   DateTimePicker: NativeDateTimePicker,
   location: nativeLocation,
   MapView: NativeMapView,
+  notifications: nativeNotifications,
   SafeAreaProvider,
   secureStorage: nativeSecureStorage,
   sharing: nativeSharing,
