@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import mapValues from 'lodash/mapValues';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,7 +35,11 @@ export function usePushNotifications(): void {
 
   useEffect(() => {
     void notifications.configure({
-      ...mapValues(t('notifications.groups', { returnObjects: true }), 'title'),
+      lost_dog_alerts: t('notifications.groups.lost_dog_alerts.title'),
+      lost_report_updates: t('notifications.groups.lost_report_updates.title'),
+      comments: t('notifications.groups.comments.title'),
+      shop: t('notifications.groups.shop.title'),
+      moderation: t('notifications.groups.moderation.title'),
       reminders: t('notifications.remindersChannel'),
     });
   }, [notifications, t]);
