@@ -70,6 +70,13 @@ const images = [
     960,
     `width: 1024px; height: 1024px; border-radius: 50%; background: ${colors.cream}`,
   ),
+  // Android draws only the alpha channel of a notification icon.
+  {
+    path: 'assets/notification-icon',
+    size: 96,
+    scales: [1],
+    html: `<div style="font: 88px/1 Icons; color: white">${String.fromCodePoint(glyphs.paw)}</div>`,
+  },
   ...Object.entries(categoryIcons).flatMap(([category, icon]) => {
     const color = colors[category];
     return [
