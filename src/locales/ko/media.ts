@@ -1,0 +1,25 @@
+export const media = {
+  photos: '사진',
+  photo: '사진 {{number}}',
+  addPhoto: '사진 추가',
+  viewPhoto: '사진 {{number}} 크게 보기',
+  removePhoto: '사진 {{number}} 빼기',
+  sources: { library: '앨범에서 고르기', camera: '사진 찍기' },
+  allowSource: { library: '설정에서 사진 접근 허용하기', camera: '설정에서 카메라 허용하기' },
+  deniedHints: {
+    all: '사진을 올리려면 카메라나 사진 접근을 허용해 주세요',
+    camera: '카메라가 허용되지 않아 앨범에서만 고를 수 있어요',
+    library: '사진 접근이 허용되지 않아 카메라로만 찍을 수 있어요',
+  },
+  progress: '사진을 올리고 있어요 · {{uploadedCount}}/{{totalCount}}',
+  uploadFailed: '사진을 올리지 못했어요',
+  pickFailed: '사진을 가져오지 못했어요',
+  loadFailed: '사진을 불러오지 못했어요',
+  waitForUploads: '사진을 다 올릴 때까지 잠시 기다려 주세요',
+  resolveFailedUploads: '올리지 못한 사진을 다시 시도하거나 빼 주세요',
+  apiErrors: {
+    invalid_image: '읽을 수 없는 파일이에요. 다른 사진을 골라 주세요.',
+    image_too_large: '사진이 너무 커요. 5천만 화소까지 올릴 수 있어요.',
+    invalid_photo: '보관 기간이 지난 사진이 있어요. 빼고 다시 추가해 주세요.',
+  },
+};
