@@ -39,6 +39,14 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4462D0' }],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: '후기와 기록에 올릴 사진을 고를 때 사용해요.',
+        cameraPermission: '후기와 기록에 올릴 사진을 찍을 때 카메라를 사용해요.',
+        microphonePermission: false,
+      },
+    ],
     '@react-native-community/datetimepicker',
   ],
 };

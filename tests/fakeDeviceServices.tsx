@@ -8,6 +8,7 @@ import type { SecureStorage } from '@/services/device/secureStorage';
 
 import { FakeMapView } from './FakeMapView';
 import { createFakeNotifications } from './fakeNotifications';
+import { createFakePhotos } from './fakePhotos';
 
 export const SEONGSU = { lat: 37.5446, lon: 127.0559 };
 
@@ -36,6 +37,7 @@ export function createFakeDeviceServices(): DeviceServices {
     location: createFakeLocation(),
     MapView: FakeMapView,
     notifications: createFakeNotifications(),
+    photos: createFakePhotos(),
     SafeAreaProvider,
     secureStorage: createFakeSecureStorage(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },

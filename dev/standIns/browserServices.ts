@@ -4,6 +4,7 @@ import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserLocation } from './browserLocation';
 import { browserNotifications } from './browserNotifications';
+import { browserPhotos } from './browserPhotos';
 import { BrowserSafeAreaProvider } from './BrowserSafeAreaProvider';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserSharing } from './browserSharing';
@@ -15,6 +16,7 @@ export const browserServices: DeviceServices = {
   location: browserLocation,
   MapView: LeafletMapView,
   notifications: browserNotifications,
+  photos: browserPhotos,
   SafeAreaProvider: BrowserSafeAreaProvider,
   secureStorage: browserSecureStorage,
   sharing: browserSharing,

@@ -4,6 +4,7 @@ export { common } from './common';
 export { components } from './components';
 export { legal } from './legal';
 export { map } from './map';
+export { media } from './media';
 export { notifications } from './notifications';
 export { places } from './places';
 export { search } from './search';

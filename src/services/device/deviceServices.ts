@@ -5,6 +5,7 @@ import type { DateTimePickerProps } from './dateTimePicker';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map/mapView';
 import type { NotificationService } from './notifications';
+import type { PhotoService } from './photos';
 import type { SecureStorage } from './secureStorage';
 import type { SharingService } from './sharing';
 
@@ -15,6 +16,7 @@ export type DeviceServices = {
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
   notifications: NotificationService;
+  photos: PhotoService;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
   secureStorage: SecureStorage;
   sharing: SharingService;

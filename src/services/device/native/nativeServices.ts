@@ -6,6 +6,7 @@ import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeLocation } from './nativeLocation';
 import { nativeNotifications } from './nativeNotifications';
+import { nativePhotos } from './nativePhotos';
 import { nativeSecureStorage } from './nativeSecureStorage';
 import { nativeSharing } from './nativeSharing';
 
@@ -15,6 +16,7 @@ export const nativeServices: DeviceServices = {
   location: nativeLocation,
   MapView: NativeMapView,
   notifications: nativeNotifications,
+  photos: nativePhotos,
   SafeAreaProvider,
   secureStorage: nativeSecureStorage,
   sharing: nativeSharing,
