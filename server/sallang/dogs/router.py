@@ -1,0 +1,131 @@
+import uuid
+from datetime import timedelta
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Path, Query
+
+from sallang.accounts.authentication import CurrentUser, limit_per_user
+from sallang.core.clock import CurrentTime
+from sallang.core.database import DatabaseSession
+from sallang.core.pagination import Page, Pagination
+from sallang.core.rate_limits import RateLimit, limit_per_address
+from sallang.dogs import care_team, invites, service
+from sallang.dogs.schemas import (
+    DogCreation,
+    DogFields,
+    DogResponse,
+    InviteAcceptance,
+    InviteCreation,
+    InviteResponse,
+    MemberResponse,
+    OwnershipTransfer,
+)
+
+INVITE_CREATION_LIMIT = RateLimit("invite_creation", 30, timedelta(days=1))
+INVITE_GUESS_USER_LIMIT = RateLimit("invite_guess_per_user", 10, timedelta(hours=1))
+INVITE_GUESS_ADDRESS_LIMIT = RateLimit("invite_guess_per_address", 60, timedelta(hours=1))
+
+DogId = Annotated[uuid.UUID, Path(alias="dogId")]
+DogIdFilter = Annotated[uuid.UUID | None, Query(alias="dogId")]
+
+router = APIRouter(tags=["dogs"])
+
+
+@router.get("/dogs")
+def list_dogs(user: CurrentUser, session: DatabaseSession) -> Page[DogResponse]:
+    """List every dog whose care team the user is in, on one page."""
+    return Page(items=service.list_dogs(session, user.id), next_cursor=None)
+
+
+@router.post("/dogs", status_code=HTTPStatus.CREATED)
+def create_dog(
+    body: DogCreation, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
+) -> DogResponse:
+    return service.create_dog(session, user.id, body, current_time)
+
+
+@router.put("/dogs/{dogId}")
+def update_dog(
+    dog_id: DogId,
+    body: DogFields,
+    user: CurrentUser,
+    session: DatabaseSession,
+    current_time: CurrentTime,
+) -> DogResponse:
+    return service.update_dog(session, dog_id, user.id, body, current_time)
+
+
+@router.delete("/dogs/{dogId}", status_code=HTTPStatus.NO_CONTENT)
+def delete_dog(dog_id: DogId, user: CurrentUser, session: DatabaseSession) -> None:
+    """Delete the dog with its log, medications and visits, for the whole team."""
+    service.delete_dog(session, dog_id, user.id)
+
+
+@router.get("/dogs/{dogId}/members")
+def list_members(
+    dog_id: DogId, user: CurrentUser, session: DatabaseSession
+) -> Page[MemberResponse]:
+    return Page(items=care_team.list_members(session, dog_id, user.id), next_cursor=None)
+
+
+@router.delete("/dogs/{dogId}/members/{userId}", status_code=HTTPStatus.NO_CONTENT)
+def remove_member(
+    dog_id: DogId,
+    member_id: Annotated[uuid.UUID, Path(alias="userId")],
+    user: CurrentUser,
+    session: DatabaseSession,
+) -> None:
+    """Remove a carer, or leave the team when `userId` is the requesting user."""
+    care_team.remove_member(session, dog_id, user.id, member_id)
+
+
+@router.put("/dogs/{dogId}/owner", status_code=HTTPStatus.NO_CONTENT)
+def transfer_ownership(
+    dog_id: DogId, body: OwnershipTransfer, user: CurrentUser, session: DatabaseSession
+) -> None:
+    """Pass the dog to another member, which revokes its unused codes."""
+    care_team.transfer_ownership(session, dog_id, user.id, body.user_id)
+
+
+@router.get("/invites")
+def list_sent_invites(
+    user: CurrentUser,
+    session: DatabaseSession,
+    page_request: Pagination,
+    current_time: CurrentTime,
+    dog_id: DogIdFilter = None,
+) -> Page[InviteResponse]:
+    return invites.list_sent_invites(session, user.id, dog_id, page_request, current_time)
+
+
+@router.post(
+    "/invites", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(INVITE_CREATION_LIMIT)]
+)
+def create_invite(
+    body: InviteCreation, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
+) -> InviteResponse:
+    return invites.create_invite(session, user.id, body, current_time)
+
+
+@router.post(
+    "/invites/accept",
+    dependencies=[
+        limit_per_user(INVITE_GUESS_USER_LIMIT),
+        limit_per_address(INVITE_GUESS_ADDRESS_LIMIT),
+    ],
+)
+def accept_invite(
+    body: InviteAcceptance, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
+) -> DogResponse:
+    dog_id = invites.accept_invite(session, user.id, body.code, current_time)
+    return service.get_dog(session, dog_id, user.id)
+
+
+@router.delete("/invites/{inviteId}", status_code=HTTPStatus.NO_CONTENT)
+def revoke_invite(
+    invite_id: Annotated[uuid.UUID, Path(alias="inviteId")],
+    user: CurrentUser,
+    session: DatabaseSession,
+) -> None:
+    invites.revoke_invite(session, invite_id, user.id)

@@ -1,0 +1,106 @@
+"""Dog profiles."""
+
+import uuid
+from datetime import datetime
+from typing import Any
+
+from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy.orm import Session, aliased
+
+from sallang.core.clock import to_seoul_date
+from sallang.core.errors import ConflictError, FieldError
+from sallang.core.idempotency import insert_once
+from sallang.dogs.membership import (
+    create_dog_not_found_error,
+    lock_care_team,
+    require_member,
+    require_owner,
+)
+from sallang.dogs.models import CareMember, CareRole, Dog
+from sallang.dogs.schemas import DogCreation, DogFields, DogResponse
+from sallang.places.admission import WEIGHT_RANGES_KG, DogSize
+
+MAX_DOGS_PER_USER = 20
+
+Teammate = aliased(CareMember)
+SELECT_DOGS = (
+    select(
+        Dog.__table__,
+        CareMember.role,
+        select(func.count())
+        .where(Teammate.dog_id == Dog.id)
+        .scalar_subquery()
+        .label("member_count"),
+    )
+    .join(CareMember)
+    .where(CareMember.user_id == bindparam("user_id"))
+    .order_by(CareMember.joined_at, Dog.id)
+)
+SELECT_DOG = SELECT_DOGS.where(Dog.id == bindparam("dog_id"))
+
+
+def list_dogs(session: Session, user_id: uuid.UUID) -> list[DogResponse]:
+    rows = session.connection().execute(SELECT_DOGS, {"user_id": user_id})
+    return [DogResponse.model_validate(row) for row in rows]
+
+
+def get_dog(session: Session, dog_id: uuid.UUID, user_id: uuid.UUID) -> DogResponse:
+    row = session.execute(SELECT_DOG, {"user_id": user_id, "dog_id": dog_id}).first()
+    if row is None:
+        raise create_dog_not_found_error(dog_id)
+    return DogResponse.model_validate(row)
+
+
+def get_size_class(weight_kg: float) -> DogSize:
+    return next(size for size, (_, upper_kg) in WEIGHT_RANGES_KG.items() if weight_kg < upper_kg)
+
+
+def to_dog_columns(fields: DogFields, current_time: datetime) -> dict[str, Any]:
+    if fields.birthday is not None and fields.birthday > to_seoul_date(current_time):
+        raise FieldError("birthday", "birthday_in_future", "birthday must not be after today.")
+    return fields.model_dump(by_alias=False) | {
+        "size": fields.size if fields.weight_kg is None else get_size_class(fields.weight_kg),
+        "breed": fields.breed or None,
+    }
+
+
+def add_member(
+    session: Session, dog_id: uuid.UUID, user_id: uuid.UUID, role: CareRole, current_time: datetime
+) -> None:
+    dog_count = session.scalar(select(func.count()).where(CareMember.user_id == user_id)) or 0
+    if dog_count >= MAX_DOGS_PER_USER:
+        raise ConflictError("dog_limit_reached", f"A user has at most {MAX_DOGS_PER_USER} dogs.")
+    session.add(CareMember(dog_id=dog_id, user_id=user_id, role=role, joined_at=current_time))
+
+
+def create_dog(
+    session: Session, user_id: uuid.UUID, creation: DogCreation, current_time: datetime
+) -> DogResponse:
+    values = to_dog_columns(creation, current_time)
+    values |= {"created_by": user_id, "created_at": current_time}
+    dog, is_created = insert_once(session, Dog, values, owner_column="created_by")
+    if is_created:
+        add_member(session, dog.id, user_id, CareRole.OWNER, current_time)
+    return get_dog(session, dog.id, user_id)
+
+
+def update_dog(
+    session: Session,
+    dog_id: uuid.UUID,
+    user_id: uuid.UUID,
+    fields: DogFields,
+    current_time: datetime,
+) -> DogResponse:
+    lock_care_team(session, dog_id)
+    require_member(session, dog_id, user_id)
+    dog = session.get_one(Dog, dog_id)
+    for column, value in to_dog_columns(fields, current_time).items():
+        setattr(dog, column, value)
+    session.flush()
+    return get_dog(session, dog_id, user_id)
+
+
+def delete_dog(session: Session, dog_id: uuid.UUID, user_id: uuid.UUID) -> None:
+    lock_care_team(session, dog_id)
+    require_owner(session, dog_id, user_id)
+    session.execute(delete(Dog).where(Dog.id == dog_id))
