@@ -1,9 +1,8 @@
 import uuid
 from datetime import timedelta
 from http import HTTPStatus
-from typing import Annotated
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter
 
 from sallang.accounts.authentication import CurrentUser, limit_per_user
 from sallang.core.clock import CurrentTime
@@ -14,6 +13,7 @@ from sallang.dogs import care_team, invites, service
 from sallang.dogs.schemas import (
     DogCreation,
     DogFields,
+    DogIdFilter,
     DogResponse,
     InviteAcceptance,
     InviteCreation,
@@ -26,8 +26,6 @@ INVITE_CREATION_LIMIT = RateLimit("invite_creation", 30, timedelta(days=1))
 INVITE_GUESS_USER_LIMIT = RateLimit("invite_guess_per_user", 10, timedelta(hours=1))
 INVITE_GUESS_ADDRESS_LIMIT = RateLimit("invite_guess_per_address", 60, timedelta(hours=1))
 
-DogId = Annotated[uuid.UUID, Path(alias="dogId")]
-DogIdFilter = Annotated[uuid.UUID | None, Query(alias="dogId")]
 
 router = APIRouter(tags=["dogs"])
 
@@ -45,9 +43,9 @@ def create_dog(
     return service.create_dog(session, user.id, body, current_time)
 
 
-@router.put("/dogs/{dogId}")
+@router.put("/dogs/{dog_id}")
 def update_dog(
-    dog_id: DogId,
+    dog_id: uuid.UUID,
     body: DogFields,
     user: CurrentUser,
     session: DatabaseSession,
@@ -56,33 +54,33 @@ def update_dog(
     return service.update_dog(session, dog_id, user.id, body, current_time)
 
 
-@router.delete("/dogs/{dogId}", status_code=HTTPStatus.NO_CONTENT)
-def delete_dog(dog_id: DogId, user: CurrentUser, session: DatabaseSession) -> None:
+@router.delete("/dogs/{dog_id}", status_code=HTTPStatus.NO_CONTENT)
+def delete_dog(dog_id: uuid.UUID, user: CurrentUser, session: DatabaseSession) -> None:
     """Delete the dog with its log, medications and visits, for the whole team."""
-    service.delete_dog(session, dog_id, user.id)
+    service.delete_owned_dog(session, dog_id, user.id)
 
 
-@router.get("/dogs/{dogId}/members")
+@router.get("/dogs/{dog_id}/members")
 def list_members(
-    dog_id: DogId, user: CurrentUser, session: DatabaseSession
+    dog_id: uuid.UUID, user: CurrentUser, session: DatabaseSession
 ) -> Page[MemberResponse]:
     return Page(items=care_team.list_members(session, dog_id, user.id), next_cursor=None)
 
 
-@router.delete("/dogs/{dogId}/members/{userId}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/dogs/{dog_id}/members/{member_id}", status_code=HTTPStatus.NO_CONTENT)
 def remove_member(
-    dog_id: DogId,
-    member_id: Annotated[uuid.UUID, Path(alias="userId")],
+    dog_id: uuid.UUID,
+    member_id: uuid.UUID,
     user: CurrentUser,
     session: DatabaseSession,
 ) -> None:
-    """Remove a carer, or leave the team when `userId` is the requesting user."""
+    """Remove a carer, or leave the team when `member_id` is the requesting user."""
     care_team.remove_member(session, dog_id, user.id, member_id)
 
 
-@router.put("/dogs/{dogId}/owner", status_code=HTTPStatus.NO_CONTENT)
+@router.put("/dogs/{dog_id}/owner", status_code=HTTPStatus.NO_CONTENT)
 def transfer_ownership(
-    dog_id: DogId, body: OwnershipTransfer, user: CurrentUser, session: DatabaseSession
+    dog_id: uuid.UUID, body: OwnershipTransfer, user: CurrentUser, session: DatabaseSession
 ) -> None:
     """Pass the dog to another member, which revokes its unused codes."""
     care_team.transfer_ownership(session, dog_id, user.id, body.user_id)
@@ -122,9 +120,9 @@ def accept_invite(
     return service.get_dog(session, dog_id, user.id)
 
 
-@router.delete("/invites/{inviteId}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/invites/{invite_id}", status_code=HTTPStatus.NO_CONTENT)
 def revoke_invite(
-    invite_id: Annotated[uuid.UUID, Path(alias="inviteId")],
+    invite_id: uuid.UUID,
     user: CurrentUser,
     session: DatabaseSession,
 ) -> None:

@@ -4,12 +4,14 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated
 
+from fastapi import Query
 from pydantic import AfterValidator, Field
 
 from sallang.core.idempotency import CreationRequest
 from sallang.core.schemas import ApiModel, RequestDate
 from sallang.core.text import limit_text
 from sallang.dogs.models import CareRole
+from sallang.media.schemas import PhotoUrl
 from sallang.places.admission import DogSize
 from sallang.places.dog_admission import WEIGHT_DECIMAL_PLACES
 
@@ -24,9 +26,9 @@ def normalize_invite_code(code: str) -> str:
 
 
 DogName = Annotated[str, limit_text(1, 20)]
+DogIdFilter = Annotated[uuid.UUID | None, Query(alias="dogId")]
 Breed = Annotated[str, limit_text(0, 30)]
 WeightKg = Annotated[float, Field(ge=0.1, le=120), AfterValidator(round_weight)]
-PhotoUrl = Annotated[str, limit_text(1, 500)]
 
 
 class DogFields(ApiModel):

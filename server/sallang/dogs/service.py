@@ -7,6 +7,7 @@ from typing import Any
 from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session, aliased
 
+from sallang.care_log.models import LogEntry
 from sallang.core.clock import to_seoul_date
 from sallang.core.errors import ConflictError, FieldError
 from sallang.core.idempotency import insert_once
@@ -18,6 +19,7 @@ from sallang.dogs.membership import (
 )
 from sallang.dogs.models import CareMember, CareRole, Dog
 from sallang.dogs.schemas import DogCreation, DogFields, DogResponse
+from sallang.media.service import attach_media, release_media
 from sallang.places.admission import WEIGHT_RANGES_KG, DogSize
 
 MAX_DOGS_PER_USER = 20
@@ -81,6 +83,8 @@ def create_dog(
     dog, is_created = insert_once(session, Dog, values, owner_column="created_by")
     if is_created:
         add_member(session, dog.id, user_id, CareRole.OWNER, current_time)
+        attach_media(session, user_id, [dog.photo_url], field="photoUrl")
+        session.flush()
     return get_dog(session, dog.id, user_id)
 
 
@@ -94,13 +98,25 @@ def update_dog(
     lock_care_team(session, dog_id)
     require_member(session, dog_id, user_id)
     dog = session.get_one(Dog, dog_id)
+    attach_media(
+        session, user_id, [fields.photo_url], previous_urls=[dog.photo_url], field="photoUrl"
+    )
     for column, value in to_dog_columns(fields, current_time).items():
         setattr(dog, column, value)
     session.flush()
     return get_dog(session, dog_id, user_id)
 
 
-def delete_dog(session: Session, dog_id: uuid.UUID, user_id: uuid.UUID) -> None:
+def delete_dog(session: Session, dog_id: uuid.UUID) -> None:
+    """Delete the dog with all its data and photos. The caller checks the user's permission."""
+    log_photo_urls = session.scalars(
+        select(LogEntry.photo_url).where(LogEntry.dog_id == dog_id, LogEntry.photo_url.is_not(None))
+    ).all()
+    photo_url = session.scalar(delete(Dog).where(Dog.id == dog_id).returning(Dog.photo_url))
+    release_media(session, [photo_url, *log_photo_urls])
+
+
+def delete_owned_dog(session: Session, dog_id: uuid.UUID, user_id: uuid.UUID) -> None:
     lock_care_team(session, dog_id)
     require_owner(session, dog_id, user_id)
-    session.execute(delete(Dog).where(Dog.id == dog_id))
+    delete_dog(session, dog_id)

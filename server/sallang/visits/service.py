@@ -1,0 +1,71 @@
+"""Visits, which count once per place, dog and day."""
+
+import uuid
+from datetime import datetime
+
+from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from sallang.core.clock import to_seoul_date
+from sallang.core.errors import NotFoundError
+from sallang.dogs.membership import create_dog_not_found_error, has_membership
+from sallang.dogs.models import CareMember
+from sallang.places.models import IS_LISTED, Place
+from sallang.visits.models import Visit
+from sallang.visits.schemas import DogVisitSummary, VisitCreation, VisitResponse
+
+SELECT_PRECONDITIONS = select(
+    has_membership(bindparam("dog_id"), bindparam("user_id")),
+    exists().where(Place.id == bindparam("place_id"), IS_LISTED),
+    select(func.count())
+    .where(
+        Visit.dog_id == bindparam("dog_id"),
+        Visit.place_id == bindparam("place_id"),
+        Visit.visit_date != bindparam("visit_date"),
+    )
+    .scalar_subquery(),
+)
+INSERT_VISIT = insert(Visit).on_conflict_do_nothing().returning(Visit.id)
+SELECT_DOG_SUMMARIES = (
+    select(
+        Visit.dog_id,
+        func.count().label("visit_count"),
+        func.bool_or(Visit.visit_date == bindparam("today")).label("has_visited_today"),
+    )
+    .join(CareMember, CareMember.dog_id == Visit.dog_id)
+    .where(CareMember.user_id == bindparam("user_id"), Visit.place_id == bindparam("place_id"))
+    .group_by(Visit.dog_id)
+)
+
+
+def record_visit(
+    session: Session, user_id: uuid.UUID, creation: VisitCreation, current_time: datetime
+) -> VisitResponse:
+    connection = session.connection()
+    values = {
+        "place_id": creation.place_id,
+        "dog_id": creation.dog_id,
+        "user_id": user_id,
+        "visit_date": to_seoul_date(current_time),
+    }
+    is_member, is_listed, other_day_count = connection.execute(SELECT_PRECONDITIONS, values).one()
+    if not is_member:
+        raise create_dog_not_found_error(creation.dog_id)
+    if not is_listed:
+        raise NotFoundError("place_not_found", f"No listed place has id {creation.place_id}.")
+    visit_id = connection.scalar(INSERT_VISIT, values | {"visited_at": current_time})
+    return VisitResponse(
+        place_id=creation.place_id,
+        dog_id=creation.dog_id,
+        visit_count=other_day_count + 1,
+        is_counted=visit_id is not None,
+    )
+
+
+def summarize_visits(
+    session: Session, user_id: uuid.UUID, place_id: uuid.UUID, current_time: datetime
+) -> list[DogVisitSummary]:
+    parameters = {"user_id": user_id, "place_id": place_id, "today": to_seoul_date(current_time)}
+    rows = session.connection().execute(SELECT_DOG_SUMMARIES, parameters)
+    return [DogVisitSummary.model_validate(row) for row in rows]
