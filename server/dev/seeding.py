@@ -11,8 +11,8 @@ from sallang.context import AppContext
 
 SEEDS: list[Seed] = [
     seed_real_data,
-    seed_accounts,
     seed_sample_places,
+    seed_accounts,
     seed_demo_places,
 ]
 

@@ -1,13 +1,17 @@
 """Every router of the API."""
 
 from sallang.accounts.router import router as accounts_router
+from sallang.care_log.router import router as care_log_router
+from sallang.dogs.router import router as dogs_router
 from sallang.media.router import router as media_router
+from sallang.medications.router import router as medications_router
 from sallang.notifications.router import router as notifications_router
 from sallang.places.router import router as places_router
 from sallang.regions.router import router as regions_router
 from sallang.saved_places.router import router as saved_places_router
 from sallang.search.router import router as search_router
 from sallang.tiles.router import router as tiles_router
+from sallang.visits.router import router as visits_router
 from sallang.weather.router import router as weather_router
 
 ROUTERS = [
@@ -18,6 +22,10 @@ ROUTERS = [
     saved_places_router,
     tiles_router,
     media_router,
+    dogs_router,
+    visits_router,
+    care_log_router,
+    medications_router,
     notifications_router,
     weather_router,
 ]

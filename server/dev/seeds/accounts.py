@@ -43,5 +43,5 @@ def seed_accounts(context: SeedContext) -> None:
         context.session.add(user)
         context.session.flush()
         set_nickname(context.session, user.id, account.nickname)
-        set_home_area(user, DEMO_HOME_AREA)
+        set_home_area(context.session, user, DEMO_HOME_AREA)
         add_credential(context.session, user, account.device_secret, context.current_time)

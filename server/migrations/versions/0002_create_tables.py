@@ -201,6 +201,7 @@ def upgrade() -> None:
             sa.Computed("ST_Point(home_lon, home_lat, 4326)::geography", persisted=True),
             nullable=True,
         ),
+        sa.Column("home_region_code", sa.Text(), nullable=True),
         sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("nickname_key", name=op.f("uq_users_nickname_key")),
@@ -285,6 +286,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("secret_hash", name=op.f("uq_credentials_secret_hash")),
     )
     op.create_index(op.f("ix_credentials_user_id"), "credentials", ["user_id"], unique=False)
+    op.create_table(
+        "dogs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "size",
+            sa.Enum("small", "medium", "large", name="dogsize", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("breed", sa.Text(), nullable=True),
+        sa.Column("birthday", sa.Date(), nullable=True),
+        sa.Column("weight_kg", sa.Double(), nullable=True),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_dogs_created_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dogs")),
+    )
+    op.create_index(op.f("ix_dogs_created_by"), "dogs", ["created_by"], unique=False)
     op.create_table(
         "flags",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -673,6 +695,127 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "care_members",
+        sa.Column("dog_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "carer", name="carerole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dog_id"], ["dogs.id"], name=op.f("fk_care_members_dog_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_care_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("dog_id", "user_id", name=op.f("pk_care_members")),
+    )
+    op.create_index(
+        "ix_care_members_owner",
+        "care_members",
+        ["dog_id"],
+        unique=True,
+        postgresql_where=sa.text("role = 'owner'"),
+    )
+    op.create_index(op.f("ix_care_members_user_id"), "care_members", ["user_id"], unique=False)
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("dog_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_invites_created_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["dog_id"], ["dogs.id"], name=op.f("fk_invites_dog_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["used_by"], ["users.id"], name=op.f("fk_invites_used_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+    )
+    op.create_index(op.f("ix_invites_created_by"), "invites", ["created_by"], unique=False)
+    op.create_index(op.f("ix_invites_dog_id"), "invites", ["dog_id"], unique=False)
+    op.create_index(op.f("ix_invites_used_by"), "invites", ["used_by"], unique=False)
+    op.create_table(
+        "log_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dog_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "poop",
+                "pee",
+                "meal",
+                "walk",
+                "note",
+                "photo",
+                name="entrytype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("value", sa.Text(), nullable=True),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_log_entries_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["dog_id"], ["dogs.id"], name=op.f("fk_log_entries_dog_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_log_entries")),
+    )
+    op.create_index(op.f("ix_log_entries_author_id"), "log_entries", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_log_entries_dog_id_occurred_at"),
+        "log_entries",
+        ["dog_id", "occurred_at"],
+        unique=False,
+        postgresql_include=["type"],
+    )
+    op.create_index(
+        op.f("ix_log_entries_photo_url"),
+        "log_entries",
+        ["photo_url"],
+        unique=False,
+        postgresql_where=sa.text("photo_url IS NOT NULL"),
+    )
+    op.create_table(
+        "medications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("dog_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("dose", sa.Text(), nullable=False),
+        sa.Column("times", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "interval_unit",
+            sa.Enum("day", "month", name="intervalunit", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("interval_count", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dog_id"], ["dogs.id"], name=op.f("fk_medications_dog_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medications")),
+    )
+    op.create_index(op.f("ix_medications_dog_id"), "medications", ["dog_id"], unique=False)
+    op.create_table(
         "push_registrations",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("credential_id", sa.Uuid(), nullable=False),
@@ -715,16 +858,77 @@ def upgrade() -> None:
         ["user_id", "created_at", "place_id"],
         unique=False,
     )
+    op.create_table(
+        "visits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("dog_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("visited_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("visit_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dog_id"], ["dogs.id"], name=op.f("fk_visits_dog_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_visits_place_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_visits_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
+        sa.UniqueConstraint(
+            "dog_id", "place_id", "visit_date", name=op.f("uq_visits_dog_id_place_id_visit_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_visits_place_id_user_id"), "visits", ["place_id", "user_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_visits_user_id_visited_at"), "visits", ["user_id", "visited_at"], unique=False
+    )
+    op.create_table(
+        "doses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("medication_id", sa.Uuid(), nullable=False),
+        sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("given_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("given_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["given_by"], ["users.id"], name=op.f("fk_doses_given_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["medication_id"],
+            ["medications.id"],
+            name=op.f("fk_doses_medication_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_doses")),
+    )
+    op.create_index(op.f("ix_doses_given_by"), "doses", ["given_by"], unique=False)
+    op.create_index(
+        op.f("ix_doses_medication_id_scheduled_at"),
+        "doses",
+        ["medication_id", "scheduled_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("doses")
+    op.drop_table("visits")
     op.drop_table("saved_places")
     op.drop_table("push_registrations")
+    op.drop_table("medications")
+    op.drop_table("log_entries")
+    op.drop_table("invites")
+    op.drop_table("care_members")
     op.drop_table("places")
     op.drop_table("notifications")
     op.drop_table("muted_notification_groups")
     op.drop_table("media")
     op.drop_table("flags")
+    op.drop_table("dogs")
     op.drop_table("credentials")
     op.drop_table("blocks")
     op.drop_table("weather_provider_usage")

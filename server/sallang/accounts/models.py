@@ -4,10 +4,11 @@ from datetime import datetime
 
 from geoalchemy2 import WKBElement
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sallang.core.geography import Coordinate, create_point_column
 from sallang.core.models import Entity
+from sallang.regions.models import Region
 
 
 class Language(enum.StrEnum):
@@ -27,6 +28,11 @@ class User(Entity):
     home_lat: Mapped[float | None]
     home_lon: Mapped[float | None]
     home_location: Mapped[WKBElement | None] = create_point_column("home_lat", "home_lon")
+    # The neighbourhood of the chosen point. The rounded point may lie in the one next to it.
+    home_region_code: Mapped[str | None]
+    home_region: Mapped[Region | None] = relationship(
+        primaryjoin="foreign(User.home_region_code) == Region.code"
+    )
     suspended_at: Mapped[datetime | None]
 
     @property

@@ -2,6 +2,7 @@ from datetime import timedelta
 from http import HTTPStatus
 
 from fastapi import APIRouter, Request
+from sqlalchemy.orm import joinedload
 
 from sallang.accounts import credentials, service
 from sallang.accounts.authentication import CurrentUser
@@ -78,7 +79,8 @@ def create_recovery_code(user: CurrentUser, session: DatabaseSession) -> Recover
 
 @router.get("/me")
 def get_profile(user: CurrentUser, session: DatabaseSession) -> Profile:
-    return Profile.model_validate(session.get_one(User, user.id))
+    options = [joinedload(User.home_region)]
+    return Profile.model_validate(session.get_one(User, user.id, options=options))
 
 
 @router.patch("/me")

@@ -7,6 +7,7 @@ from sallang.accounts.models import Language
 from sallang.core.geography import Coordinate
 from sallang.core.schemas import ApiModel
 from sallang.core.text import limit_text
+from sallang.regions.schemas import RegionResponse
 
 DeviceSecret = Annotated[str, StringConstraints(pattern=r"^[0-9a-fA-F]{64}$", to_lower=True)]
 
@@ -48,3 +49,4 @@ class Profile(ApiModel):
     nickname: str | None
     language: Language
     home_area: Coordinate | None
+    home_region: RegionResponse | None

@@ -10,6 +10,7 @@ from sallang.accounts.models import User
 from sallang.accounts.schemas import ProfileUpdate
 from sallang.core.errors import ConflictError
 from sallang.core.geography import Coordinate, round_coordinate
+from sallang.regions.service import find_region
 
 # About 550 m of latitude, and 440 m of longitude in Korea.
 HOME_AREA_STEP_DEGREES = 0.005
@@ -26,7 +27,8 @@ def set_nickname(session: Session, user_id: uuid.UUID, nickname: str) -> User:
     return user
 
 
-def set_home_area(user: User, home_area: Coordinate | None) -> None:
+def set_home_area(session: Session, user: User, home_area: Coordinate | None) -> None:
+    user.home_region = find_region(session, home_area) if home_area else None
     if home_area is None:
         user.home_lat = user.home_lon = None
         return
@@ -37,7 +39,7 @@ def set_home_area(user: User, home_area: Coordinate | None) -> None:
 def update_profile(session: Session, user_id: uuid.UUID, changes: ProfileUpdate) -> User:
     user = session.get_one(User, user_id)
     if "home_area" in changes.model_fields_set:
-        set_home_area(user, changes.home_area)
+        set_home_area(session, user, changes.home_area)
     if changes.language is not None:
         user.language = changes.language
     return user

@@ -6,6 +6,7 @@ from collections.abc import Callable
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from sallang.care_log.reading import can_read_log_photo
 from sallang.media.models import Media, MediaPurpose, MediaStatus
 
 # Takes the session, the media URL and the user's id.
@@ -13,7 +14,7 @@ ReadRule = Callable[[Session, str, uuid.UUID], bool]
 
 # The API serves a private purpose only through its rule. Claim documents have none, since only
 # the admin view serves them.
-READ_RULES: dict[MediaPurpose, ReadRule] = {}
+READ_RULES: dict[MediaPurpose, ReadRule] = {MediaPurpose.LOG_PHOTO: can_read_log_photo}
 
 SELECT_SERVED_MEDIA = select(Media.purpose, Media.status, Media.uploader_id).where(
     Media.url == bindparam("url"), Media.status != MediaStatus.RELEASED

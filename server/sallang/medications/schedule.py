@@ -3,7 +3,7 @@
 import calendar
 from collections.abc import Iterator, Sequence
 from datetime import date, datetime, time, timedelta
-from itertools import count
+from itertools import count, pairwise
 
 from sallang.core.clock import SEOUL_TIME_ZONE, get_start_of_day, to_seoul_date
 from sallang.medications.models import IntervalUnit
@@ -98,7 +98,7 @@ def build_slots(
     day_start = get_start_of_day(day)
     range_end = get_slot_range(day)[1]
     scheduled_times = list_scheduled_times(medication, day - MAX_OVERDUE_DURATION, day + LOOKAHEAD)
-    next_times = dict(zip(scheduled_times, scheduled_times[1:], strict=False))
+    next_times = dict(pairwise(scheduled_times))
     has_slot_in_range = any(day_start <= value < range_end for value in scheduled_times)
 
     slots = []

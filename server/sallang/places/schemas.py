@@ -7,6 +7,7 @@ from pydantic import Field
 from sallang.core.schemas import ApiModel
 from sallang.places.admission import AdmissionPolicy, Condition, WeightLimit
 from sallang.places.business_status import BusinessStatus, StatusChange
+from sallang.places.dog_admission import AdmissionTable
 from sallang.places.enums import Category, LocationPrecision, Parking, PlaceSource, PlaceStatus
 from sallang.places.hours import ClockTime, ClosureRule, HolidayHours, WeeklyHours
 
@@ -46,6 +47,7 @@ class PlaceSummary(ApiModel):
     leash_required: bool | None
     weight_limit: WeightLimit | None
     conditions_from_reviews: list[Condition]
+    admission: AdmissionTable
     pet_policy: str | None
 
 

@@ -5,7 +5,10 @@ from datetime import datetime
 from functools import lru_cache
 from typing import Any
 
+from pydantic_core import to_json
+
 from sallang.places.business_status import StatusSummary, summarize_status
+from sallang.places.dog_admission import build_admission_table
 from sallang.places.enums import PlaceSource
 from sallang.places.models import Place
 from sallang.places.schemas import PlaceSummary, SourceBadge
@@ -65,6 +68,7 @@ def get_summary_fields(row: Sequence[Any], current_time: datetime) -> dict[str, 
     review_count = fields["review_count"]
     fields.update(
         fields["effective_admission"],
+        admission=build_admission_table(to_json(fields["effective_admission"]), fields["status"]),
         source_badge=_get_source_badge(fields),
         rating=round(fields["rating_sum"] / review_count, 1) if review_count else None,
         business_status=status.status,

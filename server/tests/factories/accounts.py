@@ -15,7 +15,7 @@ def create_user(session, nickname=None, home_area=None, **columns):
     user = User(**{"created_at": CREATION_TIME, **columns})
     session.add(user)
     session.flush()
-    set_home_area(user, home_area)
+    set_home_area(session, user, home_area)
     return set_nickname(session, user.id, nickname or secrets.token_hex(6))
 
 
