@@ -6,6 +6,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     nickname: '코코엄마',
     language: 'en',
     homeArea: null,
+    homeRegion: null,
     ...overrides,
   };
 }
