@@ -1,6 +1,7 @@
 """Stand-ins for the weather providers, which report the same invented day every day."""
 
 import time
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated, Any
@@ -103,7 +104,7 @@ class FakeWeatherProvider:
         series = self._create_series(ForecastSource.ECMWF, range(FORECAST_HOUR_COUNT))
         return {hour: Reading(pm10=item.pm10, pm2_5=item.pm2_5) for hour, item in series.items()}
 
-    def _delay_response(self, sources: list[ForecastSource]) -> None:
+    def _delay_response(self, sources: Sequence[ForecastSource]) -> None:
         if set(sources) & set(self.scenario.slow_sources):
             time.sleep(SLOW_RESPONSE_SECONDS)
 

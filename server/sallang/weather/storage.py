@@ -55,12 +55,14 @@ def _is_cell(cell: GridCell) -> ColumnElement[bool]:
 
 def load_feeds(session: Session, cell: GridCell, current_time: datetime) -> list[StoredFeed]:
     parameters = {"x": cell.x, "y": cell.y, "current_time": current_time}
+    rows = session.connection().execute(SELECT_CELL_FEEDS, parameters)
     stored_feeds = []
-    for feed, payload, fetched_at, *state in session.connection().execute(
-        SELECT_CELL_FEEDS, parameters
-    ):
-        is_usable = fetched_at and not FEED_POLICIES[feed].is_stale(fetched_at, current_time)
-        stored_feeds.append(StoredFeed(feed, payload if is_usable else None, *state))
+    for feed, payload, fetched_at, attempted_at, requested_at, is_fetching, is_due in rows:
+        if fetched_at and FEED_POLICIES[feed].is_stale(fetched_at, current_time):
+            payload = None
+        stored_feeds.append(
+            StoredFeed(feed, payload, attempted_at, requested_at, is_fetching, is_due)
+        )
     return stored_feeds
 
 

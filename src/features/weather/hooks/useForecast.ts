@@ -1,0 +1,27 @@
+import type { QueryState } from '@/components/common/QueryBoundary';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { api } from '@/services/api/client';
+import type { Coordinate } from '@/services/device/location';
+
+import { advanceForecast, countHourChanges, type Forecast } from '../forecast';
+
+const REFRESH_INTERVAL_MS = 10 * 60 * 1000;
+const PENDING_REFRESH_INTERVAL_MS = 2000;
+
+/** The forecast from the current hour on, also when it comes from the offline cache. */
+export function useForecast(coordinate: Coordinate): QueryState<Forecast> {
+  const currentTime = useCurrentTime();
+  const { data, dataUpdatedAt, isError, fetchStatus, refetch } = api.useQuery(
+    'get',
+    '/forecast',
+    { params: { query: coordinate } },
+    {
+      meta: { persistLimit: 2 },
+      refetchInterval: ({ state }) =>
+        state.data?.isPending && !state.error ? PENDING_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS,
+    },
+  );
+  const forecast = data && advanceForecast(data, countHourChanges(dataUpdatedAt, currentTime));
+  const isAwaitingFirstSource = forecast?.isPending && !forecast.walkAdvice;
+  return { data: isAwaitingFirstSource ? undefined : forecast, isError, fetchStatus, refetch };
+}
