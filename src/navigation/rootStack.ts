@@ -6,6 +6,7 @@ import { accountRoutes } from './routes/accountRoutes';
 import { legalRoutes } from './routes/legalRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
 import { placeRoutes } from './routes/placeRoutes';
+import { weatherRoutes } from './routes/weatherRoutes';
 import { tabs } from './tabs';
 
 export const rootStack = createNativeStackNavigator({
@@ -16,6 +17,7 @@ export const rootStack = createNativeStackNavigator({
     ...legalRoutes,
     ...notificationRoutes,
     ...placeRoutes,
+    ...weatherRoutes,
   },
 });
 

@@ -8,3 +8,4 @@ export { media } from './media';
 export { notifications } from './notifications';
 export { places } from './places';
 export { search } from './search';
+export { weather } from './weather';
