@@ -4,6 +4,7 @@ from sqlalchemy import text
 
 from dev.seeds.accounts import seed_accounts
 from dev.seeds.context import Seed, SeedContext
+from dev.seeds.feed import seed_feed
 from dev.seeds.imports import seed_real_data
 from dev.seeds.places import seed_demo_places, seed_sample_places
 from dev.settings import DevSettings
@@ -14,6 +15,7 @@ SEEDS: list[Seed] = [
     seed_sample_places,
     seed_accounts,
     seed_demo_places,
+    seed_feed,
 ]
 
 # In a schema of its own, which the migrations do not compare.

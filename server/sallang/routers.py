@@ -3,8 +3,10 @@
 from sallang.accounts.router import router as accounts_router
 from sallang.care_log.router import router as care_log_router
 from sallang.dogs.router import router as dogs_router
+from sallang.feed.router import router as feed_router
 from sallang.media.router import router as media_router
 from sallang.medications.router import router as medications_router
+from sallang.moderation.router import router as moderation_router
 from sallang.notifications.router import router as notifications_router
 from sallang.places.router import router as places_router
 from sallang.regions.router import router as regions_router
@@ -28,4 +30,6 @@ ROUTERS = [
     medications_router,
     notifications_router,
     weather_router,
+    feed_router,
+    moderation_router,
 ]

@@ -441,6 +441,7 @@ def upgrade() -> None:
                 "lost_report_filed",
                 "lost_report_expiring",
                 "sighting",
+                "comment",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -695,6 +696,46 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum("walkmate", "trade", "news", name="postcategory", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("region_code", sa.Text(), nullable=False),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("price_krw", sa.Integer(), nullable=True),
+        sa.Column("is_sold", sa.Boolean(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.CheckConstraint(
+            "(category = 'trade') = (price_krw IS NOT NULL)",
+            name=op.f("ck_posts_only_trades_have_price"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_id"),
+        "posts",
+        ["author_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_region_code_created_at_id"),
+        "posts",
+        ["region_code", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "care_members",
         sa.Column("dog_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -720,6 +761,30 @@ def upgrade() -> None:
         postgresql_where=sa.text("role = 'owner'"),
     )
     op.create_index(op.f("ix_care_members_user_id"), "care_members", ["user_id"], unique=False)
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_comments_post_id_created_at_id"),
+        "comments",
+        ["post_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -922,7 +987,9 @@ def downgrade() -> None:
     op.drop_table("medications")
     op.drop_table("log_entries")
     op.drop_table("invites")
+    op.drop_table("comments")
     op.drop_table("care_members")
+    op.drop_table("posts")
     op.drop_table("places")
     op.drop_table("notifications")
     op.drop_table("muted_notification_groups")

@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Mapping
 from http import HTTPStatus
+from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -35,6 +36,17 @@ def create_error_response(
     return JSONResponse(ErrorResponse(code=code, detail=detail).model_dump(), status_code, headers)
 
 
+def describe_problem(problem: Mapping[str, Any]) -> dict[str, Any]:
+    """Keep the limits in `ctx`, and drop the input, which can be a secret or unencodable."""
+    context = problem.get("ctx", {})
+    return {
+        "type": problem["type"],
+        "loc": problem["loc"],
+        "msg": problem["msg"],
+        "ctx": {name: value for name, value in context.items() if isinstance(value, int | float)},
+    }
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
@@ -49,8 +61,7 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(
         request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        # The input is not echoed: it can be a secret, or a value that JSON cannot encode.
-        problems = [{key: item[key] for key in ("type", "loc", "msg")} for item in error.errors()]
+        problems = [describe_problem(problem) for problem in error.errors()]
         return JSONResponse({"detail": problems}, HTTPStatus.UNPROCESSABLE_ENTITY)
 
     @app.exception_handler(exc.OperationalError)

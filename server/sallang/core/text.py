@@ -19,6 +19,14 @@ def count_graphemes(text: str) -> int:
     return len(GRAPHEME_PATTERN.findall(text))
 
 
+def shorten_text(text: str, max_length: int) -> str:
+    """Return `text` on one line, cut to `max_length` graphemes with an ellipsis."""
+    graphemes = GRAPHEME_PATTERN.findall(" ".join(text.split()))
+    if len(graphemes) > max_length:
+        graphemes[max_length - 1 :] = ["…"]
+    return "".join(graphemes)
+
+
 def normalize_text(text: str, *, is_multiline: bool = False) -> str:
     """Trim `text` and compose it to NFC. Single-line text also has its whitespace collapsed."""
     composed_text = unicodedata.normalize("NFC", INVISIBLE_CHARACTER_PATTERN.sub("", text))

@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import ColumnElement, and_, exists
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists
 from sqlalchemy.orm import aliased
 
 from sallang.accounts.models import User
@@ -13,7 +13,7 @@ SuspendedAuthor = aliased(User, name="suspended_author")
 
 
 def is_visible_to(
-    model: type[FlaggableContent], viewer_id: uuid.UUID | ColumnElement[uuid.UUID]
+    model: type[FlaggableContent], viewer_id: uuid.UUID | SQLColumnExpression[uuid.UUID | None]
 ) -> ColumnElement[bool]:
     """Return the WHERE condition for the rows of `model` that `viewer_id` may see."""
     if model.content_type is ContentType.ONE_LINER:

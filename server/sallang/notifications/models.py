@@ -26,6 +26,7 @@ class NotificationKind(enum.StrEnum):
     LOST_REPORT_FILED = "lost_report_filed"
     LOST_REPORT_EXPIRING = "lost_report_expiring"
     SIGHTING = "sighting"
+    COMMENT = "comment"
 
 
 class Notification(Entity):

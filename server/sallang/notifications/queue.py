@@ -46,6 +46,6 @@ def notify_users(
     session.execute(insert(Notification).from_select(list(values), rows).on_conflict_do_nothing())
 
 
-def delete_notifications(session: Session, subject_id: uuid.UUID) -> None:
-    """Withdraw the notifications about a deleted subject, so that none counts as unread."""
-    session.execute(delete(Notification).where(Notification.subject_id == subject_id))
+def delete_notifications(session: Session, *subject_ids: uuid.UUID) -> None:
+    """Withdraw the notifications about deleted subjects, so that none counts as unread."""
+    session.execute(delete(Notification).where(Notification.subject_id.in_(subject_ids)))

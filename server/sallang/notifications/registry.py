@@ -6,12 +6,17 @@ from collections.abc import Iterable
 
 from sqlalchemy.orm import Session
 
+from sallang.feed.notifications import load_comment_contents
 from sallang.notifications.definition import NotificationContent, NotificationDefinition
-from sallang.notifications.models import NotificationKind
+from sallang.notifications.models import NotificationGroup, NotificationKind
 
 SubjectKey = tuple[NotificationKind, uuid.UUID]
 
-DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {}
+DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {
+    NotificationKind.COMMENT: NotificationDefinition(
+        NotificationGroup.COMMENTS, load_comment_contents
+    ),
+}
 
 
 def load_contents(

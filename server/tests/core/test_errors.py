@@ -41,3 +41,9 @@ def test_health_needs_no_token_or_database(app, anonymous_client):
     app.state.context = None
 
     assert anonymous_client.get("/health").status_code == 200
+
+
+def test_field_error_states_the_limit(client):
+    (problem,) = client.post("/me/nickname", json={"nickname": "가"}).json()["detail"]
+
+    assert problem["ctx"] == {"min_length": 2}

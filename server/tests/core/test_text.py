@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 from pydantic import TypeAdapter, ValidationError
 
-from sallang.core.text import limit_text, normalize_text
+from sallang.core.text import limit_text, normalize_text, shorten_text
 
 SINGLE_LINE = TypeAdapter(Annotated[str, limit_text(1, 5)])
 
@@ -38,3 +38,8 @@ def test_normalization_is_idempotent(text, is_multiline):
     normalized_text = normalize_text(text, is_multiline=is_multiline)
 
     assert normalize_text(normalized_text, is_multiline=is_multiline) == normalized_text
+
+
+@pytest.mark.parametrize(("text", "expected"), [("가\n나", "가 나"), ("가🐕‍🦺다라", "가🐕‍🦺…")])
+def test_shortened_text_is_one_line_of_whole_characters(text, expected):
+    assert shorten_text(text, 3) == expected
