@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { AuthParamList } from './AuthNavigator';
 import { accountRoutes } from './routes/accountRoutes';
 import { legalRoutes } from './routes/legalRoutes';
+import { moderationRoutes } from './routes/moderationRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
 import { placeRoutes } from './routes/placeRoutes';
 import { weatherRoutes } from './routes/weatherRoutes';
@@ -15,6 +16,7 @@ export const rootStack = createNativeStackNavigator({
     Tabs: tabs,
     ...accountRoutes,
     ...legalRoutes,
+    ...moderationRoutes,
     ...notificationRoutes,
     ...placeRoutes,
     ...weatherRoutes,

@@ -5,6 +5,7 @@ export { components } from './components';
 export { legal } from './legal';
 export { map } from './map';
 export { media } from './media';
+export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { places } from './places';
 export { search } from './search';

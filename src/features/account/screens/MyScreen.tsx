@@ -29,6 +29,11 @@ export function MyScreen(): ReactElement {
           onPress={() => navigation.navigate('NotificationSettings')}
         />
         <LanguageRow />
+        <ListRow
+          icon="ban"
+          title={t('moderation.blockedUsers')}
+          onPress={() => navigation.navigate('BlockedUsers')}
+        />
       </MenuSection>
       <MenuSection title={t('account.sections.about')}>
         <ListRow
