@@ -61,7 +61,7 @@ export function buildForecast(
       probabilitySourceCount: 4,
     },
     observation: { temperature: 19.4, observedAt: NOON },
-    walkAdvice: hourlyAdvice[0],
+    walkAdvice: hourlyAdvice[0] ?? null,
     hourlyAdvice,
     isPending: false,
     ...overrides,

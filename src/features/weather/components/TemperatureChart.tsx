@@ -15,11 +15,11 @@ const CHART_HEIGHT = 104;
 const INSET = 9;
 const HOURS_PER_LABEL = 6;
 
-/** `sources` are the available ones, which all cover the same hours. */
-export function TemperatureChart({ sources }: { sources: SourceForecast[] }): ReactElement {
+type TemperatureChartProps = { sources: SourceForecast[]; hours: string[] };
+
+export function TemperatureChart({ sources, hours }: TemperatureChartProps): ReactElement {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
-  const hours = sources[0].hourlyForecasts.map(({ time }) => time);
   const temperatures = sources.flatMap(({ hourlyForecasts }) =>
     hourlyForecasts.flatMap(({ temperature }) => temperature ?? []),
   );

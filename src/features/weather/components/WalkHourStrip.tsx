@@ -46,14 +46,14 @@ export function WalkHourStrip({ hourlyAdvice }: { hourlyAdvice: WalkAdvice[] }):
   return (
     <View style={styles.row}>
       {chunk(hourlyAdvice.slice(0, HOUR_COUNT), HOURS_PER_LABEL).map((group, index) => (
-        <View key={group[0].time} style={styles.group}>
+        <View key={index} style={styles.group}>
           <View style={styles.row}>
             {group.map((advice) => (
               <HourPill key={advice.time} advice={advice} />
             ))}
           </View>
           <Text aria-hidden variant="caption" color="textSecondary" numberOfLines={1}>
-            {index === 0 ? t('weather.now') : formatHour(group[0].time)}
+            {index > 0 && group[0] ? formatHour(group[0].time) : t('weather.now')}
           </Text>
         </View>
       ))}

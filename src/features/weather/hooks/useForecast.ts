@@ -11,7 +11,7 @@ const PENDING_REFRESH_INTERVAL_MS = 2000;
 /** The forecast from the current hour on, also when it comes from the offline cache. */
 export function useForecast(coordinate: Coordinate): QueryState<Forecast> {
   const currentTime = useCurrentTime();
-  const { data, dataUpdatedAt, isError, fetchStatus, refetch } = api.useQuery(
+  const { data, dataUpdatedAt, error, fetchStatus, refetch } = api.useQuery(
     'get',
     '/forecast',
     { params: { query: coordinate } },
@@ -23,5 +23,5 @@ export function useForecast(coordinate: Coordinate): QueryState<Forecast> {
   );
   const forecast = data && advanceForecast(data, countHourChanges(dataUpdatedAt, currentTime));
   const isAwaitingFirstSource = forecast?.isPending && !forecast.walkAdvice;
-  return { data: isAwaitingFirstSource ? undefined : forecast, isError, fetchStatus, refetch };
+  return { data: isAwaitingFirstSource ? undefined : forecast, error, fetchStatus, refetch };
 }

@@ -50,7 +50,8 @@ type ComparisonProps = { forecast: Forecast; areaName: string | null; onRetry: (
 function Comparison({ forecast, areaName, onRetry }: ComparisonProps): ReactElement {
   const { t } = useTranslation();
   const availableSources = forecast.sources.filter((source) => source.isAvailable);
-  if (availableSources.length === 0) return <NoForecastMessage onRetry={onRetry} />;
+  const hours = availableSources[0]?.hourlyForecasts.map(({ time }) => time);
+  if (!hours) return <NoForecastMessage onRetry={onRetry} />;
 
   const agreement = forecast.agreement && describeAgreement(forecast.agreement);
   const title =
@@ -63,13 +64,10 @@ function Comparison({ forecast, areaName, onRetry }: ComparisonProps): ReactElem
         </Text>
         {title && <Text variant="cardTitle">{title}</Text>}
         {agreement && <Text variant="bodySmall">{agreement.sentence}</Text>}
-        <TemperatureChart sources={availableSources} />
+        <TemperatureChart sources={availableSources} hours={hours} />
       </Card>
       <SectionHeader title={t('weather.comparison.tableTitle')} />
-      <ForecastTable
-        sources={forecast.sources}
-        hours={availableSources[0].hourlyForecasts.map(({ time }) => time)}
-      />
+      <ForecastTable sources={forecast.sources} hours={hours} />
       <Attribution />
     </>
   );
