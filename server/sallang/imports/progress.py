@@ -1,9 +1,12 @@
 """Terminal output of imports."""
 
+from collections.abc import Iterable, Iterator
+
 from rich.console import Console
 from rich.progress import BarColumn, MofNCompleteColumn, Progress, TimeElapsedColumn
 
 from sallang.imports.models import ImportRun, ImportStatus
+from sallang.imports.tables import TableRow
 
 
 def create_progress_display() -> Progress:
@@ -14,6 +17,18 @@ def create_progress_display() -> Progress:
         TimeElapsedColumn(),
         console=Console(stderr=True),
     )
+
+
+def track_rows(
+    progress: Progress, rows: Iterable[TableRow], description: str
+) -> Iterator[TableRow]:
+    """Count rows whose total is known only at the end."""
+    task_id = progress.add_task(description, total=None)
+    row_count = 0
+    for row in progress.track(rows, task_id=task_id):
+        row_count += 1
+        yield row
+    progress.update(task_id, total=row_count, completed=row_count)
 
 
 def describe_run(run: ImportRun) -> str:

@@ -5,7 +5,7 @@ from dataclasses import asdict, dataclass, field
 from datetime import datetime
 
 from rich.progress import Progress
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select, text, update
 from sqlalchemy.orm import Session
 
 from sallang.core.clock import Clock
@@ -16,6 +16,8 @@ from sallang.imports.models import ImportKind, ImportRun, ImportStatus
 MAX_REMOVED_SHARE = 0.3
 MAX_WARNING_COUNT = 20
 _LOCK_NAME = "sallang.imports"
+# Autovacuum would take up to a minute to notice a first load.
+_UPDATE_PLANNER_STATISTICS = text("ANALYZE regions, stations, places, place_cell_counts")
 
 
 @dataclass
@@ -67,6 +69,8 @@ class ImportRunner:
                 session.execute(select(func.pg_advisory_xact_lock(func.hashtext(_LOCK_NAME))))
                 result = ImportResult()
                 import_records(ImportContext(session, run.created_at, self.progress, result))
+                if result.created_count:
+                    session.execute(_UPDATE_PLANNER_STATISTICS)
                 _fail_interrupted_runs(session, run)
                 return self._finish_run(session, run, ImportStatus.SUCCEEDED, result)
         except ImportFailedError as error:

@@ -15,6 +15,7 @@ from sallang.imports.kcisa.schedule import Schedule, describe_schedule, parse_sc
 from sallang.imports.matching import PlaceMatches, match_places
 from sallang.imports.models import AddressPoint, ImportKind, ImportRun
 from sallang.imports.place_batches import require_regions, write_venues
+from sallang.imports.progress import track_rows
 from sallang.imports.runs import ImportContext, ImportRunner, require_records
 from sallang.imports.tables import read_table
 from sallang.places.enums import Category, LocationPrecision, Parking, PlaceSource, PlaceStatus
@@ -39,7 +40,7 @@ def import_public_facilities(
     def import_records(context: ImportContext) -> None:
         require_regions(context.session)
         rows = read_table(path, COLUMNS, encoding)
-        file = read_facilities(context.progress.track(rows, description="Reading facilities"))
+        file = read_facilities(track_rows(context.progress, rows, "Reading facilities"))
         context.result.record_count = len(file.facilities)
         require_records(len(file.facilities))
         _save_address_points(context.session, file.address_locations)
