@@ -156,7 +156,7 @@ def _index_columns(header: Sequence[str], columns: Columns) -> dict[str, int]:
 
 
 def _normalize_column(name: str) -> str:
-    return _clean_cell(name.removeprefix("\ufeff")).replace(" ", "").casefold()
+    return "".join(filter(str.isalnum, unicodedata.normalize("NFKC", name))).casefold()
 
 
 def _clean_cell(cell: str) -> str:

@@ -66,6 +66,10 @@ def test_named_encoding_is_used(read_content):
     assert read_content(CLEAN_CSV.encode("cp949"), encoding="cp949") == EXPECTED_VALUES
 
 
+def test_column_name_matches_whatever_its_case_and_punctuation(read_content):
+    assert read_content("Name En\nMaru\n", columns=Columns(("name_en",))) == [{"name_en": "Maru"}]
+
+
 def test_absent_optional_column_is_empty(read_content):
     rows = read_content(CLEAN_CSV, columns=Columns(("업소명",), optional=("지역",)))
 

@@ -6,6 +6,8 @@ from sallang.imports.kcisa.days_off import DaysOff, parse_days_off
 from sallang.imports.kcisa.opening_times import OpeningTimes, parse_opening_times
 from sallang.places.hours import ClosureRule, HolidayHours, Weekday, WeeklyHours
 
+_NO_DAYS_OFF = "연중무휴"
+
 
 @dataclass(frozen=True)
 class Schedule:
@@ -34,7 +36,8 @@ def parse_schedule(hours_text: str, days_off_text: str) -> Schedule:
 
 
 def describe_schedule(hours_text: str, days_off_text: str) -> str | None:
-    parts = [hours_text, days_off_text and f"휴무: {days_off_text}"]
+    needs_label = days_off_text and days_off_text != _NO_DAYS_OFF
+    parts = [hours_text, f"휴무: {days_off_text}" if needs_label else days_off_text]
     return " · ".join(filter(None, parts)) or None
 
 
