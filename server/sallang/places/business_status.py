@@ -1,12 +1,12 @@
 """The business status of a place at an instant, and its coming changes."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from enum import StrEnum
 from typing import NamedTuple
 
 from sallang.core.clock import SEOUL_TIME_ZONE
-from sallang.core.schemas import ApiModel
 from sallang.places.hours import MINUTES_PER_DAY
 from sallang.places.timetable import DayRanges, Timetable
 
@@ -23,7 +23,8 @@ class BusinessStatus(StrEnum):
     UNKNOWN = "unknown"
 
 
-class StatusChange(ApiModel):
+@dataclass(frozen=True)
+class StatusChange:
     at: datetime
     status: BusinessStatus
 

@@ -1,7 +1,6 @@
 """Whether a place admits a dog, as a table by size that a phone can also read offline."""
 
 from enum import StrEnum
-from functools import lru_cache
 
 from pydantic import Field
 
@@ -80,10 +79,9 @@ def get_size_admission(
     return SizeAdmission(status=status, reason=AdmissionReason.WEIGHT_LIMIT)
 
 
-@lru_cache(maxsize=4096)
-def build_admission_table(admission_json: bytes, place_status: PlaceStatus) -> AdmissionTable:
-    """`admission_json` is an `EffectiveAdmission`. Memoised, since many places share one."""
-    admission = EffectiveAdmission.model_validate_json(admission_json)
+def build_admission_table(
+    admission: EffectiveAdmission, place_status: PlaceStatus
+) -> AdmissionTable:
     return AdmissionTable.model_validate(
         {size.value: get_size_admission(admission, place_status, size) for size in DogSize}
     )

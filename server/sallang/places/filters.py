@@ -4,8 +4,7 @@ from datetime import datetime
 from typing import Annotated, Any
 
 from pydantic import Field, PlainValidator, TypeAdapter, WithJsonSchema
-from sqlalchemy import BigInteger, ColumnElement, Integer, Text, and_, any_, bindparam, or_
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import BigInteger, ColumnElement, Double, Integer, Text, and_, bindparam, or_
 
 from sallang.core.geography import Latitude, Longitude
 from sallang.core.schemas import ApiModel
@@ -13,6 +12,11 @@ from sallang.places.admission import INDOOR_BIT, SIZE_BITS, DogSize
 from sallang.places.enums import Category
 from sallang.places.grid import BoundingBox
 from sallang.places.models import Place, PlaceCellCount
+from sallang.places.parameters import (
+    bind_opaque_parameter,
+    build_membership_condition,
+    build_range_condition,
+)
 from sallang.places.timetable import get_axis_positions
 
 _BBOX_ADAPTER = TypeAdapter(tuple[Longitude, Latitude, Longitude, Latitude])
@@ -59,16 +63,16 @@ def get_filter_parameters(query: MapQuery, current_time: datetime) -> dict[str, 
 def build_attribute_conditions(
     table: type[Place] | type[PlaceCellCount], *, has_categories: bool
 ) -> list[ColumnElement[bool]]:
-    required_mask = bindparam("required_mask", type_=Integer)
+    required_mask = bind_opaque_parameter("required_mask", Integer())
     conditions = [table.admission_mask.bitwise_and(required_mask) == required_mask]
     if has_categories:
-        conditions.append(table.category == any_(bindparam("categories", type_=ARRAY(Text))))
+        conditions.append(build_membership_condition(table.category, "categories", Text()))
     return conditions
 
 
 def _build_open_condition(day_name: str) -> ColumnElement[bool]:
     return and_(
-        Place.open_minutes.bool_op("@>")(bindparam(f"{day_name}_minute", type_=Integer)),
+        Place.open_minutes.bool_op("@>")(bind_opaque_parameter(f"{day_name}_minute", Integer())),
         Place.closure_mask.bitwise_and(bindparam(f"{day_name}_closure_mask", type_=BigInteger))
         == 0,
     )
@@ -76,8 +80,8 @@ def _build_open_condition(day_name: str) -> ColumnElement[bool]:
 
 def build_place_conditions(*, has_categories: bool, is_open_now: bool) -> list[ColumnElement[bool]]:
     conditions = [
-        Place.lat.between(bindparam("min_lat"), bindparam("max_lat")),
-        Place.lon.between(bindparam("min_lon"), bindparam("max_lon")),
+        build_range_condition(Place.lat, "min_lat", "max_lat", Double()),
+        build_range_condition(Place.lon, "min_lon", "max_lon", Double()),
         *build_attribute_conditions(Place, has_categories=has_categories),
     ]
     if is_open_now:

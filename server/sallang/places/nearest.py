@@ -5,8 +5,7 @@ from functools import cache
 from typing import Any
 
 from pydantic import Field
-from sqlalchemy import Double, Integer, Select, any_, bindparam, select, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Double, Integer, Select, bindparam, select, tuple_
 from sqlalchemy.orm import Session
 
 from sallang.core.geography import Coordinate, Latitude, Longitude
@@ -15,6 +14,7 @@ from sallang.places.distance import SQUARED_DISTANCE, get_origin_parameters
 from sallang.places.filters import MapQuery, build_place_conditions, get_filter_parameters
 from sallang.places.grid import partition_cells
 from sallang.places.models import IS_ON_MAP, Place
+from sallang.places.parameters import bind_opaque_parameter, build_membership_condition
 from sallang.places.schemas import PlaceSummary
 from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
 
@@ -40,12 +40,12 @@ def _build_statement(*, has_categories: bool, is_open_now: bool) -> Select[*tupl
         select(SQUARED_DISTANCE.label("distance"), Place.sequence_number)
         .where(
             IS_ON_MAP,
-            Place.cell_number == any_(bindparam("cells", type_=ARRAY(Integer))),
+            build_membership_condition(Place.cell_number, "cells", Integer()),
             *build_place_conditions(has_categories=has_categories, is_open_now=is_open_now),
             tuple_(SQUARED_DISTANCE, Place.sequence_number) > last_sort_key,
         )
         .order_by("distance", Place.sequence_number)
-        .limit(bindparam("row_limit"))
+        .limit(bind_opaque_parameter("row_limit", Integer()))
         .subquery("page")
     )
     return (

@@ -15,8 +15,8 @@ from sqlalchemy import (
     Double,
     Integer,
     Select,
+    SQLColumnExpression,
     and_,
-    any_,
     bindparam,
     case,
     cast,
@@ -25,7 +25,6 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
 from sallang.places.filters import (
@@ -36,6 +35,7 @@ from sallang.places.filters import (
 )
 from sallang.places.grid import CELL_SIZE_DEGREES, BoundingBox, partition_cells
 from sallang.places.models import ALL_PLACES_MINUTE, IS_ON_MAP, Place, PlaceCellCount
+from sallang.places.parameters import build_membership_condition, build_range_condition
 from sallang.places.schemas import Cluster, Viewport
 from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
 from sallang.places.timetable import MINUTES_PER_DAY_TYPE
@@ -50,8 +50,6 @@ MAX_UNCLUSTERED_PLACES = 60
 
 AnySelect = Select[*tuple[Any, ...]]
 _square_size = bindparam("square_size", type_=Double)
-_inner_cells = bindparam("inner_cells", type_=ARRAY(Integer))
-_scanned_cells = bindparam("scanned_cells", type_=ARRAY(Integer))
 
 
 def get_square_size(box: BoundingBox) -> float:
@@ -59,6 +57,10 @@ def get_square_size(box: BoundingBox) -> float:
     width, height = box.max_lon - box.min_lon, box.max_lat - box.min_lat
     size = max(width / MAX_SQUARES_ACROSS, height / MAX_SQUARES_DOWN, MIN_SQUARE_SIZE_DEGREES)
     return 2.0 ** ceil(log2(size))
+
+
+def _is_cell_in(cell_number: SQLColumnExpression[int], parameter_name: str) -> ColumnElement[bool]:
+    return build_membership_condition(cell_number, parameter_name, Integer())
 
 
 def _select_places(*conditions: ColumnElement[bool]) -> AnySelect:
@@ -80,23 +82,26 @@ def _select_inner_cells(*, has_categories: bool) -> AnySelect:
             cast(func.sum(PlaceCellCount.sequence_number_sum), BigInteger),
         )
         .where(
-            PlaceCellCount.axis_minute.between(bindparam("first_minute"), bindparam("last_minute")),
+            build_range_condition(
+                PlaceCellCount.axis_minute, "first_minute", "last_minute", Integer()
+            ),
             *build_attribute_conditions(PlaceCellCount, has_categories=has_categories),
         )
         .group_by(PlaceCellCount.cell_number)
-        .having(place_count > 0, func.min(PlaceCellCount.cell_number) == any_(_inner_cells))
+        # As an aggregate, the cell condition runs once per cell and not once per row.
+        .having(place_count > 0, _is_cell_in(func.min(PlaceCellCount.cell_number), "inner_cells"))
     )
 
 
 @cache
 def _build_statement(*, is_wide: bool, has_categories: bool, is_open_now: bool) -> AnySelect:
     conditions = build_place_conditions(has_categories=has_categories, is_open_now=is_open_now)
-    scanned_places = _select_places(Place.cell_number == any_(_scanned_cells), *conditions)
+    scanned_places = _select_places(_is_cell_in(Place.cell_number, "scanned_cells"), *conditions)
     sources = [scanned_places]
     if is_wide:
         sources.append(_select_inner_cells(has_categories=has_categories))
     if is_wide and is_open_now:
-        is_inner = Place.cell_number == any_(_inner_cells)
+        is_inner = _is_cell_in(Place.cell_number, "inner_cells")
         sources.append(_select_places(Place.has_irregular_hours.expression, is_inner, *conditions))
     matches = union_all(*sources).subquery("matches")
 

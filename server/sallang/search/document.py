@@ -1,7 +1,6 @@
 """The `tsvector` under which a place is found. It needs no text search parser or locale."""
 
 from collections import defaultdict
-from collections.abc import Iterable
 from enum import StrEnum
 from functools import lru_cache
 
@@ -42,28 +41,30 @@ def _list_name_lexemes(name: str) -> list[str]:
     ]
 
 
-@lru_cache(maxsize=4096)
-def _list_prefixes(name: str) -> tuple[str, ...]:
+def _list_prefixes(name: str) -> list[str]:
     """People shorten Korean names (성수 for 성수동1가), but not English ones."""
     if len(name) > 2 and is_syllable(name[0]):
-        return tuple(name[:length] for length in range(2, len(name) + 1))
-    return (name,)
+        return [name[:length] for length in range(2, len(name) + 1)]
+    return [name]
 
 
-def _list_area_lexemes(field: Field, names: Iterable[str]) -> list[str]:
+@lru_cache(maxsize=8192)
+def _build_area_lexemes(field: Field, *names: str) -> str:
     prefixes = {prefix for name in names for prefix in _list_prefixes(name)}
-    return [quote_lexeme(prefix, field) for prefix in sorted(prefixes)]
+    return " ".join(quote_lexeme(prefix, field) for prefix in sorted(prefixes))
 
 
 def build_search_vector(
     name: str, category: Category, region: Region, nearby_stations: list[Station]
 ) -> str:
-    station_names = [name for station in nearby_stations for name in list_station_names(station)]
     lexemes = [
         *_list_name_lexemes(name),
         quote_lexeme(category, Field.CATEGORY),
-        *_list_area_lexemes(Field.DISTRICT, list_district_names(region)),
-        *_list_area_lexemes(Field.NEIGHBORHOOD, list_neighborhood_names(region)),
-        *_list_area_lexemes(Field.STATION, station_names + STATION_WORDS if station_names else []),
+        _build_area_lexemes(Field.DISTRICT, *list_district_names(region)),
+        _build_area_lexemes(Field.NEIGHBORHOOD, *list_neighborhood_names(region)),
+    ]
+    lexemes += [
+        _build_area_lexemes(Field.STATION, *list_station_names(station), *STATION_WORDS)
+        for station in nearby_stations
     ]
     return " ".join(lexemes)

@@ -10,7 +10,6 @@ from sqlalchemy import (
     and_,
     bindparam,
     case,
-    cast,
     column,
     func,
     literal_column,
@@ -21,6 +20,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 from sallang.core.geography import to_geography
 from sallang.places.distance import SQUARED_DISTANCE
 from sallang.places.models import IS_LISTED, Place
+from sallang.places.parameters import bind_opaque_parameter
 from sallang.places.summaries import SUMMARY_COLUMNS
 from sallang.regions.models import DISTRICT_CODE_LENGTH
 
@@ -33,13 +33,13 @@ def _match(query: ColumnElement[Any]) -> ColumnElement[bool]:
 
 
 def _match_parameter(name: str) -> ColumnElement[bool]:
-    return _match(bindparam(name, type_=TSQUERY))
+    return _match(bind_opaque_parameter(name, TSQUERY()))
 
 
 _words = (
     func.unnest(
-        cast(bindparam("word_name_queries", type_=ARRAY(Text)), ARRAY(TSQUERY)),
-        bindparam("word_lengths", type_=ARRAY(Integer)),
+        bind_opaque_parameter("word_name_queries", ARRAY(TSQUERY)),
+        bind_opaque_parameter("word_lengths", ARRAY(Integer)),
     )
     .table_valued(column("name_query"), column("length"))
     .render_derived("words")
@@ -99,10 +99,16 @@ SELECT_RANKED_PLACES = (
 )
 
 # Walks the spatial index outwards, where ranking would sort a whole category.
-_origin = to_geography(bindparam("origin_lat", type_=Double), bindparam("origin_lon", type_=Double))
-SELECT_NEAREST_OF_CATEGORY = (
-    select(*SUMMARY_COLUMNS)
-    .where(IS_LISTED, Place.category == bindparam("category"))
-    .order_by(Place.location.op("<->")(_origin), Place.id)
-    .limit(_limit)
+_origin = select(
+    to_geography(bindparam("origin_lat", type_=Double), bindparam("origin_lon", type_=Double))
+).scalar_subquery()
+_distance = Place.location.op("<->", return_type=Double)(_origin).label("distance")
+# The index cannot order by distance and id together, so ties are broken in the outer query.
+_nearest = (
+    select(*SUMMARY_COLUMNS, _distance)
+    .where(IS_LISTED, Place.category == bind_opaque_parameter("category", Text()))
+    .order_by(_distance)
+    .fetch(_limit, with_ties=True)
+    .subquery("nearest")
 )
+SELECT_NEAREST_OF_CATEGORY = select(_nearest).order_by(*_nearest.c["distance", "id"]).limit(_limit)
