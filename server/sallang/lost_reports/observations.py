@@ -1,0 +1,28 @@
+"""The location and time of an observation, which reports and sightings share."""
+
+from datetime import datetime, timedelta
+from typing import Any
+
+from sqlalchemy.orm import Session
+
+from sallang.core.errors import FieldError
+from sallang.core.geography import Coordinate
+from sallang.regions.service import require_region
+
+MAX_CLOCK_SKEW = timedelta(minutes=5)
+
+
+def require_past_time(observed_at: datetime, current_time: datetime, field: str) -> None:
+    if observed_at > current_time + MAX_CLOCK_SKEW:
+        raise FieldError(field, "observed_in_future", f"{field} must not be in the future.")
+
+
+def get_location_columns(session: Session, coordinate: Coordinate, field: str) -> dict[str, Any]:
+    region = require_region(session, coordinate, field)
+    english_label = ", ".join(filter(None, (region.region3_en, region.region2_en)))
+    return {
+        "lat": coordinate.lat,
+        "lon": coordinate.lon,
+        "region_label": region.label,
+        "region_label_en": english_label or region.label,
+    }

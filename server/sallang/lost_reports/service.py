@@ -1,0 +1,125 @@
+"""Filing, editing and ending a lost report."""
+
+import math
+import secrets
+import uuid
+from datetime import datetime, timedelta
+from typing import Any
+
+from sqlalchemy import case, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from sallang.core.clock import get_start_of_day, to_seoul_date
+from sallang.core.errors import ConflictError, RateLimitError
+from sallang.core.idempotency import insert_once
+from sallang.dogs.membership import has_membership, require_member
+from sallang.dogs.models import Dog
+from sallang.lost_reports.models import LostReport, LostReportQuota, LostReportStatus
+from sallang.lost_reports.observations import get_location_columns, require_past_time
+from sallang.lost_reports.queries import create_report_not_found_error
+from sallang.lost_reports.schemas import LostReportCreation, LostReportTexts
+from sallang.media.service import attach_media
+
+REPORT_LIFETIME = timedelta(days=30)
+MAX_DAILY_REPORT_COUNT = 3
+PUBLIC_TOKEN_BYTES = 16
+
+ERASED_TEXTS = {"landmark": "", "description": "", "contact": ""}
+
+
+def create_report_ended_error() -> ConflictError:
+    return ConflictError("lost_report_ended", "The lost report is no longer open.")
+
+
+def consume_daily_quota(session: Session, user_id: uuid.UUID, current_time: datetime) -> None:
+    """Count one report. The count rolls back with the request, so a refused report is free."""
+    today = to_seoul_date(current_time)
+    new_count = case((LostReportQuota.day == today, LostReportQuota.report_count + 1), else_=1)
+    statement = (
+        insert(LostReportQuota)
+        .values(user_id=user_id, day=today, report_count=1)
+        .on_conflict_do_update(
+            index_elements=[LostReportQuota.user_id], set_={"day": today, "report_count": new_count}
+        )
+        .returning(LostReportQuota.report_count)
+    )
+    if session.execute(statement).scalar_one() > MAX_DAILY_REPORT_COUNT:
+        time_until_reset = get_start_of_day(today + timedelta(days=1)) - current_time
+        raise RateLimitError(
+            f"A user can file {MAX_DAILY_REPORT_COUNT} lost reports a day.",
+            retry_after_seconds=math.ceil(time_until_reset.total_seconds()),
+            code="lost_report_limit_reached",
+        )
+
+
+def replace_dog_photo(session: Session, dog_id: uuid.UUID, user_id: uuid.UUID, url: str) -> None:
+    dog = session.get_one(Dog, dog_id, with_for_update={"key_share": True})
+    attach_media(session, user_id, [url], previous_urls=[dog.photo_url], field="photoUrl")
+    dog.photo_url = url
+    session.flush()
+
+
+def create_report(
+    session: Session, user_id: uuid.UUID, creation: LostReportCreation, current_time: datetime
+) -> None:
+    """Store the report. `jobs.process_open_reports` alerts the neighbours afterwards."""
+    require_member(session, creation.dog_id, user_id)
+    require_past_time(creation.last_seen_at, current_time, "lastSeenAt")
+    values: dict[str, Any] = {
+        "id": creation.id,
+        "created_at": current_time,
+        "author_id": user_id,
+        "dog_id": creation.dog_id,
+        "status": LostReportStatus.OPEN,
+        "public_token": secrets.token_hex(PUBLIC_TOKEN_BYTES),
+        "last_seen_at": creation.last_seen_at,
+        "landmark": creation.landmark,
+        "description": creation.description,
+        "contact": creation.contact,
+        "expires_at": current_time + REPORT_LIFETIME,
+        "is_alert_pending": True,
+        **get_location_columns(session, creation.last_seen, "lastSeen"),
+    }
+    _, is_created = insert_once(
+        session, LostReport, values, owner_column="author_id", conflict_code="lost_report_exists"
+    )
+    if not is_created:
+        return
+    consume_daily_quota(session, user_id, current_time)
+    if creation.photo_url:
+        replace_dog_photo(session, creation.dog_id, user_id, creation.photo_url)
+
+
+def lock_team_report(
+    session: Session, report_id: uuid.UUID, user_id: uuid.UUID
+) -> LostReportStatus:
+    """Lock a report of one of the user's dogs, and return its status."""
+    status = session.scalar(
+        select(LostReport.status)
+        .where(LostReport.id == report_id, has_membership(LostReport.dog_id, user_id))
+        .with_for_update(key_share=True)
+    )
+    if status is None:
+        raise create_report_not_found_error()
+    return status
+
+
+def update_texts(
+    session: Session, report_id: uuid.UUID, user_id: uuid.UUID, texts: LostReportTexts
+) -> None:
+    if lock_team_report(session, report_id, user_id) is not LostReportStatus.OPEN:
+        raise create_report_ended_error()
+    session.execute(
+        update(LostReport).filter_by(id=report_id).values(texts.model_dump(by_alias=False))
+    )
+
+
+def end_report(
+    session: Session, report_id: uuid.UUID, user_id: uuid.UUID, status: LostReportStatus
+) -> None:
+    """Set a final status. A closed report can still become found, and a found one stays found."""
+    if lock_team_report(session, report_id, user_id) is not LostReportStatus.FOUND:
+        session.execute(
+            update(LostReport).filter_by(id=report_id).values(status=status, **ERASED_TEXTS)
+        )

@@ -1,0 +1,7 @@
+{% extends "lost_reports/layout.html" %}
+{% block content %}
+<section class="card notice stack {{ 'tone-success' if notice == 'found' }}">
+  <h1>{% block heading %}{{ texts[notice ~ "_title"] }}{% endblock %}</h1>
+  <p>{{ texts[notice ~ "_message"] }}</p>
+</section>
+{% endblock %}
