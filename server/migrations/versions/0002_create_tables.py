@@ -366,6 +366,19 @@ def upgrade() -> None:
         op.f("ix_flags_status_created_at"), "flags", ["status", "created_at"], unique=False
     )
     op.create_table(
+        "lost_report_quotas",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("report_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_lost_report_quotas_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_lost_report_quotas")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -858,6 +871,84 @@ def upgrade() -> None:
         postgresql_where=sa.text("photo_url IS NOT NULL"),
     )
     op.create_table(
+        "lost_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("dog_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "found", "closed", name="lostreportstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("public_token", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column(
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+            ),
+            sa.Computed("ST_Point(lon, lat, 4326)::geography", persisted=True),
+            nullable=True,
+        ),
+        sa.Column("region_label", sa.Text(), nullable=False),
+        sa.Column("region_label_en", sa.Text(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("landmark", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("contact", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_alert_pending", sa.Boolean(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_lost_reports_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["dog_id"], ["dogs.id"], name=op.f("fk_lost_reports_dog_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_lost_reports")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_lost_reports_public_token")),
+    )
+    op.create_index(op.f("ix_lost_reports_author_id"), "lost_reports", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_lost_reports_created_at"),
+        "lost_reports",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_alert_pending"),
+    )
+    op.create_index(op.f("ix_lost_reports_dog_id"), "lost_reports", ["dog_id"], unique=False)
+    op.create_index(
+        op.f("ix_lost_reports_expires_at"),
+        "lost_reports",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_lost_reports_location"),
+        "lost_reports",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        "ix_lost_reports_open_dog",
+        "lost_reports",
+        ["dog_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "medications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -977,14 +1068,47 @@ def upgrade() -> None:
         ["medication_id", "scheduled_at"],
         unique=False,
     )
+    op.create_table(
+        "sightings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("region_label", sa.Text(), nullable=False),
+        sa.Column("region_label_en", sa.Text(), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_sightings_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["lost_reports.id"],
+            name=op.f("fk_sightings_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sightings")),
+    )
+    op.create_index(op.f("ix_sightings_author_id"), "sightings", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_sightings_report_id_seen_at_id"),
+        "sightings",
+        ["report_id", "seen_at", "id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("sightings")
     op.drop_table("doses")
     op.drop_table("visits")
     op.drop_table("saved_places")
     op.drop_table("push_registrations")
     op.drop_table("medications")
+    op.drop_table("lost_reports")
     op.drop_table("log_entries")
     op.drop_table("invites")
     op.drop_table("comments")
@@ -994,6 +1118,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_table("muted_notification_groups")
     op.drop_table("media")
+    op.drop_table("lost_report_quotas")
     op.drop_table("flags")
     op.drop_table("dogs")
     op.drop_table("credentials")

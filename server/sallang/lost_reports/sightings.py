@@ -6,7 +6,6 @@ from datetime import datetime
 from sqlalchemy import bindparam, or_, select
 from sqlalchemy.orm import Session
 
-from sallang.accounts.authentication import AuthenticatedUser
 from sallang.accounts.models import User
 from sallang.core.errors import ForbiddenError
 from sallang.core.idempotency import insert_once
@@ -31,7 +30,10 @@ SELECT_SIGHTINGS = (
         (Sighting.author_id == VIEWER_ID).label("is_author"),
     )
     .join(User, User.id == Sighting.author_id)
-    .where(Sighting.report_id == bindparam("report_id"), is_visible_to(Sighting, VIEWER_ID))
+)
+SELECT_SIGHTING = SELECT_SIGHTINGS.where(Sighting.id == bindparam("id"))
+SELECT_REPORT_SIGHTINGS = SELECT_SIGHTINGS.where(
+    Sighting.report_id == bindparam("report_id"), is_visible_to(Sighting, VIEWER_ID)
 )
 
 
@@ -50,18 +52,18 @@ def get_report_access(
 def create_sighting(
     session: Session,
     report_id: uuid.UUID,
-    user: AuthenticatedUser,
+    user_id: uuid.UUID,
     creation: SightingCreation,
     current_time: datetime,
 ) -> SightingResponse:
-    status, dog_id, _ = get_report_access(session, report_id, user.id)
+    status, dog_id, _ = get_report_access(session, report_id, user_id)
     if status is not LostReportStatus.OPEN:
         raise create_report_ended_error()
     require_past_time(creation.seen_at, current_time, "seenAt")
     values = {
         "id": creation.id,
         "created_at": current_time,
-        "author_id": user.id,
+        "author_id": user_id,
         "report_id": report_id,
         "seen_at": creation.seen_at,
         "note": creation.note,
@@ -71,9 +73,10 @@ def create_sighting(
     if is_created:
         team_ids = select(CareMember.user_id).where(CareMember.dog_id == dog_id)
         notify_users(
-            session, team_ids, NotificationKind.SIGHTING, sighting.id, current_time, actor_id=user.id
+            session, team_ids, NotificationKind.SIGHTING, sighting.id, current_time, actor_id=user_id
         )
-    return SightingResponse(**vars(sighting), author_nickname=user.nickname, is_author=True)
+    parameters = {"viewer_id": user_id, "id": sighting.id}
+    return SightingResponse.model_validate(session.execute(SELECT_SIGHTING, parameters).one())
 
 
 def list_sightings(
@@ -82,7 +85,7 @@ def list_sightings(
     _, _, is_care_team = get_report_access(session, report_id, viewer_id)
     if not is_care_team:
         raise ForbiddenError("forbidden", "Only the dog's care team can read its sightings.")
-    statement = paginate_statement(SELECT_SIGHTINGS, page_request, Sighting.seen_at, Sighting.id)
+    statement = paginate_statement(SELECT_REPORT_SIGHTINGS, page_request, Sighting.seen_at, Sighting.id)
     rows = session.connection().execute(statement, {"report_id": report_id, "viewer_id": viewer_id})
     sightings = [SightingResponse.model_validate(row) for row in rows]
     return create_page(sightings, page_request, lambda sighting: (sighting.seen_at, sighting.id))
