@@ -6,6 +6,7 @@ from dev.seeds.accounts import seed_accounts
 from dev.seeds.context import Seed, SeedContext
 from dev.seeds.feed import seed_feed
 from dev.seeds.imports import seed_real_data
+from dev.seeds.lost_reports import seed_lost_reports
 from dev.seeds.places import seed_demo_places, seed_sample_places
 from dev.settings import DevSettings
 from sallang.context import AppContext
@@ -16,6 +17,7 @@ SEEDS: list[Seed] = [
     seed_accounts,
     seed_demo_places,
     seed_feed,
+    seed_lost_reports,
 ]
 
 # In a schema of its own, which the migrations do not compare.

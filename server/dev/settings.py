@@ -7,12 +7,16 @@ from pydantic import SecretStr
 from sallang.core.settings import Settings
 
 REPOSITORY_ROOT = Path(__file__).resolve().parents[2]
+FLYER_FONT_FILE = (
+    REPOSITORY_ROOT / "node_modules/@expo-google-fonts/noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf"
+)
 
 
 class DevSettings(Settings):
     database_url: str = "postgresql://localhost/sallang_dev"
     secret_key: SecretStr = SecretStr("the-public-secret-key-of-the-dev-server")
     rate_limit_multiplier: int = 10_000
+    flyer_font_file: Path | None = FLYER_FONT_FILE
     host: str = "127.0.0.1"
     port: int = 8000
     data_dir: Path = Path("../shared/data")

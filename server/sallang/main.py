@@ -1,5 +1,7 @@
 """The production entry: `uvicorn sallang.main:app`."""
 
+import logging
+
 from pydantic import ValidationError
 
 from sallang.application import create_app
@@ -8,6 +10,7 @@ from sallang.core.log_configuration import configure_logging
 from sallang.core.settings import Settings, describe_settings_error
 from sallang.imports.mfds.list_client import MfdsClient
 from sallang.imports.mfds.permit_client import create_permit_register
+from sallang.lost_reports.public_router import FLYER_FONT_NOT_CONFIGURED
 from sallang.push.gateways import GatewayPushSender, create_push_gateways
 from sallang.services import Services
 from sallang.weather.clients import create_kma_client, create_open_meteo_client
@@ -18,6 +21,8 @@ except ValidationError as error:
     raise SystemExit(describe_settings_error(error)) from None
 
 configure_logging()
+if settings.flyer_font_file is None:
+    logging.getLogger(__name__).warning(FLYER_FONT_NOT_CONFIGURED)
 clock = SystemClock()
 push_gateways = create_push_gateways(settings, clock)
 app = create_app(

@@ -4,6 +4,8 @@ from sallang.accounts.router import router as accounts_router
 from sallang.care_log.router import router as care_log_router
 from sallang.dogs.router import router as dogs_router
 from sallang.feed.router import router as feed_router
+from sallang.lost_reports.public_router import router as lost_report_pages_router
+from sallang.lost_reports.router import router as lost_reports_router
 from sallang.media.router import router as media_router
 from sallang.medications.router import router as medications_router
 from sallang.moderation.router import router as moderation_router
@@ -32,4 +34,6 @@ ROUTERS = [
     weather_router,
     feed_router,
     moderation_router,
+    lost_reports_router,
+    lost_report_pages_router,
 ]

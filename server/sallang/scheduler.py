@@ -12,6 +12,7 @@ from sallang.core.clock import SEOUL_TIME_ZONE
 from sallang.core.job_locks import claim_job_run
 from sallang.core.rate_limits import delete_expired_counters
 from sallang.imports.jobs import import_official_list
+from sallang.lost_reports.jobs import process_open_reports, remind_expiring_reports
 from sallang.media.service import delete_unused_media
 from sallang.notifications.delivery import deliver_notifications, prune_notifications
 from sallang.weather.refresh import prune_forecasts, refresh_forecasts
@@ -47,10 +48,11 @@ JOBS = [
     Job(prune_notifications, create_trigger(hour=4, minute=40)),
     Job(refresh_forecasts, create_trigger(minute="*/2")),
     Job(prune_forecasts, create_trigger(hour=3, minute=41)),
+    Job(remind_expiring_reports, create_trigger(hour="9-20", minute=0)),
 ]
 
 # These run in every process at once, and share their work through row locks.
-QUEUE_WORKERS = [deliver_notifications]
+QUEUE_WORKERS = [process_open_reports, deliver_notifications]
 
 
 def run_job_once(job: Job, context: AppContext) -> None:

@@ -61,7 +61,9 @@ class FlyerCanvas:
             text, self._font_file, get_box_size(box), max_size=max_size, min_size=min_size
         )
         text_height = block.line_height * len(block.lines)
-        x, y = ((left + right) / 2, (top + bottom - text_height) / 2) if is_centered else (left, top)
+        x, y = (
+            ((left + right) / 2, (top + bottom - text_height) / 2) if is_centered else (left, top)
+        )
         for index, line in enumerate(block.lines):
             position = (x, y + block.line_height * (index + 0.5))
             self._draw.text(position, line, color, block.font, anchor="mm" if is_centered else "lm")
@@ -133,7 +135,9 @@ def draw_flyer(content: FlyerContent, font_file: Path) -> bytes:
     """Return the flyer as a JPEG."""
     canvas = FlyerCanvas(font_file)
     canvas.draw_panel((LEFT, 70, RIGHT, 320), RED)
-    canvas.draw_text("강아지를 찾습니다", (LEFT, 66, RIGHT, 310), (168, 168), WHITE, is_centered=True)
+    canvas.draw_text(
+        "강아지를 찾습니다", (LEFT, 66, RIGHT, 310), (168, 168), WHITE, is_centered=True
+    )
     draw_details(canvas, content, top=draw_dog(canvas, content))
     draw_contact(canvas, content)
     output = io.BytesIO()

@@ -7,7 +7,7 @@ import regex
 SEPARATOR = r"[\p{Dash}.() ]{0,3}"
 PHONE_NUMBER_PATTERN = regex.compile(
     # The lookbehind and the lookahead reject digits inside a messenger id or an address.
-    rf"(?<![0-9A-Za-z_/@])(?:0|\+82{SEPARATOR}0?)"
+    rf"(?<![0-9A-Za-z_/@])(?:0|\+82{SEPARATOR}(?:0\)?)?)"
     rf"(?P<prefix>2|50[0-9]|[1-7][0-9]){SEPARATOR}(?P<exchange>[0-9]{{3,4}}){SEPARATOR}"
     r"(?P<line>[0-9]{4})(?![0-9@])"
 )

@@ -23,14 +23,11 @@ from sallang.notifications.queue import notify_users
 SELECT_ACCESS = select(LostReport.status, LostReport.dog_id, IS_CARE_TEAM).where(
     LostReport.id == bindparam("report_id"), or_(IS_CARE_TEAM, is_visible_to(LostReport, VIEWER_ID))
 )
-SELECT_SIGHTINGS = (
-    select(
-        Sighting.__table__,
-        User.nickname.label("author_nickname"),
-        (Sighting.author_id == VIEWER_ID).label("is_author"),
-    )
-    .join(User, User.id == Sighting.author_id)
-)
+SELECT_SIGHTINGS = select(
+    Sighting.__table__,
+    User.nickname.label("author_nickname"),
+    (Sighting.author_id == VIEWER_ID).label("is_author"),
+).join(User, User.id == Sighting.author_id)
 SELECT_SIGHTING = SELECT_SIGHTINGS.where(Sighting.id == bindparam("id"))
 SELECT_REPORT_SIGHTINGS = SELECT_SIGHTINGS.where(
     Sighting.report_id == bindparam("report_id"), is_visible_to(Sighting, VIEWER_ID)
@@ -73,7 +70,12 @@ def create_sighting(
     if is_created:
         team_ids = select(CareMember.user_id).where(CareMember.dog_id == dog_id)
         notify_users(
-            session, team_ids, NotificationKind.SIGHTING, sighting.id, current_time, actor_id=user_id
+            session,
+            team_ids,
+            NotificationKind.SIGHTING,
+            sighting.id,
+            current_time,
+            actor_id=user_id,
         )
     parameters = {"viewer_id": user_id, "id": sighting.id}
     return SightingResponse.model_validate(session.execute(SELECT_SIGHTING, parameters).one())
@@ -85,7 +87,9 @@ def list_sightings(
     _, _, is_care_team = get_report_access(session, report_id, viewer_id)
     if not is_care_team:
         raise ForbiddenError("forbidden", "Only the dog's care team can read its sightings.")
-    statement = paginate_statement(SELECT_REPORT_SIGHTINGS, page_request, Sighting.seen_at, Sighting.id)
+    statement = paginate_statement(
+        SELECT_REPORT_SIGHTINGS, page_request, Sighting.seen_at, Sighting.id
+    )
     rows = session.connection().execute(statement, {"report_id": report_id, "viewer_id": viewer_id})
     sightings = [SightingResponse.model_validate(row) for row in rows]
     return create_page(sightings, page_request, lambda sighting: (sighting.seen_at, sighting.id))

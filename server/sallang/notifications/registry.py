@@ -7,12 +7,17 @@ from collections.abc import Iterable
 from sqlalchemy.orm import Session
 
 from sallang.feed.notifications import load_comment_contents
+from sallang.lost_reports import notifications as lost_reports
 from sallang.notifications.definition import NotificationContent, NotificationDefinition
 from sallang.notifications.models import NotificationGroup, NotificationKind
 
 SubjectKey = tuple[NotificationKind, uuid.UUID]
 
 DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {
+    NotificationKind.LOST_DOG_ALERT: lost_reports.LOST_DOG_ALERT,
+    NotificationKind.LOST_REPORT_FILED: lost_reports.LOST_REPORT_FILED,
+    NotificationKind.LOST_REPORT_EXPIRING: lost_reports.LOST_REPORT_EXPIRING,
+    NotificationKind.SIGHTING: lost_reports.SIGHTING,
     NotificationKind.COMMENT: NotificationDefinition(
         NotificationGroup.COMMENTS, load_comment_contents
     ),

@@ -26,8 +26,6 @@ def test_phone_number_is_found_as_people_type_it(contact, expected_number):
     assert find_phone_number(contact) == expected_number
 
 
-@given(
-    st.from_regex(r"[0-9]{8}", fullmatch=True), st.sampled_from(["", "-", " ", ".", " - ", "–"])
-)
+@given(st.from_regex(r"[0-9]{8}", fullmatch=True), st.sampled_from(["", "-", " ", ".", " - ", "–"]))
 def test_separator_does_not_change_a_mobile_number(digits, separator):
     assert find_phone_number(separator.join(["010", digits[:4], digits[4:]])) == f"010{digits}"
