@@ -1,0 +1,49 @@
+import uuid
+from datetime import datetime
+
+from sqlalchemy import Uuid, bindparam, delete, select
+from sqlalchemy.orm import Session
+
+from sallang.core.errors import NotFoundError
+from sallang.core.idempotency import insert_once
+from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.moderation.visibility import is_visible_to
+from sallang.one_liners.models import OneLiner
+from sallang.one_liners.schemas import OneLinerRequest, OneLinerResponse
+from sallang.places.service import get_listed_place
+
+VIEWER_ID = bindparam("viewer_id", type_=Uuid)
+SELECT_ONE_LINERS = select(
+    OneLiner.id,
+    OneLiner.text,
+    OneLiner.created_at,
+    OneLiner.author_id.is_not_distinct_from(VIEWER_ID).label("is_author"),
+).where(OneLiner.place_id == bindparam("place_id"), is_visible_to(OneLiner, VIEWER_ID))
+
+
+def list_one_liners(
+    session: Session, place_id: uuid.UUID, viewer_id: uuid.UUID, page_request: PageRequest
+) -> Page[OneLinerResponse]:
+    rows = session.connection().execute(
+        paginate_statement(SELECT_ONE_LINERS, page_request, OneLiner.created_at, OneLiner.id),
+        {"place_id": place_id, "viewer_id": viewer_id},
+    )
+    one_liners = [OneLinerResponse.model_validate(row._asdict()) for row in rows]
+    return create_page(one_liners, page_request, lambda item: (item.created_at, item.id))
+
+
+def create_one_liner(
+    session: Session, author_id: uuid.UUID, request: OneLinerRequest, current_time: datetime
+) -> OneLinerResponse:
+    get_listed_place(session, request.place_id)
+    values = dict(request) | {"author_id": author_id, "created_at": current_time}
+    one_liner, _ = insert_once(session, OneLiner, values, owner_column="author_id")
+    return OneLinerResponse(
+        id=one_liner.id, text=one_liner.text, is_author=True, created_at=one_liner.created_at
+    )
+
+
+def delete_one_liner(session: Session, one_liner_id: uuid.UUID, author_id: uuid.UUID) -> None:
+    statement = delete(OneLiner).where(OneLiner.id == one_liner_id, OneLiner.author_id == author_id)
+    if session.scalar(statement.returning(OneLiner.id)) is None:
+        raise NotFoundError("not_found", f"You have no one-liner with the id {one_liner_id}.")

@@ -1,0 +1,49 @@
+import uuid
+from datetime import datetime
+
+from sqlalchemy import bindparam, delete, func, select
+from sqlalchemy.orm import Session
+
+from sallang.core.errors import ConflictError, NotFoundError
+from sallang.core.idempotency import insert_once
+from sallang.core.pagination import (
+    MAX_PAGE_SIZE,
+    Page,
+    PageRequest,
+    create_page,
+    paginate_statement,
+)
+from sallang.walk_pins.models import WalkPin
+from sallang.walk_pins.schemas import WalkPinRequest, WalkPinResponse
+
+# One page holds all of a user's pins, so the map needs one request.
+MAX_PIN_COUNT = MAX_PAGE_SIZE
+
+IS_OWN_PIN = WalkPin.user_id == bindparam("user_id")
+SELECT_PINS = select(WalkPin.id, WalkPin.lat, WalkPin.lon, WalkPin.created_at).where(IS_OWN_PIN)
+COUNT_PINS = select(func.count()).where(IS_OWN_PIN)
+
+
+def list_pins(
+    session: Session, user_id: uuid.UUID, page_request: PageRequest
+) -> Page[WalkPinResponse]:
+    statement = paginate_statement(SELECT_PINS, page_request, WalkPin.created_at, WalkPin.id)
+    rows = session.connection().execute(statement, {"user_id": user_id})
+    pins = [WalkPinResponse.model_validate(row._asdict()) for row in rows]
+    return create_page(pins, page_request, lambda pin: (pin.created_at, pin.id))
+
+
+def create_pin(
+    session: Session, user_id: uuid.UUID, request: WalkPinRequest, current_time: datetime
+) -> WalkPin:
+    values = dict(request) | {"user_id": user_id, "created_at": current_time}
+    pin, _ = insert_once(session, WalkPin, values, owner_column="user_id")
+    if session.execute(COUNT_PINS, {"user_id": user_id}).scalar_one() > MAX_PIN_COUNT:
+        raise ConflictError("too_many_walk_pins", f"A user has at most {MAX_PIN_COUNT} walk pins.")
+    return pin
+
+
+def delete_pin(session: Session, pin_id: uuid.UUID, user_id: uuid.UUID) -> None:
+    statement = delete(WalkPin).where(WalkPin.id == pin_id, WalkPin.user_id == user_id)
+    if session.scalar(statement.returning(WalkPin.id)) is None:
+        raise NotFoundError("not_found", f"You have no walk pin with the id {pin_id}.")
