@@ -8,14 +8,19 @@ from sallang.lost_reports.public_router import router as lost_report_pages_route
 from sallang.lost_reports.router import router as lost_reports_router
 from sallang.media.router import router as media_router
 from sallang.medications.router import router as medications_router
+from sallang.medicine_prices.router import router as medicine_prices_router
 from sallang.moderation.router import router as moderation_router
 from sallang.notifications.router import router as notifications_router
+from sallang.one_liners.router import router as one_liners_router
+from sallang.place_reports.router import router as place_reports_router
 from sallang.places.router import router as places_router
 from sallang.regions.router import router as regions_router
+from sallang.reviews.router import router as reviews_router
 from sallang.saved_places.router import router as saved_places_router
 from sallang.search.router import router as search_router
 from sallang.tiles.router import router as tiles_router
 from sallang.visits.router import router as visits_router
+from sallang.walk_pins.router import router as walk_pins_router
 from sallang.weather.router import router as weather_router
 
 ROUTERS = [
@@ -36,4 +41,9 @@ ROUTERS = [
     moderation_router,
     lost_reports_router,
     lost_report_pages_router,
+    place_reports_router,
+    reviews_router,
+    one_liners_router,
+    medicine_prices_router,
+    walk_pins_router,
 ]

@@ -61,6 +61,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("job_name", name=op.f("pk_job_schedules")),
     )
     op.create_table(
+        "medicines",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_medicines")),
+    )
+    op.create_table(
         "place_cell_counts",
         sa.Column("axis_minute", sa.Integer(), nullable=False),
         sa.Column("cell_number", sa.Integer(), nullable=False),
@@ -749,6 +755,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "walk_pins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_walk_pins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_walk_pins")),
+    )
+    op.create_index(
+        op.f("ix_walk_pins_user_id_created_at_id"),
+        "walk_pins",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "care_members",
         sa.Column("dog_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -797,6 +821,74 @@ def upgrade() -> None:
         "comments",
         ["post_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "error_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "field",
+            sa.Enum(
+                "name",
+                "category",
+                "address",
+                "location",
+                "phone",
+                "hours",
+                "pet_policy",
+                "parking",
+                "closed",
+                "no_dogs",
+                name="reportedfield",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("proposal", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "rejected",
+                name="errorreportstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_error_reports_place_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["users.id"],
+            name=op.f("fk_error_reports_reporter_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_error_reports")),
+    )
+    op.create_index(op.f("ix_error_reports_place_id"), "error_reports", ["place_id"], unique=False)
+    op.create_index(
+        op.f("ix_error_reports_reporter_id"), "error_reports", ["reporter_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_error_reports_status_created_at"),
+        "error_reports",
+        ["status", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_error_reports_pending",
+        "error_reports",
+        ["place_id", "field", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "invites",
@@ -972,6 +1064,118 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_medications_dog_id"), "medications", ["dog_id"], unique=False)
     op.create_table(
+        "medicine_price_summaries",
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("medicine_key", sa.Text(), nullable=False),
+        sa.Column(
+            "weight_band",
+            sa.Enum(
+                "under 5", "5–10", "10–20", "20+", name="weightband", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("medicine", sa.Text(), nullable=False),
+        sa.Column("median_price", sa.Integer(), nullable=False),
+        sa.Column("median_unit_price", sa.Integer(), nullable=False),
+        sa.Column("price_count", sa.Integer(), nullable=False),
+        sa.Column("prescription_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_medicine_price_summaries_place_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "place_id", "medicine_key", "weight_band", name=op.f("pk_medicine_price_summaries")
+        ),
+    )
+    op.create_index(
+        op.f("ix_medicine_price_summaries_medicine_key_weight_band"),
+        "medicine_price_summaries",
+        ["medicine_key", "weight_band"],
+        unique=False,
+    )
+    op.create_table(
+        "medicine_prices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("medicine", sa.Text(), nullable=False),
+        sa.Column("medicine_key", sa.Text(), nullable=False),
+        sa.Column(
+            "weight_band",
+            sa.Enum(
+                "under 5", "5–10", "10–20", "20+", name="weightband", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("quantity", sa.Integer(), nullable=False),
+        sa.Column("price_krw", sa.Integer(), nullable=False),
+        sa.Column("prescription", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("fk_medicine_prices_author_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_medicine_prices_place_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_medicine_prices")),
+        sa.UniqueConstraint(
+            "author_id",
+            "place_id",
+            "medicine_key",
+            "weight_band",
+            "quantity",
+            name="uq_medicine_prices_pack",
+        ),
+    )
+    op.create_index(
+        "ix_medicine_prices_group",
+        "medicine_prices",
+        ["place_id", "medicine_key", "weight_band", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "one_liners",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_one_liners_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["place_id"], ["places.id"], name=op.f("fk_one_liners_place_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_liners")),
+    )
+    op.create_index(op.f("ix_one_liners_author_id"), "one_liners", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_one_liners_place_id_created_at_id"),
+        "one_liners",
+        ["place_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "place_confirmations",
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_place_confirmations_place_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_place_confirmations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("place_id", "user_id", name=op.f("pk_place_confirmations")),
+    )
+    op.create_index(
+        op.f("ix_place_confirmations_user_id"), "place_confirmations", ["user_id"], unique=False
+    )
+    op.create_table(
         "push_registrations",
         sa.Column("token", sa.Text(), nullable=False),
         sa.Column("credential_id", sa.Uuid(), nullable=False),
@@ -993,6 +1197,51 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("token", name=op.f("pk_push_registrations")),
         sa.UniqueConstraint("credential_id", name=op.f("uq_push_registrations_credential_id")),
+    )
+    op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("rating", sa.SmallInteger(), nullable=False),
+        sa.Column(
+            "dog_size",
+            sa.Enum("small", "medium", "large", name="dogsize", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "space",
+            sa.Enum("indoor", "outdoor", name="space", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("leash_required", sa.Boolean(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("owner_reply", sa.Text(), nullable=True),
+        sa.Column("owner_replied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.CheckConstraint("rating BETWEEN 1 AND 5", name=op.f("ck_reviews_rating_range")),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_reviews_author_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["place_id"], ["places.id"], name=op.f("fk_reviews_place_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("author_id", "place_id", name=op.f("uq_reviews_author_id_place_id")),
+    )
+    op.create_index(
+        "ix_reviews_filters",
+        "reviews",
+        ["place_id", "dog_size", "space", "created_at", "id"],
+        unique=False,
+        postgresql_include=["rating", "leash_required", "is_hidden"],
+    )
+    op.create_index(
+        op.f("ix_reviews_place_id_created_at_id"),
+        "reviews",
+        ["place_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "saved_places",
@@ -1106,13 +1355,20 @@ def downgrade() -> None:
     op.drop_table("doses")
     op.drop_table("visits")
     op.drop_table("saved_places")
+    op.drop_table("reviews")
     op.drop_table("push_registrations")
+    op.drop_table("place_confirmations")
+    op.drop_table("one_liners")
+    op.drop_table("medicine_prices")
+    op.drop_table("medicine_price_summaries")
     op.drop_table("medications")
     op.drop_table("lost_reports")
     op.drop_table("log_entries")
     op.drop_table("invites")
+    op.drop_table("error_reports")
     op.drop_table("comments")
     op.drop_table("care_members")
+    op.drop_table("walk_pins")
     op.drop_table("posts")
     op.drop_table("places")
     op.drop_table("notifications")
@@ -1130,6 +1386,7 @@ def downgrade() -> None:
     op.drop_table("regions")
     op.drop_table("rate_limit_counters")
     op.drop_table("place_cell_counts")
+    op.drop_table("medicines")
     op.drop_table("job_schedules")
     op.drop_table("import_runs")
     op.drop_table("address_points")

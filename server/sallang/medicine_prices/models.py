@@ -38,7 +38,12 @@ class MedicinePrice(Entity):
             name="uq_medicine_prices_pack",
         ),
         Index(
-            "ix_medicine_prices_group", "place_id", "medicine_key", "weight_band", "created_at", "id"
+            "ix_medicine_prices_group",
+            "place_id",
+            "medicine_key",
+            "weight_band",
+            "created_at",
+            "id",
         ),
     )
 

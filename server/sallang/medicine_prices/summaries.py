@@ -8,6 +8,7 @@ from sqlalchemy import (
     Double,
     Numeric,
     ScalarSelect,
+    SQLColumnExpression,
     bindparam,
     cast,
     delete,
@@ -60,7 +61,7 @@ def refresh_price_summaries(session: Session, place_id: uuid.UUID, medicine_key:
     session.connection().execute(INSERT_SUMMARIES, parameters)
 
 
-def select_price_groups(place_id: ColumnElement[uuid.UUID]) -> ScalarSelect[Any]:
+def select_price_groups(place_id: SQLColumnExpression[uuid.UUID]) -> ScalarSelect[Any]:
     """Return a subquery for the JSON array of `MedicinePriceGroup`, most prices first."""
     groups = (
         select(MedicinePriceSummary)
@@ -71,6 +72,7 @@ def select_price_groups(place_id: ColumnElement[uuid.UUID]) -> ScalarSelect[Any]
             MedicinePriceSummary.weight_band,
         )
         .limit(MAX_GROUP_COUNT)
+        .correlate_except(MedicinePriceSummary)
         .subquery()
     )
     rows = func.json_agg(groups.table_valued())

@@ -2,8 +2,12 @@
 
 from sallang.feed.models import Comment, Post
 from sallang.moderation.models import ContentType, FlaggableContent
+from sallang.one_liners.models import OneLiner
+from sallang.reviews.models import Review
 
 CONTENT_MODELS: dict[ContentType, type[FlaggableContent]] = {
     ContentType.POST: Post,
     ContentType.COMMENT: Comment,
+    ContentType.REVIEW: Review,
+    ContentType.ONE_LINER: OneLiner,
 }

@@ -5,6 +5,7 @@ from enum import StrEnum
 from pydantic import Field
 
 from sallang.core.schemas import ApiModel
+from sallang.medicine_prices.schemas import MedicinePriceGroup
 from sallang.places.admission import AdmissionPolicy, Condition, WeightLimit
 from sallang.places.business_status import BusinessStatus, StatusChange
 from sallang.places.dog_admission import AdmissionTable
@@ -76,6 +77,9 @@ class PlaceDetail(PlaceSummary):
     is_saved: bool
     is_creator: bool
     is_owner: bool
+    own_review_id: uuid.UUID | None
+    own_confirmed_at: datetime | None
+    medicine_prices: list[MedicinePriceGroup]
 
 
 class Cluster(ApiModel):

@@ -9,6 +9,8 @@ from sqlalchemy.orm import Session
 
 from sallang.core.clock import to_seoul_date
 from sallang.core.errors import NotFoundError
+from sallang.medicine_prices.summaries import select_price_groups
+from sallang.place_reports.models import PlaceConfirmation
 from sallang.places.business_status import list_status_changes
 from sallang.places.day_types import WEEKDAYS, get_day_closure_mask, is_public_holiday
 from sallang.places.enums import PlaceStatus
@@ -17,6 +19,7 @@ from sallang.places.models import IS_LISTED, Place
 from sallang.places.schemas import PlaceDetail
 from sallang.places.summaries import SUMMARY_COLUMNS, get_summary_fields
 from sallang.places.timetable import decode_timetable, select_day_hours
+from sallang.reviews.models import Review
 from sallang.saved_places.models import SavedPlace
 
 _user_id = bindparam("user_id", type_=Place.created_by.type)
@@ -44,6 +47,13 @@ _SELECT_DETAIL = select(
     .label("is_saved"),
     Place.created_by.is_not_distinct_from(_user_id).label("is_creator"),
     Place.verified_owner_id.is_not_distinct_from(_user_id).label("is_owner"),
+    select(Review.id)
+    .where(Review.author_id == _user_id, Review.place_id == Place.id)
+    .label("own_review_id"),
+    select(PlaceConfirmation.confirmed_at)
+    .where(PlaceConfirmation.user_id == _user_id, PlaceConfirmation.place_id == Place.id)
+    .label("own_confirmed_at"),
+    select_price_groups(Place.id).label("medicine_prices"),
 ).where(
     Place.id == bindparam("place_id"),
     or_(Place.status != PlaceStatus.REJECTED, Place.created_by == _user_id),

@@ -74,7 +74,13 @@ def test_point_outside_korea_is_refused(client, address):
 
 @pytest.mark.parametrize(
     ("field", "value"),
-    [("name", " "), ("name", "가" * 61), ("category", "bar"), ("phone", "전화 주세요"), ("lat", 91)],
+    [
+        ("name", " "),
+        ("name", "가" * 61),
+        ("category", "bar"),
+        ("phone", "전화 주세요"),
+        ("lat", 91),
+    ],
 )
 def test_invalid_field_is_named(client, field, value):
     assert get_invalid_fields(register_place(client, **{field: value})) == [field]
