@@ -19,7 +19,7 @@ LEFT, RIGHT = 80, 1574
 CORNER_RADIUS = 40
 PHOTO_BOX = (LEFT, 350, RIGHT, 1310)
 DETAILS_BOTTOM = 1930
-DETAIL_TEXT_LEFT = 290
+DETAIL_TEXT_LEFT = 310
 CONTACT_BOX = (LEFT, 1950, 1240, 2270)
 QR_CODE_BOX = (1270, 1935, RIGHT, 2239)
 
@@ -71,12 +71,13 @@ class FlyerCanvas:
 
 
 def draw_photo(canvas: FlyerCanvas, photo_file: Path) -> None:
-    """Show the whole photo over a blurred copy, since a crop could cut off the dog."""
+    """Show the whole photo over a pale, blurred copy, since a crop could cut off the dog."""
     width, height = size = get_box_size(PHOTO_BOX)
     with Image.open(photo_file) as photo:
         thumbnail = ImageOps.fit(photo, (width // 8, height // 8)).convert("RGB")
         foreground = ImageOps.contain(photo, size)
-    panel = thumbnail.filter(ImageFilter.GaussianBlur(8)).resize(size)
+    backdrop = thumbnail.filter(ImageFilter.GaussianBlur(16))
+    panel = Image.blend(backdrop, Image.new("RGB", backdrop.size, WHITE), 0.6).resize(size)
     panel.paste(foreground, ((width - foreground.width) // 2, (height - foreground.height) // 2))
     mask = Image.new("L", size)
     ImageDraw.Draw(mask).rounded_rectangle((0, 0, width, height), CORNER_RADIUS, fill=255)
@@ -90,7 +91,7 @@ def draw_dog(canvas: FlyerCanvas, content: FlyerContent) -> int:
         draw_photo(canvas, content.photo_file)
         canvas.draw_text(name, (LEFT, 1320, RIGHT, 1456), (100, 56), BLACK, is_centered=True)
         canvas.draw_text(traits, (LEFT, 1450, RIGHT, 1520), (50, 32), GRAY, is_centered=True)
-        return 1530
+        return 1545
     # An illustration would suggest the wrong dog, so the name fills the photo's space.
     canvas.draw_panel((LEFT, 350, RIGHT, 1110), CREAM)
     canvas.draw_text(name, (140, 410, 1514, 860), (320, 100), BLACK, is_centered=True)
