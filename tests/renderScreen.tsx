@@ -24,6 +24,8 @@ type RenderResult = {
   services: DeviceServices;
   /** Receives (routeName, params) for each navigation to another screen. */
   navigate: jest.Mock;
+  /** Dispatches the action of Android's back button and of the iOS back gesture. */
+  goBack: () => void;
   /** Whether the screen went back. */
   isClosed: () => boolean;
 };
@@ -65,7 +67,12 @@ export async function renderScreen(
       </ProfileBoundary>
     </AppProviders>,
   );
-  return { services, navigate, isClosed: () => !navigationRef.canGoBack() };
+  return {
+    services,
+    navigate,
+    goBack: () => navigationRef.goBack(),
+    isClosed: () => !navigationRef.canGoBack(),
+  };
 }
 
 export function renderComponent(

@@ -1,0 +1,26 @@
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+
+import { renderScreen } from '@tests/renderScreen';
+
+import { MyScreen } from './MyScreen';
+
+test.each([
+  [/코코엄마/, 'EditNickname'],
+  [/Recovery code/, 'RecoveryCode'],
+  [/Sign out/, 'SignOut'],
+])('the row %s opens %s', async (name, expectedRoute) => {
+  const { navigate } = await renderScreen(MyScreen);
+
+  fireEvent.press(screen.getByRole('button', { name }));
+
+  expect(navigate).toHaveBeenCalledWith(expectedRoute, undefined);
+});
+
+test('choosing a language translates the screen', async () => {
+  await renderScreen(MyScreen);
+  fireEvent.press(screen.getByRole('button', { name: /Language/ }));
+
+  await fireEventAsync.press(screen.getByRole('button', { name: '한국어' }));
+
+  expect(await screen.findByRole('heading', { name: '마이' })).toBeOnTheScreen();
+});

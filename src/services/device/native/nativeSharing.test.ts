@@ -1,0 +1,37 @@
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { nativeSharing } from './nativeSharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    static downloadFileAsync = async (_url: string, destination: unknown) => destination;
+    uri: string;
+    constructor(...segments: string[]) {
+      this.uri = segments.join('/');
+    }
+  },
+}));
+
+test('shares text through the system sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+  await nativeSharing.shareText('마루 카페');
+
+  expect(share).toHaveBeenCalledWith({ message: '마루 카페' });
+});
+
+test.each([
+  ['file:///tmp/card.png', 'file:///tmp/card.png'],
+  ['https://api.sallang.test/flyer.png', 'file:///cache/sallang.png'],
+])('shares %s as a local file', async (uri, expectedUri) => {
+  await nativeSharing.shareFile({ uri, mimeType: 'image/png', title: 'Card' });
+
+  expect(shareAsync).toHaveBeenLastCalledWith(expectedUri, {
+    mimeType: 'image/png',
+    UTI: 'public.png',
+    dialogTitle: 'Card',
+  });
+});
