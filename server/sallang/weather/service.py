@@ -13,7 +13,7 @@ from sallang.weather.models import Feed
 from sallang.weather.readings import FEED_DATA_ADAPTER, get_start_of_hour
 from sallang.weather.refresh import start_cell_refresh
 from sallang.weather.schemas import ForecastResponse
-from sallang.weather.storage import StoredFeed
+from sallang.weather.storage import StoredFeed, load_feeds
 
 # Each new cell spends the providers' quotas, which all users share.
 NEW_CELL_LIMIT = RateLimit("new forecast cells", 20, timedelta(hours=1))
@@ -70,3 +70,13 @@ def render_forecast(stored_feeds: list[StoredFeed], current_time: datetime) -> R
         get_start_of_hour(current_time),
         any(feed.is_fetching for feed in stored_feeds),
     )
+
+
+def get_stored_forecast(context: AppContext, cell: GridCell) -> ForecastResponse:
+    """Return what is stored without waiting. A cell that a user has requested stays in use."""
+    current_time = context.services.clock.get_current_time()
+    with context.database.create_read_session() as session:
+        stored_feeds = load_feeds(session, cell, current_time)
+    if stored_feeds and is_refresh_needed(stored_feeds, current_time):
+        start_cell_refresh(context, cell)
+    return render_forecast(stored_feeds, current_time).response

@@ -2,7 +2,6 @@
 
 import enum
 import math
-from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -20,6 +19,12 @@ THUNDERSTORM_CODES = range(95, 100)
 FOG_CODES = (45, 48)
 ASPHALT_HOURS = range(11, 15)
 ASPHALT_MIN_TEMPERATURE = 25
+# Approximate, since it only chooses between a sun and a moon icon.
+DAYLIGHT_HOURS_BY_MONTH = {
+    **dict.fromkeys([11, 12, 1, 2], range(7, 18)),
+    **dict.fromkeys([3, 4, 9, 10], range(6, 19)),
+    **dict.fromkeys([5, 6, 7, 8], range(5, 20)),
+}
 
 
 class Situation(enum.StrEnum):
@@ -47,7 +52,9 @@ class WalkRating(enum.StrEnum):
 
 class WeatherCondition(enum.StrEnum):
     CLEAR = "clear"
+    CLEAR_NIGHT = "clear_night"
     PARTLY_CLOUDY = "partly_cloudy"
+    PARTLY_CLOUDY_NIGHT = "partly_cloudy_night"
     OVERCAST = "overcast"
     FOG = "fog"
     RAIN = "rain"
@@ -136,18 +143,20 @@ def _find_situation(
     return next(matches, (Situation.FAIR, WalkRating.GOOD))
 
 
-CONDITION_RULES: list[tuple[Callable[[Reading], bool], WeatherCondition]] = [
-    (_has_thunder, WeatherCondition.THUNDERSTORM),
-    (_has_snow, WeatherCondition.SNOW),
-    (_has_precipitation, WeatherCondition.RAIN),
-    (lambda reading: reading.weather_code in FOG_CODES, WeatherCondition.FOG),
-    (lambda reading: reading.sky is Sky.OVERCAST, WeatherCondition.OVERCAST),
-    (lambda reading: reading.sky is Sky.PARTLY_CLOUDY, WeatherCondition.PARTLY_CLOUDY),
-]
-
-
-def _find_condition(reading: Reading) -> WeatherCondition:
-    matches = (condition for is_match, condition in CONDITION_RULES if is_match(reading))
+def _find_condition(reading: Reading, local_time: datetime) -> WeatherCondition:
+    is_night = local_time.hour not in DAYLIGHT_HOURS_BY_MONTH[local_time.month]
+    is_partly_cloudy = reading.sky is Sky.PARTLY_CLOUDY
+    rules = [
+        (_has_thunder(reading), WeatherCondition.THUNDERSTORM),
+        (_has_snow(reading), WeatherCondition.SNOW),
+        (_has_precipitation(reading), WeatherCondition.RAIN),
+        (reading.weather_code in FOG_CODES, WeatherCondition.FOG),
+        (reading.sky is Sky.OVERCAST, WeatherCondition.OVERCAST),
+        (is_partly_cloudy and is_night, WeatherCondition.PARTLY_CLOUDY_NIGHT),
+        (is_partly_cloudy, WeatherCondition.PARTLY_CLOUDY),
+        (is_night, WeatherCondition.CLEAR_NIGHT),
+    ]
+    matches = (condition for is_match, condition in rules if is_match)
     return next(matches, WeatherCondition.CLEAR)
 
 
@@ -162,13 +171,15 @@ def assess_hours(series: Series) -> dict[datetime, HourAssessment]:
             hour - offset * HOUR in wet_hours for offset in range(1, PAST_HOUR_COUNT + 1)
         )
         situation, rating = _find_situation(reading, reading.temperature, has_recent_precipitation)
+        local_time = hour.astimezone(SEOUL_TIME_ZONE)
         has_asphalt_warning = (
-            hour.astimezone(SEOUL_TIME_ZONE).hour in ASPHALT_HOURS
+            local_time.hour in ASPHALT_HOURS
             and reading.temperature >= ASPHALT_MIN_TEMPERATURE
         )
         if has_asphalt_warning and rating is WalkRating.GOOD:
             rating = WalkRating.CAUTION
+        condition = _find_condition(reading, local_time)
         assessments[hour] = HourAssessment(
-            reading.temperature, _find_condition(reading), situation, rating, has_asphalt_warning
+            reading.temperature, condition, situation, rating, has_asphalt_warning
         )
     return assessments

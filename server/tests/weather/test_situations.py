@@ -95,3 +95,16 @@ def test_hot_asphalt_makes_fair_weather_a_caution():
 )
 def test_apparent_temperature_follows_the_kma_formula(temperature, humidity, expected):
     assert round(get_apparent_temperature(temperature, humidity), 1) == expected
+
+
+@pytest.mark.parametrize(
+    ("hour", "values", "condition"),
+    [
+        (12, {"sky": "clear"}, "clear"),
+        (18, {"sky": "clear"}, "clear_night"),
+        (18, {"sky": "partly_cloudy"}, "partly_cloudy_night"),
+        (12, {"sky": "overcast", "precipitation": 1}, "rain"),
+    ],
+)
+def test_condition_follows_the_sky_and_the_hour(hour, values, condition):
+    assert assess_hour(hour, **values).condition == condition

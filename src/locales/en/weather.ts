@@ -77,7 +77,9 @@ export const weather: Translation<typeof source> = {
   severeDustAdvice: 'The air is very poor. Close the windows and play inside.',
   conditions: {
     clear: 'Clear',
+    clear_night: 'Clear',
     partly_cloudy: 'Partly cloudy',
+    partly_cloudy_night: 'Partly cloudy',
     overcast: 'Overcast',
     fog: 'Fog',
     rain: 'Rain',

@@ -74,7 +74,9 @@ export const weather = {
   severeDustAdvice: '공기가 매우 나빠요. 창문을 닫고 실내에서 놀아요.',
   conditions: {
     clear: '맑음',
+    clear_night: '맑음',
     partly_cloudy: '구름 많음',
+    partly_cloudy_night: '구름 많음',
     overcast: '흐림',
     fog: '안개',
     rain: '비',
