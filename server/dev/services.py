@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import Depends, Request
 
 from dev.clock import AdjustableClock
+from dev.live_status_sender import FakeLiveStatusSender
 from dev.place_sources import StoredOfficialList, StoredPermitRegister
 from dev.push_sender import FakePushSender
 from dev.settings import DevSettings
@@ -19,6 +20,7 @@ class DevServices(Services):
     kma_provider: FakeWeatherProvider
     global_model_provider: FakeWeatherProvider
     push_sender: FakePushSender
+    live_status_sender: FakeLiveStatusSender
 
 
 def create_dev_services(settings: DevSettings) -> DevServices:
@@ -26,6 +28,7 @@ def create_dev_services(settings: DevSettings) -> DevServices:
     return DevServices(
         clock=clock,
         push_sender=FakePushSender(),
+        live_status_sender=FakeLiveStatusSender(),
         official_list_source=StoredOfficialList(settings.data_directory),
         permit_register=StoredPermitRegister(settings.data_directory),
         kma_provider=FakeWeatherProvider(clock),

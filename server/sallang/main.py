@@ -10,6 +10,7 @@ from sallang.core.log_configuration import configure_logging
 from sallang.core.settings import Settings, describe_settings_error
 from sallang.imports.mfds.list_client import MfdsClient
 from sallang.imports.mfds.permit_client import create_permit_register
+from sallang.live_status.sender import GatewayLiveStatusSender
 from sallang.lost_reports.public_router import FLYER_FONT_NOT_CONFIGURED
 from sallang.push.gateways import GatewayPushSender, create_push_gateways
 from sallang.services import Services
@@ -30,6 +31,7 @@ app = create_app(
     Services(
         clock=clock,
         push_sender=GatewayPushSender(push_gateways),
+        live_status_sender=GatewayLiveStatusSender(push_gateways),
         official_list_source=MfdsClient(),
         permit_register=create_permit_register(settings.data_portal_service_key),
         kma_provider=create_kma_client(settings),

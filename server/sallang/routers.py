@@ -4,6 +4,7 @@ from sallang.accounts.router import router as accounts_router
 from sallang.care_log.router import router as care_log_router
 from sallang.dogs.router import router as dogs_router
 from sallang.feed.router import router as feed_router
+from sallang.live_status.router import router as live_status_router
 from sallang.lost_reports.public_router import router as lost_report_pages_router
 from sallang.lost_reports.router import router as lost_reports_router
 from sallang.media.router import router as media_router
@@ -37,6 +38,7 @@ ROUTERS = [
     medications_router,
     notifications_router,
     weather_router,
+    live_status_router,
     feed_router,
     moderation_router,
     lost_reports_router,

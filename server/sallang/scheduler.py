@@ -12,6 +12,8 @@ from sallang.core.clock import SEOUL_TIME_ZONE
 from sallang.core.job_locks import claim_job_run
 from sallang.core.rate_limits import delete_expired_counters
 from sallang.imports.jobs import import_official_list
+from sallang.live_status.status_updates import push_live_statuses
+from sallang.live_status.widget_refreshes import push_widget_refreshes
 from sallang.lost_reports.jobs import process_open_reports, remind_expiring_reports
 from sallang.media.service import delete_unused_media
 from sallang.notifications.delivery import deliver_notifications, prune_notifications
@@ -48,6 +50,8 @@ JOBS = [
     Job(prune_notifications, create_trigger(hour=4, minute=40)),
     Job(refresh_forecasts, create_trigger(minute="*/2")),
     Job(prune_forecasts, create_trigger(hour=3, minute=41)),
+    Job(push_live_statuses, create_trigger(second="*/10")),
+    Job(push_widget_refreshes, create_trigger(minute="*/5")),
     Job(remind_expiring_reports, create_trigger(hour="9-20", minute=0)),
 ]
 

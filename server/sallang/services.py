@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from sallang.core.clock import Clock
 from sallang.imports.sources import OfficialListSource, PermitRegister
+from sallang.live_status.sender import LiveStatusSender
 from sallang.push.sender import PushSender
 from sallang.weather.providers import GlobalModelProvider, KmaProvider
 
@@ -12,6 +13,7 @@ from sallang.weather.providers import GlobalModelProvider, KmaProvider
 class Services:
     clock: Clock
     push_sender: PushSender
+    live_status_sender: LiveStatusSender
     official_list_source: OfficialListSource
     # None without DATA_PORTAL_SERVICE_KEY.
     permit_register: PermitRegister | None

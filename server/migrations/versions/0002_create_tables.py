@@ -916,6 +916,34 @@ def upgrade() -> None:
     op.create_index(op.f("ix_invites_dog_id"), "invites", ["dog_id"], unique=False)
     op.create_index(op.f("ix_invites_used_by"), "invites", ["used_by"], unique=False)
     op.create_table(
+        "live_statuses",
+        sa.Column("credential_id", sa.Uuid(), nullable=False),
+        sa.Column("dog_id", sa.Uuid(), nullable=True),
+        sa.Column("cell_x", sa.Integer(), nullable=False),
+        sa.Column("cell_y", sa.Integer(), nullable=False),
+        sa.Column("activity_token", sa.Text(), nullable=True),
+        sa.Column(
+            "activity_environment",
+            sa.Enum("production", "sandbox", name="pushenvironment", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("appearance", sa.Text(), nullable=False),
+        sa.Column("shown_values", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["credential_id"],
+            ["credentials.id"],
+            name=op.f("fk_live_statuses_credential_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["dog_id"], ["dogs.id"], name=op.f("fk_live_statuses_dog_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("credential_id", name=op.f("pk_live_statuses")),
+    )
+    op.create_index(op.f("ix_live_statuses_dog_id"), "live_statuses", ["dog_id"], unique=False)
+    op.create_table(
         "log_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1292,6 +1320,20 @@ def upgrade() -> None:
         op.f("ix_visits_user_id_visited_at"), "visits", ["user_id", "visited_at"], unique=False
     )
     op.create_table(
+        "widget_refreshes",
+        sa.Column("credential_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("record_count", sa.Integer(), nullable=False),
+        sa.Column("pushed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["credential_id"],
+            ["credentials.id"],
+            name=op.f("fk_widget_refreshes_credential_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("credential_id", name=op.f("pk_widget_refreshes")),
+    )
+    op.create_table(
         "doses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1353,6 +1395,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("sightings")
     op.drop_table("doses")
+    op.drop_table("widget_refreshes")
     op.drop_table("visits")
     op.drop_table("saved_places")
     op.drop_table("reviews")
@@ -1364,6 +1407,7 @@ def downgrade() -> None:
     op.drop_table("medications")
     op.drop_table("lost_reports")
     op.drop_table("log_entries")
+    op.drop_table("live_statuses")
     op.drop_table("invites")
     op.drop_table("error_reports")
     op.drop_table("comments")

@@ -173,8 +173,7 @@ def assess_hours(series: Series) -> dict[datetime, HourAssessment]:
         situation, rating = _find_situation(reading, reading.temperature, has_recent_precipitation)
         local_time = hour.astimezone(SEOUL_TIME_ZONE)
         has_asphalt_warning = (
-            local_time.hour in ASPHALT_HOURS
-            and reading.temperature >= ASPHALT_MIN_TEMPERATURE
+            local_time.hour in ASPHALT_HOURS and reading.temperature >= ASPHALT_MIN_TEMPERATURE
         )
         if has_asphalt_warning and rating is WalkRating.GOOD:
             rating = WalkRating.CAUTION
