@@ -23,7 +23,7 @@ export const auth = {
     replacementNotice: '새 코드를 받으면 이전 코드는 쓸 수 없어요.',
     issue: '복구 코드 받기',
     issuedTitle: '안전한 곳에 보관해 주세요',
-    issuedDescription: '이 코드는 지금만 볼 수 있어요. 휴대폰 밖에도 적어 두세요.',
+    issuedDescription: '지금만 볼 수 있어요. 휴대폰 밖에도 적어 두세요.',
     warning: '코드를 아는 사람은 누구나 내 계정을 쓸 수 있어요.',
     confirm: '보관했어요',
   },
