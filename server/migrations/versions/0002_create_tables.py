@@ -669,11 +669,10 @@ def upgrade() -> None:
     op.create_index(
         "ix_places_irregular_hours",
         "places",
-        ["cell_number"],
+        ["lat", "lon"],
         unique=False,
         postgresql_include=[
-            "lat",
-            "lon",
+            "cell_number",
             "sequence_number",
             "category",
             "admission_mask",
@@ -686,6 +685,66 @@ def upgrade() -> None:
     )
     op.create_index(
         "ix_places_location", "places", ["location"], unique=False, postgresql_using="gist"
+    )
+    op.create_index(
+        "ix_places_location_cafe",
+        "places",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "places.status IN ('pending', 'active') AND places.category = 'cafe'"
+        ),
+    )
+    op.create_index(
+        "ix_places_location_hospital",
+        "places",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "places.status IN ('pending', 'active') AND places.category = 'hospital'"
+        ),
+    )
+    op.create_index(
+        "ix_places_location_lodging",
+        "places",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "places.status IN ('pending', 'active') AND places.category = 'lodging'"
+        ),
+    )
+    op.create_index(
+        "ix_places_location_park",
+        "places",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "places.status IN ('pending', 'active') AND places.category = 'park'"
+        ),
+    )
+    op.create_index(
+        "ix_places_location_pharmacy",
+        "places",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "places.status IN ('pending', 'active') AND places.category = 'pharmacy'"
+        ),
+    )
+    op.create_index(
+        "ix_places_location_restaurant",
+        "places",
+        ["location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text(
+            "places.status IN ('pending', 'active') AND places.category = 'restaurant'"
+        ),
     )
     op.create_index(
         "ix_places_search_vector",

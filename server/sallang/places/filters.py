@@ -8,15 +8,15 @@ from sqlalchemy import BigInteger, ColumnElement, Double, Integer, Text, and_, b
 
 from sallang.core.geography import Latitude, Longitude
 from sallang.core.schemas import ApiModel
-from sallang.places.admission import INDOOR_BIT, SIZE_BITS, DogSize
-from sallang.places.enums import Category
-from sallang.places.grid import BoundingBox
-from sallang.places.models import Place, PlaceCellCount
-from sallang.places.parameters import (
+from sallang.core.sql_parameters import (
     bind_opaque_parameter,
     build_membership_condition,
     build_range_condition,
 )
+from sallang.places.admission import INDOOR_BIT, SIZE_BITS, DogSize
+from sallang.places.enums import Category
+from sallang.places.grid import BoundingBox
+from sallang.places.models import Place, PlaceCellCount
 from sallang.places.timetable import get_axis_positions
 
 _BBOX_ADAPTER = TypeAdapter(tuple[Longitude, Latitude, Longitude, Latitude])

@@ -21,6 +21,9 @@ NULLABLE_JSON = JSONB(none_as_null=True)
 # Literal SQL, because a prepared statement can use a partial index only through literals.
 IS_LISTED = text("places.status IN ('pending', 'active')")
 IS_ON_MAP = text(f"{IS_LISTED} AND places.location_precision <> 'district'")
+IS_LISTED_BY_CATEGORY = {
+    category: text(f"{IS_LISTED} AND places.category = '{category}'") for category in Category
+}
 
 
 class Place(Entity):
@@ -119,10 +122,10 @@ class Place(Entity):
         ),
         Index(
             "ix_places_irregular_hours",
-            "cell_number",
+            "lat",
+            "lon",
             postgresql_include=[
-                "lat",
-                "lon",
+                "cell_number",
                 "sequence_number",
                 "category",
                 "admission_mask",
@@ -132,6 +135,16 @@ class Place(Entity):
             postgresql_where=text(f"{IS_ON_MAP} AND places.has_irregular_hours"),
         ),
         Index("ix_places_location", "location", postgresql_using="gist"),
+        # For the nearest places of a sparse category, the index above passes thousands of others.
+        *(
+            Index(
+                f"ix_places_location_{name}",
+                "location",
+                postgresql_using="gist",
+                postgresql_where=condition,
+            )
+            for name, condition in IS_LISTED_BY_CATEGORY.items()
+        ),
         # Every search scans the pending list, so it has the minimum size of 64 kB.
         Index(
             "ix_places_search_vector",

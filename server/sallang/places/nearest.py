@@ -10,11 +10,11 @@ from sqlalchemy.orm import Session
 
 from sallang.core.geography import Coordinate, Latitude, Longitude
 from sallang.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Page
+from sallang.core.sql_parameters import bind_opaque_parameter, build_membership_condition
 from sallang.places.distance import SQUARED_DISTANCE, get_origin_parameters
 from sallang.places.filters import MapQuery, build_place_conditions, get_filter_parameters
 from sallang.places.grid import partition_cells
 from sallang.places.models import IS_ON_MAP, Place
-from sallang.places.parameters import bind_opaque_parameter, build_membership_condition
 from sallang.places.schemas import PlaceSummary
 from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
 

@@ -4,6 +4,7 @@ Matches are grouped on a square grid, and a group of one is returned as a place.
 reads its fully covered cells from `place_cell_counts`, so it scans only the places at its edges.
 """
 
+from collections.abc import Sequence
 from datetime import datetime
 from functools import cache
 from math import ceil, log2
@@ -16,7 +17,6 @@ from sqlalchemy import (
     Integer,
     Select,
     SQLColumnExpression,
-    and_,
     bindparam,
     case,
     cast,
@@ -27,6 +27,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session
 
+from sallang.core.sql_parameters import build_membership_condition, build_range_condition
 from sallang.places.filters import (
     MapQuery,
     build_attribute_conditions,
@@ -35,7 +36,6 @@ from sallang.places.filters import (
 )
 from sallang.places.grid import CELL_SIZE_DEGREES, BoundingBox, partition_cells
 from sallang.places.models import ALL_PLACES_MINUTE, IS_ON_MAP, Place, PlaceCellCount
-from sallang.places.parameters import build_membership_condition, build_range_condition
 from sallang.places.schemas import Cluster, Viewport
 from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
 from sallang.places.timetable import MINUTES_PER_DAY_TYPE
@@ -45,11 +45,11 @@ MAX_SQUARES_ACROSS = 8
 MAX_SQUARES_DOWN = 12
 # About 1 m.
 MIN_SQUARE_SIZE_DEGREES = 2**-17
+_SQUARE_ROW_STRIDE = 360 / MIN_SQUARE_SIZE_DEGREES
 # A view that is not wide and has at most this many matches is not clustered.
 MAX_UNCLUSTERED_PLACES = 60
 
 AnySelect = Select[*tuple[Any, ...]]
-_square_size = bindparam("square_size", type_=Double)
 
 
 def get_square_size(box: BoundingBox) -> float:
@@ -68,7 +68,7 @@ def _select_places(*conditions: ColumnElement[bool]) -> AnySelect:
         literal_column("1", Integer).label("place_count"),
         Place.lat.label("lat_sum"),
         Place.lon.label("lon_sum"),
-        Place.sequence_number.label("sequence_number_sum"),
+        Place.sequence_number.label("number_sum"),
     ).where(IS_ON_MAP, *conditions)
 
 
@@ -93,56 +93,55 @@ def _select_inner_cells(*, has_categories: bool) -> AnySelect:
     )
 
 
-@cache
-def _build_statement(*, is_wide: bool, has_categories: bool, is_open_now: bool) -> AnySelect:
+def _select_groups(*, is_wide: bool, has_categories: bool, is_open_now: bool) -> AnySelect:
     conditions = build_place_conditions(has_categories=has_categories, is_open_now=is_open_now)
-    scanned_places = _select_places(_is_cell_in(Place.cell_number, "scanned_cells"), *conditions)
+    is_scanned = _is_cell_in(Place.cell_number, "scanned_cells")
+    scanned_places = _select_places(is_scanned, *conditions)
     sources = [scanned_places]
     if is_wide:
         sources.append(_select_inner_cells(has_categories=has_categories))
     if is_wide and is_open_now:
-        is_inner = _is_cell_in(Place.cell_number, "inner_cells")
-        sources.append(_select_places(Place.has_irregular_hours.expression, is_inner, *conditions))
+        sources.append(
+            _select_places(Place.has_irregular_hours.expression, ~is_scanned, *conditions)
+        )
     matches = union_all(*sources).subquery("matches")
 
-    row = func.floor(matches.c.lat_sum / matches.c.place_count / _square_size).label("row")
-    column = func.floor(matches.c.lon_sum / matches.c.place_count / _square_size).label("column")
-    group_keys: list[ColumnElement[Any]] = [row, column]
+    divisor = matches.c.place_count * bindparam("square_size", type_=Double)
+    row, column = (func.floor(total / divisor) for total in matches.c["lat_sum", "lon_sum"])
+    # One integer sorts much faster than a pair of floats.
+    group_key: ColumnElement[int] = cast(row * _SQUARE_ROW_STRIDE + column, BigInteger)
     if not is_wide:
         is_crowded = scanned_places.offset(literal_column(str(MAX_UNCLUSTERED_PLACES))).exists()
-        group_keys.append(case((~is_crowded, matches.c.sequence_number_sum)))
-    groups = (
-        select(
-            row,
-            column,
-            cast(func.sum(matches.c.place_count), Integer).label("place_count"),
-            func.sum(matches.c.lat_sum).label("lat_sum"),
-            func.sum(matches.c.lon_sum).label("lon_sum"),
-            func.min(matches.c.sequence_number_sum).label("sequence_number"),
-        )
-        .group_by(*group_keys)
-        .subquery("groups")
-    )
-    single_place = (
-        select(*SUMMARY_COLUMNS)
-        .where(and_(groups.c.place_count == 1, Place.sequence_number == groups.c.sequence_number))
-        .limit(literal_column("1"))
-        .lateral("single_place")
-    )
+        group_key = case((is_crowded, group_key), else_=matches.c.number_sum)
+    return select(
+        cast(func.sum(matches.c.place_count), Integer).label("place_count"),
+        func.sum(matches.c.lat_sum).label("lat_sum"),
+        func.sum(matches.c.lon_sum).label("lon_sum"),
+        func.min(matches.c.number_sum).label("number"),
+    ).group_by(group_key)
+
+
+@cache
+def _build_statement(*, is_wide: bool, has_categories: bool, is_open_now: bool) -> AnySelect:
+    groups = _select_groups(
+        is_wide=is_wide, has_categories=has_categories, is_open_now=is_open_now
+    ).subquery("groups")
+    single_number = case((groups.c.place_count == 1, groups.c.number))
     return (
-        select(single_place, *groups.c["row", "column", "place_count", "lat_sum", "lon_sum"])
-        .select_from(groups.outerjoin(single_place, literal_column("true")))
-        .order_by(groups.c.sequence_number)
+        select(*SUMMARY_COLUMNS, *groups.c["place_count", "lat_sum", "lon_sum"])
+        .outerjoin_from(groups, Place, Place.sequence_number == single_number)
+        .order_by(groups.c.number)
     )
 
 
-def _build_cluster(group: tuple[Any, ...], square_size: float, view: BoundingBox) -> Cluster:
-    row, column, place_count, lat_sum, lon_sum = group
-    square = BoundingBox(*(index * square_size for index in (column, row, column + 1, row + 1)))
-    box = square.intersect(view)
+def _build_cluster(group: Sequence[Any], square_size: float, view: BoundingBox) -> Cluster:
+    place_count, lat_sum, lon_sum = group
+    lat, lon = lat_sum / place_count, lon_sum / place_count
+    south, west = lat - lat % square_size, lon - lon % square_size
+    box = BoundingBox(west, south, west + square_size, south + square_size).intersect(view)
     return Cluster(
-        lat=round(lat_sum / place_count, 6),
-        lon=round(lon_sum / place_count, 6),
+        lat=round(lat, 6),
+        lon=round(lon, 6),
         place_count=place_count,
         bbox=(box.min_lon, box.min_lat, box.max_lon, box.max_lat),
     )
@@ -168,7 +167,7 @@ def get_viewport(session: Session, query: MapQuery, current_time: datetime) -> V
     viewport = Viewport(places=[], clusters=[])
     for row in session.connection().execute(statement, parameters).all():
         if row.id is None:
-            group = tuple(row[len(SUMMARY_COLUMNS) :])
+            group = row[len(SUMMARY_COLUMNS) :]
             viewport.clusters.append(_build_cluster(group, square_size, query.bbox))
         else:
             viewport.places.append(build_summary(row, current_time))

@@ -2,14 +2,17 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Double, bindparam, column, func
+from sqlalchemy import Double, column, func
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from sallang.core.geography import Coordinate
+from sallang.core.sql_parameters import bind_opaque_parameter
 
 # `position` counts from 1.
 POINTS = (
-    func.unnest(bindparam("lats", type_=ARRAY(Double)), bindparam("lons", type_=ARRAY(Double)))
+    func.unnest(
+        bind_opaque_parameter("lats", ARRAY(Double)), bind_opaque_parameter("lons", ARRAY(Double))
+    )
     .table_valued(column("lat", Double), column("lon", Double), with_ordinality="position")
     .render_derived("points")
 )

@@ -2,15 +2,14 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import bindparam, cast, func, select
-from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session, aliased
 
 from sallang.core.errors import FieldError
 from sallang.core.geography import Coordinate
 from sallang.regions.models import Region
 from sallang.regions.points import POINTS, get_point_parameters
-from sallang.search.document import Field, quote_lexeme
+from sallang.search.document import Field, build_match_condition, quote_lexeme
 from sallang.search.text import split_tokens
 
 # About 3 km. Piers and reclaimed land lie outside the simplified boundaries.
@@ -50,9 +49,9 @@ _SELECT_REGIONS_OF_POINTS = (
 
 _SEARCH_REGIONS = (
     select(Region)
-    .where(Region.search_vector.bool_op("@@")(cast(bindparam("query"), TSQUERY)))
+    .where(build_match_condition(Region.search_vector, "query"))
     .order_by(
-        Region.search_vector.bool_op("@@")(cast(bindparam("neighborhood_query"), TSQUERY)).desc(),
+        build_match_condition(Region.search_vector, "neighborhood_query").desc(),
         Region.code,
     )
     .limit(MAX_REGION_RESULTS)

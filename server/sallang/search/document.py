@@ -4,6 +4,9 @@ from collections import defaultdict
 from enum import StrEnum
 from functools import lru_cache
 
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, cast, select
+from sqlalchemy.dialects.postgresql import TSQUERY
+
 from sallang.places.enums import Category
 from sallang.regions.models import Region, Station
 from sallang.regions.names import list_district_names, list_neighborhood_names, list_station_names
@@ -68,3 +71,11 @@ def build_search_vector(
         for station in nearby_stations
     ]
     return " ".join(lexemes)
+
+
+def build_match_condition(
+    vector: SQLColumnExpression[str], parameter_name: str
+) -> ColumnElement[bool]:
+    """Match `vector` against the `tsquery` text of a parameter that the planner cannot see."""
+    query = select(cast(bindparam(parameter_name), TSQUERY)).scalar_subquery()
+    return vector.bool_op("@@")(query)

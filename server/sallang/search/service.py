@@ -15,7 +15,7 @@ from sallang.regions.stations import find_stations_by_name
 from sallang.search import tsquery
 from sallang.search.category_words import CATEGORIES_BY_WORD, split_category_word
 from sallang.search.document import Field
-from sallang.search.statements import SELECT_NEAREST_OF_CATEGORY, SELECT_RANKED_PLACES
+from sallang.search.statements import SELECT_NEAREST_BY_CATEGORY, SELECT_RANKED_PLACES
 from sallang.search.text import split_tokens
 
 SEOUL_CITY_HALL = Coordinate(lat=37.5665, lon=126.9780)
@@ -63,8 +63,8 @@ def _select_ranked_rows(
 def _select_rows(session: Session, tokens: list[str], origin: Coordinate) -> Rows:
     words = [word for token in tokens for word in split_category_word(token)]
     if len(words) == 1 and words[0] in CATEGORIES_BY_WORD:
-        parameters = get_origin_parameters(origin) | {"category": CATEGORIES_BY_WORD[words[0]]}
-        return session.connection().execute(SELECT_NEAREST_OF_CATEGORY, parameters).all()
+        statement = SELECT_NEAREST_BY_CATEGORY[CATEGORIES_BY_WORD[words[0]]]
+        return session.connection().execute(statement, get_origin_parameters(origin)).all()
 
     origin = _resolve_origin(session, words, origin)
     query = tsquery.build_exact_query(words)

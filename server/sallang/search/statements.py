@@ -6,7 +6,7 @@ from sqlalchemy import (
     ColumnElement,
     Double,
     Integer,
-    Text,
+    Select,
     and_,
     bindparam,
     case,
@@ -18,22 +18,20 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from sallang.core.geography import to_geography
+from sallang.core.sql_parameters import bind_opaque_parameter
 from sallang.places.distance import SQUARED_DISTANCE
-from sallang.places.models import IS_LISTED, Place
-from sallang.places.parameters import bind_opaque_parameter
+from sallang.places.enums import Category
+from sallang.places.models import IS_LISTED, IS_LISTED_BY_CATEGORY, Place
 from sallang.places.summaries import SUMMARY_COLUMNS
 from sallang.regions.models import DISTRICT_CODE_LENGTH
+from sallang.search.document import build_match_condition
 
 MAX_RESULTS = 10
 _limit = literal_column(str(MAX_RESULTS), Integer)
 
 
-def _match(query: ColumnElement[Any]) -> ColumnElement[bool]:
-    return Place.search_vector.bool_op("@@")(query)
-
-
 def _match_parameter(name: str) -> ColumnElement[bool]:
-    return _match(bind_opaque_parameter(name, TSQUERY()))
+    return build_match_condition(Place.search_vector, name)
 
 
 _words = (
@@ -46,9 +44,12 @@ _words = (
 )
 # The number of characters in the name that the query's words account for.
 _covered_length = (
-    select(func.sum(_words.c.length)).where(_match(_words.c.name_query)).correlate(Place)
-).scalar_subquery()
-_query_length = bindparam("query_length", type_=Integer)
+    select(func.sum(_words.c.length))
+    .where(Place.search_vector.bool_op("@@")(_words.c.name_query))
+    .correlate(Place)
+    .scalar_subquery()
+)
+_query_length = bind_opaque_parameter("query_length", Integer())
 _is_query_in_name = _match_parameter("name_query")
 
 # Lower is better. The tiers are coarse, so that distance orders the branches of a chain.
@@ -74,7 +75,9 @@ _matches = (
         _matched_region.collate("C").label("region"),
     )
     .where(IS_LISTED, _match_parameter("query"))
-    .subquery("matches")
+    .cte("matches")
+    # Computes the ranking columns once, and keeps the wide vectors out of the sorts.
+    .prefix_with("MATERIALIZED")
 )
 _rank_in_region = func.row_number().over(
     partition_by=_matches.c.region, order_by=_matches.c["tier", "distance", "id"]
@@ -103,12 +106,18 @@ _origin = select(
     to_geography(bindparam("origin_lat", type_=Double), bindparam("origin_lon", type_=Double))
 ).scalar_subquery()
 _distance = Place.location.op("<->", return_type=Double)(_origin).label("distance")
-# The index cannot order by distance and id together, so ties are broken in the outer query.
-_nearest = (
-    select(*SUMMARY_COLUMNS, _distance)
-    .where(IS_LISTED, Place.category == bind_opaque_parameter("category", Text()))
-    .order_by(_distance)
-    .fetch(_limit, with_ties=True)
-    .subquery("nearest")
-)
-SELECT_NEAREST_OF_CATEGORY = select(_nearest).order_by(*_nearest.c["distance", "id"]).limit(_limit)
+
+
+def _build_nearest_statement(category: Category) -> Select[*tuple[Any, ...]]:
+    # The index cannot order by distance and id together, so the outer query breaks ties.
+    nearest = (
+        select(*SUMMARY_COLUMNS, _distance)
+        .where(IS_LISTED_BY_CATEGORY[category])
+        .order_by(_distance)
+        .fetch(_limit, with_ties=True)
+        .subquery("nearest")
+    )
+    return select(nearest).order_by(*nearest.c["distance", "id"]).limit(_limit)
+
+
+SELECT_NEAREST_BY_CATEGORY = {category: _build_nearest_statement(category) for category in Category}

@@ -11,9 +11,9 @@ def bind_opaque_parameter(name: str, value_type: TypeEngine[Any]) -> ColumnEleme
     """Hide the value from the planner, in a subquery.
 
     PostgreSQL replans for as long as a plan for the actual values looks cheaper than the generic
-    one. For the map statements, planning takes longer than execution and yields the same plan.
+    one. Use this where one plan suits every value and planning takes longer than execution.
     """
-    return select(cast(bindparam(name), value_type)).scalar_subquery()
+    return select(bindparam(name, type_=value_type).label("value")).scalar_subquery()
 
 
 def build_range_condition(
