@@ -53,7 +53,8 @@ export function ListRow({
       ) : null}
       {toggle && (
         <Switch
-          aria-label={title}
+          accessible
+          accessibilityLabel={title}
           value={toggle.isOn}
           onValueChange={toggle.onChange}
           disabled={toggle.isDisabled}

@@ -67,7 +67,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={
         <View style={styles.footer}>
           {query.isFetchingNextPage && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+            <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
           )}
           {query.isFetchNextPageError && !query.isFetchingNextPage && (
             <Button label={t('common.retry')} variant="text" onPress={loadNextPage} />

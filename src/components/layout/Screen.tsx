@@ -36,7 +36,7 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    <View style={[styles.screen, safeAreaStyle]}>
+    <View testID="screen" style={[styles.screen, safeAreaStyle]}>
       <KeyboardAvoidingView behavior="padding" enabled={avoidsKeyboard} style={styles.content}>
         {header ?? <Header {...headerProps} />}
         <OfflineBanner style={styles.offlineBanner} />

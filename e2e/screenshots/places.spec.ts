@@ -1,0 +1,136 @@
+import kebabCase from 'lodash/kebabCase';
+
+import {
+  expect,
+  failRequests,
+  getDemoUser,
+  openApp,
+  setOffline,
+  stallRequests,
+  stubResponses,
+  test,
+} from '../support';
+import { demoPlaceIds, panMap } from '../support/map';
+
+test.beforeEach(({ setClock }) => setClock('2027-01-13T13:00:00+09:00'));
+
+test('map', async ({ page, t, capture }) => {
+  await openApp(page, await getDemoUser(), '/map');
+  const marker = page.getByRole('button', { name: /^마루 카페,/ });
+  await marker.hover();
+  await capture('map');
+
+  await marker.click();
+  await capture('map-popup');
+
+  await page.getByRole('button', { name: t('map.filters.size') }).click();
+  await capture('map-size-filter');
+
+  await page.getByRole('button', { name: t('map.filters.sizeOptions.small') }).click();
+  await page.getByRole('checkbox', { name: t('map.filters.openNow') }).click();
+  await capture('map-filtered');
+
+  await page.getByRole('button', { name: new RegExp(`^${t('map.list')}`) }).click();
+  await expect(page.getByTestId('place-row').first()).toBeVisible();
+  await capture('map-list');
+});
+
+test('map states', async ({ page, user, t, capture }) => {
+  await openApp(page, user, '/map');
+  await page.getByRole('button', { name: /^마루 카페,/ }).hover();
+  await setOffline(page);
+  await capture('map-offline');
+
+  await setOffline(page, false);
+  await failRequests(page, '/places');
+  await panMap(page, 40, 40);
+  await expect(page.getByText(t('map.loadFailed'))).toBeVisible();
+  await capture('map-error');
+
+  await stubResponses(page, '/places', { places: [], clusters: [] });
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await capture('map-empty');
+});
+
+test.describe('without location permission', () => {
+  test.use({ permissions: [] });
+
+  test('map of Seoul', async ({ page, user, t, capture }) => {
+    await openApp(page, user, '/map');
+    const listButton = page.getByRole('button', { name: new RegExp(`^${t('map.list')} \\d`) });
+    await expect(listButton).toBeVisible();
+    await capture('map-location-denied');
+
+    await panMap(page, -120, -60);
+    await page.mouse.wheel(0, 500);
+    await page.waitForTimeout(1500);
+    await capture('map-clusters');
+
+    await listButton.click();
+    await expect(page.getByTestId('place-row').first()).toBeVisible();
+    await capture('map-list-location-denied');
+  });
+});
+
+test('search', async ({ page, user, t, capture }) => {
+  await openApp(page, user, '/map');
+  await page.getByRole('button', { name: t('search.label') }).click();
+  await capture('search-first-use');
+
+  const searchBox = page.getByRole('searchbox');
+  await searchBox.fill('성수 카페');
+  await expect(page.getByTestId('place-row').first()).toBeVisible();
+  await capture('search-results');
+
+  await page.getByTestId('place-row').nth(1).click();
+  await expect(page.getByRole('button', { name: t('places.actions.copyAddress') })).toBeVisible();
+  await capture('place-from-search');
+
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await searchBox.clear();
+  await capture('search-recent');
+
+  await searchBox.fill('없는가게이름');
+  await expect(page.getByText(t('search.empty'))).toBeVisible();
+  await capture('search-empty');
+
+  await failRequests(page, '/search');
+  await searchBox.fill('강남역');
+  await expect(page.getByText(t('search.failed'))).toBeVisible();
+  await capture('search-error');
+});
+
+test('place detail', async ({ page, t, capture }) => {
+  const user = await getDemoUser();
+  for (const [name, placeId] of Object.entries(demoPlaceIds)) {
+    await openApp(page, user, `/places/${placeId}`);
+    await expect(page.getByRole('button', { name: t('places.actions.copyAddress') })).toBeVisible();
+    if (name === 'restaurant') await page.getByRole('button', { expanded: false }).first().click();
+    await capture(`place-${kebabCase(name)}`);
+  }
+});
+
+test('place detail states', async ({ page, user, t, capture }) => {
+  await stallRequests(page, '/places/{place_id}');
+  await openApp(page, user, `/places/${demoPlaceIds.cafe}`);
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await capture('place-loading');
+
+  await failRequests(page, '/places/{place_id}');
+  await page.reload();
+  await expect(page.getByText(t('places.loadFailed'))).toBeVisible();
+  await capture('place-error');
+});
+
+test('saved places', async ({ page, user, t, capture }) => {
+  await openApp(page, user, '/saved-places');
+  await expect(page.getByText(t('places.saved.empty'))).toBeVisible();
+  await capture('saved-places-empty');
+
+  for (const placeId of Object.values(demoPlaceIds)) {
+    await user.api.PUT('/me/saved-places/{place_id}', { params: { path: { place_id: placeId } } });
+  }
+  await openApp(page, user, '/saved-places');
+  await expect(page.getByTestId('place-row').first()).toBeVisible();
+  await capture('saved-places');
+});

@@ -1,0 +1,214 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { queryClient } from '@/services/api/queryClient';
+import { defaultCamera } from '@/services/device/map/mapView';
+import type { Camera } from '@/utils/mercator';
+import { installBackButton } from '@tests/androidBack';
+import { fakeApi } from '@tests/fakeApi';
+import { createFakeLocation, SEONGSU } from '@tests/fakeDeviceServices';
+import { buildPlaceSummary } from '@tests/places';
+import { renderScreen } from '@tests/renderScreen';
+
+import { emptyFilters } from '../filters';
+import { MapScreen } from './MapScreen';
+
+const cafe = buildPlaceSummary({ rating: 4.7, reviewCount: 38 });
+const busan = { lat: 35.1, lon: 129, zoom: 13 };
+
+const getCamera = (): Camera => screen.getByTestId('map').props.camera;
+const getViewportQueries = (): Record<string, string>[] =>
+  fakeApi.getRequests('get', '/places').map(({ query }) => query);
+const queryPopupButton = (): unknown => screen.queryByRole('button', { name: 'View details' });
+
+async function renderCenteredMap(): ReturnType<typeof renderScreen> {
+  const result = await renderScreen(MapScreen);
+  await waitFor(() => expect(getCamera()).toMatchObject(SEONGSU));
+  await screen.findByRole('button', { name: 'Search places', busy: false });
+  return result;
+}
+
+function openPopup(): void {
+  fireEvent.press(screen.getByRole('button', { name: 'Maru, Café' }));
+}
+
+beforeEach(() => fakeApi.on('get', '/places', { places: [cafe], clusters: [] }));
+
+test('asks for location permission on first use and centres on the device', async () => {
+  const location = createFakeLocation();
+  jest.mocked(location.getPermission).mockResolvedValueOnce('undetermined');
+
+  await renderScreen(MapScreen, { services: { location } });
+
+  await waitFor(() => expect(getCamera()).toMatchObject(SEONGSU));
+  expect(location.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('with location denied it opens on Seoul and hides the location button', async () => {
+  await renderScreen(MapScreen, { services: { location: createFakeLocation('denied') } });
+
+  await screen.findByRole('button', { name: 'List 1' });
+
+  expect(getCamera()).toEqual(defaultCamera);
+  expect(screen.queryByRole('button', { name: 'My location' })).toBeNull();
+});
+
+test('a marker opens a popup with the status, badge and rating', async () => {
+  await renderCenteredMap();
+
+  openPopup();
+
+  expect(screen.getByLabelText('Maru')).toHaveTextContent(/Maru.*Official.*Open.*4\.7/);
+});
+
+test('the popup leads to the place', async () => {
+  const { navigate } = await renderCenteredMap();
+  openPopup();
+
+  fireEvent.press(screen.getByRole('button', { name: 'View details' }));
+
+  expect(navigate).toHaveBeenCalledWith('PlaceDetail', { placeId: cafe.id });
+});
+
+test('a tap on the empty map only closes an open popup', async () => {
+  const { navigate } = await renderCenteredMap();
+  fireEvent.press(screen.getByTestId('map'), SEONGSU);
+  await screen.findByRole('button', { name: 'View details' });
+
+  fireEvent.press(screen.getByTestId('map'), { lat: SEONGSU.lat + 0.005, lon: SEONGSU.lon });
+
+  await waitFor(() => expect(queryPopupButton()).toBeNull());
+  expect(navigate).not.toHaveBeenCalled();
+});
+
+test("Android's back button closes the popup", async () => {
+  const pressBack = installBackButton();
+  const { isClosed } = await renderCenteredMap();
+  openPopup();
+
+  pressBack();
+
+  expect(queryPopupButton()).toBeNull();
+  expect(isClosed()).toBe(false);
+});
+
+test('markers on one spot open a list', async () => {
+  fakeApi.on('get', '/places', {
+    places: [cafe, buildPlaceSummary({ id: 'place-2', name: 'Nuri' })],
+    clusters: [],
+  });
+  await renderCenteredMap();
+
+  openPopup();
+
+  expect(screen.getByText('2 places at this spot')).toBeOnTheScreen();
+});
+
+describe('a cluster', () => {
+  beforeEach(() => {
+    fakeApi.on('get', '/places', {
+      places: [cafe],
+      clusters: [{ lat: 37.55, lon: 127.06, placeCount: 41, bbox: [127, 37, 128, 38] }],
+    });
+  });
+
+  test('counts toward the list button', async () => {
+    await renderCenteredMap();
+
+    expect(screen.getByRole('button', { name: 'List 42' })).toBeOnTheScreen();
+  });
+
+  test('zooms in when pressed', async () => {
+    await renderCenteredMap();
+
+    fireEvent.press(screen.getByRole('button', { name: '41 places' }));
+
+    expect(getCamera()).toEqual({ lat: 37.55, lon: 127.06, zoom: 17 });
+  });
+
+  test('opens a list in a close view', async () => {
+    const { navigate } = await renderCenteredMap();
+    fireEvent(screen.getByTestId('map'), 'cameraChange', { ...SEONGSU, zoom: 19 });
+
+    fireEvent.press(screen.getByRole('button', { name: '41 places' }));
+
+    expect(navigate).toHaveBeenCalledWith('PlaceList', {
+      bbox: '127,37,128,38',
+      filters: emptyFilters,
+    });
+  });
+});
+
+test('sends the chosen filters', async () => {
+  await renderCenteredMap();
+
+  for (const name of ['Park', 'Open now', 'Indoor'])
+    fireEvent.press(screen.getByRole('checkbox', { name }));
+  fireEvent.press(screen.getByRole('button', { name: 'Size' }));
+  fireEvent.press(screen.getByRole('button', { name: /^Large/ }));
+
+  await waitFor(() =>
+    expect(getViewportQueries().at(-1)).toMatchObject({
+      category: 'park',
+      openNow: 'true',
+      indoor: 'true',
+      dogSize: 'large',
+    }),
+  );
+});
+
+test('a pan that the map reports twice makes one request', async () => {
+  await renderCenteredMap();
+  const requestCount = getViewportQueries().length;
+
+  fireEvent(screen.getByTestId('map'), 'cameraChange', busan);
+  fireEvent(screen.getByTestId('map'), 'cameraChange', { ...busan, lat: busan.lat + 0.00001 });
+  await screen.findByRole('button', { name: 'Search places', busy: false });
+
+  expect(getViewportQueries()).toHaveLength(requestCount + 1);
+});
+
+test('keeps the markers and offers a retry when a request fails', async () => {
+  await renderCenteredMap();
+  fakeApi.fail('get', '/places');
+
+  fireEvent(screen.getByTestId('map'), 'cameraChange', busan);
+
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.getByRole('button', { name: 'Maru, Café' })).toBeOnTheScreen();
+});
+
+test('offers to clear filters that match nothing', async () => {
+  await renderCenteredMap();
+  fakeApi.on('get', '/places', { places: [], clusters: [] });
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Park' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+  expect(screen.getByRole('checkbox', { name: 'Park' })).not.toBeChecked();
+});
+
+test('offline, it opens on the last view under a banner', async () => {
+  onlineManager.setOnline(false);
+  queryClient.setQueryData(['device', 'lastMapView'], {
+    camera: busan,
+    filters: emptyFilters,
+    viewport: { places: [cafe], clusters: [] },
+  });
+
+  await renderScreen(MapScreen);
+
+  await screen.findByRole('button', { name: 'Maru, Café' });
+  await waitFor(() => expect(screen.getByTestId('map').props.userLocation).toEqual(SEONGSU));
+  expect(getCamera()).toEqual(busan);
+  expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+test('offline, it does not show markers that were loaded for other filters', async () => {
+  await renderCenteredMap();
+  act(() => onlineManager.setOnline(false));
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Park' }));
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Maru, Café' })).toBeNull());
+});

@@ -1,0 +1,139 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { Linking, Platform } from 'react-native';
+
+import { fakeApi } from '@tests/fakeApi';
+import { buildPlaceDetail } from '@tests/places';
+import { renderScreen } from '@tests/renderScreen';
+
+import type { PlaceDetail } from '../types';
+import { PlaceDetailScreen } from './PlaceDetailScreen';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const params = { placeId: 'place-1' };
+const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+
+async function renderPlace(overrides: Partial<PlaceDetail> = {}): ReturnType<typeof renderScreen> {
+  fakeApi.on('get', '/places/{place_id}', buildPlaceDetail(overrides));
+  const result = await renderScreen(PlaceDetailScreen, { params });
+  await screen.findByRole('heading', { name: 'Maru' });
+  return result;
+}
+
+function pressButton(name: string | RegExp): void {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+test('shows the rating and the verified check', async () => {
+  await renderPlace({ rating: 4.7, reviewCount: 38, isOwnerVerified: true });
+
+  expect(screen.getByLabelText('Rated 4.7, 38 reviews')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Verified owner')).toBeOnTheScreen();
+});
+
+test.each<[Partial<PlaceDetail>, string]>([
+  [{ allowsSmall: true }, 'Small dogs: allowed'],
+  [{ allowsLarge: false }, 'Large dogs: not allowed'],
+  [{ indoor: null }, 'Indoor unknown'],
+  [{ indoor: true, conditionsFromReviews: ['indoor'] }, 'Indoor: allowed · from reviews'],
+  [{ petPolicy: '맹견 출입 불가' }, '맹견 출입 불가'],
+  [{ parking: 'available' }, 'Parking available'],
+  [{ status: 'pending', source: 'report', sourceBadge: 'report' }, 'Pending'],
+  [{ locationPrecision: 'approximate' }, 'Approximate location'],
+  [{ businessStatus: 'unknown', hoursText: '예약제 운영' }, '예약제 운영'],
+  [{ checkInTime: '15:00', checkOutTime: '11:00' }, 'Check-in 15:00 · Check-out 11:00'],
+])('for %j it shows "%s"', async (overrides, expectedText) => {
+  await renderPlace(overrides);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("pressing today's hours shows the week", async () => {
+  const dayHours = { open: '11:00', close: '21:00' };
+  await renderPlace({ hours: { mon: dayHours }, todayHours: dayHours });
+
+  pressButton(/Today 11:00–21:00/);
+
+  expect(screen.getAllByText('Day off')).toHaveLength(6);
+});
+
+test('dials the phone number', async () => {
+  await renderPlace({ phone: '02-000-0000' });
+
+  pressButton('Call');
+
+  expect(openUrl).toHaveBeenLastCalledWith('tel:020000000');
+});
+
+test("opens directions to the coordinate in the platform's map app", async () => {
+  await renderPlace();
+
+  pressButton('Directions');
+
+  expect(openUrl).toHaveBeenLastCalledWith(
+    Platform.select({
+      ios: 'maps://?daddr=37.5446,127.0559',
+      android: 'geo:0,0?q=37.5446,127.0559(Maru)',
+    }),
+  );
+});
+
+test('opens directions to the address of an approximate place', async () => {
+  await renderPlace({ locationPrecision: 'approximate', address: 'A & B' });
+
+  pressButton('Directions');
+
+  expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(/=A%20%26%20B$/));
+});
+
+test('copies the address', async () => {
+  await renderPlace();
+
+  pressButton('Copy address');
+
+  await screen.findByText('Copied');
+  expect(setStringAsync).toHaveBeenCalledWith('서울 성동구 서울숲길 00');
+});
+
+test('shares a link to the place', async () => {
+  const { services } = await renderPlace();
+
+  pressButton('Share');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('sallang://places/place-1'),
+  );
+});
+
+test('saves the place', async () => {
+  fakeApi.on('put', '/me/saved-places/{place_id}', null);
+  await renderPlace();
+
+  pressButton('Save');
+
+  await screen.findByText('Added to saved places');
+  expect(screen.getByRole('button', { name: 'Remove from saved' })).toBeOnTheScreen();
+});
+
+test('saving offline says so and leaves the place unsaved', async () => {
+  await renderPlace();
+  act(() => onlineManager.setOnline(false));
+
+  pressButton('Save');
+
+  await screen.findAllByText("You're offline");
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen());
+});
+
+test('loads the place on retry after a failure', async () => {
+  fakeApi.fail('get', '/places/{place_id}');
+  await renderScreen(PlaceDetailScreen, { params });
+  await screen.findByText("Couldn't load this place");
+  fakeApi.on('get', '/places/{place_id}', buildPlaceDetail());
+
+  pressButton('Try again');
+
+  expect(await screen.findByRole('heading', { name: 'Maru' })).toBeOnTheScreen();
+});
