@@ -201,3 +201,24 @@ def test_box_outside_korea_is_empty(client, session):
 )
 def test_invalid_box_is_refused(client, bbox):
     assert get_invalid_fields(client.get("/places", params={"bbox": bbox})) == ["bbox"]
+
+
+@pytest.mark.parametrize(("hour", "expected_count"), [(10, 1), (11, 2), (15, 1), (17, 2), (21, 0)])
+def test_country_view_counts_open_places_through_the_day(
+    client, session, clock, hour, expected_count
+):
+    hours_with_break = build_daily_hours("11:00", "21:00", break_start="15:00", break_end="17:00")
+    create_place(session, hours=hours_with_break)
+    create_place(session, hours=build_daily_hours("09:00", "18:00"))
+    clock.set_current_time(datetime(2027, 1, 13, hour, tzinfo=SEOUL_TIME_ZONE))
+
+    assert count_matches(get_view(client, COUNTRY, openNow=True)) == expected_count
+
+
+def test_country_view_follows_edited_hours(client, session):
+    place = create_place(session, hours=build_daily_hours("09:00", "18:00"))
+    changes = {"hours": build_daily_hours("14:00", "18:00")}
+    update_place(session, place, changes, Authority.OWNER, CREATION_TIME)
+    session.commit()
+
+    assert get_names(client, COUNTRY, openNow=True) == []
