@@ -1,0 +1,144 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  FormCard,
+  FormChoiceField,
+  FormDateField,
+  FormTextField,
+  useUnsavedChangesGuard,
+} from '@/components/form';
+import { FormScreen } from '@/components/layout';
+import type { HeaderProps } from '@/components/layout/Header';
+import { FormPhotoField } from '@/features/media/components/FormPhotoField';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { getResponseData, httpClient } from '@/services/api/client';
+import { getErrorMessage } from '@/services/api/errors';
+import { setFieldErrors } from '@/services/api/fieldErrors';
+import { parseSeoulDay } from '@/utils/seoulTime';
+
+import {
+  DOG_SIZES,
+  dogFormSchema,
+  getDogFormDefaults,
+  getSizeClass,
+  MAX_BREED_LENGTH,
+  MAX_NAME_LENGTH,
+  parseWeight,
+} from '../dogFormSchema';
+import { cacheDog, type Dog } from '../queries';
+
+const EARLIEST_BIRTHDAY = parseSeoulDay('1995-01-01');
+
+type DogFormProps = HeaderProps & {
+  /** Omit it to add a dog. */
+  dog?: Dog;
+  introduction?: ReactNode;
+  secondaryAction?: ReactNode;
+  onSaved: () => void;
+};
+
+export function DogForm({ dog, introduction, onSaved, ...screenProps }: DogFormProps): ReactElement {
+  const { t } = useTranslation();
+  const currentTime = useCurrentTime();
+  const [newDogId] = useState(randomUUID);
+  const [submitError, setSubmitError] = useState<string>();
+  const form = useForm({
+    resolver: zodResolver(dogFormSchema),
+    defaultValues: getDogFormDefaults(dog),
+    mode: 'onTouched',
+  });
+  const { control, setValue } = form;
+  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const weightKg = parseWeight(useWatch({ control, name: 'weightKg' }));
+  const sizeOfWeight = weightKg ? getSizeClass(weightKg) : null;
+  useEffect(() => {
+    if (sizeOfWeight) setValue('size', sizeOfWeight, { shouldValidate: true });
+  }, [setValue, sizeOfWeight]);
+
+  const submitDog = form.handleSubmit(async (body) => {
+    setSubmitError(undefined);
+    try {
+      const request = dog
+        ? httpClient.PUT('/dogs/{dog_id}', { params: { path: { dog_id: dog.id } }, body })
+        : httpClient.POST('/dogs', { body: { ...body, id: newDogId } });
+      cacheDog(await getResponseData(request));
+      disableGuard();
+      onSaved();
+    } catch (error) {
+      if (!setFieldErrors(error, form)) setSubmitError(getErrorMessage(error));
+    }
+  });
+
+  return (
+    <FormScreen
+      {...screenProps}
+      submitLabel={t('common.save')}
+      onSubmit={submitDog}
+      isSubmitting={form.formState.isSubmitting}
+      submitError={submitError}
+    >
+      {introduction}
+      <FormCard>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('dogs.form.name')}
+          placeholder={t('dogs.form.namePlaceholder')}
+          characterLimit={MAX_NAME_LENGTH}
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="weightKg"
+          label={t('dogs.form.weight')}
+          hint={t('dogs.form.weightHint')}
+          suffix="kg"
+          keyboardType="decimal-pad"
+          isOptional
+        />
+        <FormChoiceField
+          control={control}
+          name="size"
+          label={t('dogs.form.size')}
+          hint={t(sizeOfWeight ? 'dogs.form.sizeFromWeight' : 'dogs.form.sizeHint')}
+          options={(sizeOfWeight ? [sizeOfWeight] : DOG_SIZES).map((size) => ({
+            value: size,
+            label: t(`common.dogSizes.${size}`),
+          }))}
+        />
+      </FormCard>
+      <FormCard title={t('dogs.form.profile')}>
+        <FormPhotoField
+          control={control}
+          name="photoUrl"
+          label={t('dogs.form.photo')}
+          maxCount={1}
+          isOptional
+        />
+        <FormTextField
+          control={control}
+          name="breed"
+          label={t('dogs.form.breed')}
+          placeholder={t('dogs.form.breedPlaceholder')}
+          characterLimit={MAX_BREED_LENGTH}
+          isOptional
+        />
+        <FormDateField
+          control={control}
+          name="birthday"
+          label={t('dogs.form.birthday')}
+          placeholder={t('dogs.form.birthdayPlaceholder')}
+          clearLabel={t('dogs.form.clearBirthday')}
+          minimumDate={EARLIEST_BIRTHDAY}
+          maximumDate={currentTime}
+          isOptional
+        />
+      </FormCard>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,30 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+
+import { i18n } from '@/locales/i18n';
+import { joinMetadata } from '@/utils/joinMetadata';
+import { parseSeoulDay, toSeoulDate } from '@/utils/seoulTime';
+
+import type { Dog } from './queries';
+
+/** "코코·루비" */
+export function joinDogNames(dogs: readonly Dog[]): string {
+  return dogs.map((dog) => dog.name).join('·');
+}
+
+function formatAge(birthday: string, currentTime: Date): string {
+  const monthCount = differenceInMonths(toSeoulDate(currentTime), parseSeoulDay(birthday));
+  return monthCount < 12
+    ? i18n.t('dogs.ageMonths', { count: monthCount })
+    : i18n.t('dogs.ageYears', { count: Math.floor(monthCount / 12) });
+}
+
+/** "말티즈 · 3살 · 4.2kg". The size stands in for a missing weight. */
+export function describeDog(dog: Dog, currentTime: Date): string {
+  return joinMetadata(
+    dog.breed,
+    dog.birthday && formatAge(dog.birthday, currentTime),
+    dog.weightKg === null
+      ? i18n.t(`common.dogSizes.${dog.size}`)
+      : i18n.t('dogs.weight', { kg: dog.weightKg }),
+  );
+}

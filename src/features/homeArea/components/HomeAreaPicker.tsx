@@ -1,0 +1,96 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Banner, Button, Card, ListRow, Text } from '@/components/common';
+import { showToast } from '@/components/modal';
+import { cacheProfile } from '@/features/auth/queries';
+import { useUserLocation } from '@/features/map/hooks/useUserLocation';
+import { useNotificationPermission } from '@/features/notifications/hooks/useNotificationPermission';
+import { useProfile } from '@/providers/ProfileProvider';
+import { getResponseData, httpClient } from '@/services/api/client';
+import { getErrorMessage } from '@/services/api/errors';
+import { queryClient } from '@/services/api/queryClient';
+import type { Coordinate } from '@/utils/mercator';
+
+import { formatRegionName, formatRegionParents } from '../regionNames';
+import { RegionSearch } from './RegionSearch';
+
+function showError(error: unknown): void {
+  showToast(getErrorMessage(error), { isError: true });
+}
+
+/** Sets the user's home area by name or by the current location, or clears it. */
+export function HomeAreaPicker({ onSaved }: { onSaved: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { homeArea, homeRegion } = useProfile();
+  const { isDenied, requestCoordinate } = useUserLocation();
+  const { requestPermission } = useNotificationPermission();
+
+  const saveMutation = useMutation({
+    mutationFn: (area: Coordinate | null) =>
+      getResponseData(httpClient.PATCH('/me', { body: { homeArea: area } })),
+    onSuccess(profile) {
+      cacheProfile(profile);
+      // The feed, nearby lost dogs and the forecast all depend on the home area.
+      void queryClient.invalidateQueries({ queryKey: ['get'] });
+      if (!profile.homeArea) return;
+      void requestPermission();
+      onSaved();
+    },
+    onError: showError,
+  });
+
+  const locateMutation = useMutation({
+    async mutationFn() {
+      const coordinate = await requestCoordinate();
+      if (!coordinate) return showToast(t('homeArea.locationUnavailable'), { isError: true });
+      // Rejects a position outside Korea, which would give a home area with no neighbourhood.
+      await httpClient.GET('/regions/reverse', { params: { query: coordinate } });
+      saveMutation.mutate(coordinate);
+    },
+    onError: showError,
+  });
+
+  return (
+    <RegionSearch onSelect={({ lat, lon }) => saveMutation.mutate({ lat, lon })}>
+      {isDenied ? (
+        <Banner
+          icon="lock-closed"
+          message={t('homeArea.locationDenied')}
+          action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
+        />
+      ) : (
+        <Button
+          label={t('homeArea.useLocation')}
+          icon="locate"
+          variant="secondary"
+          size="medium"
+          isBusy={locateMutation.isPending || saveMutation.isPending}
+          onPress={() => locateMutation.mutate()}
+        />
+      )}
+      {homeArea && (
+        <Card tone="cream">
+          <ListRow
+            icon="home"
+            title={homeRegion ? formatRegionName(homeRegion) : t('homeArea.title')}
+            description={homeRegion ? formatRegionParents(homeRegion) : undefined}
+            trailing={
+              <Button
+                label={t('homeArea.clear')}
+                variant="text"
+                size="small"
+                onPress={() => saveMutation.mutate(null)}
+              />
+            }
+          />
+        </Card>
+      )}
+      <Text variant="caption" color="textSecondary">
+        {t('homeArea.privacy')}
+      </Text>
+    </RegionSearch>
+  );
+}

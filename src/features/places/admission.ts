@@ -1,0 +1,54 @@
+import type { Dog } from '@/features/dogs/queries';
+import { i18n } from '@/locales/i18n';
+import type { Schemas } from '@/services/api/client';
+import { joinMetadata } from '@/utils/joinMetadata';
+
+import { formatConditions } from './conditions';
+import type { PlaceSummary } from './types';
+
+export type AdmissionSummary = {
+  status: Schemas['AdmissionStatus'];
+  title: string;
+  reason: string;
+  /** The answer depends on a weight that the dog's profile lacks. */
+  needsWeight?: boolean;
+};
+
+/** Looks the dog up in the server's table, which a cached place also carries. */
+function findAdmission(place: PlaceSummary, dog: Dog): Schemas['SizeAdmission'] {
+  const admission = place.admission[dog.size];
+  if (!admission.maxWeightKg || dog.weightKg === null) return admission;
+  return { ...admission, status: dog.weightKg <= admission.maxWeightKg ? 'allowed' : 'not_allowed' };
+}
+
+export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): AdmissionSummary {
+  const reason = formatConditions(place);
+  if (place.status === 'closed') {
+    return { status: 'not_allowed', title: i18n.t('places.admission.closed'), reason };
+  }
+  if (place.status !== 'active') {
+    return { status: 'unknown', title: i18n.t('places.admission.unconfirmed'), reason };
+  }
+  const admitsDogsTitle = i18n.t('places.admission.admitsDogs');
+  if (!dog) return { status: 'unknown', title: admitsDogsTitle, reason };
+
+  const { name, weightKg } = dog;
+  const { status, reason: cause } = findAdmission(place, dog);
+  if (status === 'allowed') {
+    return { status, title: i18n.t('dogs.admission.allowed', { name }), reason };
+  }
+  if (status === 'not_allowed') {
+    const size = i18n.t(`common.dogSizes.${dog.size}`);
+    const refusal =
+      cause === 'weight_limit'
+        ? i18n.t(weightKg ? 'dogs.admission.overWeight' : 'dogs.admission.overSize', { weightKg, size })
+        : i18n.t('dogs.admission.sizeRefused', { size });
+    const title = i18n.t('dogs.admission.notAllowed', { name });
+    return { status, title, reason: joinMetadata(refusal, reason) };
+  }
+  if (cause === 'weight_limit') {
+    const title = i18n.t('dogs.admission.needsWeight', { name });
+    return { status, title, reason, needsWeight: true };
+  }
+  return { status, title: i18n.t('dogs.admission.sizeUnknown'), reason };
+}

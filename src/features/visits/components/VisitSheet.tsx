@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { xor } from 'lodash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner, Button, QueryBoundary, StateMessage, Text } from '@/components/common';
+import { Sheet, showToast } from '@/components/modal';
+import { DogAvatar } from '@/features/dogs/components/DogAvatar';
+import { DogOptionRow } from '@/features/dogs/components/DogOptionRow';
+import { joinDogNames } from '@/features/dogs/dogFormat';
+import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
+import { useDogsQuery, type Dog } from '@/features/dogs/queries';
+import { api, getResponseData, httpClient } from '@/services/api/client';
+import { getErrorMessage } from '@/services/api/errors';
+import { queryClient } from '@/services/api/queryClient';
+import { joinMetadata } from '@/utils/joinMetadata';
+
+type VisitSheetProps = { placeId: string; onClose: () => void };
+
+/** Records today's visit for one or several dogs. It is open while it is mounted. */
+export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dogsQuery = useDogsQuery();
+  const { dogs, selectedDog } = useDogSelection();
+  const [toggledDogIds, setToggledDogIds] = useState<string[]>();
+  const { data: summaries } = api.useQuery(
+    'get',
+    '/places/{place_id}/visits',
+    { params: { path: { place_id: placeId } } },
+    { staleTime: 0, meta: { persistLimit: 0 } },
+  );
+  const findSummary = (dog: Dog) => summaries?.items.find(({ dogId }) => dogId === dog.id);
+  const chosenDogIds = toggledDogIds ?? (selectedDog ? [selectedDog.id] : []);
+  const visitingDogs = dogs.filter(
+    (dog) => chosenDogIds.includes(dog.id) && !findSummary(dog)?.hasVisitedToday,
+  );
+
+  const visitMutation = useMutation({
+    mutationFn: (visitors: Dog[]) =>
+      Promise.all(
+        visitors.map(({ id }) =>
+          getResponseData(httpClient.POST('/visits', { body: { placeId, dogId: id } })),
+        ),
+      ),
+    onSuccess(visits, visitors) {
+      const countedDogs = visitors.filter((_dog, index) => visits[index]?.isCounted);
+      showToast(
+        countedDogs.length > 0
+          ? t('visits.recorded', { names: joinDogNames(countedDogs) })
+          : t('visits.alreadyRecorded'),
+      );
+      onClose();
+    },
+    // Reviews, photo cards and the ranking all depend on visits.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['get'] }),
+  });
+
+  function addDog(): void {
+    onClose();
+    navigation.navigate('DogEditor', {});
+  }
+
+  function renderDog(dog: Dog): ReactElement {
+    const summary = findSummary(dog);
+    const hasVisitedToday = summary?.hasVisitedToday ?? false;
+    return (
+      <DogOptionRow
+        key={dog.id}
+        role="checkbox"
+        avatar={<DogAvatar dog={dog} size={48} />}
+        title={dog.name}
+        description={joinMetadata(
+          summary ? t('visits.count', { count: summary.visitCount }) : summaries && t('visits.first'),
+          hasVisitedToday && t('visits.today'),
+        )}
+        isChecked={hasVisitedToday || chosenDogIds.includes(dog.id)}
+        isDisabled={hasVisitedToday}
+        onPress={() => setToggledDogIds(xor(chosenDogIds, [dog.id]))}
+      />
+    );
+  }
+
+  return (
+    <Sheet isVisible onClose={onClose} title={t('visits.title')}>
+      <QueryBoundary query={dogsQuery} errorTitle={t('dogs.loadFailed')} isCompact>
+        {() =>
+          dogs.length === 0 ? (
+            <StateMessage
+              title={t('visits.noDogs')}
+              action={{ label: t('dogs.add'), onPress: addDog }}
+              isCompact
+            />
+          ) : (
+            <>
+              <Text variant="bodySmall" color="textSecondary">
+                {t('visits.description')}
+              </Text>
+              <View>{dogs.map(renderDog)}</View>
+              {visitMutation.isError && (
+                <Banner tone="danger" message={getErrorMessage(visitMutation.error)} />
+              )}
+              <Button
+                label={t('visits.submit')}
+                icon="paw"
+                isBusy={visitMutation.isPending}
+                isDisabled={visitingDogs.length === 0}
+                onPress={() => visitMutation.mutate(visitingDogs)}
+              />
+            </>
+          )
+        }
+      </QueryBoundary>
+    </Sheet>
+  );
+}

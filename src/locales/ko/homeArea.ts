@@ -1,0 +1,15 @@
+export const homeArea = {
+  title: '내 동네',
+  heading: '어느 동네에서 산책하나요?',
+  description: '동네 소식과 3km 안의 실종 강아지 알림을 받을 수 있어요.',
+  privacy: '정확한 위치는 저장하지 않아요. 동네 이름과 약 500m 단위의 위치만 저장해요.',
+  searchLabel: '동네 검색',
+  searchPlaceholder: '예: 성수동, 분당구 정자동',
+  noResults: '동네를 찾지 못했어요',
+  searchTip: '동, 읍, 면 이름으로 찾아 보세요.',
+  useLocation: '현재 위치로 설정',
+  locationDenied: '위치 권한이 꺼져 있어요. 동네 이름으로 찾을 수 있어요.',
+  locationUnavailable: '현재 위치를 찾지 못했어요. 동네 이름으로 찾아 주세요',
+  notSet: '설정 안 함',
+  clear: '지우기',
+};
