@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { AuthParamList } from './AuthNavigator';
 import { accountRoutes } from './routes/accountRoutes';
+import { dogRoutes } from './routes/dogRoutes';
 import { legalRoutes } from './routes/legalRoutes';
 import { moderationRoutes } from './routes/moderationRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
@@ -15,6 +16,7 @@ export const rootStack = createNativeStackNavigator({
   screens: {
     Tabs: tabs,
     ...accountRoutes,
+    ...dogRoutes,
     ...legalRoutes,
     ...moderationRoutes,
     ...notificationRoutes,

@@ -3,6 +3,7 @@ export * from './DateTimeField';
 export * from './Field';
 export * from './FormCard';
 export * from './FormChoiceField';
+export * from './FormDateField';
 export * from './FormTextField';
 export * from './PickerField';
 export * from './TextField';

@@ -1,3 +1,4 @@
+import type { DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
 
 import { createPhotosSchema, getPhotoUrls, toFormPhotos } from '@/features/media/formPhotos';
@@ -43,15 +44,15 @@ export const dogFormSchema = z
     birthday: z.date().nullable(),
     photoUrl: createPhotosSchema(),
   })
-  .transform(
-    (values): Schemas['DogFields'] => ({
-      ...values,
-      birthday: values.birthday && getSeoulDay(values.birthday),
-      photoUrl: getPhotoUrls(values.photoUrl)[0] ?? null,
-    }),
-  );
+  .transform((values): Schemas['DogFields'] => ({
+    ...values,
+    birthday: values.birthday && getSeoulDay(values.birthday),
+    photoUrl: getPhotoUrls(values.photoUrl)[0] ?? null,
+  }));
 
-export function getDogFormDefaults(dog: Dog | undefined): Partial<z.input<typeof dogFormSchema>> {
+export type DogFormValues = z.input<typeof dogFormSchema>;
+
+export function getDogFormDefaults(dog: Dog | undefined): DefaultValues<DogFormValues> {
   return {
     name: dog?.name ?? '',
     size: dog?.size,

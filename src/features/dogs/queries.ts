@@ -8,7 +8,9 @@ export type Dog = Schemas['DogResponse'];
 export const dogsQueryOptions = api.queryOptions('get', '/dogs');
 
 /** Every dog whose care team the user is in. */
-export function useDogsQuery(refetchInterval: number | false = false): UseQueryResult<Dog[], unknown> {
+export function useDogsQuery(
+  refetchInterval: number | false = false,
+): UseQueryResult<Dog[], unknown> {
   return useQuery({ ...dogsQueryOptions, select: (page) => page.items, refetchInterval });
 }
 

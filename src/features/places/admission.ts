@@ -18,7 +18,10 @@ export type AdmissionSummary = {
 function findAdmission(place: PlaceSummary, dog: Dog): Schemas['SizeAdmission'] {
   const admission = place.admission[dog.size];
   if (!admission.maxWeightKg || dog.weightKg === null) return admission;
-  return { ...admission, status: dog.weightKg <= admission.maxWeightKg ? 'allowed' : 'not_allowed' };
+  return {
+    ...admission,
+    status: dog.weightKg <= admission.maxWeightKg ? 'allowed' : 'not_allowed',
+  };
 }
 
 export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): AdmissionSummary {
@@ -41,7 +44,10 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
     const size = i18n.t(`common.dogSizes.${dog.size}`);
     const refusal =
       cause === 'weight_limit'
-        ? i18n.t(weightKg ? 'dogs.admission.overWeight' : 'dogs.admission.overSize', { weightKg, size })
+        ? i18n.t(weightKg ? 'dogs.admission.overWeight' : 'dogs.admission.overSize', {
+            weightKg,
+            size,
+          })
         : i18n.t('dogs.admission.sizeRefused', { size });
     const title = i18n.t('dogs.admission.notAllowed', { name });
     return { status, title, reason: joinMetadata(refusal, reason) };

@@ -44,7 +44,8 @@ export const dogs: Translation<typeof source> = {
   delete: {
     action: 'Delete dog',
     title: 'Delete {{name}}?',
-    message: "The log, medications and visits are deleted for the whole team. This can't be undone.",
+    message:
+      "The log, medications and visits are deleted for the whole team. This can't be undone.",
     confirm: 'Delete',
   },
   leave: {
@@ -82,7 +83,8 @@ export const dogs: Translation<typeof source> = {
     createAnother: 'Make another code',
     revoke: 'Cancel invitation',
     expiry: 'For one person, until {{date}}, {{time}}',
-    message: "Let's care for {{name}} together on Sallang!\nCode: {{code}} (valid for 48 hours)\n{{link}}",
+    message:
+      "Let's care for {{name}} together on Sallang!\nCode: {{code}} (valid for 48 hours)\n{{link}}",
   },
   join: {
     open: 'Enter a code',

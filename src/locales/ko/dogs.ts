@@ -77,7 +77,8 @@ export const dogs = {
     createAnother: '코드 하나 더 만들기',
     revoke: '초대 취소',
     expiry: '{{date}} {{time}}까지 한 명만 쓸 수 있어요',
-    message: '살랑에서 {{name, 을/를}} 함께 돌봐요!\n초대 코드: {{code}} (48시간 동안 유효)\n{{link}}',
+    message:
+      '살랑에서 {{name, 을/를}} 함께 돌봐요!\n초대 코드: {{code}} (48시간 동안 유효)\n{{link}}',
   },
   join: {
     open: '초대 코드 입력',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
+import { HomeAreaRow } from '@/features/homeArea/components/HomeAreaRow';
 
 import { LanguageRow } from '../components/LanguageRow';
 import { MenuSection } from '../components/MenuSection';
@@ -16,6 +17,7 @@ export function MyScreen(): ReactElement {
     <ScrollScreen isTabRoot title={t('common.tabs.my')}>
       <ProfileCard />
       <MenuSection title={t('account.sections.activity')}>
+        <ListRow icon="paw" title={t('dogs.title')} onPress={() => navigation.navigate('Dogs')} />
         <ListRow
           icon="bookmark"
           title={t('places.saved.title')}
@@ -23,6 +25,7 @@ export function MyScreen(): ReactElement {
         />
       </MenuSection>
       <MenuSection title={t('account.sections.settings')}>
+        <HomeAreaRow />
         <ListRow
           icon="notifications"
           title={t('notifications.settings.title')}

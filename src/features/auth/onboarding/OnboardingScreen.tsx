@@ -3,12 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/constants';
+import { FirstDogStep } from '@/features/dogs/components/FirstDogStep';
+import { HomeAreaStep } from '@/features/homeArea/components/HomeAreaStep';
 
 import { NicknameStep } from './NicknameStep';
 import type { OnboardingStepProps } from './onboardingStep';
 import { RecoveryCodeStep } from './RecoveryCodeStep';
 
-const STEPS: ComponentType<OnboardingStepProps>[] = [NicknameStep, RecoveryCodeStep];
+const STEPS: ComponentType<OnboardingStepProps>[] = [
+  NicknameStep,
+  RecoveryCodeStep,
+  HomeAreaStep,
+  FirstDogStep,
+];
 
 /** Each step saves its own result, so the sequence only moves forward. */
 export function OnboardingScreen({ onComplete }: { onComplete: () => void }): ReactElement | null {

@@ -15,7 +15,7 @@ import { FormScreen } from '@/components/layout';
 import type { HeaderProps } from '@/components/layout/Header';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { getResponseData, httpClient } from '@/services/api/client';
+import { getResponseData, httpClient, type Schemas } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errors';
 import { setFieldErrors } from '@/services/api/fieldErrors';
 import { parseSeoulDay } from '@/utils/seoulTime';
@@ -28,6 +28,7 @@ import {
   MAX_BREED_LENGTH,
   MAX_NAME_LENGTH,
   parseWeight,
+  type DogFormValues,
 } from '../dogFormSchema';
 import { cacheDog, type Dog } from '../queries';
 
@@ -41,12 +42,17 @@ type DogFormProps = HeaderProps & {
   onSaved: () => void;
 };
 
-export function DogForm({ dog, introduction, onSaved, ...screenProps }: DogFormProps): ReactElement {
+export function DogForm({
+  dog,
+  introduction,
+  onSaved,
+  ...screenProps
+}: DogFormProps): ReactElement {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
   const [newDogId] = useState(randomUUID);
   const [submitError, setSubmitError] = useState<string>();
-  const form = useForm({
+  const form = useForm<DogFormValues, unknown, Schemas['DogFields']>({
     resolver: zodResolver(dogFormSchema),
     defaultValues: getDogFormDefaults(dog),
     mode: 'onTouched',

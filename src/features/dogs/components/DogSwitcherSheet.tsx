@@ -21,7 +21,11 @@ type DogSwitcherSheetProps = {
   purpose: 'admission' | 'log';
 };
 
-export function DogSwitcherSheet({ isVisible, onClose, purpose }: DogSwitcherSheetProps): ReactElement {
+export function DogSwitcherSheet({
+  isVisible,
+  onClose,
+  purpose,
+}: DogSwitcherSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentTime = useCurrentTime();

@@ -32,7 +32,8 @@ export function InviteSection({ dog }: { dog: Dog }): ReactElement {
     { refetchInterval: POLL_INTERVAL_MS, staleTime: 0 },
   );
   const createMutation = api.useMutation('post', '/invites', mutationOptions);
-  const pendingInvites = invitesQuery.data?.items.filter(({ status }) => status === 'pending') ?? [];
+  const pendingInvites =
+    invitesQuery.data?.items.filter(({ status }) => status === 'pending') ?? [];
   return (
     <>
       {pendingInvites.map((invite) => (

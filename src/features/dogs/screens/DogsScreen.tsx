@@ -3,15 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Badge,
-  Card,
-  Icon,
-  ListRow,
-  QueryBoundary,
-  SkeletonList,
-  Text,
-} from '@/components/common';
+import { Badge, Card, Icon, ListRow, QueryBoundary, SkeletonList, Text } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';

@@ -20,6 +20,11 @@ export function JoinCareTeamScreen({ route }: StaticScreenProps<JoinCareTeamPara
   }
 
   return (
-    <JoinCareTeamForm key={code} title={t('dogs.join.title')} initialCode={code} onJoined={openLog} />
+    <JoinCareTeamForm
+      key={code}
+      title={t('dogs.join.title')}
+      initialCode={code}
+      onJoined={openLog}
+    />
   );
 }

@@ -35,7 +35,11 @@ export function RegionSearch({ onSelect, children }: RegionSearchProps): ReactEl
   function renderRegions(regions: Region[]): ReactElement {
     if (regions.length === 0) {
       return (
-        <StateMessage title={t('homeArea.noResults')} description={t('homeArea.searchTip')} isCompact />
+        <StateMessage
+          title={t('homeArea.noResults')}
+          description={t('homeArea.searchTip')}
+          isCompact
+        />
       );
     }
     return (

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { VisitActionButton } from '@/features/visits/components/VisitActionButton';
+
 import { dialPhoneNumber, openDirections } from '../externalLinks';
 import type { PlaceDetail } from '../types';
 import { PlaceActionButton } from './PlaceActionButton';
@@ -23,6 +25,7 @@ export function PlaceActions({ place }: { place: PlaceDetail }): ReactElement {
         label={t('places.actions.directions')}
         onPress={() => openDirections(place)}
       />
+      <VisitActionButton place={place} />
     </View>
   );
 }

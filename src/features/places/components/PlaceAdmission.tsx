@@ -1,45 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Card, Icon, Text } from '@/components/common';
+import { Button, Card, Icon, Text } from '@/components/common';
 import { spacing, tones } from '@/constants';
+import { DogSwitcherButton } from '@/features/dogs/components/DogSwitcherButton';
+import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
+import { useDogsQuery } from '@/features/dogs/queries';
 import { joinMetadata } from '@/utils/joinMetadata';
 
-import { formatConditions } from '../conditions';
+import { summarizeAdmission } from '../admission';
 import type { PlaceSummary } from '../types';
 
-const verdictStyles = {
+const statusStyles = {
   allowed: { tone: 'success', icon: 'checkmark-circle' },
-  refused: { tone: 'danger', icon: 'close-circle' },
+  not_allowed: { tone: 'danger', icon: 'close-circle' },
   unknown: { tone: 'cream', icon: 'help-circle' },
 } as const;
 
-type AdmissionSummary = { verdict: keyof typeof verdictStyles; title: string; reason: string };
+type PlaceAdmissionCardProps = { place: PlaceSummary; policyLineLimit?: number };
 
-function useAdmissionSummary(place: PlaceSummary): AdmissionSummary {
-  const { t } = useTranslation();
-  const reason = formatConditions(place);
-  if (place.status === 'active')
-    return { verdict: 'allowed', title: t('places.admission.admitsDogs'), reason };
-  if (place.status === 'closed')
-    return { verdict: 'refused', title: t('places.admission.closed'), reason };
-  return { verdict: 'unknown', title: t('places.admission.unconfirmed'), reason };
-}
-
-/** Whether a dog can go in, with the reason and the free-text restrictions. */
+/** Whether the selected dog can go in, with the reason and the free-text restrictions. */
 export function PlaceAdmissionCard({
   place,
   policyLineLimit,
-}: {
-  place: PlaceSummary;
-  policyLineLimit?: number;
-}): ReactElement {
-  const { verdict, title, reason } = useAdmissionSummary(place);
-  const { tone, icon } = verdictStyles[verdict];
+}: PlaceAdmissionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasNoDogs = useDogsQuery().data?.length === 0;
+  const { selectedDog } = useDogSelection();
+  const { status, title, reason, needsWeight } = summarizeAdmission(place, selectedDog);
+  const { tone, icon } = statusStyles[status];
   return (
     <Card tone={tone} style={styles.card}>
-      <Avatar size={40} />
+      <DogSwitcherButton size={40} />
       <View style={styles.texts}>
         <Text variant="button" color={tones[tone].foreground}>
           {title}
@@ -52,6 +47,15 @@ export function PlaceAdmissionCard({
             {place.petPolicy}
           </Text>
         ) : null}
+        {(needsWeight || (hasNoDogs && place.status === 'active')) && (
+          <Button
+            label={t(needsWeight ? 'dogs.admission.addWeight' : 'dogs.admission.addDog')}
+            variant="text"
+            size="small"
+            onPress={() => navigation.navigate('DogEditor', { dogId: selectedDog?.id })}
+            style={styles.action}
+          />
+        )}
       </View>
       <Icon name={icon} size={24} color={tones[tone].foreground} />
     </Card>
@@ -60,12 +64,13 @@ export function PlaceAdmissionCard({
 
 /** The same answer in one line, for a list row. */
 export function PlaceAdmissionLine({ place }: { place: PlaceSummary }): ReactElement {
-  const { verdict, title, reason } = useAdmissionSummary(place);
-  const { tone, icon } = verdictStyles[verdict];
+  const { selectedDog } = useDogSelection();
+  const { status, title, reason } = summarizeAdmission(place, selectedDog);
+  const { tone, icon } = statusStyles[status];
   return (
     <View style={styles.line}>
       <Icon name={icon} size={16} color={tones[tone].foreground} />
-      <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.texts}>
+      <Text variant="caption" color="textSecondary" numberOfLines={3} style={styles.texts}>
         {joinMetadata(title, reason, place.petPolicy)}
       </Text>
     </View>
@@ -73,7 +78,8 @@ export function PlaceAdmissionLine({ place }: { place: PlaceSummary }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   texts: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginVertical: -spacing.sm },
   line: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
 });

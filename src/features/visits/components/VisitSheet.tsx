@@ -73,7 +73,9 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
         avatar={<DogAvatar dog={dog} size={48} />}
         title={dog.name}
         description={joinMetadata(
-          summary ? t('visits.count', { count: summary.visitCount }) : summaries && t('visits.first'),
+          summary
+            ? t('visits.count', { count: summary.visitCount })
+            : summaries && t('visits.first'),
           hasVisitedToday && t('visits.today'),
         )}
         isChecked={hasVisitedToday || chosenDogIds.includes(dog.id)}
