@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import FlashMessage, {
   hideMessage,
   showMessage,
@@ -17,18 +17,27 @@ type ToastOptions = { isError?: boolean; action?: LabeledAction };
 type ToastMessage = MessageOptions & ToastOptions;
 
 export function showToast(message: string, options: ToastOptions = {}): void {
-  const duration = options.action || options.isError ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS;
-  const toastMessage: ToastMessage = { message, duration, ...options };
+  const toastMessage: ToastMessage = { message, ...options };
   showMessage(toastMessage);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function ToastHost(): ReactElement {
-  return <FlashMessage position="top" accessible={false} MessageComponent={Toast} />;
+  return (
+    <FlashMessage position="top" autoHide={false} accessible={false} MessageComponent={Toast} />
+  );
 }
 
-function Toast({ message: { message, isError, action } }: { message: ToastMessage }): ReactElement {
+function Toast({ message: toast }: { message: ToastMessage }): ReactElement {
   const insets = useSafeAreaInsets();
+  const { message, isError, action } = toast;
+
+  // The library's own timer keeps running after the host unmounts.
+  useEffect(() => {
+    const durationMs = toast.action || toast.isError ? EXTENDED_DURATION_MS : DEFAULT_DURATION_MS;
+    const timer = setTimeout(hideMessage, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
 
   function runAction(): void {
     hideMessage();
@@ -36,7 +45,11 @@ function Toast({ message: { message, isError, action } }: { message: ToastMessag
   }
 
   return (
-    <View style={[styles.toast, { marginTop: insets.top + spacing.sm }]}>
+    <Pressable
+      accessible={false}
+      onPress={() => hideMessage()}
+      style={[styles.toast, { marginTop: insets.top + spacing.sm }]}
+    >
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         color={isError ? 'star' : 'primaryFill'}
@@ -57,7 +70,7 @@ function Toast({ message: { message, isError, action } }: { message: ToastMessag
           </Text>
         </Touchable>
       )}
-    </View>
+    </Pressable>
   );
 }
 

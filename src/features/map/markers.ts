@@ -25,7 +25,7 @@ function getPlaceImage(place: PlaceSummary, isSelected: boolean): MarkerImageNam
   return place.locationPrecision === 'exact' ? place.category : `${place.category}_approximate`;
 }
 
-function createPlaceMarker(place: PlaceSummary, isSelected: boolean): ViewportMarker {
+export function createPlaceMarker(place: PlaceSummary, isSelected: boolean): ViewportMarker {
   const { id, lat, lon, name } = place;
   const accessibilityLabel = `${name}, ${i18n.t(`places.categories.${place.category}`)}`;
   return {
@@ -70,10 +70,10 @@ function addCaptions(markers: ViewportMarker[], zoom: number): ViewportMarker[] 
   return markers.map((marker, index) => {
     if (!('place' in marker) || captionCount === MAXIMUM_CAPTION_COUNT) return marker;
     const ownPoint = projectCoordinate(marker, zoom);
-    if (
-      points.some((point, otherIndex) => otherIndex !== index && isCaptionBlocked(ownPoint, point))
-    )
-      return marker;
+    const isBlocked = points.some(
+      (point, otherIndex) => otherIndex !== index && isCaptionBlocked(ownPoint, point),
+    );
+    if (isBlocked && !marker.isSelected) return marker;
     captionCount += 1;
     return { ...marker, caption: marker.place.name };
   });

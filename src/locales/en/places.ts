@@ -125,6 +125,7 @@ export const places: Translation<typeof source> = {
     asOf: 'as of {{date}}',
     confirmed: 'A guardian confirmed this {{time}}',
   },
+  location: 'Location',
   loadFailed: "Couldn't load this place",
   saved: {
     title: 'Saved places',

@@ -121,6 +121,7 @@ export const places = {
     asOf: '{{date}} 기준',
     confirmed: '{{time}} 보호자가 확인했어요',
   },
+  location: '위치',
   loadFailed: '장소를 불러오지 못했어요',
   saved: {
     title: '저장한 장소',

@@ -67,7 +67,6 @@ function PlaceMap(): ReactElement {
     if ('cluster' in marker) return expandCluster(marker.cluster);
     selectPlace(marker.place);
     // The popup covers most of the map's lower half.
-
     if (marker.lat < camera.lat) moveCamera({ lat: marker.lat });
   }
 

@@ -14,10 +14,19 @@ const conditions = [...sizeConditions, 'indoor', 'leashRequired'] as const;
 type Condition = (typeof conditions)[number];
 
 function describeCondition(
+  place: PlaceSummary,
   condition: Condition,
-  value: boolean | null,
 ): { label: string; tone: Tone; icon?: IconName } {
   const subject = i18n.t(`places.conditions.${condition}`);
+  const value = place[condition];
+  // The weight limit falls inside the largest size that is admitted.
+  if (place.weightLimit && condition === sizeConditions.findLast((size) => place[size])) {
+    return {
+      label: `${subject} · ${formatWeightLimit(place.weightLimit)}`,
+      tone: 'success',
+      icon: 'checkmark',
+    };
+  }
   if (value === null)
     return { label: i18n.t('places.conditions.unknown', { subject }), tone: 'neutral' };
   if (condition === 'leashRequired') {
@@ -38,11 +47,8 @@ export function ConditionChips({ place }: { place: PlaceSummary }): ReactElement
   const { t } = useTranslation();
   return (
     <View style={styles.chips}>
-      {place.weightLimit && (
-        <Badge label={formatWeightLimit(place.weightLimit)} tone="cream" icon="scale-outline" />
-      )}
       {conditions.map((condition) => {
-        const { label, ...badgeProps } = describeCondition(condition, place[condition]);
+        const { label, ...badgeProps } = describeCondition(place, condition);
         const isFromReviews = place.conditionsFromReviews.includes(condition);
         return (
           <Badge

@@ -36,6 +36,10 @@ test('shows the rating and the verified check', async () => {
 test.each<[Partial<PlaceDetail>, string]>([
   [{ allowsSmall: true }, 'Small dogs: allowed'],
   [{ allowsLarge: false }, 'Large dogs: not allowed'],
+  [
+    { allowsSmall: true, allowsMedium: true, weightLimit: { kg: 15, isInclusive: true } },
+    'Medium dogs · Up to 15 kg',
+  ],
   [{ indoor: null }, 'Indoor unknown'],
   [{ indoor: true, conditionsFromReviews: ['indoor'] }, 'Indoor: allowed · from reviews'],
   [{ petPolicy: '맹견 출입 불가' }, '맹견 출입 불가'],

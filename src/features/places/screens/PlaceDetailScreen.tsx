@@ -12,6 +12,7 @@ import { PlaceDetailSkeleton } from '../components/PlaceDetailSkeleton';
 import { PlaceHeaderActions } from '../components/PlaceHeaderActions';
 import { PlaceHeading } from '../components/PlaceHeading';
 import { PlaceInformation } from '../components/PlaceInformation';
+import { PlaceLocationMap } from '../components/PlaceLocationMap';
 import { PlaceSource } from '../components/PlaceSource';
 import { usePlaceQuery } from '../queries';
 
@@ -35,6 +36,7 @@ export function PlaceDetailScreen({ route }: StaticScreenProps<{ placeId: string
             <ConditionChips place={place} />
             <PlaceActions place={place} />
             <PlaceInformation place={place} fetchedAt={new Date(placeQuery.dataUpdatedAt)} />
+            <PlaceLocationMap place={place} />
             <PlaceSource place={place} />
           </>
         )}

@@ -43,6 +43,10 @@ const saveTiles = jest.spyOn(TileCache.prototype, 'saveTiles').mockResolvedValue
 
 function renderMap(props: Partial<MapViewProps> = {}): void {
   render(<NativeMapView initialCamera={camera} {...props} />);
+  emitLayout();
+}
+
+function emitLayout(): void {
   fireEvent(screen.getByTestId('map'), 'layout', {
     nativeEvent: { layout: { width: 256, height: 512 } },
   });
@@ -73,11 +77,12 @@ test('reports a settled region as a camera', () => {
   expect(onCameraChange).toHaveBeenCalledWith({ lat: 37.6, lon: 127.1, zoom: 15 });
 });
 
-test('holds a camera move until the native map is ready', () => {
+test('holds a camera move until the native map is laid out and ready', () => {
   const ref = createRef<MapViewHandle>();
-  renderMap({ ref });
+  render(<NativeMapView ref={ref} initialCamera={camera} />);
 
   ref.current?.moveCamera({ ...camera, lat: 35 });
+  emitLayout();
   expect(mockAnimateToRegion).not.toHaveBeenCalled();
   emitMapEvent('mapReady');
 

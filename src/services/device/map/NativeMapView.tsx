@@ -1,6 +1,6 @@
 import { Directory, Paths } from 'expo-file-system';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 import MapView, { UrlTile, type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
 
 import { colors, spacing, typography } from '@/constants';
@@ -13,7 +13,7 @@ import {
   type Size,
 } from '@/utils/mercator';
 
-import { zoomLimits, type MapViewProps } from './mapView';
+import type { MapViewProps } from './mapView';
 import { NativeMarker } from './NativeMarker';
 import { TileCache } from './tileCache';
 import {
@@ -42,22 +42,7 @@ function toCoordinate({ latitude, longitude }: LatLng): Coordinate {
 }
 
 /** The platform's map. Online it saves the viewed area's tiles; offline it draws them on top. */
-export function NativeMapView(props: MapViewProps): ReactElement {
-  // Converting between a zoom level and a region needs the view's size.
-  const [size, setSize] = useState<Size>();
-  return (
-    <View
-      testID="map"
-      style={styles.fill}
-      onLayout={({ nativeEvent: { layout } }) => setSize(layout)}
-    >
-      {size && size.width > 0 && <MeasuredMapView {...props} size={size} />}
-    </View>
-  );
-}
-
-function MeasuredMapView({
-  size,
+export function NativeMapView({
   initialCamera,
   markers = [],
   userLocation,
@@ -67,23 +52,28 @@ function MeasuredMapView({
   onLongPress,
   onMarkerPress,
   ref,
-}: MapViewProps & { size: Size }): ReactElement {
+}: MapViewProps): ReactElement {
   const isOnline = useIsOnline();
+  // Converting between a zoom level and a region needs the view's size.
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const mapRef = useRef<MapView>(null);
   // The native map ignores camera commands until it is ready.
   const isReadyRef = useRef(false);
   const pendingCameraRef = useRef<Camera>(null);
 
   function moveCamera(camera: Camera): void {
-    if (isReadyRef.current)
-      mapRef.current?.animateToRegion(toRegion(camera, size), CAMERA_ANIMATION_MS);
-    else pendingCameraRef.current = camera;
+    if (!isReadyRef.current) pendingCameraRef.current = camera;
+    else mapRef.current?.animateToRegion(toRegion(camera, size), CAMERA_ANIMATION_MS);
   }
   useImperativeHandle(ref, () => ({ moveCamera }));
 
   function saveVisibleTiles(camera: Camera): void {
-    if (isOnline)
-      void tileCache.saveTiles(listTilePaths(getVisibleBounds(camera, size), camera.zoom));
+    if (!isOnline) return;
+    void tileCache.saveTiles(listTilePaths(getVisibleBounds(camera, size), camera.zoom));
+  }
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.width > 0) setSize(layout);
   }
 
   function handleMapReady(): void {
@@ -106,43 +96,43 @@ function MeasuredMapView({
   }
 
   return (
-    <>
-      <MapView
-        ref={mapRef}
-        style={styles.fill}
-        initialRegion={toRegion(initialCamera, size)}
-        minZoomLevel={zoomLimits.minimum}
-        maxZoomLevel={zoomLimits.maximum}
-        userInterfaceStyle="light"
-        scrollEnabled={isInteractive}
-        zoomEnabled={isInteractive}
-        rotateEnabled={false}
-        pitchEnabled={false}
-        toolbarEnabled={false}
-        moveOnMarkerPress={false}
-        poiClickEnabled={false}
-        showsMyLocationButton={false}
-        showsUserLocation={Boolean(userLocation)}
-        onMapReady={handleMapReady}
-        onRegionChangeComplete={handleRegionChangeComplete}
-        onPress={handlePress}
-        onLongPress={({ nativeEvent }) => onLongPress?.(toCoordinate(nativeEvent.coordinate))}
-      >
-        {/* Stays mounted and transparent while online: removing a UrlTile crashes Android. */}
-        <UrlTile
-          offlineMode
-          urlTemplate={TILE_URL_TEMPLATE}
-          tileCachePath={tileCache.directory.uri.replace(/\/$/, '')}
-          tileSize={TILE_SIZE_PIXELS}
-          maximumNativeZ={MAXIMUM_TILE_ZOOM}
-          opacity={isOnline ? 0 : 1}
-        />
-        {markers.map((marker) => (
-          <NativeMarker key={marker.id} {...marker} onPress={onMarkerPress} />
-        ))}
-      </MapView>
+    <View testID="map" style={styles.fill} onLayout={handleLayout}>
+      {size.width > 0 && (
+        <MapView
+          ref={mapRef}
+          style={styles.fill}
+          initialRegion={toRegion(initialCamera, size)}
+          userInterfaceStyle="light"
+          scrollEnabled={isInteractive}
+          zoomEnabled={isInteractive}
+          rotateEnabled={false}
+          pitchEnabled={false}
+          toolbarEnabled={false}
+          moveOnMarkerPress={false}
+          poiClickEnabled={false}
+          showsMyLocationButton={false}
+          showsUserLocation={Boolean(userLocation)}
+          onMapReady={handleMapReady}
+          onRegionChangeComplete={handleRegionChangeComplete}
+          onPress={handlePress}
+          onLongPress={({ nativeEvent }) => onLongPress?.(toCoordinate(nativeEvent.coordinate))}
+        >
+          {/* Stays mounted and transparent while online: removing a UrlTile crashes Android. */}
+          <UrlTile
+            offlineMode
+            urlTemplate={TILE_URL_TEMPLATE}
+            tileCachePath={tileCache.directory.uri.replace(/\/$/, '')}
+            tileSize={TILE_SIZE_PIXELS}
+            maximumNativeZ={MAXIMUM_TILE_ZOOM}
+            opacity={isOnline ? 0 : 1}
+          />
+          {markers.map((marker) => (
+            <NativeMarker key={marker.id} {...marker} onPress={onMarkerPress} />
+          ))}
+        </MapView>
+      )}
       {!isOnline && <Text style={styles.attribution}>{TILE_ATTRIBUTION}</Text>}
-    </>
+    </View>
   );
 }
 

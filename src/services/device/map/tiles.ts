@@ -1,4 +1,4 @@
-import { clamp, range } from 'lodash';
+import { range } from 'lodash';
 
 import { apiBaseUrl } from '@/services/api/baseUrl';
 import { projectCoordinate, TILE_SIZE_POINTS, type Bounds } from '@/utils/mercator';
@@ -15,7 +15,8 @@ const FALLBACK_LEVEL_COUNT = 3;
 
 /** Returns the "z/x/y" paths that cover `bounds` at `zoom` and its fallback levels, coarsest first. */
 export function listTilePaths(bounds: Bounds, zoom: number): string[] {
-  const finestLevel = clamp(Math.round(zoom), zoomLimits.minimum, MAXIMUM_TILE_ZOOM);
+  const finestLevel = Math.min(Math.round(zoom), MAXIMUM_TILE_ZOOM);
+  if (finestLevel < zoomLimits.minimum) return [];
   const coarsestLevel = Math.max(finestLevel - FALLBACK_LEVEL_COUNT, zoomLimits.minimum);
   return range(coarsestLevel, finestLevel + 1).flatMap((level) => {
     const topLeft = projectCoordinate({ lat: bounds.maxLat, lon: bounds.minLon }, level);
