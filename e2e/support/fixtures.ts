@@ -5,6 +5,7 @@ import * as en from '@/locales/en';
 import * as ko from '@/locales/ko';
 import { appendParticle, particlePairs } from '@/utils/koreanParticles';
 
+import { setBrowserClock } from './browserClock';
 import { callDevRoute, createUser, type TestUser } from './users';
 
 type Fixtures = {
@@ -42,7 +43,7 @@ export const test = baseTest.extend<Fixtures>({
   setClock: async ({ browser, context: _context }, provide) => {
     await provide(async (isoTime) => {
       await callDevRoute('PUT', '/dev/clock', { currentTime: isoTime });
-      await Promise.all(browser.contexts().map(({ clock }) => clock.setSystemTime(isoTime)));
+      await Promise.all(browser.contexts().map((context) => setBrowserClock(context, isoTime)));
     });
     await callDevRoute('PUT', '/dev/clock', { currentTime: null });
   },
