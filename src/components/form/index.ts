@@ -8,3 +8,4 @@ export * from './FormTextField';
 export * from './PickerField';
 export * from './TextField';
 export * from './useUnsavedChangesGuard';
+export * from './useFormSubmission';

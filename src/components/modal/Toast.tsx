@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text, Touchable, type LabeledAction } from '@/components/common';
 import { colors, radii, shadows, sizes, spacing } from '@/constants';
+import { getErrorMessage } from '@/services/api/errors';
 
 const DEFAULT_DURATION_MS = 2500;
 const EXTENDED_DURATION_MS = 5000;
@@ -20,6 +21,10 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   const toastMessage: ToastMessage = { message, ...options };
   showMessage(toastMessage);
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), { isError: true });
 }
 
 export function ToastHost(): ReactElement {

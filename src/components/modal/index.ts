@@ -1,5 +1,5 @@
 export * from './ActionSheet';
 export * from './ModalProvider';
 export * from './Sheet';
-export { showToast } from './Toast';
+export { showErrorToast, showToast } from './Toast';
 export * from './useAndroidBack';

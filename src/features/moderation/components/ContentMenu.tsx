@@ -2,9 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common';
-import { ActionSheet, showToast, useConfirmDialog, type SheetAction } from '@/components/modal';
+import {
+  ActionSheet,
+  showErrorToast,
+  showToast,
+  useConfirmDialog,
+  type SheetAction,
+} from '@/components/modal';
 import type { Schemas } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 
 import { blockUser, flagContent } from '../queries';
 
@@ -49,7 +54,7 @@ export function ContentMenu({
       await flagContent({ contentType, contentId: content.id, reason });
       showToast(t('moderation.flagged'));
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
     }
   }
 
@@ -66,7 +71,7 @@ export function ContentMenu({
       showToast(t('moderation.blocked'));
       onBlocked?.();
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
     }
   }
 

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, Button, ListRow, PagedList, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { showToast } from '@/components/modal';
+import { showErrorToast } from '@/components/modal';
 import { api, cursorPagination, type Schemas } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 
 import { unblockUser } from '../queries';
 
@@ -34,7 +33,7 @@ function BlockedUserRow({ block }: { block: Schemas['BlockResponse'] }): ReactEl
   const { t } = useTranslation();
   const unblockMutation = useMutation({
     mutationFn: () => unblockUser(block.userId),
-    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+    onError: showErrorToast,
   });
   const nickname = block.nickname ?? '';
   return (
