@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Divider, SectionHeader, Text } from '@/components/common';
+import { Button, Divider, ListRow, SectionHeader, Text } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -54,6 +54,11 @@ export function DogDetailScreen({ route }: StaticScreenProps<{ dogId: string }>)
           {dog.role === 'owner' && <InviteSection dog={dog} />}
           <Divider />
           <View>
+            <ListRow
+              icon="pill"
+              title={t('medications.title')}
+              onPress={() => navigation.navigate('Medications')}
+            />
             <DogRemovalRow dog={dog} />
           </View>
         </ScrollScreen>

@@ -16,7 +16,7 @@ export function JoinCareTeamScreen({ route }: StaticScreenProps<JoinCareTeamPara
 
   function openLog(): void {
     filterLog(null);
-    navigation.goBack();
+    navigation.navigate('Tabs', { screen: 'Log' }, { pop: true });
   }
 
   return (

@@ -1,0 +1,79 @@
+/** Today's log and medication slots for code outside React, such as widgets and background tasks. */
+import { getSessionQueue, replayQueue, subscribeToQueue } from '@/features/careQueue/sessionQueue';
+import { dogsQueryOptions, type Dog } from '@/features/dogs/queries';
+import { getMedicationsQueryOptions } from '@/features/medications/queries';
+import { listSlots, type MedicationSlot } from '@/features/medications/slots';
+import type { Schemas } from '@/services/api/client';
+import { queryClient } from '@/services/api/queryClient';
+import type { PhotoService } from '@/services/device/photos';
+import { getSeoulDay } from '@/utils/seoulTime';
+
+import type { CounterType } from './entryTypes';
+import { buildLogView, summarizeCounter, type TimelineEntry } from './logView';
+import { getLogQueryOptions, type LogDay } from './queries';
+
+export type CareSnapshot = {
+  day: string;
+  dogs: Dog[];
+  counts: Record<CounterType, number>;
+  /** Newest first. */
+  entries: TimelineEntry[];
+  /** A media URL, or the URI of a persisted photo that is still queued. */
+  latestPhotoUrl: string | null;
+  /** In order: overdue slots, today's, and those of the next 7 days. */
+  slots: MedicationSlot[];
+};
+
+const CARE_ROUTES: unknown[] = ['/dogs', '/log', '/medications'];
+
+/** Replays the queue, then fetches what `readCareSnapshot` reads. Rejects when offline. */
+export async function refreshCareData(photos: PhotoService): Promise<void> {
+  await replayQueue(photos);
+  const options = { networkMode: 'always', staleTime: 0 } as const;
+  await Promise.all([
+    queryClient.fetchQuery({ ...dogsQueryOptions, ...options }),
+    queryClient.fetchQuery({ ...getLogQueryOptions(getSeoulDay(new Date())), ...options }),
+    queryClient.fetchQuery({ ...getMedicationsQueryOptions(), ...options }),
+  ]);
+}
+
+/** Reads the cache and the queue, never the network. Null until the user's dogs are cached. */
+export async function readCareSnapshot(currentTime: Date): Promise<CareSnapshot | null> {
+  const queue = getSessionQueue();
+  await queue?.load();
+  const dogs = queryClient.getQueryData<Schemas['Page_DogResponse_']>(dogsQueryOptions.queryKey);
+  if (!queue || !dogs) return null;
+
+  const day = getSeoulDay(currentTime);
+  const log = queryClient.getQueryData<LogDay>(getLogQueryOptions(day).queryKey);
+  const medications = queryClient.getQueryData<Schemas['Page_ScheduledMedication_']>(
+    getMedicationsQueryOptions().queryKey,
+  );
+  const view = buildLogView(day, log, queue.getItems(), dogs.items);
+  const entries = view.entries.filter((entry) => entry.syncState !== 'failed');
+  return {
+    day,
+    dogs: dogs.items,
+    counts: {
+      poop: summarizeCounter(view, 'poop').count,
+      pee: summarizeCounter(view, 'pee').count,
+      meal: summarizeCounter(view, 'meal').count,
+    },
+    entries,
+    latestPhotoUrl: entries.find((entry) => entry.photoUrl)?.photoUrl ?? null,
+    slots: listSlots(medications?.items ?? [], queue.getItems(), dogs.items),
+  };
+}
+
+/** Calls `listener` whenever the snapshot may have changed. Returns the function that unsubscribes. */
+export function subscribeToCareData(listener: () => void): () => void {
+  const unsubscribeFromQueue = subscribeToQueue(listener);
+  const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
+    const hasNewData = event.type === 'updated' && event.action.type === 'success';
+    if (hasNewData && CARE_ROUTES.includes(event.query.queryKey[1])) listener();
+  });
+  return () => {
+    unsubscribeFromQueue();
+    unsubscribeFromCache();
+  };
+}

@@ -1,0 +1,133 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner, IconButton } from '@/components/common';
+import { useUnsavedChangesGuard } from '@/components/form';
+import { FormScreen } from '@/components/layout';
+import { useConfirmDialog } from '@/components/modal';
+import { radii } from '@/constants';
+import { useQueueActions } from '@/features/careQueue/useCareQueue';
+import { Photo } from '@/features/media/components/Photo';
+import { useDeviceServices } from '@/providers/DeviceServicesProvider';
+import { getErrorMessage } from '@/services/api/errors';
+import { formatTime, getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
+
+import { EntryFields } from '../components/EntryFields';
+import { entryFormSchema, type EntryFormValues } from '../entryFormSchema';
+import type { EntryType, LogEntry } from '../entryTypes';
+import { useCreateEntry } from '../hooks/useCreateEntry';
+
+type Draft = { type: EntryType; day: string; dogIds: string[]; photoUri?: string };
+type EditorParams = { draft: Draft; entry?: undefined } | { entry: LogEntry; draft?: undefined };
+
+function getDefaultValues({ draft, entry }: EditorParams): EntryFormValues {
+  if (entry) {
+    return {
+      dogIds: [entry.dogId],
+      type: entry.type,
+      value: entry.value ?? '',
+      at: new Date(entry.at),
+    };
+  }
+  const now = new Date();
+  const at =
+    draft.day === getSeoulDay(now) ? now : new Date(parseSeoulDay(draft.day, formatTime(now)));
+  return { dogIds: draft.dogIds, type: draft.type, value: '', at };
+}
+
+/** Adds, backdates, edits or deletes an entry. It writes to the queue, so it works offline. */
+export function LogEntryEditorScreen({ route }: StaticScreenProps<EditorParams>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { photos } = useDeviceServices();
+  const requestConfirmation = useConfirmDialog();
+  const { enqueue } = useQueueActions();
+  const createEntry = useCreateEntry();
+  const { draft, entry } = route.params;
+  const photoUrl = draft?.photoUri ?? entry?.photoUrl;
+  const [submitError, setSubmitError] = useState<string>();
+  const form = useForm({
+    resolver: zodResolver(entryFormSchema),
+    defaultValues: getDefaultValues(route.params),
+    mode: 'onTouched',
+  });
+  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty || !!draft?.photoUri);
+
+  function closeEditor(): void {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  async function saveEntries({ dogIds, type, value, at }: EntryFormValues): Promise<boolean> {
+    const fields = { value: value || null, at: at.toISOString() };
+    if (entry) return enqueue({ kind: 'updateEntry', entry: { ...entry, ...fields } });
+    for (const dogId of dogIds) {
+      // Each entry has its own copy, which is deleted after its upload.
+      const photoCopy = draft?.photoUri ? await photos.persistPhoto(draft.photoUri) : null;
+      if (!(await createEntry({ ...fields, dogId, type, photoUrl: photoCopy }))) return false;
+    }
+    return true;
+  }
+
+  const submitEntry = form.handleSubmit(async (values) => {
+    try {
+      if (await saveEntries(values)) closeEditor();
+    } catch (error) {
+      setSubmitError(getErrorMessage(error));
+    }
+  });
+
+  async function deleteEntry(storedEntry: LogEntry): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('careLog.form.deleteTitle'),
+      message: t('careLog.form.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await enqueue({ kind: 'deleteEntry', entry: storedEntry }))) closeEditor();
+  }
+
+  return (
+    <FormScreen
+      title={
+        entry
+          ? t('careLog.form.editTitle', { type: t(`careLog.types.${entry.type}`) })
+          : t('careLog.form.addTitle')
+      }
+      headerRight={
+        entry && (
+          <IconButton
+            icon="trash-outline"
+            label={t('careLog.form.delete')}
+            onPress={() => deleteEntry(entry)}
+          />
+        )
+      }
+      submitLabel={t('common.save')}
+      onSubmit={submitEntry}
+      isSubmitting={form.formState.isSubmitting}
+      submitError={submitError}
+    >
+      {photoUrl ? (
+        <>
+          <Photo
+            url={photoUrl}
+            size="full"
+            accessibilityLabel={t('careLog.types.photo')}
+            style={styles.photo}
+          />
+          <Banner icon="lock-closed" tone="primary" message={t('careLog.form.photoPrivacy')} />
+        </>
+      ) : null}
+      <EntryFields control={form.control} isNew={!entry} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { aspectRatio: 4 / 3, borderRadius: radii.card },
+});

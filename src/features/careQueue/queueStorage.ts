@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { attempt } from 'lodash';
+import { z } from 'zod';
+
+import { queueItemSchema, type QueueItem } from './operations';
+
+const FORMAT_VERSION = 1;
+
+const storedQueueSchema = z.object({
+  version: z.literal(FORMAT_VERSION),
+  items: z.array(queueItemSchema),
+});
+
+function getStorageKey(userId: string): string {
+  return `careQueue:${userId}`;
+}
+
+export async function saveQueueItems(userId: string, items: readonly QueueItem[]): Promise<void> {
+  const serializedQueue = JSON.stringify({ version: FORMAT_VERSION, items });
+  await AsyncStorage.setItem(getStorageKey(userId), serializedQueue);
+}
+
+/** A damaged value, or one of an unknown version, moves to a backup key and reads as empty. */
+export async function loadQueueItems(userId: string): Promise<QueueItem[]> {
+  const key = getStorageKey(userId);
+  const serializedQueue = await AsyncStorage.getItem(key);
+  if (serializedQueue === null) return [];
+  const { data } = storedQueueSchema.safeParse(attempt(JSON.parse, serializedQueue));
+  if (data) return data.items;
+  await AsyncStorage.setItem(`${key}:unreadable:${randomUUID()}`, serializedQueue);
+  await AsyncStorage.removeItem(key);
+  return [];
+}

@@ -1,0 +1,102 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, ListRow, QueryBoundary } from '@/components/common';
+import { spacing } from '@/constants';
+import { isOnDay } from '@/features/careLog/days';
+import { POLL_INTERVAL_MS } from '@/features/careLog/queries';
+import { useQueueItems } from '@/features/careQueue/useCareQueue';
+import type { Dog } from '@/features/dogs/queries';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+
+import { formatTimeOnDay } from '../medicationFormat';
+import { getMedicationsQueryOptions, type Medication } from '../queries';
+import { filterTodaySlots, getSlotKey, listSlots } from '../slots';
+import { SlotRow } from './SlotRow';
+
+type MedicationCardProps = { dogs: Dog[]; day: string; isToday: boolean };
+
+/** The day's slots. A past day without any shows nothing. */
+export function MedicationCard({ dogs, day, isToday }: MedicationCardProps): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const currentTime = useCurrentTime();
+  const queueItems = useQueueItems();
+  const medicationsQuery = useQuery({
+    ...getMedicationsQueryOptions(isToday ? undefined : day),
+    refetchInterval: POLL_INTERVAL_MS,
+    subscribed: useIsFocused(),
+  });
+  const allSlots = listSlots(medicationsQuery.data?.items ?? [], queueItems, dogs);
+  const slots = isToday
+    ? filterTodaySlots(allSlots, day, currentTime)
+    : allSlots.filter((slot) => isOnDay(slot.scheduledAt, day));
+  if (!isToday && slots.length === 0) return null;
+
+  function renderEmptyRow(medications: Medication[]): ReactElement {
+    if (!medications.some(({ dogId }) => dogs.some((dog) => dog.id === dogId))) {
+      return (
+        <ListRow
+          icon="pill"
+          title={t('medications.add')}
+          description={t('medications.empty.description')}
+          onPress={() => navigation.navigate('MedicationEditor', {})}
+        />
+      );
+    }
+    const nextSlot = allSlots.find((slot) => new Date(slot.scheduledAt) > currentTime);
+    return (
+      <ListRow
+        icon="pill"
+        title={t('medications.noneToday')}
+        description={
+          nextSlot &&
+          t('medications.next', {
+            name: nextSlot.medication.name,
+            time: formatTimeOnDay(nextSlot.scheduledAt, day),
+          })
+        }
+        onPress={() => navigation.navigate('Medications')}
+      />
+    );
+  }
+
+  if (slots.length === 0) {
+    return (
+      <Card style={styles.emptyCard}>
+        <QueryBoundary query={medicationsQuery} errorTitle={t('medications.loadFailed')} isCompact>
+          {({ items }) => renderEmptyRow(items)}
+        </QueryBoundary>
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.card}>
+      {slots.map((slot) => (
+        <SlotRow
+          key={getSlotKey(slot)}
+          slot={slot}
+          day={day}
+          isToday={isToday}
+          isOverdue={new Date(slot.scheduledAt) < currentTime}
+        />
+      ))}
+      <Button
+        label={t('medications.manage')}
+        variant="text"
+        size="small"
+        onPress={() => navigation.navigate('Medications')}
+        style={styles.manageButton}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyCard: { paddingVertical: spacing.xs },
+  card: { gap: spacing.md, paddingBottom: 0 },
+  manageButton: { marginTop: -spacing.md },
+});

@@ -1,0 +1,113 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { countBy } from 'lodash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, ListRow, PagedList, SectionHeader, StateMessage } from '@/components/common';
+import { Screen } from '@/components/layout';
+import { showToast, useConfirmDialog } from '@/components/modal';
+import { spacing } from '@/constants';
+import { api, cursorPagination, httpClient } from '@/services/api/client';
+import { getErrorMessage } from '@/services/api/errors';
+import { invalidateRoutes } from '@/services/api/queryClient';
+import { formatMonthDay, formatTime, getSeoulDay } from '@/utils/seoulTime';
+
+import { MedicationBoundary } from '../components/MedicationBoundary';
+import { MedicationSummary } from '../components/MedicationSummary';
+import { describeDose } from '../medicationFormat';
+import type { Dose, Medication } from '../queries';
+
+type DetailProps = StaticScreenProps<{ medicationId: string }>;
+
+export function MedicationDetailScreen({ route }: DetailProps): ReactElement {
+  return (
+    <MedicationBoundary medicationId={route.params.medicationId}>
+      {(medication) => <MedicationDetail medication={medication} />}
+    </MedicationBoundary>
+  );
+}
+
+function MedicationDetail({ medication }: { medication: Medication }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmDialog();
+  const params = { path: { medication_id: medication.id } };
+  const historyQuery = api.useInfiniteQuery(
+    'get',
+    '/medications/{medication_id}/doses',
+    { params },
+    { ...cursorPagination, staleTime: 0 },
+  );
+  const doseCounts = countBy(
+    historyQuery.data?.pages.flatMap((page) => page.items),
+    'scheduledAt',
+  );
+
+  async function deleteMedication(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('medications.delete.title', { name: medication.name }),
+      message: t('medications.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    try {
+      await httpClient.DELETE('/medications/{medication_id}', { params });
+      navigation.goBack();
+      await invalidateRoutes('/medications');
+    } catch (error) {
+      showToast(getErrorMessage(error), { isError: true });
+    }
+  }
+
+  function renderDose(dose: Dose): ReactElement {
+    const isDuplicate = (doseCounts[dose.scheduledAt] ?? 0) > 1;
+    return (
+      <ListRow
+        icon={isDuplicate ? 'warning' : 'checkmark'}
+        tone={isDuplicate ? 'danger' : 'success'}
+        title={`${formatMonthDay(dose.scheduledAt)} ${formatTime(dose.scheduledAt)}`}
+        description={describeDose(dose, getSeoulDay(dose.scheduledAt))}
+        value={isDuplicate ? t('medications.history.duplicate') : undefined}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      headerRight={
+        <>
+          <IconButton
+            icon="create-outline"
+            label={t('medications.edit')}
+            onPress={() => navigation.navigate('MedicationEditor', { medicationId: medication.id })}
+          />
+          <IconButton
+            icon="trash-outline"
+            label={t('medications.delete.action')}
+            onPress={deleteMedication}
+          />
+        </>
+      }
+    >
+      <PagedList
+        query={historyQuery}
+        renderItem={renderDose}
+        itemGap={0}
+        errorTitle={t('medications.history.loadFailed')}
+        emptyState={<StateMessage title={t('medications.history.empty')} isCompact />}
+        header={
+          <View style={styles.header}>
+            <MedicationSummary medication={medication} />
+            <SectionHeader title={t('medications.history.title')} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

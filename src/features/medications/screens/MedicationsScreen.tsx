@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import { Banner, IconButton, QueryBoundary, SkeletonList, StateMessage } from '@/components/common';
+import { ScrollScreen } from '@/components/layout';
+import { useNotificationPermission } from '@/features/notifications/hooks/useNotificationPermission';
+
+import { MedicationSummary } from '../components/MedicationSummary';
+import { getMedicationsQueryOptions } from '../queries';
+
+export function MedicationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const medicationsQuery = useQuery(getMedicationsQueryOptions());
+  const addAction = {
+    label: t('medications.add'),
+    onPress: () => navigation.navigate('MedicationEditor', {}),
+  };
+  return (
+    <ScrollScreen
+      title={t('medications.title')}
+      headerRight={<IconButton icon="add" size={28} {...addAction} />}
+      onRefresh={medicationsQuery.refetch}
+    >
+      <QueryBoundary
+        query={medicationsQuery}
+        skeleton={<SkeletonList shape="card" count={3} />}
+        errorTitle={t('medications.loadFailed')}
+      >
+        {({ items }) =>
+          items.length === 0 ? (
+            <StateMessage
+              title={t('medications.empty.title')}
+              description={t('medications.empty.description')}
+              action={addAction}
+            />
+          ) : (
+            <>
+              <ReminderPermissionBanner />
+              {items.map((medication) => (
+                <MedicationSummary
+                  key={medication.id}
+                  medication={medication}
+                  onPress={() =>
+                    navigation.navigate('MedicationDetail', { medicationId: medication.id })
+                  }
+                />
+              ))}
+            </>
+          )
+        }
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+}
+
+function ReminderPermissionBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { permission, requestPermission } = useNotificationPermission();
+  if (permission === undefined || permission === 'granted') return null;
+  const action =
+    permission === 'denied'
+      ? { label: t('common.openSettings'), onPress: () => void Linking.openSettings() }
+      : { label: t('medications.enableReminders'), onPress: () => void requestPermission() };
+  return (
+    <Banner icon="notifications-off" message={t('medications.remindersOff')} action={action} />
+  );
+}

@@ -1,0 +1,45 @@
+/** The server's slots with the queued doses applied. */
+import { sortBy } from 'lodash';
+
+import { isOnDay } from '@/features/careLog/days';
+import { applyDoseOperation } from '@/features/careQueue/applyOperations';
+import type { QueueItem } from '@/features/careQueue/operations';
+import type { Dog } from '@/features/dogs/queries';
+import type { Schemas } from '@/services/api/client';
+
+import type { Medication } from './queries';
+
+export type MedicationSlot = Schemas['Slot'] & { medication: Medication; dog: Dog };
+
+export function getSlotKey({ medication, scheduledAt }: MedicationSlot): string {
+  return `${medication.id}:${Date.parse(scheduledAt)}`;
+}
+
+/** Returns the slots of `dogs`, earliest first. */
+export function listSlots(
+  medications: readonly Medication[],
+  queueItems: readonly QueueItem[],
+  dogs: readonly Dog[],
+): MedicationSlot[] {
+  const slots = queueItems
+    .flatMap(({ operation, failureCode }) => ('dose' in operation && !failureCode ? operation : []))
+    .reduce(applyDoseOperation, medications)
+    .flatMap((medication) => {
+      const dog = dogs.find(({ id }) => id === medication.dogId);
+      return dog ? medication.slots.map((slot) => ({ ...slot, medication, dog })) : [];
+    });
+  return sortBy(slots, (slot) => Date.parse(slot.scheduledAt));
+}
+
+/** Today's slots, after the earlier ones that are still due or were given late today. */
+export function filterTodaySlots(
+  slots: readonly MedicationSlot[],
+  today: string,
+  currentTime: Date,
+): MedicationSlot[] {
+  return slots.filter(({ scheduledAt, dueUntil, doses }) => {
+    if (isOnDay(scheduledAt, today)) return true;
+    if (doses.length > 0) return doses.some((dose) => isOnDay(dose.at, today));
+    return new Date(scheduledAt) < currentTime && currentTime < new Date(dueUntil);
+  });
+}
