@@ -1,9 +1,13 @@
 import { useLanguageSync } from '@/features/account/hooks/useLanguageSync';
+import { useQueueReplay } from '@/features/careQueue/useCareQueue';
+import { useMedicationReminders } from '@/features/medications/hooks/useMedicationReminders';
 import { usePushNotifications } from '@/features/notifications/hooks/usePushNotifications';
 
 /** Runs the features' hooks that last for the whole session, inside the navigation container. */
 export function SignedInEffects(): null {
   useLanguageSync();
   usePushNotifications();
+  useQueueReplay();
+  useMedicationReminders();
   return null;
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import type { AuthParamList } from './AuthNavigator';
 import { accountRoutes } from './routes/accountRoutes';
+import { careRoutes } from './routes/careRoutes';
 import { dogRoutes } from './routes/dogRoutes';
 import { legalRoutes } from './routes/legalRoutes';
 import { moderationRoutes } from './routes/moderationRoutes';
@@ -16,6 +17,7 @@ export const rootStack = createNativeStackNavigator({
   screens: {
     Tabs: tabs,
     ...accountRoutes,
+    ...careRoutes,
     ...dogRoutes,
     ...legalRoutes,
     ...moderationRoutes,

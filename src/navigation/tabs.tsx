@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { MyScreen } from '@/features/account/screens/MyScreen';
+import { LogScreen } from '@/features/careLog/screens/LogScreen';
 import { MapScreen } from '@/features/map/screens/MapScreen';
 
 import { TabBar } from './TabBar';
@@ -10,6 +11,7 @@ export const tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Map: { screen: MapScreen, linking: 'map' },
+    Log: { screen: LogScreen, linking: 'log' },
     My: { screen: MyScreen, linking: 'my' },
   },
 });

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { auth } from './auth';
+export { careLog } from './careLog';
 export { common } from './common';
 export { components } from './components';
 export { dogs } from './dogs';
@@ -7,6 +8,7 @@ export { homeArea } from './homeArea';
 export { legal } from './legal';
 export { map } from './map';
 export { media } from './media';
+export { medications } from './medications';
 export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { places } from './places';
