@@ -1,9 +1,8 @@
 import uuid
 from datetime import timedelta
 from http import HTTPStatus
-from typing import Annotated
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter
 
 from sallang.accounts.authentication import CurrentUser, UnsuspendedUser, limit_per_user
 from sallang.context import Context
@@ -23,8 +22,6 @@ from sallang.lost_reports.schemas import (
 )
 
 SIGHTING_LIMIT = RateLimit("sightings", 20, timedelta(hours=1))
-
-ReportId = Annotated[uuid.UUID, Path(alias="id")]
 
 router = APIRouter(prefix="/lost-reports", tags=["lost reports"])
 
@@ -51,16 +48,16 @@ def list_lost_reports(
     return Page(items=reports, next_cursor=None)
 
 
-@router.get("/{id}")
+@router.get("/{report_id}")
 def get_lost_report(
-    report_id: ReportId, user: CurrentUser, session: DatabaseSession, context: Context
+    report_id: uuid.UUID, user: CurrentUser, session: DatabaseSession, context: Context
 ) -> LostReportResponse:
     return queries.get_report(session, report_id, user.id, context.settings.public_url)
 
 
-@router.put("/{id}/texts")
+@router.put("/{report_id}/texts")
 def update_lost_report_texts(
-    report_id: ReportId,
+    report_id: uuid.UUID,
     body: LostReportTexts,
     user: UnsuspendedUser,
     session: DatabaseSession,
@@ -71,9 +68,9 @@ def update_lost_report_texts(
     return queries.get_report(session, report_id, user.id, context.settings.public_url)
 
 
-@router.patch("/{id}")
+@router.patch("/{report_id}")
 def end_lost_report(
-    report_id: ReportId,
+    report_id: uuid.UUID,
     body: LostReportResolution,
     user: CurrentUser,
     session: DatabaseSession,
@@ -85,10 +82,12 @@ def end_lost_report(
 
 
 @router.post(
-    "/{id}/sightings", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(SIGHTING_LIMIT)]
+    "/{report_id}/sightings",
+    status_code=HTTPStatus.CREATED,
+    dependencies=[limit_per_user(SIGHTING_LIMIT)],
 )
 def create_sighting(
-    report_id: ReportId,
+    report_id: uuid.UUID,
     body: SightingCreation,
     user: UnsuspendedUser,
     session: DatabaseSession,
@@ -97,9 +96,9 @@ def create_sighting(
     return sightings.create_sighting(session, report_id, user.id, body, current_time)
 
 
-@router.get("/{id}/sightings")
+@router.get("/{report_id}/sightings")
 def list_sightings(
-    report_id: ReportId, user: CurrentUser, session: DatabaseSession, page_request: Pagination
+    report_id: uuid.UUID, user: CurrentUser, session: DatabaseSession, page_request: Pagination
 ) -> Page[SightingResponse]:
     """List the sightings for the care team, the latest first."""
     return sightings.list_sightings(session, report_id, user.id, page_request)

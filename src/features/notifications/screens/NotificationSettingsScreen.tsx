@@ -6,6 +6,7 @@ import { QueryBoundary, Text } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { api } from '@/services/api/client';
 
+import { HomeAreaBanner } from '../components/HomeAreaBanner';
 import { NotificationGroupRow } from '../components/NotificationGroupRow';
 import { NotificationPermissionBanner } from '../components/NotificationPermissionBanner';
 
@@ -15,6 +16,7 @@ export function NotificationSettingsScreen(): ReactElement {
   return (
     <ScrollScreen title={t('notifications.settings.title')}>
       <NotificationPermissionBanner />
+      <HomeAreaBanner />
       <QueryBoundary query={settings} errorTitle={t('notifications.settings.errorTitle')}>
         {({ items }) => (
           <>

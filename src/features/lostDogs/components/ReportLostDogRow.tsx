@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/common';
+
+import { useOpenReports } from '../queries';
+
+/** The dog profile's entry: the dog's open report, or the form for a new one. */
+export function ReportLostDogRow({ dogId }: { dogId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openReport = useOpenReports().find((report) => report.dog.id === dogId);
+  const textKey = openReport ? 'lostDogs.viewOpenReport' : 'lostDogs.reportAction';
+  return (
+    <ListRow
+      icon="megaphone"
+      tone="danger"
+      title={t(textKey)}
+      description={t(`${textKey}Description`)}
+      onPress={() =>
+        openReport
+          ? navigation.navigate('LostReport', { reportId: openReport.id })
+          : navigation.navigate('ReportLostDog', { dogId })
+      }
+    />
+  );
+}
