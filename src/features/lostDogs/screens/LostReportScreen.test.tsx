@@ -1,0 +1,139 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { i18n } from '@/locales/i18n';
+import { apiBaseUrl } from '@/services/api/baseUrl';
+import { fakeApi } from '@tests/fakeApi';
+import { buildLostReport, buildSighting, stubLostReport } from '@tests/lostReports';
+import { renderScreen } from '@tests/renderScreen';
+
+import { LostReportScreen } from './LostReportScreen';
+
+async function pressButton(name: string): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function confirmFound(): Promise<void> {
+  await pressButton('Mark as found');
+  const dialog = await screen.findByLabelText('Is Bori back?');
+  fireEvent.press(within(dialog).getByRole('button', { name: 'Mark as found' }));
+}
+
+test('shows a neighbour the flyer and the facts in Seoul time', async () => {
+  await renderScreen(LostReportScreen, { params: stubLostReport() });
+
+  expect(await screen.findByLabelText('Flyer for Bori')).toBeOnTheScreen();
+  expect(screen.getByText('Wed, Jan 13 11:20')).toBeOnTheScreen();
+  expect(screen.getByText('Seongsu-dong · Gate 3')).toBeOnTheScreen();
+});
+
+test("does not offer a neighbour the care team's sections", async () => {
+  await renderScreen(LostReportScreen, { params: stubLostReport() });
+  await screen.findByText('Bori is missing');
+
+  expect(screen.queryByText('Sightings')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Mark as found')).not.toBeOnTheScreen();
+});
+
+test('dials the contact', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderScreen(LostReportScreen, { params: stubLostReport() });
+
+  await pressButton('Call');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:01000001234');
+});
+
+test('shares the flyer as an image', async () => {
+  const { services } = await renderScreen(LostReportScreen, { params: stubLostReport() });
+
+  await pressButton('Share flyer');
+
+  await waitFor(() =>
+    expect(services.sharing.shareFile).toHaveBeenCalledWith({
+      uri: `${apiBaseUrl}/lost/token/flyer.jpg`,
+      mimeType: 'image/jpeg',
+      title: 'Bori is missing',
+    }),
+  );
+});
+
+test('shares the link of the public page', async () => {
+  const { services } = await renderScreen(LostReportScreen, { params: stubLostReport() });
+
+  await pressButton('Share link');
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    'Bori is missing\nhttps://sallang.example/lost/token',
+  );
+});
+
+test('offers a retry when the flyer fails to load', async () => {
+  await renderScreen(LostReportScreen, { params: stubLostReport() });
+
+  fireEvent(await screen.findByLabelText('Flyer for Bori'), 'error', {
+    nativeEvent: { error: '503' },
+  });
+  await pressButton('Try again');
+
+  expect(screen.getByLabelText('Flyer for Bori')).toBeOnTheScreen();
+});
+
+test('shows the care team each sighting on the map and in the list', async () => {
+  await renderScreen(LostReportScreen, {
+    params: stubLostReport({ isCareTeam: true }, [buildSighting()]),
+  });
+
+  expect(await screen.findByText('Ran towards the pond')).toBeOnTheScreen();
+  expect(screen.getByTestId('marker-sighting')).toBeOnTheScreen();
+});
+
+test('marks the dog found after a confirmation', async () => {
+  fakeApi.on('patch', '/lost-reports/{report_id}', ({ body }) => buildLostReport(body));
+  await renderScreen(LostReportScreen, { params: stubLostReport({ isCareTeam: true }) });
+
+  await confirmFound();
+
+  expect(await screen.findByText('Bori was found')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Flyer for Bori')).not.toBeOnTheScreen();
+});
+
+test('keeps the report open when marking it found fails', async () => {
+  fakeApi.fail('patch', '/lost-reports/{report_id}');
+  await renderScreen(LostReportScreen, { params: stubLostReport({ isCareTeam: true }) });
+
+  await confirmFound();
+
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+  expect(screen.getByText('Bori is missing')).toBeOnTheScreen();
+});
+
+test('closes the report from its menu', async () => {
+  fakeApi.on('patch', '/lost-reports/{report_id}', ({ body }) => buildLostReport(body));
+  await renderScreen(LostReportScreen, { params: stubLostReport({ isCareTeam: true }) });
+
+  await pressButton(i18n.t('moderation.menuTitles.lost_report'));
+  await pressButton('Close report');
+  const dialog = await screen.findByLabelText('Close this report?');
+  fireEvent.press(within(dialog).getByRole('button', { name: 'Close report' }));
+
+  expect(await screen.findByText('The report for Bori has closed')).toBeOnTheScreen();
+});
+
+test('says that a removed report is gone', async () => {
+  fakeApi.fail('get', '/lost-reports/{report_id}', 404, 'lost_report_not_found');
+  await renderScreen(LostReportScreen, { params: { reportId: 'removed' } });
+
+  expect(await screen.findByText('Report not found')).toBeOnTheScreen();
+});
+
+test('loads the report on retry after an error', async () => {
+  fakeApi.fail('get', '/lost-reports/{report_id}');
+  await renderScreen(LostReportScreen, { params: { reportId: 'report-1' } });
+  await screen.findByText("Couldn't load the report");
+  stubLostReport();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Bori is missing')).toBeOnTheScreen();
+});
