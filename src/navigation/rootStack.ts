@@ -6,6 +6,7 @@ import { accountRoutes } from './routes/accountRoutes';
 import { careRoutes } from './routes/careRoutes';
 import { dogRoutes } from './routes/dogRoutes';
 import { legalRoutes } from './routes/legalRoutes';
+import { lostDogRoutes } from './routes/lostDogRoutes';
 import { moderationRoutes } from './routes/moderationRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
 import { placeRoutes } from './routes/placeRoutes';
@@ -20,6 +21,7 @@ export const rootStack = createNativeStackNavigator({
     ...careRoutes,
     ...dogRoutes,
     ...legalRoutes,
+    ...lostDogRoutes,
     ...moderationRoutes,
     ...notificationRoutes,
     ...placeRoutes,

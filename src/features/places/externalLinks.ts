@@ -5,8 +5,13 @@ import { i18n } from '@/locales/i18n';
 
 import type { PlaceSummary } from './types';
 
+type Destination = Pick<
+  PlaceSummary,
+  'name' | 'lat' | 'lon' | 'locationPrecision' | 'address' | 'regionLabel'
+>;
+
 /** Apple Maps on iOS. On Android, a `geo:` URI lets the user choose among their map apps. */
-function getDirectionsUrl(place: PlaceSummary): string {
+function getDirectionsUrl(place: Destination): string {
   const isExact = place.locationPrecision === 'exact';
   const destination = isExact
     ? `${place.lat},${place.lon}`
@@ -21,7 +26,7 @@ function openExternalUrl(url: string): void {
   Linking.openURL(url).catch(() => showToast(i18n.t('places.actions.noApp'), { isError: true }));
 }
 
-export function openDirections(place: PlaceSummary): void {
+export function openDirections(place: Destination): void {
   openExternalUrl(getDirectionsUrl(place));
 }
 

@@ -6,6 +6,7 @@ export { components } from './components';
 export { dogs } from './dogs';
 export { homeArea } from './homeArea';
 export { legal } from './legal';
+export { lostDogs } from './lostDogs';
 export { map } from './map';
 export { media } from './media';
 export { medications } from './medications';

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Divider, ListRow, SectionHeader, Text } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { spacing } from '@/constants';
+import { ReportLostDogRow } from '@/features/lostDogs/components/ReportLostDogRow';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { DogAvatar } from '../components/DogAvatar';
@@ -44,6 +45,7 @@ export function DogDetailScreen({ route }: StaticScreenProps<{ dogId: string }>)
               {describeDog(dog, currentTime)}
             </Text>
           </View>
+          <ReportLostDogRow dogId={dog.id} />
           <View>
             <SectionHeader title={t('dogs.team.title')} />
             <Text variant="bodySmall" color="textSecondary">

@@ -13,6 +13,8 @@ type PointFieldProps = FieldProps & {
   value: Coordinate | null | undefined;
   onChange: (coordinate: Coordinate) => void;
   markerImage?: MarkerImageName;
+  /** Where the picker opens while there is no `value`. */
+  pickerCenter?: Coordinate;
 };
 
 /** A form field that previews a point and opens `PointPicker` to change it. */
@@ -20,6 +22,7 @@ export function PointField({
   value,
   onChange,
   markerImage = 'point',
+  pickerCenter,
   ...fieldProps
 }: PointFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +53,7 @@ export function PointField({
       {isPickerOpen && (
         <PointPicker
           title={label}
-          initialCoordinate={value}
+          initialCoordinate={value ?? pickerCenter}
           onConfirm={confirmCoordinate}
           onCancel={() => setIsPickerOpen(false)}
         />
