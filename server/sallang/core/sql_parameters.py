@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, any_, bindparam, cast, select
+from sqlalchemy import ColumnElement, Integer, literal_column, SQLColumnExpression, any_, bindparam, cast, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.types import TypeEngine
 
@@ -30,3 +30,8 @@ def build_membership_condition(
     # Without the cast, ANY compares with the subquery's rows and not with the array's items.
     array_type = ARRAY(item_type)
     return column == any_(cast(bind_opaque_parameter(name, array_type), array_type))
+
+
+def inline_integer(value: int) -> ColumnElement[int]:
+    """Write a constant into the SQL. As a parameter, it would be converted for every row."""
+    return literal_column(str(value), Integer)

@@ -21,13 +21,16 @@ from sqlalchemy import (
     case,
     cast,
     func,
-    literal_column,
     select,
     union_all,
 )
 from sqlalchemy.orm import Session
 
-from sallang.core.sql_parameters import build_membership_condition, build_range_condition
+from sallang.core.sql_parameters import (
+    build_membership_condition,
+    build_range_condition,
+    inline_integer,
+)
 from sallang.places.filters import (
     MapQuery,
     build_attribute_conditions,
@@ -65,7 +68,7 @@ def _is_cell_in(cell_number: SQLColumnExpression[int], parameter_name: str) -> C
 
 def _select_places(*conditions: ColumnElement[bool]) -> AnySelect:
     return select(
-        literal_column("1", Integer).label("place_count"),
+        inline_integer(1).label("place_count"),
         Place.lat.label("lat_sum"),
         Place.lon.label("lon_sum"),
         Place.sequence_number.label("number_sum"),
@@ -111,7 +114,7 @@ def _select_groups(*, is_wide: bool, has_categories: bool, is_open_now: bool) ->
     # One integer sorts much faster than a pair of floats.
     group_key: ColumnElement[int] = cast(row * _SQUARE_ROW_STRIDE + column, BigInteger)
     if not is_wide:
-        is_crowded = scanned_places.offset(literal_column(str(MAX_UNCLUSTERED_PLACES))).exists()
+        is_crowded = scanned_places.offset(inline_integer(MAX_UNCLUSTERED_PLACES)).exists()
         group_key = case((is_crowded, group_key), else_=matches.c.number_sum)
     return select(
         cast(func.sum(matches.c.place_count), Integer).label("place_count"),

@@ -12,13 +12,12 @@ from sqlalchemy import (
     case,
     column,
     func,
-    literal_column,
     select,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from sallang.core.geography import to_geography
-from sallang.core.sql_parameters import bind_opaque_parameter
+from sallang.core.sql_parameters import bind_opaque_parameter, inline_integer
 from sallang.places.distance import SQUARED_DISTANCE
 from sallang.places.enums import Category
 from sallang.places.models import IS_LISTED, IS_LISTED_BY_CATEGORY, Place
@@ -27,7 +26,7 @@ from sallang.regions.models import DISTRICT_CODE_LENGTH
 from sallang.search.document import build_match_condition
 
 MAX_RESULTS = 10
-_limit = literal_column(str(MAX_RESULTS), Integer)
+_limit = inline_integer(MAX_RESULTS)
 
 
 def _match_parameter(name: str) -> ColumnElement[bool]:
@@ -54,16 +53,22 @@ _is_query_in_name = _match_parameter("name_query")
 
 # Lower is better. The tiers are coarse, so that distance orders the branches of a chain.
 _quality_tier = case(
-    (and_(Place.name_length <= _query_length, _covered_length >= Place.name_length), 0),
-    (and_(Place.name_length == _query_length + 1, _is_query_in_name), 1),
-    (_is_query_in_name, 2),
-    else_=3,
+    (
+        and_(Place.name_length <= _query_length, _covered_length >= Place.name_length),
+        inline_integer(0),
+    ),
+    (
+        and_(Place.name_length == _query_length + inline_integer(1), _is_query_in_name),
+        inline_integer(1),
+    ),
+    (_is_query_in_name, inline_integer(2)),
+    else_=inline_integer(3),
 )
 # Tells apart regions of one name: neighbourhoods by district, and districts by province.
 _matched_region = case(
     (
         _match_parameter("neighborhood_query"),
-        func.left(Place.region_code, DISTRICT_CODE_LENGTH),
+        func.left(Place.region_code, inline_integer(DISTRICT_CODE_LENGTH)),
     ),
     (_match_parameter("district_query"), Place.region1),
 )
@@ -82,11 +87,11 @@ _matches = (
 _rank_in_region = func.row_number().over(
     partition_by=_matches.c.region, order_by=_matches.c["tier", "distance", "id"]
 )
-_is_first_of_region = and_(_matches.c.region.is_not(None), _rank_in_region == 1)
+_is_first_of_region = and_(_matches.c.region.is_not(None), _rank_in_region == inline_integer(1))
 _results = (
     select(_matches)
     .order_by(
-        (_matches.c.tier == 0).desc(),
+        (_matches.c.tier == inline_integer(0)).desc(),
         _is_first_of_region.desc(),
         *_matches.c["tier", "distance", "id"],
     )
