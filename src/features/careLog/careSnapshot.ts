@@ -1,9 +1,12 @@
 /** Today's log and medication slots for code outside React, such as widgets and background tasks. */
+import { persistQueryClientRestore } from '@tanstack/react-query-persist-client';
+
 import { getSessionQueue, replayQueue, subscribeToQueue } from '@/features/careQueue/sessionQueue';
 import { dogsQueryOptions, type Dog } from '@/features/dogs/queries';
 import { getMedicationsQueryOptions } from '@/features/medications/queries';
 import { listSlots, type MedicationSlot } from '@/features/medications/slots';
 import type { Schemas } from '@/services/api/client';
+import { persistOptions } from '@/services/api/persistOptions';
 import { queryClient } from '@/services/api/queryClient';
 import type { PhotoService } from '@/services/device/photos';
 import { getSeoulDay } from '@/utils/seoulTime';
@@ -14,6 +17,8 @@ import { getLogQueryOptions, type LogDay } from './queries';
 
 export type CareSnapshot = {
   day: string;
+  /** When the day's log was last fetched, in epoch milliseconds. 0 if it never was. */
+  updatedAt: number;
   dogs: Dog[];
   counts: Record<CounterType, number>;
   /** Newest first. */
@@ -41,18 +46,23 @@ export async function refreshCareData(photos: PhotoService): Promise<void> {
 export async function readCareSnapshot(currentTime: Date): Promise<CareSnapshot | null> {
   const queue = getSessionQueue();
   await queue?.load();
+  // A headless task starts with an empty cache. Restoring never replaces newer data.
+  if (queue && !queryClient.getQueryData(dogsQueryOptions.queryKey)) {
+    await persistQueryClientRestore({ queryClient, ...persistOptions });
+  }
   const dogs = queryClient.getQueryData<Schemas['Page_DogResponse_']>(dogsQueryOptions.queryKey);
   if (!queue || !dogs) return null;
 
   const day = getSeoulDay(currentTime);
-  const log = queryClient.getQueryData<LogDay>(getLogQueryOptions(day).queryKey);
+  const logState = queryClient.getQueryState<LogDay>(getLogQueryOptions(day).queryKey);
   const medications = queryClient.getQueryData<Schemas['Page_ScheduledMedication_']>(
     getMedicationsQueryOptions().queryKey,
   );
-  const view = buildLogView(day, log, queue.getItems(), dogs.items);
+  const view = buildLogView(day, logState?.data, queue.getItems(), dogs.items);
   const entries = view.entries.filter((entry) => entry.syncState !== 'failed');
   return {
     day,
+    updatedAt: logState?.dataUpdatedAt ?? 0,
     dogs: dogs.items,
     counts: {
       poop: summarizeCounter(view, 'poop').count,

@@ -1,9 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 
-import { showToast } from '@/components/modal';
+import { showErrorToast } from '@/components/modal';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
-import { getErrorMessage } from '@/services/api/errors';
 import type { PhotoService } from '@/services/device/photos';
 
 import type { CareQueue } from './CareQueue';
@@ -20,12 +19,8 @@ type QueueActions = {
   discard: (subjectId: string) => Promise<boolean>;
 };
 
-function showError(error: unknown): void {
-  showToast(getErrorMessage(error), { isError: true });
-}
-
 function startReplay(photos: PhotoService): void {
-  replayQueue(photos).catch(showError);
+  replayQueue(photos).catch(showErrorToast);
 }
 
 export function useQueueItems(): readonly QueueItem[] {
@@ -41,7 +36,7 @@ export function useQueueActions(): QueueActions {
     try {
       await change(queue);
     } catch (error) {
-      showError(error);
+      showErrorToast(error);
       return false;
     }
     startReplay(photos);

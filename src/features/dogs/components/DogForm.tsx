@@ -9,15 +9,13 @@ import {
   FormChoiceField,
   FormDateField,
   FormTextField,
-  useUnsavedChangesGuard,
+  useFormSubmission,
 } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import type { HeaderProps } from '@/components/layout/Header';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getResponseData, httpClient, type Schemas } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
-import { setFieldErrors } from '@/services/api/fieldErrors';
 import { parseSeoulDay } from '@/utils/seoulTime';
 
 import {
@@ -51,14 +49,12 @@ export function DogForm({
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
   const [newDogId] = useState(randomUUID);
-  const [submitError, setSubmitError] = useState<string>();
   const form = useForm<DogFormValues, unknown, Schemas['DogFields']>({
     resolver: zodResolver(dogFormSchema),
     defaultValues: getDogFormDefaults(dog),
     mode: 'onTouched',
   });
   const { control, setValue } = form;
-  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
 
   const weightKg = parseWeight(useWatch({ control, name: 'weightKg' }));
   const sizeOfWeight = weightKg ? getSizeClass(weightKg) : null;
@@ -66,27 +62,24 @@ export function DogForm({
     if (sizeOfWeight) setValue('size', sizeOfWeight, { shouldValidate: true });
   }, [setValue, sizeOfWeight]);
 
-  const submitDog = form.handleSubmit(async (body) => {
-    setSubmitError(undefined);
-    try {
-      const request = dog
-        ? httpClient.PUT('/dogs/{dog_id}', { params: { path: { dog_id: dog.id } }, body })
-        : httpClient.POST('/dogs', { body: { ...body, id: newDogId } });
-      cacheDog(await getResponseData(request));
-      disableGuard();
+  const submission = useFormSubmission(form, {
+    save: (body) =>
+      getResponseData(
+        dog
+          ? httpClient.PUT('/dogs/{dog_id}', { params: { path: { dog_id: dog.id } }, body })
+          : httpClient.POST('/dogs', { body: { ...body, id: newDogId } }),
+      ),
+    onSaved(savedDog) {
+      cacheDog(savedDog);
       onSaved();
-    } catch (error) {
-      if (!setFieldErrors(error, form)) setSubmitError(getErrorMessage(error));
-    }
+    },
   });
 
   return (
     <FormScreen
       {...screenProps}
       submitLabel={t('common.save')}
-      onSubmit={submitDog}
-      isSubmitting={form.formState.isSubmitting}
-      submitError={submitError}
+      {...submission}
     >
       {introduction}
       <FormCard>

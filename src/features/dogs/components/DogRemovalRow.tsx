@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common';
-import { showToast, useConfirmDialog } from '@/components/modal';
+import { showErrorToast, useConfirmDialog } from '@/components/modal';
 import { useProfile } from '@/providers/ProfileProvider';
 import { httpClient } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 
 import { removeCachedDog, type Dog } from '../queries';
 
@@ -35,7 +34,7 @@ export function DogRemovalRow({ dog }: { dog: Dog }): ReactElement {
       navigation.goBack();
       removeCachedDog(dog.id);
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
     }
   }
 

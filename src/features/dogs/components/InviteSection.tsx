@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, IconButton, Text } from '@/components/common';
-import { showToast } from '@/components/modal';
+import { showErrorToast, showToast } from '@/components/modal';
 import { spacing } from '@/constants';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { api, type Schemas } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 import { invalidateRoutes } from '@/services/api/queryClient';
 import { formatMonthDay, formatTime } from '@/utils/seoulTime';
 
@@ -19,7 +18,7 @@ const POLL_INTERVAL_MS = 10_000;
 
 const mutationOptions = {
   onSuccess: () => invalidateRoutes('/invites'),
-  onError: (error: unknown) => showToast(getErrorMessage(error), { isError: true }),
+  onError: showErrorToast,
 };
 
 /** The owner's unused codes, and the button that makes another. */

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, IconButton, ListRow, QueryBoundary } from '@/components/common';
-import { ActionSheet, showToast, useConfirmDialog } from '@/components/modal';
+import { ActionSheet, showErrorToast, useConfirmDialog } from '@/components/modal';
 import { spacing } from '@/constants';
 import { useProfile } from '@/providers/ProfileProvider';
 import { api, httpClient, type Schemas } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 import { joinMetadata } from '@/utils/joinMetadata';
 import { formatDate } from '@/utils/seoulTime';
 
@@ -48,7 +47,7 @@ export function MemberList({ dog }: { dog: Dog }): ReactElement {
             params: { path: { ...path, member_id: userId } },
           }));
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
     }
     await invalidateDogs();
   }

@@ -4,22 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Banner, Button, Card, ListRow, Text } from '@/components/common';
-import { showToast } from '@/components/modal';
+import { showErrorToast, showToast } from '@/components/modal';
 import { cacheProfile } from '@/features/auth/queries';
 import { useUserLocation } from '@/features/map/hooks/useUserLocation';
 import { useNotificationPermission } from '@/features/notifications/hooks/useNotificationPermission';
 import { useProfile } from '@/providers/ProfileProvider';
 import { getResponseData, httpClient } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 import { queryClient } from '@/services/api/queryClient';
 import type { Coordinate } from '@/utils/mercator';
 
 import { formatRegionName, formatRegionParents } from '../regionNames';
 import { RegionSearch } from './RegionSearch';
-
-function showError(error: unknown): void {
-  showToast(getErrorMessage(error), { isError: true });
-}
 
 /** Sets the user's home area by name or by the current location, or clears it. */
 export function HomeAreaPicker({ onSaved }: { onSaved: () => void }): ReactElement {
@@ -39,7 +34,7 @@ export function HomeAreaPicker({ onSaved }: { onSaved: () => void }): ReactEleme
       void requestPermission();
       onSaved();
     },
-    onError: showError,
+    onError: showErrorToast,
   });
 
   const locateMutation = useMutation({
@@ -50,7 +45,7 @@ export function HomeAreaPicker({ onSaved }: { onSaved: () => void }): ReactEleme
       await httpClient.GET('/regions/reverse', { params: { query: coordinate } });
       saveMutation.mutate(coordinate);
     },
-    onError: showError,
+    onError: showErrorToast,
   });
 
   return (

@@ -6,14 +6,12 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common';
-import { FormCard, FormTextField, useUnsavedChangesGuard } from '@/components/form';
+import { FormCard, FormTextField, useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { DogChoiceField } from '@/features/dogs/components/DogChoiceField';
 import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { useNotificationPermission } from '@/features/notifications/hooks/useNotificationPermission';
 import { httpClient } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
-import { setFieldErrors } from '@/services/api/fieldErrors';
 import { invalidateRoutes } from '@/services/api/queryClient';
 
 import {
@@ -33,7 +31,6 @@ export function MedicationForm({ dogId, medication }: MedicationFormProps): Reac
   const { dogs } = useDogSelection();
   const { requestPermission } = useNotificationPermission();
   const [newMedicationId] = useState(randomUUID);
-  const [submitError, setSubmitError] = useState<string>();
   const form = useForm({
     resolver: zodResolver(medicationFormSchema),
     defaultValues: getMedicationFormDefaults(dogId, medication),
@@ -42,12 +39,10 @@ export function MedicationForm({ dogId, medication }: MedicationFormProps): Reac
   const { control } = form;
   const { field: dogField } = useController({ control, name: 'dogId' });
   const { field: activeField } = useController({ control, name: 'active' });
-  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const submitMedication = form.handleSubmit(async (values) => {
-    setSubmitError(undefined);
-    const body = toMedicationFields(values);
-    try {
+  const submission = useFormSubmission(form, {
+    async save(values) {
+      const body = toMedicationFields(values);
       await (medication
         ? httpClient.PUT('/medications/{medication_id}', {
             params: { path: { medication_id: medication.id } },
@@ -57,21 +52,18 @@ export function MedicationForm({ dogId, medication }: MedicationFormProps): Reac
             body: { ...body, id: newMedicationId, dogId: values.dogId },
           }));
       await invalidateRoutes('/medications');
-      disableGuard();
+    },
+    onSaved() {
       navigation.goBack();
       void requestPermission();
-    } catch (error) {
-      if (!setFieldErrors(error, form)) setSubmitError(getErrorMessage(error));
-    }
+    },
   });
 
   return (
     <FormScreen
       title={t(medication ? 'medications.edit' : 'medications.add')}
       submitLabel={t('common.save')}
-      onSubmit={submitMedication}
-      isSubmitting={form.formState.isSubmitting}
-      submitError={submitError}
+      {...submission}
     >
       <FormCard>
         {!medication && dogs.length > 1 && (

@@ -6,10 +6,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow, PagedList, SectionHeader, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { showToast, useConfirmDialog } from '@/components/modal';
+import { showErrorToast, useConfirmDialog } from '@/components/modal';
 import { spacing } from '@/constants';
 import { api, cursorPagination, httpClient } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 import { invalidateRoutes } from '@/services/api/queryClient';
 import { formatMonthDay, formatTime, getSeoulDay } from '@/utils/seoulTime';
 
@@ -57,7 +56,7 @@ function MedicationDetail({ medication }: { medication: Medication }): ReactElem
       navigation.goBack();
       await invalidateRoutes('/medications');
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
     }
   }
 
