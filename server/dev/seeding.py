@@ -3,6 +3,7 @@
 from sqlalchemy import text
 
 from dev.seeds.accounts import seed_accounts
+from dev.seeds.care import seed_care
 from dev.seeds.context import Seed, SeedContext
 from dev.seeds.feed import seed_feed
 from dev.seeds.imports import seed_real_data
@@ -16,6 +17,7 @@ SEEDS: list[Seed] = [
     seed_sample_places,
     seed_accounts,
     seed_demo_places,
+    seed_care,
     seed_feed,
     seed_lost_reports,
 ]

@@ -1,11 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 
-import { cachePersister } from '@/services/api/cachePersistence';
-import { CACHE_MAX_AGE_MS, queryClient } from '@/services/api/queryClient';
+import { persistOptions } from '@/services/api/persistOptions';
+import { queryClient } from '@/services/api/queryClient';
 
 import { useDeviceServices } from './DeviceServicesProvider';
 
@@ -24,16 +23,7 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
   }, []);
 
   return (
-    <PersistQueryClientProvider
-      client={queryClient}
-      persistOptions={{
-        persister: cachePersister,
-        maxAge: CACHE_MAX_AGE_MS,
-        // Another release may expect other response shapes.
-        buster: Constants.expoConfig?.version,
-        dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
-      }}
-    >
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       {children}
     </PersistQueryClientProvider>
   );

@@ -46,7 +46,9 @@ VISITS = [
 def list_past_times(context: SeedContext, time_of_day: str) -> list[datetime]:
     today = to_seoul_date(context.current_time)
     daily_times = (
-        datetime.combine(today - timedelta(days=age), time.fromisoformat(time_of_day), SEOUL_TIME_ZONE)
+        datetime.combine(
+            today - timedelta(days=age), time.fromisoformat(time_of_day), SEOUL_TIME_ZONE
+        )
         for age in range(HISTORY_DAY_COUNT)
     )
     return [value for value in daily_times if value < context.current_time]
@@ -58,19 +60,27 @@ def upload_dog_photo(context: SeedContext, file_name: str) -> str | None:
         return None
     with path.open("rb") as file:
         media_directory = context.settings.media_directory
-        return create_media(context.session, media_directory, GUARDIAN.id, file, context.current_time)
+        return create_media(
+            context.session, media_directory, GUARDIAN.id, file, context.current_time
+        )
 
 
 def seed_dogs(context: SeedContext) -> None:
     creations = [
         DogCreation(
-            id=KOKO_ID, name="코코", breed="시바", weight_kg=8.4,
+            id=KOKO_ID,
+            name="코코",
+            breed="시바",
+            weight_kg=8.4,
             size=DogSize.SMALL,
             birthday=date(2023, 4, 2),
             photo_url=upload_dog_photo(context, "shiba_inu.jpg"),
         ),
         DogCreation(
-            id=RUBY_ID, name="루비", breed="골든 리트리버", weight_kg=27,
+            id=RUBY_ID,
+            name="루비",
+            breed="골든 리트리버",
+            weight_kg=27,
             size=DogSize.LARGE,
             birthday=date(2021, 9, 18),
             photo_url=upload_dog_photo(context, "golden_retriever.jpg"),
@@ -79,7 +89,9 @@ def seed_dogs(context: SeedContext) -> None:
     for index, creation in enumerate(creations):
         joined_at = context.current_time - timedelta(days=60 - index)
         create_dog(context.session, GUARDIAN.id, creation, joined_at)
-        add_member(context.session, creation.id, CARER.id, CareRole.CARER, joined_at + timedelta(days=7))
+        add_member(
+            context.session, creation.id, CARER.id, CareRole.CARER, joined_at + timedelta(days=7)
+        )
     context.session.flush()
 
 

@@ -3,7 +3,7 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import Select, Uuid, bindparam, or_, select
+from sqlalchemy import Select, Uuid, bindparam, exists, or_, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
@@ -13,15 +13,18 @@ from sallang.moderation.visibility import is_visible_to
 from sallang.places.admission import DogSize
 from sallang.reviews.models import Review, Space
 from sallang.reviews.schemas import ReviewResponse
+from sallang.visits.models import Visit
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 IS_AUTHOR = Review.author_id.is_not_distinct_from(VIEWER_ID)
+HAS_VISITED = exists().where(Visit.place_id == Review.place_id, Visit.user_id == Review.author_id)
 
 SELECT_REVIEWS = (
     select(
         *Review.__table__.columns,
         User.nickname.label("author_nickname"),
         IS_AUTHOR.label("is_author"),
+        HAS_VISITED.label("has_visited"),
     )
     .select_from(Review)
     .outerjoin(User, User.id == Review.author_id)

@@ -31,6 +31,7 @@ class ReviewResponse(ApiModel):
     author_id: uuid.UUID | None
     author_nickname: str | None = Field(description="Null for a deleted user.")
     is_author: bool
+    has_visited: bool = Field(description="Whether the author has recorded a visit to the place.")
     rating: int
     dog_size: DogSize
     space: Space

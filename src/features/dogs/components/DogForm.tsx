@@ -76,11 +76,7 @@ export function DogForm({
   });
 
   return (
-    <FormScreen
-      {...screenProps}
-      submitLabel={t('common.save')}
-      {...submission}
-    >
+    <FormScreen {...screenProps} submitLabel={t('common.save')} {...submission}>
       {introduction}
       <FormCard>
         <FormTextField
