@@ -5,6 +5,7 @@ import type { AuthParamList } from './AuthNavigator';
 import { accountRoutes } from './routes/accountRoutes';
 import { careRoutes } from './routes/careRoutes';
 import { dogRoutes } from './routes/dogRoutes';
+import { feedRoutes } from './routes/feedRoutes';
 import { legalRoutes } from './routes/legalRoutes';
 import { lostDogRoutes } from './routes/lostDogRoutes';
 import { moderationRoutes } from './routes/moderationRoutes';
@@ -20,6 +21,7 @@ export const rootStack = createNativeStackNavigator({
     ...accountRoutes,
     ...careRoutes,
     ...dogRoutes,
+    ...feedRoutes,
     ...legalRoutes,
     ...lostDogRoutes,
     ...moderationRoutes,

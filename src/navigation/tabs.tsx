@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { MyScreen } from '@/features/account/screens/MyScreen';
 import { LogScreen } from '@/features/careLog/screens/LogScreen';
+import { FeedScreen } from '@/features/feed/screens/FeedScreen';
 import { MapScreen } from '@/features/map/screens/MapScreen';
 
 import { TabBar } from './TabBar';
@@ -11,6 +12,7 @@ export const tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screens: {
     Map: { screen: MapScreen, linking: 'map' },
+    Feed: { screen: FeedScreen, linking: 'feed' },
     Log: { screen: LogScreen, linking: 'log' },
     My: { screen: MyScreen, linking: 'my' },
   },

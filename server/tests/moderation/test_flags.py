@@ -3,7 +3,8 @@ import uuid
 import pytest
 from sqlalchemy import select
 
-from sallang.moderation.models import Flag, FlagStatus
+from sallang.moderation.content import CONTENT_MODELS
+from sallang.moderation.models import ContentType, Flag, FlagStatus
 from tests.factories.feed import create_post, get_region_code
 from tests.support import get_error
 
@@ -16,6 +17,10 @@ def post_id(client, session):
 def flag_post(client, post_id):
     body = {"contentType": "post", "contentId": post_id, "reason": "spam"}
     return client.post("/flags", json=body)
+
+
+def test_every_content_type_can_be_flagged():
+    assert set(CONTENT_MODELS) == set(ContentType)
 
 
 def test_flag_waits_for_a_moderator(other_client, session, post_id):

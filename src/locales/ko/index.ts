@@ -4,6 +4,7 @@ export { careLog } from './careLog';
 export { common } from './common';
 export { components } from './components';
 export { dogs } from './dogs';
+export { feed } from './feed';
 export { homeArea } from './homeArea';
 export { legal } from './legal';
 export { lostDogs } from './lostDogs';

@@ -23,6 +23,11 @@ export function MyScreen(): ReactElement {
           title={t('places.saved.title')}
           onPress={() => navigation.navigate('SavedPlaces')}
         />
+        <ListRow
+          icon="chatbubbles"
+          title={t('feed.myPosts')}
+          onPress={() => navigation.navigate('MyPosts')}
+        />
       </MenuSection>
       <MenuSection title={t('account.sections.settings')}>
         <HomeAreaRow />

@@ -1,0 +1,47 @@
+import { createUser, expect, openApp, test } from './support';
+
+const HOME_AREA = { lat: 37.5444, lon: 127.044 };
+
+test('a neighbour comments on a new trade, and its author sees the comment', async ({
+  page,
+  otherPage,
+  user,
+}) => {
+  const neighbor = await createUser();
+  await user.api.PATCH('/me', { body: { homeArea: HOME_AREA } });
+  await neighbor.api.PATCH('/me', { body: { homeArea: HOME_AREA } });
+  const title = `Carrier from ${user.nickname}`;
+
+  await openApp(page, user, '/feed');
+  await page.getByRole('button', { name: 'New post' }).click();
+  await page.getByRole('radio', { name: 'Trade' }).last().click();
+  await page.getByRole('textbox', { name: 'Price' }).fill('23,000');
+  await page.getByRole('textbox', { name: 'Text' }).fill(title);
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await expect(page.getByText('Be the first to comment')).toBeVisible();
+
+  await openApp(otherPage, neighbor, '/feed');
+  await otherPage.getByRole('button', { name: title }).getByText('₩23,000').click();
+  await otherPage.getByRole('textbox', { name: 'Write a comment' }).fill('Is it still available?');
+  await otherPage.getByRole('button', { name: 'Send comment' }).click();
+  await expect(otherPage.getByRole('heading', { name: '1 comment' })).toBeVisible();
+
+  await expect(page.getByTestId('push-banner')).toContainText('Is it still available?');
+});
+
+test('blocking an author removes their posts from the feed', async ({ page, user }) => {
+  const author = await createUser();
+  const { data: profile } = await user.api.PATCH('/me', { body: { homeArea: HOME_AREA } });
+  const text = `News from ${author.nickname}`;
+  const regionCode = profile!.homeRegion!.code;
+  await author.api.POST('/posts', { body: { category: 'news', regionCode, text } });
+
+  await openApp(page, user, '/feed');
+  await page.getByText(text).click();
+  await page.getByRole('button', { name: 'Post options' }).click();
+  await page.getByRole('button', { name: 'Block this user' }).click();
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'New post' })).toBeVisible();
+  await expect(page.getByText(text)).toHaveCount(0);
+});

@@ -1,0 +1,28 @@
+import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PostCategory } from '../categories';
+import { PostForm } from '../components/PostForm';
+import { toPostFormValues } from '../postFormSchema';
+import { createPost } from '../queries';
+
+type Params = { regionCode: string; regionName: string; category?: PostCategory };
+
+export function WritePostScreen({ route }: StaticScreenProps<Params>): ReactElement {
+  const { regionCode, regionName, category } = route.params;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [postId] = useState(randomUUID);
+  return (
+    <PostForm
+      title={t('feed.write')}
+      submitLabel={t('feed.editor.publish')}
+      areaName={regionName}
+      defaultValues={toPostFormValues({ category })}
+      save={(content) => createPost({ ...content, id: postId, regionCode })}
+      onSaved={() => navigation.dispatch(StackActions.replace('Post', { postId }))}
+    />
+  );
+}
