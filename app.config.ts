@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.sallang';
 
 const config: ExpoConfig = {
-  name: '살랑',
+  name: 'Sallang',
   slug: 'sallang',
   version: '1.0.0',
   scheme: 'sallang',
@@ -35,6 +35,7 @@ const config: ExpoConfig = {
           '반려견과 갈 수 있는 가까운 곳을 보여 드릴 때 위치를 사용해요.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4462D0' }],

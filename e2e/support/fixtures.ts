@@ -1,9 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
-import { createInstance, type TFunction } from 'i18next';
+import type { TFunction } from 'i18next';
 
-import * as en from '@/locales/en';
-import * as ko from '@/locales/ko';
-import { appendParticle, particlePairs } from '@/utils/koreanParticles';
+import { createI18n, type Language } from '@/locales/createI18n';
 
 import { setBrowserClock } from './browserClock';
 import { callDevRoute, createUser, type TestUser } from './users';
@@ -32,6 +30,7 @@ export const test = baseTest.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
 
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   user: async ({}, provide) => provide(await createUser()),
 
   otherPage: async ({ browser }, provide) => {
@@ -48,18 +47,7 @@ export const test = baseTest.extend<Fixtures>({
     await callDevRoute('PUT', '/dev/clock', { currentTime: null });
   },
 
-  t: async ({ locale }, provide) => {
-    const i18n = createInstance();
-    const t = await i18n.init({
-      lng: locale,
-      resources: { ko: { translation: { ...ko } }, en: { translation: { ...en } } },
-      interpolation: { escapeValue: false },
-    });
-    for (const pair of particlePairs) {
-      i18n.services.formatter?.add(pair, (word: string) => appendParticle(word, pair));
-    }
-    await provide(t);
-  },
+  t: async ({ locale }, provide) => provide(createI18n(locale as Language).t),
 
   capture: async ({ page, locale, viewport }, provide) => {
     await provide(async (name, targetPage = page) => {

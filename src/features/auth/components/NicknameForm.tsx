@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormTextField, useUnsavedChangesGuard } from '@/components/form';
+import { FormTextField, useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import type { HeaderProps } from '@/components/layout/Header';
 import { useProfile } from '@/providers/ProfileProvider';
-import { getResponseData, httpClient } from '@/services/api/client';
-import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
-import { setFieldErrors } from '@/services/api/fieldErrors';
+import { getResponseData, httpClient, type Schemas } from '@/services/api/client';
+import { ApiError, hasErrorCode } from '@/services/api/errors';
 import { createTextSchema } from '@/utils/textSchema';
 
 import { cacheProfile } from '../queries';
@@ -19,41 +18,32 @@ import { StepIntroduction } from './StepIntroduction';
 const MAX_NICKNAME_LENGTH = 12;
 const nicknameSchema = z.object({ nickname: createTextSchema(2, MAX_NICKNAME_LENGTH) });
 
+async function saveNickname(body: Schemas['NicknameRequest']): Promise<void> {
+  try {
+    cacheProfile(await getResponseData(httpClient.POST('/me/nickname', { body })));
+  } catch (error) {
+    if (!hasErrorCode(error, 'nickname_taken')) throw error;
+    // The 409 response names no field, so an issue is added to show the message on the field.
+    throw new ApiError('nickname_taken', 409, [
+      { type: 'nickname_taken', loc: ['body', 'nickname'] },
+    ]);
+  }
+}
+
 type NicknameFormProps = HeaderProps & { submitLabel: string; onSaved: () => void };
 
 export function NicknameForm({ onSaved, ...screenProps }: NicknameFormProps): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
-  const [submitError, setSubmitError] = useState<string>();
   const form = useForm({
     resolver: zodResolver(nicknameSchema),
     defaultValues: { nickname: profile.nickname ?? '' },
     mode: 'onTouched',
   });
-  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
-
-  const submitNickname = form.handleSubmit(async (body) => {
-    setSubmitError(undefined);
-    try {
-      cacheProfile(await getResponseData(httpClient.POST('/me/nickname', { body })));
-      disableGuard();
-      onSaved();
-    } catch (error) {
-      if (hasErrorCode(error, 'nickname_taken')) {
-        form.setError('nickname', { message: getErrorMessage(error) });
-      } else if (!setFieldErrors(error, form)) {
-        setSubmitError(getErrorMessage(error));
-      }
-    }
-  });
+  const submission = useFormSubmission(form, { save: saveNickname, onSaved: () => onSaved() });
 
   return (
-    <FormScreen
-      {...screenProps}
-      onSubmit={submitNickname}
-      isSubmitting={form.formState.isSubmitting}
-      submitError={submitError}
-    >
+    <FormScreen {...screenProps} {...submission}>
       <StepIntroduction
         icon="paw"
         title={t('auth.nickname.title')}
@@ -69,7 +59,7 @@ export function NicknameForm({ onSaved, ...screenProps }: NicknameFormProps): Re
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-        onSubmitEditing={submitNickname}
+        onSubmitEditing={submission.onSubmit}
       />
     </FormScreen>
   );

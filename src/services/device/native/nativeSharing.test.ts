@@ -4,16 +4,18 @@ import { Share } from 'react-native';
 import { nativeSharing } from './nativeSharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    static downloadFileAsync = async (_url: string, destination: unknown) => destination;
+jest.mock('expo-file-system', () => {
+  class File {
     uri: string;
     constructor(...segments: string[]) {
       this.uri = segments.join('/');
     }
-  },
-}));
+    static async downloadFileAsync(_url: string, destination: File): Promise<File> {
+      return destination;
+    }
+  }
+  return { File, Paths: { cache: 'file:///cache' } };
+});
 
 test('shares text through the system sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
