@@ -16,7 +16,7 @@ from sqlalchemy import (
     insert,
     select,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by, array_agg
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from sallang.medicine_prices.models import MedicinePrice, MedicinePriceSummary
@@ -31,7 +31,7 @@ def select_median(value: Any) -> ColumnElement[Any]:
 GROUP_COLUMNS = (MedicinePrice.place_id, MedicinePrice.medicine_key, MedicinePrice.weight_band)
 SUMMARY_VALUES = {
     **{column.key: column.expression for column in GROUP_COLUMNS},
-    "medicine": array_agg(aggregate_order_by(MedicinePrice.medicine, MedicinePrice.created_at))[1],
+    "medicine": func.array_agg(aggregate_order_by(MedicinePrice.medicine, MedicinePrice.created_at))[1],
     "median_price": select_median(MedicinePrice.price_krw),
     "median_unit_price": select_median(
         cast(MedicinePrice.price_krw, Double) / MedicinePrice.quantity

@@ -1,39 +1,62 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { isEmpty } from 'lodash';
+import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/components/modal';
 import { getErrorMessage } from '@/services/api/errors';
 import { setFieldErrors } from '@/services/api/fieldErrors';
 
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
-type SubmissionOptions<Output, Result> = {
-  save: (values: Output) => Promise<Result>;
-  /** Runs after the unsaved-changes guard is disabled, so it can navigate. */
-  onSaved?: (result: Result) => void;
+type SubmissionOptions<Output> = {
+  /** `creationId` is the same on every attempt, so that a retry creates one object. */
+  save: (values: Output, creationId: string) => Promise<unknown>;
+  successMessage: string;
+  /** Leaves the screen after a save. The default goes back. */
+  leaveScreen?: (creationId: string) => void;
 };
 
-/** The submit props of `FormScreen`. */
-type FormSubmission = { onSubmit: () => void; isSubmitting: boolean; submitError?: string };
+type SubmissionProps = { onSubmit: () => void; isSubmitting: boolean; submitError?: string };
 
-/** Saves a valid form, shows a failure on its field or as `submitError`, and guards unsaved edits. */
-export function useFormSubmission<Values extends FieldValues, Output, Result>(
+/** Returns the submit props of a `FormScreen`, and guards the form's unsaved changes. */
+export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  { save, onSaved }: SubmissionOptions<Output, Result>,
-): FormSubmission {
-  const [submitError, setSubmitError] = useState<string>();
-  const { isDirty, isSubmitting } = form.formState;
+  { save, successMessage, leaveScreen }: SubmissionOptions<Output>,
+): SubmissionProps {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting, isSubmitted, errors } = form.formState;
   const { disableGuard } = useUnsavedChangesGuard(isDirty);
+  const [creationId] = useState(() => randomUUID());
+  const [requestError, setRequestError] = useState<string>();
+  // A second tap can arrive before the button is disabled, or while the screen closes.
+  const isLockedRef = useRef(false);
 
-  const submitForm = form.handleSubmit(async (values) => {
-    setSubmitError(undefined);
+  async function saveValues(values: Output): Promise<void> {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    setRequestError(undefined);
     try {
-      const result = await save(values);
-      disableGuard();
-      onSaved?.(result);
+      await save(values, creationId);
     } catch (error) {
-      if (!setFieldErrors(error, form)) setSubmitError(getErrorMessage(error));
+      isLockedRef.current = false;
+      if (!setFieldErrors(error, form)) setRequestError(getErrorMessage(error));
+      return;
     }
-  });
+    showToast(successMessage);
+    disableGuard();
+    if (leaveScreen) leaveScreen(creationId);
+    else if (navigation.isFocused()) navigation.goBack();
+  }
 
-  return { onSubmit: () => void submitForm(), isSubmitting, submitError };
+  // The field with the error may be scrolled out of view.
+  const hasFieldErrors = isSubmitted && !isEmpty(errors);
+  return {
+    onSubmit: () => void form.handleSubmit(saveValues)(),
+    isSubmitting,
+    submitError: hasFieldErrors ? t('common.validation.invalid') : requestError,
+  };
 }

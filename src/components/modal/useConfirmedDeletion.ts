@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/services/api/errors';
+
+import { useConfirmDialog } from './ModalProvider';
+import { showToast } from './Toast';
+
+type Deletion = { title: string; message?: string; deleteItem: () => Promise<unknown> };
+
+/** Returns a function that asks first, then deletes, and shows a failure as a toast. */
+export function useConfirmedDeletion(): (deletion: Deletion) => Promise<void> {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmDialog();
+  return async ({ deleteItem, ...texts }) => {
+    const confirmLabel = t('common.delete');
+    if (!(await requestConfirmation({ ...texts, confirmLabel, isDestructive: true }))) return;
+    try {
+      await deleteItem();
+    } catch (error) {
+      showToast(getErrorMessage(error), { isError: true });
+    }
+  };
+}

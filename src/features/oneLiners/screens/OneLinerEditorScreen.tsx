@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Banner } from '@/components/common';
+import { FormCard, FormTextField } from '@/components/form';
+import { useFormSubmission } from '@/components/form/useFormSubmission';
+import { FormScreen } from '@/components/layout';
+import { PlaceLine } from '@/features/places/components/PlaceLine';
+import { createTextSchema } from '@/utils/textSchema';
+
+import { createOneLiner } from '../queries';
+
+const MAX_TEXT_LENGTH = 60;
+const oneLinerSchema = z.object({ text: createTextSchema(1, MAX_TEXT_LENGTH) });
+
+export function OneLinerEditorScreen({
+  route,
+}: StaticScreenProps<{ placeId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const { placeId } = route.params;
+  const form = useForm({ resolver: zodResolver(oneLinerSchema), defaultValues: { text: '' } });
+  const submission = useFormSubmission(form, {
+    save: ({ text }, id) => createOneLiner({ id, placeId, text }),
+    successMessage: t('oneLiners.posted'),
+  });
+  return (
+    <FormScreen title={t('oneLiners.write')} submitLabel={t('oneLiners.post')} {...submission}>
+      <PlaceLine placeId={placeId} />
+      <FormCard>
+        <FormTextField
+          control={form.control}
+          name="text"
+          label={t('oneLiners.label')}
+          placeholder={t('oneLiners.placeholder')}
+          characterLimit={MAX_TEXT_LENGTH}
+          autoFocus
+          multiline
+          returnKeyType="done"
+          submitBehavior="blurAndSubmit"
+        />
+      </FormCard>
+      <Banner tone="primary" icon="eye-off" message={t('oneLiners.anonymityNotice')} />
+    </FormScreen>
+  );
+}

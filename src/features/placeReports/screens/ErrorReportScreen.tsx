@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ComponentType, type ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, QueryBoundary } from '@/components/common';
+import { FormCard, FormTextField } from '@/components/form';
+import { useFormSubmission } from '@/components/form/useFormSubmission';
+import { FormScreen, ScrollScreen } from '@/components/layout';
+import { AdmissionFields } from '@/features/placeForm/components/AdmissionFields';
+import * as fields from '@/features/placeForm/components/fields';
+import { MAX_FREE_TEXT_LENGTH, toPlaceFormValues } from '@/features/placeForm/placeFormValues';
+import { PlaceLine } from '@/features/places/components/PlaceLine';
+import { usePlaceQuery } from '@/features/places/queries';
+import type { PlaceDetail } from '@/features/places/types';
+import { httpClient } from '@/services/api/client';
+
+import {
+  buildProposal,
+  createErrorReportSchema,
+  isStatusReport,
+  proposesChange,
+  type ErrorReportValues,
+  type ReportedField,
+} from '../proposals';
+
+const EDITORS: Partial<Record<ReportedField, ComponentType>> = {
+  name: fields.NameField,
+  category: fields.CategoryField,
+  address: fields.AddressField,
+  location: fields.LocationField,
+  phone: fields.PhoneField,
+  hours: fields.HoursField,
+  pet_policy: AdmissionFields,
+  parking: fields.ParkingField,
+};
+
+export function ErrorReportScreen({
+  route,
+}: StaticScreenProps<{ placeId: string; field: ReportedField }>): ReactElement {
+  const { t } = useTranslation();
+  const placeQuery = usePlaceQuery(route.params.placeId);
+  if (placeQuery.data)
+    return <ErrorReportForm place={placeQuery.data} field={route.params.field} />;
+  return (
+    <ScrollScreen title={t('placeReports.errorReport.title')}>
+      <QueryBoundary query={placeQuery} errorTitle={t('places.loadFailed')}>
+        {() => null}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+}
+
+type ErrorReportFormProps = { place: PlaceDetail; field: ReportedField };
+
+function ErrorReportForm({ place, field }: ErrorReportFormProps): ReactElement {
+  const { t } = useTranslation();
+  const [currentValues] = useState(() => toPlaceFormValues(place));
+  const form = useForm<ErrorReportValues>({
+    resolver: zodResolver(createErrorReportSchema(field)),
+    defaultValues: { ...currentValues, note: '' },
+    mode: 'onTouched',
+  });
+  const hasChange = useWatch({
+    control: form.control,
+    compute: (values) => proposesChange(field, currentValues, values),
+  });
+  const submission = useFormSubmission(form, {
+    save: (values, id) =>
+      httpClient.POST('/error-reports', {
+        body: { id, placeId: place.id, proposal: buildProposal(field, values), note: values.note },
+      }),
+    successMessage: t('placeReports.errorReport.sent'),
+  });
+
+  const Editor = EDITORS[field];
+  return (
+    <FormScreen
+      title={t('placeReports.errorReport.title')}
+      submitLabel={t('placeReports.errorReport.send')}
+      isSubmitDisabled={!hasChange}
+      {...submission}
+    >
+      <PlaceLine placeId={place.id} />
+      <FormCard
+        title={t(`placeReports.fields.${field}`)}
+        description={t(
+          `placeReports.errorReport.descriptions.${isStatusReport(field) ? field : 'value'}`,
+        )}
+      >
+        <FormProvider {...form}>{Editor && <Editor />}</FormProvider>
+        <FormTextField
+          control={form.control}
+          name="note"
+          label={t('placeReports.errorReport.note')}
+          placeholder={t('placeReports.errorReport.notePlaceholder')}
+          characterLimit={MAX_FREE_TEXT_LENGTH}
+          multiline
+          isOptional
+        />
+      </FormCard>
+      <Banner tone="primary" message={t('placeReports.errorReport.process')} />
+    </FormScreen>
+  );
+}

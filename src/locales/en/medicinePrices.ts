@@ -1,0 +1,60 @@
+import type { medicinePrices as source } from '../ko/medicinePrices';
+import type { Translation } from '../translation';
+
+export const medicinePrices: Translation<typeof source> = {
+  title: 'Medicine prices',
+  add: 'Add a price',
+  showAll: 'Show all {{total}}',
+  empty: 'No prices yet',
+  emptyDescription: 'Share what you paid here to help other guardians',
+  loadFailed: "Couldn't load the prices",
+  perUnit: '{{price}} per unit',
+  median: 'median paid {{price}}',
+  priceCount: '{{count}} prices',
+  priceCount_one: '{{count}} price',
+  summary: 'The median of {{count}} prices. The median paid for a pack is {{price}}.',
+  summary_one: 'From {{count}} price, of {{price}} for the pack.',
+  pack: '{{price}} for {{count}}',
+  individualTitle: 'What guardians paid',
+  deleteOwn: 'Delete my price',
+  deleteTitle: 'Delete this price?',
+  bands: {
+    lightest: 'Under 5 kg',
+    range: '{{range}} kg',
+    heaviest: '20 kg and over',
+  },
+  prescription: {
+    needed: 'Prescription needed',
+    notNeeded: 'No prescription',
+    varies: 'Prescription varies',
+  },
+  comparison: {
+    title: 'Per unit at nearby pharmacies',
+    lowest: 'Lowest',
+    thisPharmacy: 'This pharmacy',
+    empty: 'No other pharmacy within {{radius}} has a price for this yet',
+  },
+  form: {
+    medicineTitle: 'The medicine',
+    priceTitle: 'What you paid',
+    medicine: 'Medicine name',
+    medicinePlaceholder: 'The name on the box',
+    suggestions: 'Suggested names',
+    weightBand: 'Weight band',
+    weightBandHint: 'Exactly 10 kg belongs to 10–20 kg',
+    prescription: 'Was a prescription needed?',
+    quantity: 'Quantity',
+    quantityHint: 'A box of 6 tablets is 6',
+    price: 'Total price',
+    currency: 'KRW',
+    priceFormat: 'Enter the price in digits, such as 15,000',
+    priceRange: 'Enter a price from {{min}} to {{max}}',
+    quantityRange: 'Enter a whole number from {{min}} to {{max}}',
+    notice:
+      'It is shown without your nickname, and replaces your earlier price for the same medicine, band and quantity.',
+    saved: 'Price added',
+  },
+  apiErrors: {
+    not_a_pharmacy: 'Prices can only be added to a pharmacy',
+  },
+};

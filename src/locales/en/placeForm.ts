@@ -1,0 +1,63 @@
+import type { placeForm as source } from '../ko/placeForm';
+import type { Translation } from '../translation';
+
+export const placeForm: Translation<typeof source> = {
+  cards: {
+    basics: 'The place',
+    admission: 'Pet policy',
+    hours: 'Hours',
+    more: 'More details',
+  },
+  onlyKnownFacts: 'Choose only what you know for sure',
+  notSure: 'Not sure',
+  name: 'Name',
+  namePlaceholder: 'The name on the sign',
+  category: 'Category',
+  location: 'Location',
+  address: 'Address',
+  addressHint: 'Add the street and building number',
+  phone: 'Phone',
+  parking: 'Parking',
+  admissionAnswers: {
+    yes: 'Yes',
+    no: 'No',
+  },
+  leashAnswers: {
+    yes: 'Required',
+    no: 'Optional',
+  },
+  weightLimit: 'Weight limit',
+  weightLimitKind: 'The limit means',
+  weightInclusive: 'Up to and including',
+  weightExclusive: 'Under',
+  invalidWeight: 'Enter a number above 0, up to {{limit}}',
+  petPolicy: 'Other rules',
+  petPolicyPlaceholder: 'For example: carrier required, some breeds excluded',
+  hours: {
+    add: 'Add hours',
+    addAnother: 'Add days with other hours',
+    remove: 'Remove these hours',
+    everyDay: 'Every day',
+    open: 'Opens',
+    close: 'Closes',
+    breakStart: 'Break starts',
+    breakEnd: 'Break ends',
+    nextDay: 'Next day',
+    hasBreak: 'Break',
+    asUsual: 'As usual',
+    differentHours: 'Other hours',
+    closures: 'Regular closures',
+    noClosures: 'None',
+    closureWeekday: 'Closed each month on',
+    closureWeeks: 'In which weeks?',
+    closureHolidays: 'Holidays',
+    problems: {
+      noDays: 'Choose at least one day',
+      sameTimes: 'The opening and closing times are the same. If it never closes, choose 24 hours.',
+      breakOutside: 'The break must fall within the hours, and start before it ends',
+    },
+  },
+  apiErrors: {
+    invalid_phone: 'Enter a phone number of 7 to 15 digits',
+  },
+};

@@ -1,0 +1,62 @@
+import type { reviews as source } from '../ko/reviews';
+import type { Translation } from '../translation';
+
+export const reviews: Translation<typeof source> = {
+  title: 'Reviews',
+  titleWithCount: 'Reviews {{total}}',
+  write: 'Write review',
+  writeFirst: 'Be the first to review',
+  edit: 'Edit review',
+  showAll: 'See all reviews',
+  empty: 'No reviews yet',
+  loadFailed: "Couldn't load the reviews",
+  visited: 'Visited',
+  edited: 'edited',
+  hidden: 'A moderator hid this review, so only you can see it',
+  ownerReply: "Owner's reply",
+  deleteTitle: 'Delete this review?',
+  deleteMessage: "Its photos and the owner's reply are deleted too.",
+  dogSizes: {
+    small: 'Small dog',
+    medium: 'Medium dog',
+    large: 'Large dog',
+  },
+  spaces: {
+    indoor: 'Indoor',
+    outdoor: 'Outdoor',
+  },
+  filters: {
+    dogSize: 'Size',
+    space: 'Space',
+    all: 'All',
+    noMatch: 'No reviews match',
+    clear: 'Clear filters',
+  },
+  form: {
+    visitTitle: 'How was your visit?',
+    storyTitle: 'Tell other guardians',
+    ratingPrompt: 'Tap a star',
+    chooseRating: 'Choose a rating',
+    chooseOne: 'Choose one',
+    ratings: {
+      '1': 'Disappointing',
+      '2': 'Not great',
+      '3': 'It was okay',
+      '4': 'Good',
+      '5': "We'd go again",
+    },
+    dogSize: 'Your dog',
+    dogSizeHint: 'Small is under 10 kg, medium under 25 kg',
+    space: 'Where you stayed',
+    leash: 'Was a leash required?',
+    text: 'Review',
+    textPlaceholder: 'Seating, water bowls, how the staff treated your dog',
+    textHint: 'At least {{minimum}} characters',
+    post: 'Post review',
+    posted: 'Review posted',
+  },
+  apiErrors: {
+    review_exists: 'You have already reviewed this place. Edit that review instead.',
+    owner_cannot_review: "You can't review your own shop",
+  },
+};

@@ -1,0 +1,15 @@
+export const oneLiners = {
+  title: '한 줄 팁',
+  write: '한 줄 남기기',
+  showMore: '한 줄 팁 더 보기',
+  empty: '아직 팁이 없어요. 익명으로 첫 팁을 남겨 보세요.',
+  loadFailed: '한 줄 팁을 불러오지 못했어요',
+  anonymous: '익명',
+  own: '내가 남긴 팁',
+  deleteTitle: '한 줄 팁을 삭제할까요?',
+  label: '한 줄 팁',
+  placeholder: '예: 평일 오전엔 테라스가 한산해요',
+  anonymityNotice: '닉네임은 사장님을 포함해 누구에게도 보이지 않아요. 언제든 지울 수 있어요.',
+  post: '익명으로 올리기',
+  posted: '한 줄 팁을 남겼어요',
+};
