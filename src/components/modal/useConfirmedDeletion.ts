@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/services/api/errors';
-
 import { useConfirmDialog } from './ModalProvider';
-import { showToast } from './Toast';
+import { showErrorToast } from './Toast';
 
 type Deletion = { title: string; message?: string; deleteItem: () => Promise<unknown> };
 
@@ -17,7 +15,7 @@ export function useConfirmedDeletion(): (deletion: Deletion) => Promise<void> {
     try {
       await deleteItem();
     } catch (error) {
-      showToast(getErrorMessage(error), { isError: true });
+      showErrorToast(error);
     }
   };
 }

@@ -1,6 +1,7 @@
 /** The one form behind registering, correcting and editing a place. */
 import { z } from 'zod';
 
+import { parseWeight } from '@/features/dogs/dogFormSchema';
 import { createPhotosSchema, getPhotoUrls, toFormPhotos } from '@/features/media/formPhotos';
 import type { PlaceCategory, PlaceDetail } from '@/features/places/types';
 import { i18n } from '@/locales/i18n';
@@ -21,15 +22,9 @@ const MAX_ADDRESS_LENGTH = 200;
 const MAX_PHONE_LENGTH = 24;
 const MAX_WEIGHT_LIMIT_KG = 150;
 
-/** Reads "10", "7.5", "7,5" and "10kg". Returns NaN for anything else. */
-export function parseWeightKg(text: string): number {
-  const match = /^(\d+(?:[.,]\d{1,2})?)\s*(?:kg|킬로)?$/i.exec(text.normalize('NFKC').trim());
-  return Number(match?.[1]?.replace(',', '.'));
-}
-
 function isValidWeightLimit(text: string): boolean {
-  const weightKg = parseWeightKg(text);
-  return text.trim() === '' || (weightKg > 0 && weightKg <= MAX_WEIGHT_LIMIT_KG);
+  const weightKg = parseWeight(text);
+  return weightKg === null || (weightKg > 0 && weightKg <= MAX_WEIGHT_LIMIT_KG);
 }
 
 export const placeFormSchema = z.object({
@@ -85,9 +80,8 @@ export function toPlaceFormValues(
 
 export function toPlaceDescription(values: PlaceFormValues): PlaceDescription {
   const { name, category, lat, lon, address, parking } = values;
-  const weightLimit = values.weightLimitKg.trim()
-    ? { kg: parseWeightKg(values.weightLimitKg), isInclusive: values.isWeightLimitInclusive }
-    : null;
+  const kg = parseWeight(values.weightLimitKg);
+  const weightLimit = kg ? { kg, isInclusive: values.isWeightLimitInclusive } : null;
   return {
     name,
     category,

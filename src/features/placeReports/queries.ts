@@ -1,14 +1,15 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { showToast } from '@/components/modal';
+import { showErrorToast, showToast } from '@/components/modal';
 import { invalidatePlaces } from '@/features/places/queries';
 import { i18n } from '@/locales/i18n';
-import { httpClient, type Schemas } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
+import { getResponseData, httpClient, type Schemas } from '@/services/api/client';
 
-export async function registerPlace(body: Schemas['PlaceRegistration']): Promise<void> {
-  await httpClient.POST('/places', { body });
+/** Resolves to the id of the new place. */
+export async function registerPlace(body: Schemas['PlaceRegistration']): Promise<string> {
+  const place = await getResponseData(httpClient.POST('/places', { body }));
   void invalidatePlaces();
+  return place.id;
 }
 
 export function useConfirmPlaceMutation(placeId: string): UseMutationResult<unknown, Error, void> {
@@ -19,6 +20,6 @@ export function useConfirmPlaceMutation(placeId: string): UseMutationResult<unkn
       showToast(i18n.t('placeReports.confirmation.thanks'));
       return invalidatePlaces();
     },
-    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+    onError: showErrorToast,
   });
 }

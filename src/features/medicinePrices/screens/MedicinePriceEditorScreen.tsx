@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
-import { FormCard, FormChoiceField, FormTextField } from '@/components/form';
-import { useFormSubmission } from '@/components/form/useFormSubmission';
+import { FormCard, FormChoiceField, FormTextField, useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
 import { formatWon } from '@/utils/money';
+import { parseWholeNumber } from '@/utils/wholeNumber';
 
 import { MedicineSuggestions } from '../components/MedicineSuggestions';
-import { parsePrice, parseQuantity, priceFormSchema } from '../priceForm';
+import { parseQuantity, priceFormSchema } from '../priceForm';
 import { formatWeightBand } from '../priceFormat';
 import { createPrice, weightBands, type PriceGroupKey } from '../queries';
 
@@ -21,6 +21,7 @@ export function MedicinePriceEditorScreen({
 }: StaticScreenProps<{ placeId: string } & Partial<PriceGroupKey>>): ReactElement {
   const { t } = useTranslation();
   const { placeId, medicine = '', weightBand } = route.params;
+  const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(priceFormSchema),
     defaultValues: { medicine, weightBand, quantity: '1', priceKrw: '', prescription: undefined },
@@ -29,6 +30,7 @@ export function MedicinePriceEditorScreen({
   const submission = useFormSubmission(form, {
     save: (values, id) => createPrice({ id, placeId, ...values }),
     successMessage: t('medicinePrices.form.saved'),
+    onSaved: () => navigation.goBack(),
   });
 
   const { control } = form;
@@ -36,7 +38,8 @@ export function MedicinePriceEditorScreen({
     control,
     name: ['medicine', 'priceKrw', 'quantity'],
   });
-  const unitPrice = parsePrice(priceText) / parseQuantity(quantityText);
+  const price = parseWholeNumber(priceText);
+  const quantity = parseQuantity(quantityText);
   return (
     <FormScreen title={t('medicinePrices.add')} submitLabel={t('common.save')} {...submission}>
       <PlaceLine placeId={placeId} />
@@ -89,8 +92,8 @@ export function MedicinePriceEditorScreen({
           placeholder="15,000"
           suffix={t('medicinePrices.form.currency')}
           hint={
-            Number.isFinite(unitPrice)
-              ? t('medicinePrices.perUnit', { price: formatWon(unitPrice) })
+            price && quantity
+              ? t('medicinePrices.perUnit', { price: formatWon(price / quantity) })
               : undefined
           }
           keyboardType="number-pad"

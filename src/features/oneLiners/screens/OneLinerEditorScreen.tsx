@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner } from '@/components/common';
-import { FormCard, FormTextField } from '@/components/form';
-import { useFormSubmission } from '@/components/form/useFormSubmission';
+import { FormCard, FormTextField, useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
 import { createTextSchema } from '@/utils/textSchema';
@@ -22,10 +21,12 @@ export function OneLinerEditorScreen({
 }: StaticScreenProps<{ placeId: string }>): ReactElement {
   const { t } = useTranslation();
   const { placeId } = route.params;
+  const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(oneLinerSchema), defaultValues: { text: '' } });
   const submission = useFormSubmission(form, {
     save: ({ text }, id) => createOneLiner({ id, placeId, text }),
     successMessage: t('oneLiners.posted'),
+    onSaved: () => navigation.goBack(),
   });
   return (
     <FormScreen title={t('oneLiners.write')} submitLabel={t('oneLiners.post')} {...submission}>

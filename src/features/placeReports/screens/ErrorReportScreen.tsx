@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, QueryBoundary } from '@/components/common';
-import { FormCard, FormTextField } from '@/components/form';
-import { useFormSubmission } from '@/components/form/useFormSubmission';
+import { FormCard, FormTextField, useFormSubmission } from '@/components/form';
 import { FormScreen, ScrollScreen } from '@/components/layout';
 import { AdmissionFields } from '@/features/placeForm/components/AdmissionFields';
 import * as fields from '@/features/placeForm/components/fields';
@@ -57,6 +56,7 @@ type ErrorReportFormProps = { place: PlaceDetail; field: ReportedField };
 function ErrorReportForm({ place, field }: ErrorReportFormProps): ReactElement {
   const { t } = useTranslation();
   const [currentValues] = useState(() => toPlaceFormValues(place));
+  const navigation = useNavigation();
   const form = useForm<ErrorReportValues>({
     resolver: zodResolver(createErrorReportSchema(field)),
     defaultValues: { ...currentValues, note: '' },
@@ -72,6 +72,7 @@ function ErrorReportForm({ place, field }: ErrorReportFormProps): ReactElement {
         body: { id, placeId: place.id, proposal: buildProposal(field, values), note: values.note },
       }),
     successMessage: t('placeReports.errorReport.sent'),
+    onSaved: () => navigation.goBack(),
   });
 
   const Editor = EDITORS[field];

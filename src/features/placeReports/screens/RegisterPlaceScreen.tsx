@@ -5,7 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
-import { useFormSubmission } from '@/components/form/useFormSubmission';
+import { useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { PlaceFormCards } from '@/features/placeForm/components/PlaceFormCards';
 import {
@@ -37,7 +37,7 @@ export function RegisterPlaceScreen({
   const submission = useFormSubmission(form, {
     save: (values, id) => registerPlace({ id, ...toPlaceDescription(values) }),
     successMessage: t('placeReports.register.saved'),
-    leaveScreen: (placeId) => navigation.dispatch(StackActions.replace('PlaceDetail', { placeId })),
+    onSaved: (placeId) => navigation.dispatch(StackActions.replace('PlaceDetail', { placeId })),
   });
 
   return (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Banner, RatingStars, Text } from '@/components/common';
-import { FormCard, FormChoiceField, FormTextField } from '@/components/form';
-import { useFormSubmission } from '@/components/form/useFormSubmission';
+import { FormCard, FormChoiceField, FormTextField, useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import { createPhotosSchema, getPhotoUrls, toFormPhotos } from '@/features/media/formPhotos';
@@ -58,6 +58,7 @@ export function ReviewForm({
   review?: Review;
 }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(reviewSchema),
     defaultValues: {
@@ -76,6 +77,7 @@ export function ReviewForm({
       return review ? updateReview(review.id, content) : createReview({ id, placeId, ...content });
     },
     successMessage: t(review ? 'common.saved' : 'reviews.form.posted'),
+    onSaved: () => navigation.goBack(),
   });
 
   const { control } = form;
