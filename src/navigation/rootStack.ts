@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { AuthParamList } from './AuthNavigator';
 import { accountRoutes } from './routes/accountRoutes';
 import { careRoutes } from './routes/careRoutes';
+import { contributionRoutes } from './routes/contributionRoutes';
 import { dogRoutes } from './routes/dogRoutes';
 import { feedRoutes } from './routes/feedRoutes';
 import { legalRoutes } from './routes/legalRoutes';
@@ -20,6 +21,7 @@ export const rootStack = createNativeStackNavigator({
     Tabs: tabs,
     ...accountRoutes,
     ...careRoutes,
+    ...contributionRoutes,
     ...dogRoutes,
     ...feedRoutes,
     ...legalRoutes,

@@ -1,13 +1,18 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { showToast } from '@/components/modal';
 import { getErrorMessage } from '@/services/api/errors';
 import { setFieldErrors } from '@/services/api/fieldErrors';
 
 import { useUnsavedChangesGuard } from './useUnsavedChangesGuard';
 
 type SubmissionOptions<Output, Result> = {
-  save: (values: Output) => Promise<Result>;
+  /** `creationId` is the same on every attempt, so that a retry creates one object. */
+  save: (values: Output, creationId: string) => Promise<Result>;
+  successMessage?: string;
   /** Runs after the unsaved-changes guard is disabled, so it can navigate. */
   onSaved?: (result: Result) => void;
 };
@@ -18,22 +23,31 @@ type FormSubmission = { onSubmit: () => void; isSubmitting: boolean; submitError
 /** Saves a valid form, shows a failure on its field or as `submitError`, and guards unsaved edits. */
 export function useFormSubmission<Values extends FieldValues, Output, Result>(
   form: UseFormReturn<Values, unknown, Output>,
-  { save, onSaved }: SubmissionOptions<Output, Result>,
+  { save, successMessage, onSaved }: SubmissionOptions<Output, Result>,
 ): FormSubmission {
+  const navigation = useNavigation();
+  const [creationId] = useState(() => randomUUID());
+  const isSavingRef = useRef(false);
   const [submitError, setSubmitError] = useState<string>();
   const { isDirty, isSubmitting } = form.formState;
   const { disableGuard } = useUnsavedChangesGuard(isDirty);
 
-  const submitForm = form.handleSubmit(async (values) => {
+  async function saveValues(values: Output): Promise<void> {
+    // A second tap can arrive before the button is disabled, or while the screen closes.
+    if (isSavingRef.current || !navigation.isFocused()) return;
+    isSavingRef.current = true;
     setSubmitError(undefined);
     try {
-      const result = await save(values);
+      const result = await save(values, creationId);
+      if (successMessage) showToast(successMessage);
       disableGuard();
       onSaved?.(result);
     } catch (error) {
       if (!setFieldErrors(error, form)) setSubmitError(getErrorMessage(error));
+    } finally {
+      isSavingRef.current = false;
     }
-  });
+  }
 
-  return { onSubmit: () => void submitForm(), isSubmitting, submitError };
+  return { onSubmit: () => void form.handleSubmit(saveValues)(), isSubmitting, submitError };
 }

@@ -12,7 +12,9 @@ export async function registerPlace(body: Schemas['PlaceRegistration']): Promise
   return place.id;
 }
 
-export function useConfirmPlaceMutation(placeId: string): UseMutationResult<unknown, Error, void> {
+export function useConfirmPlaceMutation(
+  placeId: string,
+): UseMutationResult<unknown, unknown, void> {
   return useMutation({
     mutationFn: () =>
       httpClient.POST('/places/{place_id}/confirm', { params: { path: { place_id: placeId } } }),

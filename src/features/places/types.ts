@@ -12,3 +12,8 @@ export const placeCategories: readonly PlaceCategory[] = [
   'pharmacy',
   'hospital',
 ];
+
+/** Whether the place is on the map and so takes reviews, confirmations and other contributions. */
+export function isListedPlace({ status }: PlaceSummary): boolean {
+  return status === 'pending' || status === 'active';
+}

@@ -5,6 +5,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants';
+import { useWalkPinMarkers, type WalkPin, type WalkPinMarker } from '@/features/walkPins/queries';
+import { WalkPinButton } from '@/features/walkPins/WalkPinButton';
+import { WalkPinSheet } from '@/features/walkPins/WalkPinSheet';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { defaultCamera } from '@/services/device/map/mapView';
 import { getVisibleBounds, type Coordinate } from '@/utils/mercator';
@@ -52,9 +55,11 @@ function PlaceMap(): ReactElement {
   const { selectedPlace, sameSpotPlaces, selectPlace, clearSelection } = usePlaceSelection(
     viewport?.places,
   );
+  const walkPinMarkers = useWalkPinMarkers();
+  const [selectedWalkPin, setSelectedWalkPin] = useState<WalkPin>();
   const markers = useMemo(
-    () => createMarkers(viewport, selectedPlace, camera.zoom),
-    [viewport, selectedPlace, camera.zoom],
+    () => [...createMarkers(viewport, selectedPlace, camera.zoom), ...walkPinMarkers],
+    [viewport, selectedPlace, camera.zoom, walkPinMarkers],
   );
   const tapHandlers = useMapTaps({
     markers,
@@ -63,15 +68,17 @@ function PlaceMap(): ReactElement {
     onEmptyTap: handleEmptyTap,
   });
 
-  function handleMarkerTap(marker: ViewportMarker): void {
+  function handleMarkerTap(marker: ViewportMarker | WalkPinMarker): void {
+    if ('walkPin' in marker) return setSelectedWalkPin(marker.walkPin);
     if ('cluster' in marker) return expandCluster(marker.cluster);
     selectPlace(marker.place);
     // The popup covers most of the map's lower half.
     if (marker.lat < camera.lat) moveCamera({ lat: marker.lat });
   }
 
-  function handleEmptyTap(_coordinate: Coordinate): void {
-    clearSelection();
+  function handleEmptyTap({ lat, lon }: Coordinate): void {
+    if (selectedPlace) clearSelection();
+    else navigation.navigate('RegisterPlace', { lat, lon, category: filters.category[0] });
   }
 
   function expandCluster({ lat, lon, ...cluster }: Cluster): void {
@@ -123,7 +130,9 @@ function PlaceMap(): ReactElement {
           onLocate={(coordinate) =>
             moveCamera({ ...coordinate, zoom: Math.max(camera.zoom, NEARBY_ZOOM) })
           }
-        />
+        >
+          <WalkPinButton mapCenter={camera} onDropped={moveCamera} />
+        </MapControls>
         {selectedPlace && (
           <PlacePopup
             place={selectedPlace}
@@ -132,6 +141,9 @@ function PlaceMap(): ReactElement {
           />
         )}
       </View>
+      {selectedWalkPin && (
+        <WalkPinSheet pin={selectedWalkPin} onClose={() => setSelectedWalkPin(undefined)} />
+      )}
       <SameSpotSheet places={sameSpotPlaces} onSelect={openPlace} onClose={clearSelection} />
     </View>
   );

@@ -107,16 +107,14 @@ export function HoursEditor({ value, onChange }: HoursEditorProps): ReactElement
           onChange={(isUnknown) => changeDraft({ unknownDays: isUnknown ? unscheduledDays : [] })}
         />
       )}
-      <ChoiceField
+      <ChoiceField<'closed' | 'custom' | 'unknown' | null>
         label={t('places.hours.holiday')}
-        options={
-          [
-            { value: null, label: t('placeForm.hours.asUsual') },
-            { value: 'closed', label: t('places.hours.dayOff') },
-            { value: 'custom', label: t('placeForm.hours.differentHours') },
-            { value: 'unknown', label: t('placeForm.notSure') },
-          ] as const
-        }
+        options={[
+          { value: null, label: t('placeForm.hours.asUsual') },
+          { value: 'closed', label: t('places.hours.dayOff') },
+          { value: 'custom', label: t('placeForm.hours.differentHours') },
+          { value: 'unknown', label: t('placeForm.notSure') },
+        ]}
         value={hasCustomHolidayHours(holidayHours) ? 'custom' : holidayHours}
         onChange={(choice) =>
           changeDraft({ holidayHours: choice === 'custom' ? DEFAULT_DAY_HOURS : choice })

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ReviewActionButton } from '@/features/reviews/components/ReviewActionButton';
 import { VisitActionButton } from '@/features/visits/components/VisitActionButton';
 
 import { dialPhoneNumber, openDirections } from '../externalLinks';
@@ -26,6 +27,7 @@ export function PlaceActions({ place }: { place: PlaceDetail }): ReactElement {
         onPress={() => openDirections(place)}
       />
       <VisitActionButton place={place} />
+      <ReviewActionButton place={place} />
     </View>
   );
 }

@@ -4,6 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
+import { PhotoStrip } from '@/features/media/components/PhotoStrip';
+import { MedicinePriceSection } from '@/features/medicinePrices/components/MedicinePriceSection';
+import { OneLinerSection } from '@/features/oneLiners/components/OneLinerSection';
+import { PendingPlaceCard } from '@/features/placeReports/components/PendingPlaceCard';
+import { PlaceAccuracyCard } from '@/features/placeReports/components/PlaceAccuracyCard';
+import { ReviewSection } from '@/features/reviews/components/ReviewSection';
+import { invalidateRoutes } from '@/services/api/queryClient';
 
 import { ConditionChips } from '../components/ConditionChips';
 import { PlaceActions } from '../components/PlaceActions';
@@ -15,6 +22,15 @@ import { PlaceInformation } from '../components/PlaceInformation';
 import { PlaceLocationMap } from '../components/PlaceLocationMap';
 import { PlaceSource } from '../components/PlaceSource';
 import { usePlaceQuery } from '../queries';
+import { isListedPlace } from '../types';
+
+function refreshSections(): Promise<void> {
+  return invalidateRoutes(
+    '/places/{place_id}',
+    '/places/{place_id}/reviews',
+    '/places/{place_id}/oneliners',
+  );
+}
 
 export function PlaceDetailScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +38,7 @@ export function PlaceDetailScreen({ route }: StaticScreenProps<{ placeId: string
   return (
     <ScrollScreen
       headerRight={placeQuery.data && <PlaceHeaderActions place={placeQuery.data} />}
-      onRefresh={placeQuery.refetch}
+      onRefresh={refreshSections}
     >
       <QueryBoundary
         query={placeQuery}
@@ -33,10 +49,16 @@ export function PlaceDetailScreen({ route }: StaticScreenProps<{ placeId: string
           <>
             <PlaceHeading place={place} />
             <PlaceAdmissionCard place={place} />
+            <PendingPlaceCard place={place} />
             <ConditionChips place={place} />
             <PlaceActions place={place} />
             <PlaceInformation place={place} fetchedAt={new Date(placeQuery.dataUpdatedAt)} />
+            <PhotoStrip urls={place.photoUrls} thumbnailSize={120} />
+            <MedicinePriceSection place={place} />
+            <ReviewSection place={place} />
+            <OneLinerSection place={place} />
             <PlaceLocationMap place={place} />
+            {isListedPlace(place) && <PlaceAccuracyCard place={place} />}
             <PlaceSource place={place} />
           </>
         )}

@@ -59,7 +59,7 @@ export function ReviewForm({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const form = useForm({
+  const form = useForm<z.infer<typeof reviewSchema>>({
     resolver: zodResolver(reviewSchema),
     defaultValues: {
       rating: RATINGS.find((rating) => rating === review?.rating),
