@@ -10,7 +10,6 @@ export const reviews: Translation<typeof source> = {
   showAll: 'See all reviews',
   empty: 'No reviews yet',
   loadFailed: "Couldn't load the reviews",
-  visited: 'Visited',
   edited: 'edited',
   hidden: 'A moderator hid this review, so only you can see it',
   ownerReply: "Owner's reply",

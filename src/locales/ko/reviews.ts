@@ -7,7 +7,6 @@ export const reviews = {
   showAll: '후기 모두 보기',
   empty: '아직 후기가 없어요',
   loadFailed: '후기를 불러오지 못했어요',
-  visited: '방문',
   edited: '수정됨',
   hidden: '운영팀이 숨긴 후기라 나에게만 보여요',
   ownerReply: '사장님 답글',
