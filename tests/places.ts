@@ -57,6 +57,9 @@ export function buildPlaceDetail(overrides: Partial<PlaceDetail> = {}): PlaceDet
     isSaved: false,
     isCreator: false,
     isOwner: false,
+    ownReviewId: null,
+    ownConfirmedAt: null,
+    medicinePrices: [],
     ...overrides,
   };
 }

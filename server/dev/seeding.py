@@ -5,6 +5,7 @@ from sqlalchemy import text
 from dev.seeds.accounts import seed_accounts
 from dev.seeds.care import seed_care
 from dev.seeds.context import Seed, SeedContext
+from dev.seeds.contributions import seed_contributions
 from dev.seeds.feed import seed_feed
 from dev.seeds.imports import seed_real_data
 from dev.seeds.lost_reports import seed_lost_reports
@@ -20,6 +21,7 @@ SEEDS: list[Seed] = [
     seed_care,
     seed_feed,
     seed_lost_reports,
+    seed_contributions,
 ]
 
 # In a schema of its own, which the migrations do not compare.

@@ -6,12 +6,12 @@ from datetime import date, datetime, time, timedelta
 from dev.sample.demo_places import MARU_CAFE_ID, PARK_ID, RESTAURANT_ID
 from dev.seeds.accounts import CARER, GUARDIAN
 from dev.seeds.context import SeedContext
+from dev.seeds.photos import upload_sample_photo
 from sallang.care_log.models import EntryType, LogEntry
 from sallang.core.clock import SEOUL_TIME_ZONE, to_seoul_date
 from sallang.dogs.models import CareRole
 from sallang.dogs.schemas import DogCreation
 from sallang.dogs.service import add_member, create_dog
-from sallang.media.service import create_media
 from sallang.medications.models import Dose, IntervalUnit
 from sallang.medications.schemas import MedicationCreation
 from sallang.medications.service import create_medication
@@ -54,17 +54,6 @@ def list_past_times(context: SeedContext, time_of_day: str) -> list[datetime]:
     return [value for value in daily_times if value < context.current_time]
 
 
-def upload_dog_photo(context: SeedContext, file_name: str) -> str | None:
-    data_directory = context.settings.data_directory
-    if data_directory is None or not (path := data_directory / "photos" / file_name).is_file():
-        return None
-    with path.open("rb") as file:
-        media_directory = context.settings.media_directory
-        return create_media(
-            context.session, media_directory, GUARDIAN.id, file, context.current_time
-        )
-
-
 def seed_dogs(context: SeedContext) -> None:
     creations = [
         DogCreation(
@@ -74,7 +63,7 @@ def seed_dogs(context: SeedContext) -> None:
             weight_kg=8.4,
             size=DogSize.SMALL,
             birthday=date(2023, 4, 2),
-            photo_url=upload_dog_photo(context, "shiba_inu.jpg"),
+            photo_url=upload_sample_photo(context, GUARDIAN.id, "shiba_inu.jpg"),
         ),
         DogCreation(
             id=RUBY_ID,
@@ -83,7 +72,7 @@ def seed_dogs(context: SeedContext) -> None:
             weight_kg=27,
             size=DogSize.LARGE,
             birthday=date(2021, 9, 18),
-            photo_url=upload_dog_photo(context, "golden_retriever.jpg"),
+            photo_url=upload_sample_photo(context, GUARDIAN.id, "golden_retriever.jpg"),
         ),
     ]
     for index, creation in enumerate(creations):

@@ -11,4 +11,6 @@ def upload_sample_photo(context: SeedContext, uploader_id: uuid.UUID, file_name:
         return None
     with path.open("rb") as file:
         media_directory = context.settings.media_directory
-        return create_media(context.session, media_directory, uploader_id, file, context.current_time)
+        return create_media(
+            context.session, media_directory, uploader_id, file, context.current_time
+        )

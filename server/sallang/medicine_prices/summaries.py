@@ -31,7 +31,9 @@ def select_median(value: Any) -> ColumnElement[Any]:
 GROUP_COLUMNS = (MedicinePrice.place_id, MedicinePrice.medicine_key, MedicinePrice.weight_band)
 SUMMARY_VALUES = {
     **{column.key: column.expression for column in GROUP_COLUMNS},
-    "medicine": func.array_agg(aggregate_order_by(MedicinePrice.medicine, MedicinePrice.created_at))[1],
+    "medicine": func.array_agg(
+        aggregate_order_by(MedicinePrice.medicine, MedicinePrice.created_at)
+    )[1],
     "median_price": select_median(MedicinePrice.price_krw),
     "median_unit_price": select_median(
         cast(MedicinePrice.price_krw, Double) / MedicinePrice.quantity
