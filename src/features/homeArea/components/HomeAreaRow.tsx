@@ -15,7 +15,7 @@ export function HomeAreaRow(): ReactElement {
     <ListRow
       icon="home"
       title={t('homeArea.title')}
-      value={homeRegion ? formatRegionName(homeRegion) : t('homeArea.notSet')}
+      description={homeRegion ? formatRegionName(homeRegion) : t('homeArea.notSet')}
       onPress={() => navigation.navigate('HomeArea')}
     />
   );
