@@ -1,0 +1,35 @@
+import type { liveStatus as source } from '../ko/liveStatus';
+import type { Translation } from '../translation';
+
+export const liveStatus: Translation<typeof source> = {
+  start: 'Start live status',
+  stop: 'Stop live status',
+  started: "Today's log is on your lock screen",
+  activityDenied: 'Turn on Live Activities in Settings',
+  notificationDenied: 'Allow notifications to show the live status',
+  channelName: 'Live status',
+  title: "{{names}}'s day",
+  moreDogs: '{{name}} +{{count}}',
+  counters: { poop: 'Poop', pee: 'Pee', meal: 'Meal' },
+  age: 'As of {{time}}',
+  agePattern: 'MMM d, HH:mm',
+  widgetTitles: {
+    DailyLog: "Today's log",
+    HourlyWeather: 'Hourly weather',
+    WalkStatus: 'Walk status',
+    Medication: "Today's medication",
+  },
+  signedOut: 'Open Sallang to sign in',
+  noDog: 'Add your dog to see it here',
+  noData: 'Open Sallang to refresh',
+  noEntries: 'No entries yet',
+  noDoses: 'No medication today',
+  hotAsphalt: 'Hot asphalt',
+  moreDoses: '{{title}} · {{count}} more',
+  doses: {
+    given: 'Given',
+    upcoming: 'Due {{time}}',
+    overdue: 'Not given, due {{time}}',
+    duplicate: 'Given {{count}} times: check',
+  },
+};

@@ -1,0 +1,1 @@
+export { iosLiveStatus as nativeLiveStatus } from './iosLiveStatus';
