@@ -38,10 +38,15 @@ def register_live_status(
         "next_attempt_at": current_time,
         "expires_at": current_time + REGISTRATION_LIFETIME,
     }
+    changes = dict(columns)
+    if activity is None:
+        # Android registers again after each silent push. If it then reported other values than
+        # the server's, because of a queued entry, the two would wake each other without end.
+        del changes["shown_values"]
     session.execute(
         insert(LiveStatus)
         .values(credential_id=user.credential_id, **columns)
-        .on_conflict_do_update(index_elements=[LiveStatus.credential_id], set_=columns)
+        .on_conflict_do_update(index_elements=[LiveStatus.credential_id], set_=changes)
     )
 
 

@@ -108,6 +108,16 @@ def test_android_gets_a_silent_push(client, other_client, add_entry, context, se
     assert sender.refreshed_tokens == ["android-token"]
 
 
+def test_android_that_shows_other_values_is_not_woken_again(client, context, sender):
+    client.put("/me/push-token", json={"token": "android-token", "platform": "android"})
+    register_status(client, activity=None)
+    register_status(client, activity=None, shownValues=NO_ENTRIES | {"peeCount": 1})
+
+    push_live_statuses(context)
+
+    assert sender.refreshed_tokens == []
+
+
 def test_failed_push_is_retried_after_a_delay(client, add_entry, sender, clock, push_values):
     register_status(client)
     add_entry(client)

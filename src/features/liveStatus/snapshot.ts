@@ -72,7 +72,11 @@ export function buildSnapshot(data: StatusData, time: Date): Snapshot {
   return {
     time,
     widgets: {
-      DailyLog: buildWidget('DailyLog', log ? buildDailyLogSection(log, image.uri) : noLog, careAge),
+      DailyLog: buildWidget(
+        'DailyLog',
+        log ? buildDailyLogSection(log, image.uri) : noLog,
+        careAge,
+      ),
       HourlyWeather: buildWidget(
         'HourlyWeather',
         advice ? buildHourlySection(forecast, areaName) : noData,

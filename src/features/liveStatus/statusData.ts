@@ -46,3 +46,9 @@ export function selectDog(care: CareData, dogId: string | null): CareData {
 export function findPhotoUrl({ entries, dogs }: CareData): string | null {
   return [...entries, ...dogs].find(({ photoUrl }) => photoUrl)?.photoUrl ?? null;
 }
+
+/** Returns null for a forecast without advice, which must not replace a stored one. */
+export function toWeatherData(forecast: Forecast, updatedAt: number): WeatherData | null {
+  // The widgets do not draw the sources' rows, which are most of a forecast's size.
+  return forecast.walkAdvice && { updatedAt, forecast: { ...forecast, sources: [] } };
+}

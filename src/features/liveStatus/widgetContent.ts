@@ -7,11 +7,7 @@ import {
   formatWalkWindow,
 } from '@/features/weather/formatting';
 import { i18n } from '@/locales/i18n';
-import type {
-  HexColor,
-  WidgetBody,
-  WidgetIcon,
-} from '@/services/device/liveStatus/snapshot';
+import type { HexColor, WidgetBody, WidgetIcon } from '@/services/device/liveStatus/snapshot';
 
 import type { DailyLog } from './dailyLog';
 import { buildDoseRows } from './doseRows';

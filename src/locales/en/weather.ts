@@ -99,6 +99,7 @@ export const weather: Translation<typeof source> = {
   now: 'Now',
   tomorrow: 'Tmrw',
   defaultArea: 'Seoul',
+  currentLocation: 'Near you',
   compareLink: 'Compare 5 forecasts',
   errorTitle: "Couldn't load the weather",
   noForecast: 'No weather data right now',

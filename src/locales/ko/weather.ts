@@ -96,6 +96,7 @@ export const weather = {
   now: '지금',
   tomorrow: '내일',
   defaultArea: '서울',
+  currentLocation: '현재 위치',
   compareLink: '예보 5곳 비교',
   errorTitle: '날씨를 불러오지 못했어요',
   noForecast: '지금은 날씨 정보가 없어요',

@@ -1,3 +1,5 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import type { QueryState } from '@/components/common/QueryBoundary';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { api } from '@/services/api/client';
@@ -8,19 +10,25 @@ import { advanceForecast, countHourChanges, type Forecast } from '../forecast';
 const REFRESH_INTERVAL_MS = 10 * 60 * 1000;
 const PENDING_REFRESH_INTERVAL_MS = 2000;
 
-/** The forecast from the current hour on, also when it comes from the offline cache. */
-export function useForecast(coordinate: Coordinate): QueryState<Forecast> {
-  const currentTime = useCurrentTime();
-  const { data, dataUpdatedAt, error, fetchStatus, refetch } = api.useQuery(
+/** The forecast as it was fetched. The query waits while `coordinate` is null. */
+export function useForecastQuery(coordinate: Coordinate | null): UseQueryResult<Forecast, unknown> {
+  return api.useQuery(
     'get',
     '/forecast',
-    { params: { query: coordinate } },
+    { params: { query: coordinate ?? { lat: 0, lon: 0 } } },
     {
+      enabled: coordinate !== null,
       meta: { persistLimit: 2 },
       refetchInterval: ({ state }) =>
         state.data?.isPending && !state.error ? PENDING_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS,
     },
   );
+}
+
+/** The forecast from the current hour on, also when it comes from the offline cache. */
+export function useForecast(coordinate: Coordinate | null): QueryState<Forecast> {
+  const currentTime = useCurrentTime();
+  const { data, dataUpdatedAt, error, fetchStatus, refetch } = useForecastQuery(coordinate);
   const forecast = data && advanceForecast(data, countHourChanges(dataUpdatedAt, currentTime));
   const isAwaitingFirstSource = forecast?.isPending && !forecast.walkAdvice;
   return { data: isAwaitingFirstSource ? undefined : forecast, error, fetchStatus, refetch };

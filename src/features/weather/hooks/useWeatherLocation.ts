@@ -1,18 +1,20 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatRegionName } from '@/features/homeArea/regionNames';
 import { useUserLocation } from '@/features/map/hooks/useUserLocation';
-import { getLanguage } from '@/locales/i18n';
 import { useProfile } from '@/providers/ProfileProvider';
-import { api } from '@/services/api/client';
 import type { Coordinate } from '@/services/device/location';
 
-export type WeatherLocation = { coordinate: Coordinate; areaName: string | null };
+type WeatherLocation = {
+  /** Null while the device's position is being read. */
+  coordinate: Coordinate | null;
+  areaName: string | null;
+};
 
 const SEOUL: Coordinate = { lat: 37.57, lon: 126.98 };
 
-function isInKorea(coordinate: Coordinate | null): coordinate is Coordinate {
-  if (!coordinate) return false;
-  const { lat, lon } = coordinate;
+function isInKorea({ lat, lon }: Coordinate): boolean {
   return lat >= 33 && lat <= 38.7 && lon >= 124.5 && lon <= 132;
 }
 
@@ -24,20 +26,16 @@ function roundCoordinate({ lat, lon }: Coordinate): Coordinate {
 /** The user's neighbourhood, else the device's position, else Seoul. */
 export function useWeatherLocation(): WeatherLocation {
   const { t } = useTranslation();
-  const { homeArea } = useProfile();
-  const { coordinate: deviceCoordinate } = useUserLocation();
-  const ownCoordinate = [homeArea, deviceCoordinate && roundCoordinate(deviceCoordinate)].find(
-    isInKorea,
-  );
-  const coordinate = ownCoordinate ?? SEOUL;
-  const { data: region } = api.useQuery(
-    'get',
-    '/regions/reverse',
-    { params: { query: coordinate } },
-    { enabled: ownCoordinate !== undefined, staleTime: Infinity },
-  );
+  const { homeArea, homeRegion } = useProfile();
+  const { coordinate, isLoading } = useUserLocation();
+  const position = useMemo(() => coordinate && roundCoordinate(coordinate), [coordinate]);
 
-  if (!ownCoordinate) return { coordinate, areaName: t('weather.defaultArea') };
-  const areaName = getLanguage() === 'ko' ? region?.region3 : region?.region3En || region?.region3;
-  return { coordinate, areaName: areaName ?? null };
+  if (homeArea && isInKorea(homeArea)) {
+    return { coordinate: homeArea, areaName: homeRegion && formatRegionName(homeRegion) };
+  }
+  if (isLoading) return { coordinate: null, areaName: null };
+  if (position && isInKorea(position)) {
+    return { coordinate: position, areaName: t('weather.currentLocation') };
+  }
+  return { coordinate: SEOUL, areaName: t('weather.defaultArea') };
 }

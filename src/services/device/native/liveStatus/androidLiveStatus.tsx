@@ -38,7 +38,10 @@ export const androidLiveStatus: LiveStatusService = {
   async publishTimeline([snapshot]) {
     await Promise.all(
       Object.entries(snapshot?.widgets ?? {}).map(([widgetName, content]) =>
-        requestWidgetUpdate({ widgetName, renderWidget: () => <AndroidWidget content={content} /> }),
+        requestWidgetUpdate({
+          widgetName,
+          renderWidget: () => <AndroidWidget content={content} />,
+        }),
       ),
     );
   },

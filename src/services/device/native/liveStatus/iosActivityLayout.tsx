@@ -82,7 +82,12 @@ export function renderLiveActivity(
           ]}
         >
           {renderText(counter.label, 12, palette.secondary)}
-          {renderText(String(environment.isStale ? 0 : values[counter.key]), 15, palette.text, true)}
+          {renderText(
+            String(environment.isStale ? 0 : values[counter.key]),
+            15,
+            palette.text,
+            true,
+          )}
         </HStack>
       ))}
     </HStack>

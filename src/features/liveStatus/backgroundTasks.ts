@@ -1,0 +1,50 @@
+import { refreshCareData } from '@/features/careLog/careSnapshot';
+import { syncReminders } from '@/features/medications/reminders';
+import { getResponseData, httpClient } from '@/services/api/client';
+import type { DeviceServices } from '@/services/device/deviceServices';
+import { restoreAppState } from '@/services/restoreAppState';
+import { getSession, subscribeToSession } from '@/services/session/sessionStore';
+
+import { toWeatherData, type WeatherData } from './statusData';
+import { loadState } from './storedState';
+import { logRedrawFailure, redraw } from './sync';
+
+async function fetchWeather(): Promise<WeatherData | null> {
+  const { coordinate } = await loadState();
+  if (!coordinate) return null;
+  const request = httpClient.GET('/forecast', { params: { query: coordinate } });
+  return toWeatherData(await getResponseData(request), Date.now());
+}
+
+/** Whatever cannot be fetched is drawn from storage, with its age. */
+async function fetchAndRedraw(services: DeviceServices): Promise<void> {
+  if (!(await restoreAppState(services.secureStorage))) return redraw(services);
+  const [weatherResult] = await Promise.allSettled([
+    fetchWeather(),
+    refreshCareData(services.photos).then(() => syncReminders(services.notifications)),
+  ]);
+  const weather = weatherResult.status === 'fulfilled' ? weatherResult.value : null;
+  await redraw(services, weather ? { weather } : undefined);
+}
+
+/** Keeps the widgets current without the screens. An entry point calls it as the bundle loads. */
+export function registerWidgetTasks(services: DeviceServices): void {
+  // Android starts one task for each widget at the same moment.
+  let runningRefresh: Promise<void> | undefined;
+  services.liveStatus.registerBackgroundTasks({
+    async redraw() {
+      await restoreAppState(services.secureStorage);
+      await redraw(services);
+    },
+    refresh() {
+      runningRefresh ??= fetchAndRedraw(services).finally(() => (runningRefresh = undefined));
+      return runningRefresh;
+    },
+  });
+
+  function clearIfSignedOut(): void {
+    if (!getSession()) redraw(services).catch(logRedrawFailure);
+  }
+  subscribeToSession(clearIfSignedOut);
+  restoreAppState(services.secureStorage).then(clearIfSignedOut, logRedrawFailure);
+}

@@ -1,0 +1,69 @@
+import debounce from 'lodash/debounce';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import { refreshCareData, subscribeToCareData } from '@/features/careLog/careSnapshot';
+import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
+import { useForecastQuery } from '@/features/weather/hooks/useForecast';
+import { useWeatherLocation } from '@/features/weather/hooks/useWeatherLocation';
+import { useDeviceServices } from '@/providers/DeviceServicesProvider';
+
+import { toWeatherData } from '../statusData';
+import { logRedrawFailure, redraw } from '../sync';
+
+const REDRAW_DELAY_MS = 500;
+
+/** Stores the Log's dog and the forecast for the widgets, and redraws when either changes. */
+function useSelectionSync(): void {
+  const services = useDeviceServices();
+  const { language } = useTranslation().i18n;
+  const { dogs, logDogs } = useDogSelection();
+  const dogId = logDogs.length < dogs.length ? (logDogs[0]?.id ?? null) : null;
+  const { coordinate, areaName } = useWeatherLocation();
+  const { data: forecast, dataUpdatedAt } = useForecastQuery(coordinate);
+
+  useEffect(() => {
+    const weather = forecast && toWeatherData(forecast, dataUpdatedAt);
+    redraw(services, {
+      dogId,
+      ...(coordinate && { coordinate }),
+      // The name changes only with the forecast that it labels.
+      ...(weather && { weather, areaName }),
+    }).catch(logRedrawFailure);
+  }, [services, language, dogId, coordinate, areaName, forecast, dataUpdatedAt]);
+}
+
+function useCareSync(): void {
+  const services = useDeviceServices();
+
+  useEffect(() => {
+    const scheduleRedraw = debounce(
+      () => void redraw(services).catch(logRedrawFailure),
+      REDRAW_DELAY_MS,
+    );
+    function refresh(): void {
+      scheduleRedraw();
+      // Offline, the stored data stays. A success reports itself through the subscription.
+      void Promise.allSettled([refreshCareData(services.photos)]);
+    }
+    const unsubscribeFromCare = subscribeToCareData(scheduleRedraw);
+    const unsubscribeFromToken = services.liveStatus.subscribeToActivityToken(scheduleRedraw);
+    const appStateSubscription = AppState.addEventListener('change', (state) =>
+      state === 'active' ? refresh() : scheduleRedraw.flush(),
+    );
+    refresh();
+    return () => {
+      unsubscribeFromCare();
+      unsubscribeFromToken();
+      appStateSubscription.remove();
+      scheduleRedraw.cancel();
+    };
+  }, [services]);
+}
+
+/** Keeps the widgets and the live status current while the app is open. */
+export function useWidgetSync(): void {
+  useSelectionSync();
+  useCareSync();
+}
