@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { createWidgetPlugins } from './app.widgets';
+
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.sallang';
 
 const config: ExpoConfig = {
@@ -20,6 +22,12 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFF8DE' },
+    // Expo's template and libraries add these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
   },
   plugins: [
     [
@@ -38,7 +46,14 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#4462D0' }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: '#4462D0',
+        enableBackgroundRemoteNotifications: true,
+      },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     [
       'expo-image-picker',
@@ -49,6 +64,7 @@ const config: ExpoConfig = {
       },
     ],
     '@react-native-community/datetimepicker',
+    ...createWidgetPlugins(APPLICATION_ID),
   ],
 };
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { registerWidgetTasks } from '@/features/liveStatus/backgroundTasks';
 import type { DeviceServices } from '@/services/device/deviceServices';
 
 import { DemoLogins } from './DemoLogins';
@@ -24,4 +25,5 @@ function DevApp(): ReactElement {
   );
 }
 
+registerWidgetTasks(services);
 registerRootComponent(DevApp);

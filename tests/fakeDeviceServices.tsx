@@ -6,6 +6,7 @@ import type { LocationService } from '@/services/device/location';
 import type { PermissionStatus } from '@/services/device/permissions';
 import type { SecureStorage } from '@/services/device/secureStorage';
 
+import { createFakeLiveStatus } from './fakeLiveStatus';
 import { FakeMapView } from './FakeMapView';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakePhotos } from './fakePhotos';
@@ -34,6 +35,7 @@ export function createFakeDeviceServices(): DeviceServices {
     connectivity: { subscribe: () => () => {} },
     // Pick a value with fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date).
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
+    liveStatus: createFakeLiveStatus(),
     location: createFakeLocation(),
     MapView: FakeMapView,
     notifications: createFakeNotifications(),

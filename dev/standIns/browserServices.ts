@@ -2,6 +2,7 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 
 import { browserConnectivity } from './browserConnectivity';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserLiveStatus } from './browserLiveStatus';
 import { browserLocation } from './browserLocation';
 import { browserNotifications } from './browserNotifications';
 import { browserPhotos } from './browserPhotos';
@@ -13,6 +14,7 @@ import { LeafletMapView } from './LeafletMapView';
 export const browserServices: DeviceServices = {
   connectivity: browserConnectivity,
   DateTimePicker: BrowserDateTimePicker,
+  liveStatus: browserLiveStatus,
   location: browserLocation,
   MapView: LeafletMapView,
   notifications: browserNotifications,

@@ -1,4 +1,5 @@
 import { useLanguageSync } from '@/features/account/hooks/useLanguageSync';
+import { useWidgetSync } from '@/features/liveStatus/hooks/useWidgetSync';
 import { useQueueReplay } from '@/features/careQueue/useCareQueue';
 import { useMedicationReminders } from '@/features/medications/hooks/useMedicationReminders';
 import { usePushNotifications } from '@/features/notifications/hooks/usePushNotifications';
@@ -9,5 +10,6 @@ export function SignedInEffects(): null {
   usePushNotifications();
   useQueueReplay();
   useMedicationReminders();
+  useWidgetSync();
   return null;
 }

@@ -7,6 +7,7 @@ export { dogs } from './dogs';
 export { feed } from './feed';
 export { homeArea } from './homeArea';
 export { legal } from './legal';
+export { liveStatus } from './liveStatus';
 export { lostDogs } from './lostDogs';
 export { map } from './map';
 export { media } from './media';

@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { ConnectivityService } from './connectivity';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { LiveStatusService } from './liveStatus/liveStatusService';
 import type { LocationService } from './location';
 import type { MapViewProps } from './map/mapView';
 import type { NotificationService } from './notifications';
@@ -13,6 +14,7 @@ import type { SharingService } from './sharing';
 export type DeviceServices = {
   connectivity: ConnectivityService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  liveStatus: LiveStatusService;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;
   notifications: NotificationService;

@@ -7,8 +7,10 @@ import { ScrollScreen } from '@/components/layout';
 import { NoDogsMessage } from '@/features/dogs/components/NoDogsMessage';
 import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { useDogsQuery } from '@/features/dogs/queries';
+import { LiveStatusButton } from '@/features/liveStatus/components/LiveStatusButton';
 import { DoseConflicts } from '@/features/medications/components/DoseConflicts';
 import { MedicationCard } from '@/features/medications/components/MedicationCard';
+import { WalkAdviceCard } from '@/features/weather/components/WalkAdviceCard';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { queryClient } from '@/services/api/queryClient';
 import { getSeoulDay } from '@/utils/seoulTime';
@@ -51,16 +53,21 @@ export function LogScreen(): ReactElement {
       <QueryBoundary query={dogsQuery} skeleton={<LogSkeleton />} errorTitle={t('dogs.loadFailed')}>
         {() =>
           dogs.length === 0 ? (
-            <NoDogsMessage />
+            <>
+              <NoDogsMessage />
+              <WalkAdviceCard />
+            </>
           ) : (
             <>
               {!isToday && <PastDayBar {...dayProps} />}
               <Counters view={view} dogs={dogs} day={day} isToday={isToday} />
               <EntryShortcuts dogs={dogs} day={day} />
               <DoseConflicts />
+              {isToday && <WalkAdviceCard />}
               <MedicationCard dogs={dogs} day={day} isToday={isToday} />
               <SectionHeader
                 title={t(isToday ? 'careLog.timeline.today' : 'careLog.timeline.past')}
+                trailing={isToday && <LiveStatusButton />}
               />
               <Timeline entries={view.entries} dogs={dogs} logQuery={logQuery} isToday={isToday} />
             </>

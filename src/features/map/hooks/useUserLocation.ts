@@ -8,6 +8,8 @@ type UserLocation = {
   /** Undefined until the permission has been read. */
   permission: PermissionStatus | undefined;
   isDenied: boolean;
+  /** True until the first position, or its absence, is known. */
+  isLoading: boolean;
   coordinate: Coordinate | null;
   /** Asks for permission if needed, and resolves to a fresh position or null. */
   requestCoordinate: () => Promise<Coordinate | null>;
@@ -45,6 +47,7 @@ export function useUserLocation(): UserLocation {
   return {
     permission,
     isDenied: permission === 'denied',
+    isLoading: permission === undefined || coordinateQuery.isLoading,
     coordinate: (isGranted && coordinateQuery.data) || null,
     requestCoordinate,
   };

@@ -1,9 +1,9 @@
-import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { MAX_REMINDER_COUNT, type NotificationService, type Reminder } from '../notifications';
 import type { PermissionStatus } from '../permissions';
+import { getApnsEnvironment } from './apnsEnvironment';
 
 /** `status` is not used: Android 13 reports it as denied before the user has been asked. */
 function toPermissionStatus({
@@ -43,8 +43,9 @@ export const nativeNotifications: NotificationService = {
   async configure(channelNames) {
     Notifications.setNotificationHandler({
       handleNotification: async ({ request }) => {
-        // The live status and silent pushes have no path, and must not interrupt.
-        const isAlert = typeof request.content.data?.path === 'string';
+        // Silent pushes have no path. The live status has one, and must not interrupt either.
+        const { path, isSilent } = request.content.data ?? {};
+        const isAlert = typeof path === 'string' && !isSilent;
         return {
           shouldShowBanner: isAlert,
           shouldShowList: true,
@@ -63,13 +64,14 @@ export const nativeNotifications: NotificationService = {
   async getPushToken() {
     const { data: token } = await Notifications.getDevicePushTokenAsync();
     if (Platform.OS === 'android') return { token, platform: 'android' };
-    // An App Store build has no provisioning profile, and reports null.
-    const isSandbox = (await getIosPushNotificationServiceEnvironmentAsync()) === 'development';
-    return { token, platform: 'ios', environment: isSandbox ? 'sandbox' : 'production' };
+    return { token, platform: 'ios', environment: await getApnsEnvironment() };
   },
 
   subscribeToArrivals(listener) {
-    const subscription = Notifications.addNotificationReceivedListener(() => listener());
+    // The live status is posted after each fetch, so reporting it would cause another fetch.
+    const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
+      if (!request.content.data?.isSilent) listener();
+    });
     return () => subscription.remove();
   },
 

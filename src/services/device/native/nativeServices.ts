@@ -1,6 +1,7 @@
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { DeviceServices } from '../deviceServices';
+import { nativeLiveStatus } from './liveStatus/nativeLiveStatus';
 import { NativeMapView } from '../map/NativeMapView';
 import { nativeConnectivity } from './nativeConnectivity';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -13,6 +14,7 @@ import { nativeSharing } from './nativeSharing';
 export const nativeServices: DeviceServices = {
   connectivity: nativeConnectivity,
   DateTimePicker: NativeDateTimePicker,
+  liveStatus: nativeLiveStatus,
   location: nativeLocation,
   MapView: NativeMapView,
   notifications: nativeNotifications,
