@@ -1,8 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
 
-import { createWidgetPlugins } from './app.widgets';
+import widgets from './src/services/device/liveStatus/widgetDefinitions.json';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.sallang';
+// Android's shortest update period.
+const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
+const WIDGET_ICON_FONT_PATH =
+  './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
 
 const config: ExpoConfig = {
   name: 'Sallang',
@@ -64,7 +68,38 @@ const config: ExpoConfig = {
       },
     ],
     '@react-native-community/datetimepicker',
-    ...createWidgetPlugins(APPLICATION_ID),
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        enablePushNotifications: true,
+        widgets: widgets.map(({ name, label, description, isWide }) => ({
+          name,
+          displayName: label,
+          description,
+          ios: { supportedFamilies: [isWide ? 'systemMedium' : 'systemSmall'] },
+        })),
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: [WIDGET_ICON_FONT_PATH],
+        widgets: widgets.map(({ name, label, description, isWide }) => ({
+          name,
+          label,
+          description,
+          minWidth: isWide ? '250dp' : '110dp',
+          minHeight: '110dp',
+          targetCellWidth: isWide ? 4 : 2,
+          targetCellHeight: 2,
+          resizeMode: 'horizontal|vertical',
+          updatePeriodMillis: WIDGET_UPDATE_PERIOD_MS,
+        })),
+      },
+    ],
+    'expo-background-task',
   ],
 };
 

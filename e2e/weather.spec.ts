@@ -63,7 +63,7 @@ test('the live status counts an entry made offline', async ({ page, user }) => {
   await expect.poll(() => readDrawing(page, 'dev.liveStatus')).toContain('34° · observed 12:00');
   await setOffline(page);
 
-  await page.getByRole('button', { name: /^Add.*pee/i }).click();
+  await page.getByRole('button', { name: /^Log pee/i }).click();
 
   await expect.poll(() => readDrawing(page, 'dev.liveStatus')).toContain('Pee 1');
 });

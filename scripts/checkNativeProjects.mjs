@@ -6,13 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 const WIDGET_DEFINITIONS_PATH = 'src/services/device/liveStatus/widgetDefinitions.json';
-const COPIED_PATHS = [
-  'package.json',
-  'app.config.ts',
-  'app.widgets.js',
-  'assets',
-  WIDGET_DEFINITIONS_PATH,
-];
+const COPIED_PATHS = ['package.json', 'app.config.ts', 'assets', WIDGET_DEFINITIONS_PATH];
 const APPLICATION_ID = 'app.sallang.check';
 
 const EXPECTED_IOS_PERMISSIONS = [
