@@ -16,7 +16,7 @@ CATEGORIES_BY_WORD = {
 
 # True of every place on a dog map, as in "애견 동반 카페" or "dog-friendly cafe".
 GENERIC_WORDS = {
-    *("애견", "강아지", "반려견", "반려동물", "동반", "애견동반", "반려견동반", "근처"),
+    *("애견", "강아지", "반려견", "동물", "반려동물", "동반", "애견동반", "반려견동반", "근처"),
     *("dog", "dogs", "pet", "friendly", "dogfriendly", "petfriendly", "near"),
 }
 

@@ -13,16 +13,21 @@ from sallang.places.schemas import PlaceSummary
 from sallang.places.summaries import build_summary
 from sallang.regions.stations import find_stations_by_name
 from sallang.search import tsquery
-from sallang.search.category_words import CATEGORIES_BY_WORD, split_category_word
+from sallang.search.category_words import CATEGORIES_BY_WORD, GENERIC_WORDS, split_category_word
 from sallang.search.document import Field
-from sallang.search.statements import SELECT_NEAREST_BY_CATEGORY, SELECT_RANKED_PLACES
-from sallang.search.text import split_tokens
+from sallang.search.statements import (
+    MAX_RESULTS,
+    SELECT_NEAREST_BY_CATEGORY,
+    SELECT_RANKED_PLACES,
+    SELECT_SURROUNDING_MATCHES,
+)
+from sallang.search.text import is_initial, split_tokens
 
 SEOUL_CITY_HALL = Coordinate(lat=37.5665, lon=126.9780)
 
-# The size of a typo query grows with the square of both.
+# The size of a typo query grows with the square of these two.
 MAX_WORDS_FOR_TYPO = 6
-MAX_LENGTH_FOR_TYPO = 30
+MAX_WORD_LENGTH_FOR_TYPO = 16
 
 Rows = Sequence[Sequence[Any]]
 
@@ -60,16 +65,32 @@ def _select_ranked_rows(
     return session.connection().execute(SELECT_RANKED_PLACES, parameters).all()
 
 
+def _is_unspecific(word: str) -> bool:
+    """The first keystrokes can match most of the country, which is too much to rank."""
+    return len(word) == 1 or (len(word) == 2 and is_initial(word[0])) or word in GENERIC_WORDS
+
+
+def _can_forgive_typo(words: list[str]) -> bool:
+    longest_length = max(map(len, words))
+    return len(words) <= MAX_WORDS_FOR_TYPO and 1 < longest_length <= MAX_WORD_LENGTH_FOR_TYPO
+
+
 def _select_rows(session: Session, tokens: list[str], origin: Coordinate) -> Rows:
     words = [word for token in tokens for word in split_category_word(token)]
     if len(words) == 1 and words[0] in CATEGORIES_BY_WORD:
         statement = SELECT_NEAREST_BY_CATEGORY[CATEGORIES_BY_WORD[words[0]]]
         return session.connection().execute(statement, get_origin_parameters(origin)).all()
 
-    origin = _resolve_origin(session, words, origin)
     query = tsquery.build_exact_query(words)
+    if len(words) == 1 and _is_unspecific(words[0]):
+        parameters = get_origin_parameters(origin) | {"query": query}
+        rows: Rows = session.connection().execute(SELECT_SURROUNDING_MATCHES, parameters).all()
+        if len(rows) == MAX_RESULTS:
+            return rows
+
+    origin = _resolve_origin(session, words, origin)
     rows = _select_ranked_rows(session, query, words, tokens, tsquery.build_name_query, origin)
-    if rows or len(words) > MAX_WORDS_FOR_TYPO or sum(map(len, words)) > MAX_LENGTH_FOR_TYPO:
+    if rows or not _can_forgive_typo(words):
         return rows
     query = tsquery.build_typo_query(words)
     return _select_ranked_rows(session, query, words, words, tsquery.build_typo_name_query, origin)

@@ -19,13 +19,13 @@ from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 from sallang.core.geography import to_geography
 from sallang.core.sql_parameters import bind_opaque_parameter, inline_integer
 from sallang.places.distance import SQUARED_DISTANCE
-from sallang.places.enums import Category
 from sallang.places.models import IS_LISTED, IS_LISTED_BY_CATEGORY, Place
 from sallang.places.summaries import SUMMARY_COLUMNS
 from sallang.regions.models import DISTRICT_CODE_LENGTH
 from sallang.search.document import build_match_condition
 
 MAX_RESULTS = 10
+SURROUNDING_PLACE_COUNT = 400
 _limit = inline_integer(MAX_RESULTS)
 
 
@@ -113,16 +113,25 @@ _origin = select(
 _distance = Place.location.op("<->", return_type=Double)(_origin).label("distance")
 
 
-def _build_nearest_statement(category: Category) -> Select[*tuple[Any, ...]]:
+def _limit_to_nearest(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
     # The index cannot order by distance and id together, so the outer query breaks ties.
-    nearest = (
-        select(*SUMMARY_COLUMNS, _distance)
-        .where(IS_LISTED_BY_CATEGORY[category])
-        .order_by(_distance)
-        .fetch(_limit, with_ties=True)
-        .subquery("nearest")
-    )
+    nearest = statement.order_by("distance").fetch(_limit, with_ties=True).subquery("nearest")
     return select(nearest).order_by(*nearest.c["distance", "id"]).limit(_limit)
 
 
-SELECT_NEAREST_BY_CATEGORY = {category: _build_nearest_statement(category) for category in Category}
+_select_with_distance = select(*SUMMARY_COLUMNS, _distance)
+SELECT_NEAREST_BY_CATEGORY = {
+    category: _limit_to_nearest(_select_with_distance.where(condition))
+    for category, condition in IS_LISTED_BY_CATEGORY.items()
+}
+
+_surroundings = (
+    _select_with_distance.add_columns(_match_parameter("query").label("is_match"))
+    .where(IS_LISTED)
+    .order_by(_distance)
+    .fetch(inline_integer(SURROUNDING_PLACE_COUNT), with_ties=True)
+    .subquery("surroundings")
+)
+SELECT_SURROUNDING_MATCHES = _limit_to_nearest(
+    select(_surroundings).where(_surroundings.c.is_match)
+)

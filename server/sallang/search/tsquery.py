@@ -77,7 +77,13 @@ def _list_typo_patterns(word: str) -> list[str]:
 
 
 def build_typo_name_query(word: str) -> str:
-    return join_any(build_name_query(pattern) for pattern in _list_typo_patterns(word))
+    query = join_any(build_name_query(pattern) for pattern in _list_typo_patterns(word))
+    if len(word) < MIN_LENGTH_FOR_ANY_EDIT:
+        return query
+    # One error leaves one half intact. Testing the halves first rejects most names cheaply.
+    middle = len(word) // 2
+    halves = join_any([build_name_query(word[:middle]), build_name_query(word[middle + 1 :])])
+    return join_all([halves, query])
 
 
 def _build_missing_space_queries(word: str) -> list[str]:
@@ -93,8 +99,6 @@ def build_typo_query(words: list[str]) -> str:
     alternatives = []
     for index, word in enumerate(required_words):
         other_words = required_words[:index] + required_words[index + 1 :]
-        if len(word) < MIN_WORD_LENGTH and not other_words:
-            return build_word_query(word)
         corrected_word = join_any(
             [build_typo_name_query(word), *_build_missing_space_queries(word)]
         )

@@ -138,7 +138,7 @@ def test_province_narrows_a_same_named_region(client):
 
 
 @pytest.mark.usefixtures("jung_gu_cafes")
-@pytest.mark.parametrize("query", ["마루", "카페"])
+@pytest.mark.parametrize("query", ["마루", "카페", "ㅁ"])
 def test_ten_equal_matches_are_ordered_by_id(client, query):
     ids = [place["id"] for place in search_places(client, query)]
 
@@ -200,6 +200,15 @@ def test_distance_orders_equal_matches(client, session, query):
     create_place(session, BUSAN_JUNG_GU, name="꼬리별 남포역점")
 
     assert search_names(client, query, BUSAN_JUNG_GU) == ["꼬리별 남포역점", "꼬리별 본점"]
+
+
+@pytest.mark.usefixtures("jung_gu_cafes")
+def test_first_keystroke_lists_the_nearest_matches(client, session):
+    create_place(session, BUSAN_JUNG_GU, name="한낮")
+
+    labels = search_labels(client, "ㅁ", BUSAN_JUNG_GU)
+
+    assert labels[:3] == ["부산 중구 남포동", "대구 중구 삼덕동", "서울 성동구 성수동1가"]
 
 
 def test_district_level_place_is_searchable(client, session):
