@@ -12,6 +12,7 @@ test('a neighbour comments on a new trade, and its author sees the comment', asy
   await neighbor.api.PATCH('/me', { body: { homeArea: HOME_AREA } });
   const title = `Carrier from ${user.nickname}`;
 
+  await page.addInitScript(() => localStorage.setItem('dev.notificationPermission', 'granted'));
   await openApp(page, user, '/feed');
   await page.getByRole('button', { name: 'New post' }).click();
   await page.getByRole('radio', { name: 'Trade' }).last().click();

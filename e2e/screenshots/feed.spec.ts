@@ -30,18 +30,21 @@ test('feed', async ({ page, t, capture }) => {
 
 test('feed without a neighbourhood', async ({ page, user, capture }) => {
   await openApp(page, user, '/feed');
+  await page.getByText('소형견 이동가방').waitFor();
   await capture('feed-no-home-area');
 });
 
-test('feed while loading', async ({ page, capture }) => {
+test('feed while loading', async ({ page, t, capture }) => {
   await stallRequests(page, '/posts');
   await openApp(page, await getDemoUser('guardian'), '/feed');
+  await page.getByRole('button', { name: t('feed.write') }).waitFor();
   await capture('feed-loading');
 });
 
-test('empty feed', async ({ page, capture }) => {
+test('empty feed', async ({ page, t, capture }) => {
   await stubResponses(page, '/posts', { items: [], nextCursor: null });
   await openApp(page, await getDemoUser('guardian'), '/feed');
+  await page.getByText(t('feed.empty')).waitFor();
   await capture('feed-empty');
 });
 
@@ -57,15 +60,16 @@ test('post', async ({ page, t, capture }) => {
   await page.getByText('소형견 이동가방').click();
   await capture('post');
 
-  await page.getByRole('button', { name: t('moderation.menuTitles.post') }).click();
+  await page.getByRole('button', { name: t('moderation.menuTitles.post'), exact: true }).click();
   await capture('post-menu');
 
   await page.getByRole('button', { name: t('moderation.flag'), exact: true }).click();
   await capture('post-flag-reasons');
 });
 
-test('removed post', async ({ page, user, capture }) => {
+test('removed post', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/posts/00000000-0000-4000-8000-000000000000');
+  await page.getByText(t('feed.postRemoved')).waitFor();
   await capture('post-removed');
 });
 
@@ -81,16 +85,19 @@ test('post editor', async ({ page, t, capture }) => {
 
 test('my posts', async ({ page, capture }) => {
   await openApp(page, await getDemoUser('guardian'), '/my-posts');
+  await page.getByText('작아진 겨울 패딩').waitFor();
   await capture('my-posts');
 });
 
-test('blocked users', async ({ page, user, capture }) => {
+test('blocked users', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/blocked-users');
+  await page.getByText(t('moderation.noBlockedUsers')).waitFor();
   await capture('blocked-users-empty');
 
   const blockedUser = await getDemoUser('neighbor');
   await user.api.PUT('/me/blocks/{user_id}', { params: { path: { user_id: blockedUser.id } } });
   await page.evaluate(() => localStorage.clear());
   await openApp(page, user, '/blocked-users');
+  await page.getByText(blockedUser.nickname).waitFor();
   await capture('blocked-users');
 });

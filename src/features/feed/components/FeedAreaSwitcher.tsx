@@ -85,6 +85,12 @@ export function FeedAreaSwitcher({ area, onChange }: FeedAreaSwitcherProps): Rea
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: spacing.xs },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: spacing.xs,
+    paddingRight: spacing.sm,
+  },
   name: { flexShrink: 1 },
 });
