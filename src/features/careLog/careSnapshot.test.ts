@@ -1,0 +1,76 @@
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+
+import { getSessionQueue } from '@/features/careQueue/sessionQueue';
+import { persistOptions } from '@/services/api/persistOptions';
+import { queryClient } from '@/services/api/queryClient';
+import { endSession, startSession } from '@/services/session/sessionStore';
+import {
+  buildDog,
+  buildEntry,
+  buildMedication,
+  setSeoulTime,
+  stubDogs,
+  stubLog,
+  stubMedications,
+} from '@tests/careFixtures';
+import { fakeApi } from '@tests/fakeApi';
+import { createFakePhotos } from '@tests/fakePhotos';
+
+import { readCareSnapshot, refreshCareData } from './careSnapshot';
+import { buildLogView, summarizeCounter } from './logView';
+
+const photos = createFakePhotos();
+
+beforeEach(async () => {
+  setSeoulTime('23:00');
+  stubDogs([buildDog()]);
+  stubMedications([buildMedication()]);
+  stubLog([buildEntry({ id: 'breakfast', type: 'meal' })]);
+  await startSession({ token: 'token', userId: 'user' });
+  await refreshCareData(photos);
+});
+afterEach(() => jest.useRealTimers());
+
+test('counts stored and queued entries', async () => {
+  const entry = buildEntry({ id: 'dinner', type: 'meal' });
+  await getSessionQueue()!.enqueue({ kind: 'createEntry', entry }, photos);
+
+  expect((await readCareSnapshot(new Date()))?.counts).toEqual({ poop: 0, pee: 0, meal: 2 });
+});
+
+test('counts the entries of every page', async () => {
+  fakeApi.on('get', '/log', ({ query }) => ({
+    items: [buildEntry({ id: query.cursor ?? 'first' })],
+    nextCursor: query.cursor ? null : 'second',
+    previousEntries: [],
+  }));
+
+  await refreshCareData(photos);
+
+  expect((await readCareSnapshot(new Date()))?.counts.pee).toBe(2);
+});
+
+test('starts from zero after midnight', async () => {
+  const snapshot = await readCareSnapshot(new Date('2027-01-14T00:05:00+09:00'));
+
+  expect(snapshot?.counts.meal).toBe(0);
+});
+
+test("takes the time since the last meal from yesterday's cache after midnight", () => {
+  const view = buildLogView('2027-01-14', undefined, [], [buildDog()]);
+
+  expect(summarizeCounter(view, 'meal').lastAt).toBe(buildEntry().at);
+});
+
+test('restores the persisted cache in a headless task', async () => {
+  await persistQueryClientSave({ queryClient, ...persistOptions });
+  queryClient.clear();
+
+  expect((await readCareSnapshot(new Date()))?.slots).toHaveLength(1);
+});
+
+test('is null after sign-out', async () => {
+  await endSession();
+
+  expect(await readCareSnapshot(new Date())).toBeNull();
+});

@@ -1,0 +1,33 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { buildDog } from '@tests/careFixtures';
+import { fakeApi } from '@tests/fakeApi';
+import { renderComponent } from '@tests/renderScreen';
+
+import { FirstDogStep } from './FirstDogStep';
+
+async function renderStep(): Promise<jest.Mock> {
+  const onComplete = jest.fn();
+  await renderComponent(<FirstDogStep progress={<View />} onComplete={onComplete} />);
+  return onComplete;
+}
+
+test('can be skipped', async () => {
+  const onComplete = await renderStep();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Skip' }));
+
+  expect(onComplete).toHaveBeenCalled();
+});
+
+test('an invited carer joins instead of adding a dog', async () => {
+  fakeApi.on('post', '/invites/accept', buildDog());
+  const onComplete = await renderStep();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Enter a code' }));
+  fireEvent.changeText(screen.getByLabelText('Invitation code'), 'K7M2QX');
+  fireEvent.press(screen.getByRole('button', { name: 'Join' }));
+
+  await waitFor(() => expect(onComplete).toHaveBeenCalled());
+});

@@ -1,0 +1,152 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getQueueItems } from '@/features/careQueue/sessionQueue';
+import {
+  buildDog,
+  buildDose,
+  buildMedication,
+  buildSlot,
+  setSeoulTime,
+  stubMedications,
+} from '@tests/careFixtures';
+import { createErrorResponse, fakeApi } from '@tests/fakeApi';
+import { buildProfile } from '@tests/profile';
+import { renderComponent } from '@tests/renderScreen';
+
+import type { Dose } from '../queries';
+import { DoseConflicts } from './DoseConflicts';
+import { MedicationCard } from './MedicationCard';
+
+jest.mock('expo-haptics');
+
+const GIVE_BUTTON = 'Give Supplement · Koko, 08:00';
+
+function stubDoses(doses: Dose[]): void {
+  stubMedications([buildMedication({ slots: [buildSlot({ doses })] })]);
+}
+
+function renderCard(day = '2027-01-13'): Promise<unknown> {
+  return renderComponent(
+    <>
+      <DoseConflicts />
+      <MedicationCard dogs={[buildDog()]} day={day} isToday />
+    </>,
+  );
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function listSentDoses(): object[] {
+  return fakeApi.getRequests('post', '/doses').map(({ body }) => body);
+}
+
+/** A teammate's dose reaches the server just before the user's. */
+async function giveSecondDose(): Promise<void> {
+  fakeApi.on('post', '/doses', ({ body }) => {
+    stubDoses([buildDose()]);
+    return body.allowsDuplicate ? buildDose() : createErrorResponse(409, 'dose_already_given');
+  });
+  await renderCard();
+  await pressButton(GIVE_BUTTON);
+  await waitFor(() => expect(screen.getByTestId('dose-conflict')).toHaveTextContent(/Mina at 08:05/));
+}
+
+beforeEach(() => {
+  setSeoulTime('08:10');
+  stubDoses([]);
+  fakeApi.on('post', '/doses', buildDose());
+});
+afterEach(() => jest.useRealTimers());
+
+test('one tap gives a guarded dose', async () => {
+  await renderCard();
+
+  await pressButton(GIVE_BUTTON);
+
+  await waitFor(() =>
+    expect(listSentDoses()).toMatchObject([
+      { scheduledAt: buildSlot().scheduledAt, allowsDuplicate: false },
+    ]),
+  );
+});
+
+test('an offline dose shows at once and is queued unguarded', async () => {
+  await renderCard();
+  await screen.findByRole('button', { name: GIVE_BUTTON });
+  act(() => onlineManager.setOnline(false));
+
+  await pressButton(GIVE_BUTTON);
+
+  expect(await screen.findByText('Given by 코코엄마 at 08:10')).toBeOnTheScreen();
+  expect(getQueueItems()).toMatchObject([{ operation: { guardedUntil: undefined } }]);
+});
+
+test('a second dose names the first and needs confirmation', async () => {
+  stubDoses([buildDose()]);
+  await renderCard();
+
+  await pressButton(/given\. More options/);
+  await pressButton('Record another dose');
+
+  expect(await screen.findByText(/Given by Mina at 08:05\sRecord it only/)).toBeOnTheScreen();
+  expect(listSentDoses()).toEqual([]);
+  await pressButton('Record anyway');
+  await waitFor(() => expect(listSentDoses()).toMatchObject([{ allowsDuplicate: true }]));
+});
+
+test('a refused dose can be skipped', async () => {
+  await giveSecondDose();
+
+  await pressButton("I'll skip it");
+
+  await waitFor(() => expect(getQueueItems()).toEqual([]));
+  expect(listSentDoses()).toHaveLength(1);
+});
+
+test('a refused dose can be recorded anyway', async () => {
+  await giveSecondDose();
+
+  await pressButton('Record anyway');
+
+  await waitFor(() => expect(listSentDoses()[1]).toMatchObject({ allowsDuplicate: true }));
+});
+
+test('a slot with two doses warns the team', async () => {
+  stubDoses([buildDose(), buildDose({ id: 'second', giverNickname: 'Jun' })]);
+  await renderCard();
+
+  expect(await screen.findByText(/This dose was given 2 times/)).toBeOnTheScreen();
+});
+
+test('the giver can undo a dose', async () => {
+  stubDoses([buildDose({ givenBy: buildProfile().id })]);
+  fakeApi.on('delete', '/doses/{dose_id}', () => {
+    stubDoses([]);
+    return null;
+  });
+  await renderCard();
+
+  await pressButton(/given\. More options/);
+  await pressButton('Undo my dose');
+
+  expect(await screen.findByRole('button', { name: GIVE_BUTTON })).toBeOnTheScreen();
+});
+
+test("the 23:00 dose given at 00:20 leaves tonight's due", async () => {
+  setSeoulTime('00:20', '2027-01-14');
+  const slots = [
+    buildSlot({ scheduledAt: '2027-01-13T23:00:00+09:00', dueUntil: '2027-01-14T11:00:00+09:00' }),
+    buildSlot({ scheduledAt: '2027-01-14T23:00:00+09:00', dueUntil: '2027-01-15T11:00:00+09:00' }),
+  ];
+  stubMedications([buildMedication({ slots })]);
+  fakeApi.disconnect('post', '/doses');
+  await renderCard('2027-01-14');
+
+  await pressButton('Give Supplement · Koko, Wed, Jan 13 23:00');
+
+  expect(await screen.findByText('Given by 코코엄마 at 00:20')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Give Supplement · Koko, 23:00' })).toBeOnTheScreen();
+});
