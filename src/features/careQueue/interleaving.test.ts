@@ -66,7 +66,10 @@ async function checkSteps(steps: Step[]): Promise<void> {
     const queue = getSessionQueue()!;
     if (step === 'tap') {
       expectedIds.push(`entry-${index}`);
-      await queue.enqueue({ kind: 'createEntry', entry: buildEntry({ id: `entry-${index}` }) }, photos);
+      await queue.enqueue(
+        { kind: 'createEntry', entry: buildEntry({ id: `entry-${index}` }) },
+        photos,
+      );
     } else if (step === 'undoNewest' || step === 'undoOldest') {
       const id = step === 'undoNewest' ? expectedIds.pop() : expectedIds.shift();
       if (id) await queue.enqueue({ kind: 'deleteEntry', entry: buildEntry({ id }) }, photos);

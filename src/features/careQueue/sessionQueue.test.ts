@@ -163,7 +163,10 @@ test.each([
 
 test('refuses an entry when the queue is full', async () => {
   const operation: Operation = { kind: 'createEntry', entry: buildEntry() };
-  const items = Array.from({ length: MAX_QUEUE_LENGTH }, (_, index) => ({ id: `${index}`, operation }));
+  const items = Array.from({ length: MAX_QUEUE_LENGTH }, (_, index) => ({
+    id: `${index}`,
+    operation,
+  }));
   await saveQueueItems('first-user', items);
 
   await expect(enqueue(operation)).rejects.toMatchObject({ code: 'queue_full' });
@@ -181,7 +184,10 @@ test('opens format version 1', async () => {
 
   await getSessionQueue()!.load();
 
-  expect(getQueueItems().map(({ operation }) => operation.kind)).toEqual(['createEntry', 'giveDose']);
+  expect(getQueueItems().map(({ operation }) => operation.kind)).toEqual([
+    'createEntry',
+    'giveDose',
+  ]);
 });
 
 test.each(['{"version":2,"items":[]}', '{"version":1,"ite'])(

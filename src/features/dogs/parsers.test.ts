@@ -21,7 +21,9 @@ test.each([
 test('parseWeight reads back every stored weight', () => {
   const readsBack = (steps: number): boolean => parseWeight(String(steps / 100)) === steps / 100;
 
-  expect(fc.check(fc.property(fc.integer({ min: 10, max: 12_000 }), readsBack), { seed: 1 }).failed).toBe(false);
+  expect(
+    fc.check(fc.property(fc.integer({ min: 10, max: 12_000 }), readsBack), { seed: 1 }).failed,
+  ).toBe(false);
 });
 
 test.each([

@@ -15,4 +15,5 @@ export const homeArea: Translation<typeof source> = {
   locationUnavailable: "Couldn't find your location. Search by name instead",
   notSet: 'Not set',
   clear: 'Clear',
+  apiErrors: { outside_korea: 'Only locations in Korea are supported' },
 };

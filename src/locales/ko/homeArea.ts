@@ -12,4 +12,5 @@ export const homeArea = {
   locationUnavailable: '현재 위치를 찾지 못했어요. 동네 이름으로 찾아 주세요',
   notSet: '설정 안 함',
   clear: '지우기',
+  apiErrors: { outside_korea: '대한민국 안의 위치만 고를 수 있어요' },
 };

@@ -58,7 +58,7 @@ test('refuses an empty note', async () => {
 
   pressButton('Save');
 
-  expect(await screen.findByText('REQUIRED_LABEL')).toBeOnTheScreen();
+  expect(await screen.findByText('This is required')).toBeOnTheScreen();
   expect(isClosed()).toBe(false);
 });
 

@@ -13,7 +13,7 @@ import {
 import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { PICKED_PHOTO_URI } from '@tests/fakePhotos';
 import { renderScreen } from '@tests/renderScreen';
-import { BACK_HELPER } from '@tests/BACK_MODULE';
+import { installBackButton } from '@tests/androidBack';
 
 import { LogScreen } from './LogScreen';
 
@@ -57,12 +57,16 @@ test("shows a teammate's entry with their nickname and the time since", async ()
   await renderScreen(LogScreen);
 
   expect(within(await screen.findByTestId('log-entry')).getByText('Mina')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Log Pee for Koko' })).toHaveTextContent(/HOUR_AGO/);
+  expect(screen.getByRole('button', { name: 'Log Pee for Koko' })).toHaveTextContent(/1 hour ago/);
 });
 
 test('a tap counts, with haptic feedback, before the server answers', async () => {
   let respond = (): void => {};
-  fakeApi.on('post', '/log', () => new Promise((resolve) => (respond = () => resolve(buildEntry()))));
+  fakeApi.on(
+    'post',
+    '/log',
+    () => new Promise((resolve) => (respond = () => resolve(buildEntry()))),
+  );
   await renderScreen(LogScreen);
 
   await pressButton('Log Meal for Koko');
@@ -103,7 +107,7 @@ test('a rejected entry does not count, and can be retried', async () => {
   await expectCount('pee', 0);
 
   const storedEntries = stubLog();
-  await pressButton('RETRY_LABEL');
+  await pressButton('Try again');
 
   await waitFor(() => expect(storedEntries.size).toBe(1));
 });
@@ -151,11 +155,11 @@ test('a counter on a past day opens the editor for that day', async () => {
 });
 
 test("Android's back button returns from a past day to today", async () => {
-  BACK_SETUP
+  const pressBackButton = installBackButton();
   await renderScreen(LogScreen);
   await openYesterday();
 
-  BACK_PRESS
+  pressBackButton();
 
   expect(await screen.findByText("Today's Log")).toBeOnTheScreen();
 });
@@ -164,7 +168,7 @@ test('a picked photo opens the editor', async () => {
   const { navigate } = await renderScreen(LogScreen);
 
   await pressButton('Add a photo');
-  await pressButton(/library|album/i);
+  await pressButton('Choose from library');
 
   await waitFor(() => expect(navigate.mock.lastCall?.[1].draft.photoUri).toBe(PICKED_PHOTO_URI));
 });

@@ -21,7 +21,10 @@ test('the weight chooses the size of a new dog', async () => {
   const { isClosed } = await submitNewDog('10,0');
 
   await waitFor(() => expect(isClosed()).toBe(true));
-  expect(fakeApi.getRequests('post', '/dogs')[0]?.body).toMatchObject({ size: 'medium', weightKg: 10 });
+  expect(fakeApi.getRequests('post', '/dogs')[0]?.body).toMatchObject({
+    size: 'medium',
+    weightKg: 10,
+  });
 });
 
 test('needs a size when there is no weight', async () => {

@@ -51,7 +51,9 @@ async function giveSecondDose(): Promise<void> {
   });
   await renderCard();
   await pressButton(GIVE_BUTTON);
-  await waitFor(() => expect(screen.getByTestId('dose-conflict')).toHaveTextContent(/Mina at 08:05/));
+  await waitFor(() =>
+    expect(screen.getByTestId('dose-conflict')).toHaveTextContent(/Mina at 08:05/),
+  );
 }
 
 beforeEach(() => {

@@ -26,7 +26,10 @@ beforeEach(() => {
   setSeoulTime('07:00');
   stubDogs([buildDog()]);
   stubMedications([buildMedication()]);
-  fakeApi.on('get', '/medications/{medication_id}/doses', { items: [buildDose()], nextCursor: null });
+  fakeApi.on('get', '/medications/{medication_id}/doses', {
+    items: [buildDose()],
+    nextCursor: null,
+  });
 });
 afterEach(() => jest.useRealTimers());
 

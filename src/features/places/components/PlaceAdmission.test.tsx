@@ -51,7 +51,9 @@ test('asks for the weight when the limit lies inside the size class', async () =
 test('a place without a size policy says so, beside its free-text restrictions', async () => {
   stubMediumDog(12);
 
-  await renderComponent(<PlaceAdmissionLine place={buildPlaceSummary({ petPolicy: '맹견 불가' })} />);
+  await renderComponent(
+    <PlaceAdmissionLine place={buildPlaceSummary({ petPolicy: '맹견 불가' })} />,
+  );
 
   expect(await screen.findByText(/^Admits dogs, size limit unknown.*맹견 불가$/)).toBeOnTheScreen();
 });

@@ -26,7 +26,10 @@ test('records a visit for several dogs', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Record a visit' }));
 
   expect(await screen.findByText('Visit recorded for Koko·Ruby')).toBeOnTheScreen();
-  expect(fakeApi.getRequests('post', '/visits').map(({ body }) => body.dogId)).toEqual(['koko', 'ruby']);
+  expect(fakeApi.getRequests('post', '/visits').map(({ body }) => body.dogId)).toEqual([
+    'koko',
+    'ruby',
+  ]);
 });
 
 test('a dog that visited today cannot be recorded again', async () => {
