@@ -63,6 +63,7 @@ test("takes the time since the last meal from yesterday's cache after midnight",
 });
 
 test('restores the persisted cache in a headless task', async () => {
+  jest.mocked(persistOptions.persister.persistClient).mockRestore();
   await persistQueryClientSave({ queryClient, ...persistOptions });
   queryClient.clear();
 

@@ -44,7 +44,7 @@ test('keeps what was typed when offline', async () => {
 
   const { isClosed } = await submitNewDog('4');
 
-  await waitFor(() => expect(screen.getAllByText("You're offline").length).toBeGreaterThan(1));
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Koko');
   expect(isClosed()).toBe(false);
 });
