@@ -2,6 +2,8 @@ import type { PlaceDetail, PlaceSummary } from '@/features/places/types';
 
 import { SEONGSU } from './fakeDeviceServices';
 
+const NO_SIZE_POLICY = { status: 'unknown', reason: 'no_size_policy' } as const;
+
 export function buildPlaceSummary(overrides: Partial<PlaceSummary> = {}): PlaceSummary {
   return {
     id: 'place-1',
@@ -27,6 +29,7 @@ export function buildPlaceSummary(overrides: Partial<PlaceSummary> = {}): PlaceS
     leashRequired: null,
     weightLimit: null,
     conditionsFromReviews: [],
+    admission: { small: NO_SIZE_POLICY, medium: NO_SIZE_POLICY, large: NO_SIZE_POLICY },
     petPolicy: null,
     ...overrides,
   };
