@@ -32,15 +32,20 @@ def queue_alerts(session: Session, report: LostReport, current_time: datetime) -
     # Two concurrent reports would not see each other's alerts in the daily count.
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext("lost_dog_alerts"))))
     team_ids = list_member_ids(session, report.dog_id)
-    daily_alert_count = select(func.count()).where(
-        Notification.recipient_id == User.id,
-        Notification.kind == NotificationKind.LOST_DOG_ALERT,
-        Notification.created_at >= get_start_of_day(to_seoul_date(current_time)),
+    # Not a correlated count, which can rescan the rows that the same statement inserts.
+    capped_user_ids = (
+        select(Notification.recipient_id)
+        .where(
+            Notification.kind == NotificationKind.LOST_DOG_ALERT,
+            Notification.created_at >= get_start_of_day(to_seoul_date(current_time)),
+        )
+        .group_by(Notification.recipient_id)
+        .having(func.count() >= MAX_DAILY_ALERT_COUNT)
     )
     neighbor_ids = select(User.id).where(
         User.home_location.ST_DWithin(to_geography(report.lat, report.lon), ALERT_RADIUS_METERS),
         User.id.not_in(team_ids),
-        daily_alert_count.scalar_subquery() < MAX_DAILY_ALERT_COUNT,
+        User.id.not_in(capped_user_ids),
     )
     for recipient_ids, kind in (
         (team_ids, NotificationKind.LOST_REPORT_FILED),

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { installBackButton } from '@tests/androidBack';
 import { buildDog, stubDogs } from '@tests/careFixtures';
 import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { createFakeLocation, SEONGSU } from '@tests/fakeDeviceServices';
@@ -56,6 +57,17 @@ test('publishes nothing before the preview is confirmed', async () => {
 
   expect(screen.getByText('Koko is missing')).toBeOnTheScreen();
   expect(fakeApi.getRequests('post', '/lost-reports')).toEqual([]);
+});
+
+test("Android's back button closes the preview and keeps the form", async () => {
+  const pressBack = installBackButton();
+  await renderScreen(ReportLostDogScreen);
+  await openPreview();
+
+  pressBack();
+
+  expect(screen.queryByText('This will be public')).not.toBeOnTheScreen();
+  expect(screen.getByLabelText('Contact')).toHaveDisplayValue('010-0000-1234');
 });
 
 test('starts from the home area when location is denied', async () => {
