@@ -488,6 +488,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_notifications_next_attempt_at"),
         "notifications",
         ["next_attempt_at"],

@@ -36,6 +36,7 @@ class Notification(Entity):
     __table_args__ = (
         UniqueConstraint("subject_id", "kind", "occurrence_key", "recipient_id"),
         Index(None, "recipient_id", "created_at", "id"),
+        Index(None, "created_at"),
         Index(None, "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")),
     )
 
