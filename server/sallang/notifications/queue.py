@@ -28,21 +28,26 @@ def notify_users(
     A repeated `kind`, `subject_id` and `occurrence_key` adds nothing. The user `actor_id`, and
     those who blocked that user, are left out.
     """
+    # A select is not joined to `users`: PostGIS underestimates a radius, which makes the join a
+    # quadratic nested loop.
+    if not isinstance(recipient_ids, Select):
+        recipient_ids = select(User.id).where(User.id.in_(recipient_ids))
+    (recipient_id,) = recipient_ids.subquery().columns
     values = {
         "id": func.gen_random_uuid(),
-        "recipient_id": User.id,
+        "recipient_id": recipient_id,
         "kind": literal(kind.value),
         "subject_id": literal(subject_id),
         "occurrence_key": literal(occurrence_key),
         "created_at": literal(current_time),
         "next_attempt_at": literal(current_time),
     }
-    rows = select(*values.values()).where(User.id.in_(recipient_ids))
+    rows = select(*values.values()).where(recipient_id.is_not(None))
     if actor_id is not None:
         is_actor_blocked = exists().where(
-            Block.blocker_id == User.id, Block.blocked_user_id == actor_id
+            Block.blocker_id == recipient_id, Block.blocked_user_id == actor_id
         )
-        rows = rows.where(User.id != actor_id, ~is_actor_blocked)
+        rows = rows.where(recipient_id != actor_id, ~is_actor_blocked)
     session.execute(insert(Notification).from_select(list(values), rows).on_conflict_do_nothing())
 
 

@@ -98,7 +98,6 @@ export const lostDogs: Translation<typeof source> = {
     lost_report_ended: 'This report has already ended',
     lost_report_not_found: "This report was removed, or you can't view it",
     lost_report_limit_reached: 'You can file 3 lost-dog reports a day',
-    outside_korea: 'Choose a spot in Korea',
     observed_in_future: 'Choose a time that has already passed',
   },
 };

@@ -94,7 +94,6 @@ export const lostDogs = {
     lost_report_ended: '이미 끝난 신고예요',
     lost_report_not_found: '삭제됐거나 볼 수 없는 신고예요',
     lost_report_limit_reached: '실종 신고는 하루에 3번까지 할 수 있어요',
-    outside_korea: '국내의 위치를 골라 주세요',
     observed_in_future: '지금보다 이른 시간을 골라 주세요',
   },
 };
