@@ -2,7 +2,7 @@
 
 import logging
 import uuid
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from concurrent.futures import Executor, ThreadPoolExecutor
 from dataclasses import dataclass
@@ -23,7 +23,7 @@ from sallang.push.sender import InvalidPushTokenError, PushError, PushSender, Pu
 logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 1000
-MAX_CONCURRENT_SENDS = 200
+MAX_CONCURRENT_SENDS = 500
 INITIAL_RETRY_DELAY = timedelta(seconds=2)
 # The delay doubles with each failure, up to about 17 minutes.
 MAX_RETRY_DOUBLINGS = 9
@@ -47,9 +47,9 @@ CLAIM_DUE_NOTIFICATIONS = (
 )
 ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
 SELECT_PHONES = (
-    select(User.id, User.language, PushRegistration)
+    select(User.id, User.language, PushRegistration.__table__)
     .join(Credential, Credential.user_id == User.id)
-    .join(PushRegistration)
+    .join(PushRegistration, PushRegistration.credential_id == Credential.id)
     .where(User.id == ANY_ID)
 )
 SELECT_MUTED_GROUPS = select(MutedGroup.user_id, MutedGroup.group).where(
@@ -76,11 +76,9 @@ def create_messages(
     contents = load_contents(session, ((row.kind, row.subject_id) for row in notifications))
     parameters = {"ids": [row.recipient_id for row in notifications]}
     muted_groups = {tuple(row) for row in session.execute(SELECT_MUTED_GROUPS, parameters)}
-    languages, tokens = {}, dict[uuid.UUID, list[PushToken]]()
-    for user_id, language, phone in session.execute(SELECT_PHONES, parameters):
-        languages[user_id] = language
-        token = PushToken(phone.token, phone.platform, phone.environment)
-        tokens.setdefault(user_id, []).append(token)
+    phones_by_user_id = defaultdict(list)
+    for phone in session.connection().execute(SELECT_PHONES, parameters):
+        phones_by_user_id[phone.id].append(phone)
 
     messages = []
     for row in notifications:
@@ -100,9 +98,9 @@ def create_messages(
             "subjectId": str(row.subject_id),
             "path": content.path,
         }
-        for token in tokens.get(row.recipient_id, []):
-            text = content.get_text(languages[row.recipient_id])
-            messages.append(PushMessage(row.id, token, text, data))
+        for phone in phones_by_user_id[row.recipient_id]:
+            token = PushToken(phone.token, phone.platform, phone.environment)
+            messages.append(PushMessage(row.id, token, content.get_text(phone.language), data))
     return messages
 
 
