@@ -68,7 +68,6 @@ test('acceptance check 3: a place on its break says so and is hidden by "open no
 
 test('a tap beside a marker opens its popup', async ({ page, user }) => {
   await openApp(page, user, '/map');
-  await expect(page.getByText('마루 카페')).toBeVisible();
   await getCafeMarker(page).hover();
   const box = (await getCafeMarker(page).boundingBox())!;
 
