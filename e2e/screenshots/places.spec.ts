@@ -20,9 +20,6 @@ test('map', async ({ page, t, capture }) => {
   await marker.hover();
   await capture('map');
 
-  await marker.click();
-  await capture('map-popup');
-
   await page.getByRole('button', { name: t('map.filters.size') }).click();
   await capture('map-size-filter');
 
@@ -33,6 +30,12 @@ test('map', async ({ page, t, capture }) => {
   await page.getByRole('button', { name: new RegExp(`^${t('map.list')}`) }).click();
   await expect(page.getByTestId('place-row').first()).toBeVisible();
   await capture('map-list');
+});
+
+test('map popup', async ({ page, capture }) => {
+  await openApp(page, await getDemoUser(), '/map');
+  await page.getByRole('button', { name: /^마루 카페,/ }).click();
+  await capture('map-popup');
 });
 
 test('map states', async ({ page, user, t, capture }) => {

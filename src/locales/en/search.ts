@@ -2,7 +2,7 @@ import type { search as source } from '../ko/search';
 import type { Translation } from '../translation';
 
 export const search: Translation<typeof source> = {
-  placeholder: 'Search places, areas, stations',
+  placeholder: 'Place, area or station',
   label: 'Search places',
   clear: 'Clear search',
   recent: 'Recent searches',

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { queryClient } from '@/services/api/queryClient';
 import { defaultCamera } from '@/services/device/map/mapView';
@@ -90,6 +91,18 @@ test("Android's back button closes the popup", async () => {
 
   expect(queryPopupButton()).toBeNull();
   expect(isClosed()).toBe(false);
+});
+
+test('on a short phone the popup hides the filters and moves its marker above the centre', async () => {
+  const originalWindow = Dimensions.get('window');
+  Dimensions.set({ window: { ...originalWindow, width: 320, height: 568 } });
+  await renderCenteredMap();
+
+  openPopup();
+
+  expect(screen.queryByRole('checkbox', { name: 'Open now' })).toBeNull();
+  expect(getCamera().lat).toBeLessThan(cafe.lat);
+  await act(async () => Dimensions.set({ window: originalWindow }));
 });
 
 test('markers on one spot open a list', async () => {

@@ -25,6 +25,7 @@ import { useMapTaps } from '../hooks/useMapTaps';
 import { usePlaceSelection } from '../hooks/usePlaceSelection';
 import { useUserLocation } from '../hooks/useUserLocation';
 import { countPlaces, createMarkers, type Cluster, type ViewportMarker } from '../markers';
+import { getLatitudeAbovePopup, isShortWindow } from '../popupLayout';
 import { formatBbox, getLastMapView, useViewportQuery } from '../queries';
 
 const ZOOM_STEP = 2;
@@ -46,7 +47,8 @@ function PlaceMap(): ReactElement {
   const initialCamera = lastView?.camera ?? defaultCamera;
   const [filters, setFilters] = useState(lastView?.filters ?? emptyFilters);
   const { mapRef, camera, hasMoved, handleCameraChange, moveCamera } = useMapCamera(initialCamera);
-  const bbox = formatBbox(getVisibleBounds(camera, useWindowDimensions()));
+  const windowSize = useWindowDimensions();
+  const bbox = formatBbox(getVisibleBounds(camera, windowSize));
   const { viewport, ...viewportQuery } = useViewportQuery(camera, bbox, filters, useIsFocused());
   const placeCount = viewport && countPlaces(viewport);
   // A restored view is left only after the server has answered, so it stays when offline.
@@ -55,6 +57,7 @@ function PlaceMap(): ReactElement {
   const { selectedPlace, sameSpotPlaces, selectPlace, clearSelection } = usePlaceSelection(
     viewport?.places,
   );
+  const hasControls = !selectedPlace || !isShortWindow(windowSize.height);
   const walkPinMarkers = useWalkPinMarkers();
   const [selectedWalkPin, setSelectedWalkPin] = useState<WalkPin>();
   const markers = useMemo(
@@ -72,8 +75,8 @@ function PlaceMap(): ReactElement {
     if ('walkPin' in marker) return setSelectedWalkPin(marker.walkPin);
     if ('cluster' in marker) return expandCluster(marker.cluster);
     selectPlace(marker.place);
-    // The popup covers most of the map's lower half.
-    if (marker.lat < camera.lat) moveCamera({ lat: marker.lat });
+    const lat = getLatitudeAbovePopup(marker, camera.zoom, windowSize.height);
+    if (lat < camera.lat) moveCamera({ lat });
   }
 
   function handleEmptyTap({ lat, lon }: Coordinate): void {
@@ -113,7 +116,7 @@ function PlaceMap(): ReactElement {
             navigation.navigate('Search', { mapCenter: { lat: camera.lat, lon: camera.lon } })
           }
         />
-        <FilterChips filters={filters} onChange={changeFilters} />
+        {hasControls && <FilterChips filters={filters} onChange={changeFilters} />}
         <MapNotice
           isError={viewportQuery.isError}
           isEmpty={viewportQuery.isCurrent && placeCount === 0}
@@ -124,15 +127,17 @@ function PlaceMap(): ReactElement {
         />
       </View>
       <View style={[styles.overlay, styles.bottom]}>
-        <MapControls
-          placeCount={placeCount}
-          onOpenList={() => navigation.navigate('PlaceList', { bbox, filters })}
-          onLocate={(coordinate) =>
-            moveCamera({ ...coordinate, zoom: Math.max(camera.zoom, NEARBY_ZOOM) })
-          }
-        >
-          <WalkPinButton mapCenter={camera} onDropped={moveCamera} />
-        </MapControls>
+        {hasControls && (
+          <MapControls
+            placeCount={placeCount}
+            onOpenList={() => navigation.navigate('PlaceList', { bbox, filters })}
+            onLocate={(coordinate) =>
+              moveCamera({ ...coordinate, zoom: Math.max(camera.zoom, NEARBY_ZOOM) })
+            }
+          >
+            <WalkPinButton mapCenter={camera} onDropped={moveCamera} />
+          </MapControls>
+        )}
         {selectedPlace && (
           <PlacePopup
             place={selectedPlace}

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/common';
-import { showToast } from '@/components/modal';
+import { showErrorToast, showToast } from '@/components/modal';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
-import { getErrorMessage } from '@/services/api/errors';
 
 import { useSavePlaceMutation } from '../queries';
 import type { PlaceDetail } from '../types';
@@ -15,21 +14,17 @@ export function PlaceHeaderActions({ place }: { place: PlaceDetail }): ReactElem
   const saveMutation = useSavePlaceMutation(place.id);
   const isSaved = saveMutation.isPending ? saveMutation.variables : place.isSaved;
 
-  function showError(error: unknown): void {
-    showToast(getErrorMessage(error), { isError: true });
-  }
-
   function toggleSaved(): void {
     if (saveMutation.isPending) return;
     saveMutation.mutate(!isSaved, {
       onSuccess: () => showToast(t(isSaved ? 'places.actions.unsaved' : 'places.actions.saved')),
-      onError: showError,
+      onError: showErrorToast,
     });
   }
 
   function sharePlace(): void {
     const lines = [place.name, place.address || place.regionLabel, `sallang://places/${place.id}`];
-    sharing.shareText(lines.join('\n')).catch(showError);
+    sharing.shareText(lines.join('\n')).catch(showErrorToast);
   }
 
   return (
