@@ -60,7 +60,9 @@ export function ReviewCard({ review, footer }: ReviewCardProps): ReactElement {
               {review.authorNickname ?? t('common.deletedUser')}
             </Text>
             <RatingStars rating={review.rating} />
-            {review.hasVisited && <Badge label={t('visits.reviewMark')} tone="primary" icon="paw" />}
+            {review.hasVisited && (
+              <Badge label={t('visits.reviewMark')} tone="primary" icon="paw" />
+            )}
           </View>
           <Text variant="caption" color="textSecondary">
             {joinMetadata(
