@@ -27,15 +27,25 @@ def create_pixel_limit_error() -> FieldError:
     )
 
 
+def downscale_image(image: Image.Image, max_edge: int) -> Image.Image:
+    scale = min(1, max_edge / max(image.size))
+    size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
+    # A JPEG that is not loaded yet is decoded directly at a reduced size.
+    image.draft(None, size)
+    return image.resize(size)
+
+
 def decode_image(file: BinaryIO) -> Image.Image:
     """Return the pixels at the full stored size. Format and size are checked on the header."""
     with Image.open(file, formats=ACCEPTED_FORMATS) as image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise create_pixel_limit_error()
         with DECODING_SEMAPHORE:
-            max_edge = MAX_EDGE_PIXELS[MediaSize.FULL]
-            image.thumbnail((max_edge, max_edge))
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+            resized_image = downscale_image(image, MAX_EDGE_PIXELS[MediaSize.FULL])
+    if resized_image.mode == "I;16":
+        # The conversion would clip a scanner's 16-bit grey levels to white.
+        resized_image = resized_image.point(lambda level: level / 256)
+    upright_image = ImageOps.exif_transpose(resized_image).convert("RGBA")
     # A new image carries none of the source's metadata, and fills transparency with white.
     canvas = Image.new("RGB", upright_image.size, "white")
     canvas.paste(upright_image, mask=upright_image)
@@ -43,10 +53,8 @@ def decode_image(file: BinaryIO) -> Image.Image:
 
 
 def encode_jpeg(image: Image.Image, max_edge: int) -> bytes:
-    resized_image = image.copy()
-    resized_image.thumbnail((max_edge, max_edge))
     buffer = BytesIO()
-    resized_image.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    downscale_image(image, max_edge).save(buffer, "JPEG", quality=JPEG_QUALITY)
     return buffer.getvalue()
 
 

@@ -68,6 +68,18 @@ def test_other_format_named_jpg_is_converted(client, image_format):
     assert (image.format, image.size) == ("JPEG", (64, 48))
 
 
+def test_very_thin_image_keeps_one_row(client):
+    response = post_file(client, create_image_bytes((9000, 1), "PNG"))
+
+    assert download_image(client, response, "thumbnail").size == (480, 1)
+
+
+def test_16_bit_grey_keeps_its_level(client):
+    content = create_image_bytes(image_format="PNG", mode="I;16", color=128 * 256)
+
+    assert download_image(client, post_file(client, content)).getpixel((0, 0)) == (128, 128, 128)
+
+
 def test_transparency_becomes_white(client):
     content = create_image_bytes(image_format="PNG", mode="RGBA", color=(0, 0, 0, 0))
 
