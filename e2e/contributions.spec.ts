@@ -129,14 +129,14 @@ test('acceptance check 12: a walk pin is neither a place nor a search result', a
   await expect(page.getByRole('button', { name: /^Walk pin,/ })).toHaveCount(1);
   expect(await findPlaces()).toEqual(placesBefore);
   await pressButton(page, 'Search places');
-  await fillField(page, 'Search places', 'Walk pin');
+  await page.getByRole('searchbox').fill('Walk pin');
   await expect(page.getByText('No places found. Register one?')).toBeVisible();
 });
 
 test('an empty search leads to a registration with that name', async ({ page, user }) => {
   await openApp(page, user, '/map');
   await pressButton(page, 'Search places');
-  await fillField(page, 'Search places', '뭉게뭉게 제과점');
+  await page.getByRole('searchbox').fill('뭉게뭉게 제과점');
 
   await pressButton(page, 'Register place');
 

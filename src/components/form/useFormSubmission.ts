@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
+import { isEmpty } from 'lodash';
 import { useRef, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/modal';
 import { getErrorMessage } from '@/services/api/errors';
@@ -13,6 +15,8 @@ type SubmissionOptions<Output, Result> = {
   /** `creationId` is the same on every attempt, so that a retry creates one object. */
   save: (values: Output, creationId: string) => Promise<Result>;
   successMessage?: string;
+  /** Also reports field errors above the submit button, since they may be scrolled out of view. */
+  isLongForm?: boolean;
   /** Runs after the unsaved-changes guard is disabled, so it can navigate. */
   onSaved?: (result: Result) => void;
 };
@@ -23,13 +27,14 @@ type FormSubmission = { onSubmit: () => void; isSubmitting: boolean; submitError
 /** Saves a valid form, shows a failure on its field or as `submitError`, and guards unsaved edits. */
 export function useFormSubmission<Values extends FieldValues, Output, Result>(
   form: UseFormReturn<Values, unknown, Output>,
-  { save, successMessage, onSaved }: SubmissionOptions<Output, Result>,
+  { save, successMessage, isLongForm, onSaved }: SubmissionOptions<Output, Result>,
 ): FormSubmission {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [creationId] = useState(() => randomUUID());
   const isSavingRef = useRef(false);
   const [submitError, setSubmitError] = useState<string>();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, isSubmitted, errors } = form.formState;
   const { disableGuard } = useUnsavedChangesGuard(isDirty);
 
   async function saveValues(values: Output): Promise<void> {
@@ -49,5 +54,10 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>(
     }
   }
 
-  return { onSubmit: () => void form.handleSubmit(saveValues)(), isSubmitting, submitError };
+  const showsErrorSummary = isLongForm && isSubmitted && !isEmpty(errors);
+  return {
+    onSubmit: () => void form.handleSubmit(saveValues)(),
+    isSubmitting,
+    submitError: showsErrorSummary ? t('common.validation.invalid') : submitError,
+  };
 }

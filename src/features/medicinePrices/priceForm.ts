@@ -21,7 +21,7 @@ function describePriceRange(): string {
   return i18n.t('medicinePrices.form.priceRange', { min: formatWon(min), max: formatWon(max) });
 }
 
-const requiredChoice = { error: () => i18n.t('common.validation.required') };
+const requiredChoice = { error: () => i18n.t('reviews.form.chooseOne') };
 const invalidQuantity = {
   error: () => i18n.t('medicinePrices.form.quantityRange', QUANTITY_RANGE),
 };

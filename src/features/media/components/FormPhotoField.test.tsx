@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/common';
+import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakePhotos } from '@tests/fakePhotos';
 import { renderComponent } from '@tests/renderScreen';
@@ -28,14 +29,9 @@ function PhotoForm({ storedUrls = [] }: { storedUrls?: string[] }): ReactElement
   );
 }
 
-async function pressButton(name: string): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
-
 async function addPhoto(): Promise<void> {
-  await pressButton('Add photo');
-  await pressButton('Choose from library');
+  await pressControl('Add photo');
+  await pressControl('Choose from library');
 }
 
 beforeEach(() => {
@@ -48,7 +44,7 @@ test('submits stored and uploaded photos in order', async () => {
   await addPhoto();
   await waitFor(() => expect(screen.queryByText(/Uploading/)).toBeNull());
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(['/media/old.jpg', '/media/new.jpg']);
 });
@@ -82,7 +78,7 @@ test('blocks the submit after a failed upload', async () => {
   await addPhoto();
   await screen.findByText("Couldn't upload a photo");
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Retry or remove the photo that failed')).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
@@ -95,9 +91,9 @@ test('retries a photo that was picked offline', async () => {
   await screen.findByText("You're offline");
   act(() => onlineManager.setOnline(true));
 
-  await pressButton('Try again');
+  await pressControl('Try again');
   await waitFor(() => expect(screen.queryByText(/Uploading/)).toBeNull());
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(['/media/new.jpg']);
 });
@@ -105,8 +101,8 @@ test('retries a photo that was picked offline', async () => {
 test('removes a photo', async () => {
   await renderComponent(<PhotoForm storedUrls={['/media/a', '/media/b']} />);
 
-  await pressButton('Remove photo 1');
-  await pressButton('Save');
+  await pressControl('Remove photo 1');
+  await pressControl('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(['/media/b']);
 });
@@ -122,7 +118,7 @@ test('is disabled with a hint when both permissions are denied', async () => {
 test('replaces the denied camera with a link to the settings', async () => {
   await renderComponent(<PhotoForm />, { services: { photos: createFakePhotos(['camera']) } });
 
-  await pressButton('Add photo');
+  await pressControl('Add photo');
 
   expect(screen.getByRole('button', { name: 'Allow the camera in Settings' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Take a photo' })).toBeNull();

@@ -29,6 +29,7 @@ export function MedicinePriceEditorScreen({
   });
   const submission = useFormSubmission(form, {
     save: (values, id) => createPrice({ id, placeId, ...values }),
+    isLongForm: true,
     successMessage: t('medicinePrices.form.saved'),
     onSaved: () => navigation.goBack(),
   });

@@ -7,11 +7,9 @@ import { FormChoiceField, FormTextField } from '@/components/form';
 import { categoryIcons } from '@/constants';
 import { PointField } from '@/features/map/components/PointField';
 import { placeCategories } from '@/features/places/types';
-import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
 
 import { HoursEditor } from '../hours/HoursEditor';
 import { MAX_NAME_LENGTH, type PlaceFormValues } from '../placeFormValues';
-import { useRegionQuery } from '../useRegionQuery';
 
 const PARKING_OPTIONS = ['free', 'paid', 'available', 'none', 'unknown'] as const;
 
@@ -55,7 +53,6 @@ export function LocationField(): ReactElement {
   const { field: lonField } = useController<PlaceFormValues, 'lon'>({ name: 'lon' });
   const category = useWatch<PlaceFormValues, 'category'>({ name: 'category' });
   const coordinate = { lat: latField.value, lon: lonField.value };
-  const { error } = useRegionQuery(coordinate);
   return (
     <PointField
       label={t('placeForm.location')}
@@ -65,9 +62,7 @@ export function LocationField(): ReactElement {
         lonField.onChange(lon);
         latField.onChange(lat);
       }}
-      error={
-        hasErrorCode(error, 'outside_korea') ? getErrorMessage(error) : fieldState.error?.message
-      }
+      error={fieldState.error?.message}
     />
   );
 }

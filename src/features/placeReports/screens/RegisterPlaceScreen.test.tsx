@@ -181,6 +181,15 @@ test("shows the server's error on its field", async () => {
   expect(await screen.findByText('Enter a phone number of 7 to 15 digits')).toBeOnTheScreen();
 });
 
+test('reports an error that may be out of view above the button', async () => {
+  await renderForm();
+  await enterText('Weight limit', 'heavy');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Check what you entered')).toBeOnTheScreen();
+});
+
 test('keeps the input when offline', async () => {
   await renderForm('');
   await enterText('Name', '꼬리 카페');

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
@@ -13,7 +13,9 @@ import {
   toPlaceDescription,
   toPlaceFormValues,
 } from '@/features/placeForm/placeFormValues';
+import { useRegionQuery } from '@/features/placeForm/useRegionQuery';
 import type { PlaceCategory } from '@/features/places/types';
+import { getErrorMessage, hasErrorCode } from '@/services/api/errors';
 import type { Coordinate } from '@/utils/mercator';
 
 import { SimilarPlacesNotice } from '../components/SimilarPlacesNotice';
@@ -34,8 +36,11 @@ export function RegisterPlaceScreen({
     mode: 'onTouched',
   });
   usePrefilledAddress(form);
+  const [currentLat, currentLon] = useWatch({ control: form.control, name: ['lat', 'lon'] });
+  const regionError = useRegionQuery({ lat: currentLat, lon: currentLon }).error;
   const submission = useFormSubmission(form, {
     save: (values, id) => registerPlace({ id, ...toPlaceDescription(values) }),
+    isLongForm: true,
     successMessage: t('placeReports.register.saved'),
     onSaved: (placeId) => navigation.dispatch(StackActions.replace('PlaceDetail', { placeId })),
   });
@@ -46,7 +51,11 @@ export function RegisterPlaceScreen({
       submitLabel={t('common.save')}
       {...submission}
     >
-      <Banner tone="primary" icon="paw" message={t('placeReports.register.introduction')} />
+      {hasErrorCode(regionError, 'outside_korea') ? (
+        <Banner tone="danger" message={getErrorMessage(regionError)} />
+      ) : (
+        <Banner tone="primary" icon="paw" message={t('placeReports.register.introduction')} />
+      )}
       <FormProvider {...form}>
         <PlaceFormCards nameNotice={<SimilarPlacesNotice />} />
       </FormProvider>

@@ -76,6 +76,7 @@ export function ReviewForm({
       const content = { ...values, photoUrls: getPhotoUrls(photos) };
       return review ? updateReview(review.id, content) : createReview({ id, placeId, ...content });
     },
+    isLongForm: true,
     successMessage: t(review ? 'common.saved' : 'reviews.form.posted'),
     onSaved: () => navigation.goBack(),
   });
