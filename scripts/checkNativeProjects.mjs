@@ -60,7 +60,7 @@ function runPrebuild() {
 function checkIosProject() {
   const appGroup = `<string>group.${APPLICATION_ID}</string>`;
   assertIncludes(
-    'ios/app.xcodeproj/project.pbxproj',
+    'ios/Sallang.xcodeproj/project.pbxproj',
     'com.apple.product-type.app-extension',
     `${APPLICATION_ID}.widgets`,
   );
@@ -71,9 +71,9 @@ function checkIosProject() {
     ...widgetNames.map((name) => `${name}()`),
   );
   assertIncludes('ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements', appGroup);
-  assertIncludes('ios/app/app.entitlements', appGroup, '<key>aps-environment</key>');
+  assertIncludes('ios/Sallang/Sallang.entitlements', appGroup, '<key>aps-environment</key>');
   assertIncludes(
-    'ios/app/Info.plist',
+    'ios/Sallang/Info.plist',
     '<key>NSSupportsLiveActivities</key><true/>',
     '<key>ExpoWidgets_EnablePushNotifications</key><true/>',
     '<key>BGTaskSchedulerPermittedIdentifiers</key>',
@@ -81,7 +81,7 @@ function checkIosProject() {
     '<string>remote-notification</string>',
     '<string>sallang</string>',
   );
-  const permissions = readProjectFile('ios/app/Info.plist').match(/\w+UsageDescription/g);
+  const permissions = readProjectFile('ios/Sallang/Info.plist').match(/\w+UsageDescription/g);
   assert.deepEqual(permissions.sort(), EXPECTED_IOS_PERMISSIONS);
 }
 

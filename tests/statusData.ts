@@ -61,7 +61,7 @@ export const widgetCases = [
     texts: {
       DailyLog: ['Koko', 'Pee', '2', '11:40 Mina', 'As of 12:05'],
       HourlyWeather: ['Seongsu', '17:00', '20°', '10%', 'KMA · As of 12:00'],
-      WalkStatus: ['Good to walk', 'Best walk 17:00–20:00', 'As of 12:00'],
+      WalkStatus: ['Good to walk', 'Best 17:00–20:00', 'As of 12:00'],
       Medication: ['Joint chew', '08:05 Mina', 'Heartgard', 'Due 19:00'],
     },
   },

@@ -3,7 +3,7 @@ import uuid
 from datetime import datetime, timedelta
 
 from sqlalchemy import delete
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Session
 
 from sallang.accounts.authentication import AuthenticatedUser
@@ -17,6 +17,20 @@ from sallang.weather.grid import require_grid_cell
 REGISTRATION_LIFETIME = timedelta(hours=8)
 
 
+def _build_upsert(*kept_column_names: str) -> Insert:
+    statement = insert(LiveStatus)
+    changes = {
+        column.name: column for column in statement.excluded if column.name not in kept_column_names
+    }
+    return statement.on_conflict_do_update(index_elements=[LiveStatus.credential_id], set_=changes)
+
+
+UPSERT_ACTIVITY_STATUS = _build_upsert("credential_id")
+# Android registers again after each silent push. If it then reported other values than the
+# server's, because of a queued entry, the two would wake each other without end.
+UPSERT_NOTIFICATION_STATUS = _build_upsert("credential_id", "shown_values")
+
+
 def register_live_status(
     session: Session,
     user: AuthenticatedUser,
@@ -28,6 +42,7 @@ def register_live_status(
         require_member(session, registration.dog_id, user.id)
     activity = registration.activity
     columns = {
+        "credential_id": user.credential_id,
         "dog_id": registration.dog_id,
         "cell_x": cell.x,
         "cell_y": cell.y,
@@ -38,16 +53,8 @@ def register_live_status(
         "next_attempt_at": current_time,
         "expires_at": current_time + REGISTRATION_LIFETIME,
     }
-    changes = dict(columns)
-    if activity is None:
-        # Android registers again after each silent push. If it then reported other values than
-        # the server's, because of a queued entry, the two would wake each other without end.
-        del changes["shown_values"]
-    session.execute(
-        insert(LiveStatus)
-        .values(credential_id=user.credential_id, **columns)
-        .on_conflict_do_update(index_elements=[LiveStatus.credential_id], set_=changes)
-    )
+    statement = UPSERT_ACTIVITY_STATUS if activity else UPSERT_NOTIFICATION_STATUS
+    session.connection().execute(statement, columns)
 
 
 def unregister_live_status(session: Session, credential_id: uuid.UUID) -> None:

@@ -6,9 +6,12 @@ import { createFakeDeviceServices, SEONGSU } from '@tests/fakeDeviceServices';
 import { createFakeLiveStatus } from '@tests/fakeLiveStatus';
 import { buildForecast } from '@tests/forecast';
 
+import { HOUR_MS } from '@/features/weather/forecast';
+import { queryClient } from '@/services/api/queryClient';
 import type { BackgroundTasks } from '@/services/device/liveStatus/liveStatusService';
 import type { Snapshot } from '@/services/device/liveStatus/snapshot';
 import { endSession, restoreSession, startSession } from '@/services/session/sessionStore';
+import { formatInSeoul } from '@/utils/seoulTime';
 
 import { registerWidgetTasks } from './backgroundTasks';
 import { saveState } from './storedState';
@@ -60,6 +63,26 @@ test('a refresh without a connection draws the stored data', async () => {
 
   expect(getWidgets().DailyLog.description).toContain('Pee 1');
   expect(getWidgets().WalkStatus.title).toBe('Good to walk');
+});
+
+test("a new process draws the previous task's data", async () => {
+  await tasks.refresh();
+  queryClient.clear();
+
+  await tasks.redraw();
+
+  expect(getWidgets().DailyLog.description).toContain('Pee 1');
+});
+
+test('offline on the next day, the counts are zero and the age is that of the last fetch', async () => {
+  await tasks.refresh();
+  const fetchDay = formatInSeoul(new Date(), 'MMM d,');
+  jest.useFakeTimers({ now: Date.now() + 24 * HOUR_MS, advanceTimers: true });
+
+  await tasks.redraw().finally(() => jest.useRealTimers());
+
+  expect(getWidgets().DailyLog.description).toContain('Pee 0');
+  expect(getWidgets().DailyLog.age).toContain(fetchDay);
 });
 
 test('simultaneous refreshes fetch once', async () => {

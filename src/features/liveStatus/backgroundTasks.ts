@@ -1,6 +1,13 @@
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+
 import { refreshCareData } from '@/features/careLog/careSnapshot';
 import { syncReminders } from '@/features/medications/reminders';
 import { getResponseData, httpClient } from '@/services/api/client';
+import { persistOptions } from '@/services/api/persistOptions';
+import { queryClient } from '@/services/api/queryClient';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { restoreAppState } from '@/services/restoreAppState';
 import { getSession, subscribeToSession } from '@/services/session/sessionStore';
@@ -16,13 +23,20 @@ async function fetchWeather(): Promise<WeatherData | null> {
   return toWeatherData(await getResponseData(request), Date.now());
 }
 
+/** No provider persists the cache in a headless task, and the next task may be offline. */
+async function fetchCareData(services: DeviceServices): Promise<void> {
+  await persistQueryClientRestore({ queryClient, ...persistOptions });
+  await refreshCareData(services.photos);
+  await Promise.all([
+    persistQueryClientSave({ queryClient, ...persistOptions }),
+    syncReminders(services.notifications),
+  ]);
+}
+
 /** Whatever cannot be fetched is drawn from storage, with its age. */
 async function fetchAndRedraw(services: DeviceServices): Promise<void> {
   if (!(await restoreAppState(services.secureStorage))) return redraw(services);
-  const [weatherResult] = await Promise.allSettled([
-    fetchWeather(),
-    refreshCareData(services.photos).then(() => syncReminders(services.notifications)),
-  ]);
+  const [weatherResult] = await Promise.allSettled([fetchWeather(), fetchCareData(services)]);
   const weather = weatherResult.status === 'fulfilled' ? weatherResult.value : null;
   await redraw(services, weather ? { weather } : undefined);
 }

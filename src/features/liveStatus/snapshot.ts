@@ -1,4 +1,5 @@
 import { advanceForecast, countHourChanges, HOUR_MS } from '@/features/weather/forecast';
+import { formatSourceCredit } from '@/features/weather/formatting';
 import { i18n } from '@/locales/i18n';
 import type { Snapshot, WidgetContent, WidgetName } from '@/services/device/liveStatus/snapshot';
 import { formatInSeoul, formatTime, getSeoulDay } from '@/utils/seoulTime';
@@ -65,9 +66,7 @@ export function buildSnapshot(data: StatusData, time: Date): Snapshot {
     weather && advanceForecast(weather.forecast, countHourChanges(weather.updatedAt, time));
   const advice = forecast?.walkAdvice;
   const weatherAge = weather ? formatAge(weather.updatedAt, time) : '';
-  const hourlyAge = advice
-    ? `${i18n.t(`weather.sources.${advice.source}`)} · ${weatherAge}`
-    : weatherAge;
+  const hourlyAge = advice ? `${formatSourceCredit(advice.source)} · ${weatherAge}` : weatherAge;
 
   return {
     time,

@@ -5,6 +5,7 @@ import {
   formatProbability,
   formatTemperature,
   formatWalkWindow,
+  formatWindowRange,
 } from '@/features/weather/formatting';
 import { i18n } from '@/locales/i18n';
 import type { HexColor, WidgetBody, WidgetIcon } from '@/services/device/liveStatus/snapshot';
@@ -38,6 +39,14 @@ export function buildHourlySection(forecast: Forecast, areaName: string | null):
   return { title: areaName ?? undefined, body: { kind: 'hourlyWeather', hours } };
 }
 
+function formatShortWindow(advice: WalkAdvice): string {
+  if (!advice.recommendedWindow) return formatWalkWindow(advice);
+  const range = formatWindowRange(advice.recommendedWindow);
+  return i18n.t(advice.isWindowTomorrow ? 'liveStatus.windowTomorrow' : 'liveStatus.window', {
+    range,
+  });
+}
+
 export function buildWalkSection(advice: WalkAdvice): WidgetSection {
   const situationName =
     advice.hasAsphaltWarning && advice.situation === 'fair'
@@ -49,8 +58,8 @@ export function buildWalkSection(advice: WalkAdvice): WidgetSection {
     body: {
       kind: 'walkStatus',
       icon: getConditionIcon(advice),
-      detail: `${formatTemperature(advice.temperature)} · ${situationName}`,
-      window: formatWalkWindow(advice),
+      detail: `${formatTemperature(advice.temperature)}\n${situationName}`,
+      window: formatShortWindow(advice),
       windowColor: advice.recommendedWindow ? colors.success : colors.text,
     },
   };

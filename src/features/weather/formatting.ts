@@ -37,6 +37,11 @@ export function getAdviceText({ situation, rating }: WalkAdvice): string {
   );
 }
 
+export function formatSourceCredit(source: Schemas['ForecastSource']): string {
+  const name = i18n.t(`weather.sources.${source}`);
+  return source === 'kma' ? name : `${name} (Open-Meteo)`;
+}
+
 /** "34° · 12:00 관측 · 기상청". The hour's forecast is shown when there is no observation. */
 export function formatCurrentReading(
   advice: WalkAdvice,
@@ -51,7 +56,7 @@ export function formatCurrentReading(
     : [
         formatTemperature(advice.temperature),
         i18n.t('weather.forecastFor', { time: formatTime(advice.time) }),
-        i18n.t(`weather.sources.${advice.source}`),
+        formatSourceCredit(advice.source),
       ];
   return parts.join(' · ');
 }

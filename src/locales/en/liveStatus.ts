@@ -24,6 +24,8 @@ export const liveStatus: Translation<typeof source> = {
   noData: 'Open Sallang to refresh',
   noEntries: 'No entries yet',
   noDoses: 'No medication today',
+  window: 'Best {{range}}',
+  windowTomorrow: 'Tmrw {{range}}',
   hotAsphalt: 'Hot asphalt',
   moreDoses: '{{title}} · {{count}} more',
   doses: {

@@ -86,7 +86,7 @@ export const weather: Translation<typeof source> = {
     snow: 'Snow',
     thunderstorm: 'Thunderstorm',
   },
-  ratings: { good: 'Good to walk', caution: 'Walk with care', blocked: 'Rest for now' },
+  ratings: { good: 'Good to walk', caution: 'Take care', blocked: 'Rest for now' },
   sources: { kma: 'KMA', ecmwf: 'ECMWF', gfs: 'GFS', icon: 'ICON', jma: 'JMA' },
   asphaltWarning: 'Hot asphalt can burn paws',
   window: 'Best walk {{range}}',

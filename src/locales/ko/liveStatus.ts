@@ -21,6 +21,8 @@ export const liveStatus = {
   noData: '살랑을 열면 새로 불러와요',
   noEntries: '아직 기록이 없어요',
   noDoses: '오늘은 먹일 약이 없어요',
+  window: '{{range}} 추천',
+  windowTomorrow: '내일 {{range}}',
   hotAsphalt: '뜨거운 바닥',
   moreDoses: '{{title}} · {{count}}개 더',
   doses: {

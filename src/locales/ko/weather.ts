@@ -83,7 +83,7 @@ export const weather = {
     snow: '눈',
     thunderstorm: '천둥 번개',
   },
-  ratings: { good: '산책하기 좋아요', caution: '조심해서 걸어요', blocked: '지금은 쉬어요' },
+  ratings: { good: '걷기 좋아요', caution: '조심히 걸어요', blocked: '지금은 쉬어요' },
   sources: { kma: '기상청', ecmwf: 'ECMWF', gfs: 'GFS', icon: 'ICON', jma: 'JMA' },
   asphaltWarning: '아스팔트가 뜨거워 발바닥을 델 수 있어요',
   window: '추천 산책 {{range}}',

@@ -12,7 +12,7 @@ import type { SourceForecast } from '../forecast';
 import { formatHour, formatProbability, formatTemperature } from '../formatting';
 
 const SOURCE_COLUMN_WIDTH = 72;
-const CELL_WIDTH = 46;
+const CELL_WIDTH = 50;
 const CELL_HEIGHT = 54;
 const HEADER_HEIGHT = 20;
 const MAX_FONT_SCALE = 2;

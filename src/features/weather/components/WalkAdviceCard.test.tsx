@@ -40,7 +40,7 @@ test('without an observation the temperature is labelled as a forecast', async (
 test('each hour of the strip names its rating', async () => {
   await renderCard(buildForecast({ situation: 'rain', rating: 'caution' }));
 
-  expect(await screen.findByLabelText('21:00, Rain, Walk with care')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('21:00, Rain, Take care')).toBeOnTheScreen();
 });
 
 test.each([

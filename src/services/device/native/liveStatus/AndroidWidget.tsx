@@ -117,7 +117,7 @@ function renderSections({ title, age, palette, body }: WidgetContent): ReactElem
         </FlexWidget>,
         <FlexWidget key="advice">
           <Label text={title} color={palette.text} size={16} isBold />
-          <Label text={body.window} color={body.windowColor} size={13} isBold lineCount={2} />
+          <Label text={body.window} color={body.windowColor} isBold lineCount={2} />
         </FlexWidget>,
         ageLabel,
       ];

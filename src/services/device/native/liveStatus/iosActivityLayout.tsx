@@ -6,7 +6,9 @@ import {
   font,
   foregroundStyle,
   frame,
+  layoutPriority,
   lineLimit,
+  minimumScaleFactor,
   padding,
   resizable,
 } from '@expo/ui/swift-ui/modifiers';
@@ -37,6 +39,7 @@ export function renderLiveActivity(
         font({ size, weight: isBold ? 'bold' : 'regular' }),
         foregroundStyle(color),
         lineLimit(1),
+        minimumScaleFactor(0.8),
       ]}
     >
       {text}
@@ -62,7 +65,7 @@ export function renderLiveActivity(
     if (!weather) return undefined;
     const template = weather.isObserved ? appearance.observedTemplate : appearance.forecastTemplate;
     return (
-      <VStack alignment="trailing" spacing={0}>
+      <VStack alignment="trailing" spacing={0} modifiers={[layoutPriority(1)]}>
         {renderTemperature(20, color)}
         {renderText(template.replace('%s', weather.time), 12, captionColor)}
       </VStack>

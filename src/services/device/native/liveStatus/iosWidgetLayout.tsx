@@ -8,6 +8,7 @@ import {
   font,
   foregroundStyle,
   frame,
+  layoutPriority,
   lineLimit,
   minimumScaleFactor,
   padding,
@@ -163,7 +164,9 @@ export function renderIosWidget(props: Partial<WidgetContent>): ReactElement {
               {renderIcon(dose.icon, 18)}
               {renderText(dose.name, 14, palette.text, true)}
               <Spacer />
-              {renderText(dose.status, 12, dose.statusColor)}
+              <HStack modifiers={[layoutPriority(1)]}>
+                {renderText(dose.status, 12, dose.statusColor)}
+              </HStack>
             </HStack>
           ))}
         </VStack>,
