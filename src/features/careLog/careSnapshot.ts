@@ -11,20 +11,15 @@ import { queryClient } from '@/services/api/queryClient';
 import type { PhotoService } from '@/services/device/photos';
 import { getSeoulDay } from '@/utils/seoulTime';
 
-import type { CounterType } from './entryTypes';
-import { buildLogView, summarizeCounter, type TimelineEntry } from './logView';
+import { buildLogView, type TimelineEntry } from './logView';
 import { getLogQueryOptions, type LogDay } from './queries';
 
 export type CareSnapshot = {
-  day: string;
-  /** When the day's log was last fetched, in epoch milliseconds. 0 if it never was. */
+  /** When the day's log was last fetched, or else the dogs, in epoch milliseconds. */
   updatedAt: number;
   dogs: Dog[];
-  counts: Record<CounterType, number>;
   /** Newest first. */
   entries: TimelineEntry[];
-  /** A media URL, or the URI of a persisted photo that is still queued. */
-  latestPhotoUrl: string | null;
   /** In order: overdue slots, today's, and those of the next 7 days. */
   slots: MedicationSlot[];
 };
@@ -53,6 +48,7 @@ export async function readCareSnapshot(currentTime: Date): Promise<CareSnapshot 
   const dogs = queryClient.getQueryData<Schemas['Page_DogResponse_']>(dogsQueryOptions.queryKey);
   if (!queue || !dogs) return null;
 
+  const dogsUpdatedAt = queryClient.getQueryState(dogsQueryOptions.queryKey)?.dataUpdatedAt ?? 0;
   const day = getSeoulDay(currentTime);
   const logState = queryClient.getQueryState<LogDay>(getLogQueryOptions(day).queryKey);
   const medications = queryClient.getQueryData<Schemas['Page_ScheduledMedication_']>(
@@ -61,16 +57,9 @@ export async function readCareSnapshot(currentTime: Date): Promise<CareSnapshot 
   const view = buildLogView(day, logState?.data, queue.getItems(), dogs.items);
   const entries = view.entries.filter((entry) => entry.syncState !== 'failed');
   return {
-    day,
-    updatedAt: logState?.dataUpdatedAt ?? 0,
+    updatedAt: logState?.dataUpdatedAt || dogsUpdatedAt,
     dogs: dogs.items,
-    counts: {
-      poop: summarizeCounter(view, 'poop').count,
-      pee: summarizeCounter(view, 'pee').count,
-      meal: summarizeCounter(view, 'meal').count,
-    },
     entries,
-    latestPhotoUrl: entries.find((entry) => entry.photoUrl)?.photoUrl ?? null,
     slots: listSlots(medications?.items ?? [], queue.getItems(), dogs.items),
   };
 }

@@ -7,6 +7,7 @@ import { createFakeLiveStatus } from '@tests/fakeLiveStatus';
 import { buildForecast } from '@tests/forecast';
 
 import { HOUR_MS } from '@/features/weather/forecast';
+import { persistOptions } from '@/services/api/persistOptions';
 import { queryClient } from '@/services/api/queryClient';
 import type { BackgroundTasks } from '@/services/device/liveStatus/liveStatusService';
 import type { Snapshot } from '@/services/device/liveStatus/snapshot';
@@ -66,6 +67,7 @@ test('a refresh without a connection draws the stored data', async () => {
 });
 
 test("a new process draws the previous task's data", async () => {
+  jest.mocked(persistOptions.persister.persistClient).mockRestore();
   await tasks.refresh();
   queryClient.clear();
 

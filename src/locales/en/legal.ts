@@ -48,7 +48,7 @@ export const legal: Translation<typeof source> = {
       },
       location: {
         heading: 'Location',
-        body: 'The location used to browse the map or search is never stored, and the places you view are not linked to you. The neighbourhood you choose (rounded to about 500 m), walk pins, visits, lost-dog reports and sightings are linked to your account.',
+        body: 'The location used to browse the map or search is never stored, and the places you view are not linked to you. The neighbourhood you choose (rounded to about 500 m), walk pins, visits, lost-dog reports and sightings are linked to your account. The area of your weather forecast is kept on your phone for the widgets. While the live status is on, its 5 km forecast cell is linked to your account for up to 8 hours after the last update.',
       },
       visibility: {
         heading: 'Who sees what',
