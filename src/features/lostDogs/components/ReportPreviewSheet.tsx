@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/common';
 import { Sheet } from '@/components/modal';
 import type { Dog } from '@/features/dogs/queries';
+import { formatRegionName } from '@/features/homeArea/regionNames';
 import { getPhotoUrls } from '@/features/media/formPhotos';
 import { api } from '@/services/api/client';
 import { joinMetadata } from '@/utils/joinMetadata';
@@ -39,7 +40,10 @@ export function ReportPreviewSheet({
   return (
     <Sheet isVisible title={t('lostDogs.preview.title')} onClose={onClose}>
       <LostDogHeading dog={{ ...dog, photoUrl }} />
-      <ReportFacts {...draft} area={joinMetadata(region?.label, draft.landmark)} />
+      <ReportFacts
+        {...draft}
+        area={joinMetadata(region && formatRegionName(region), draft.landmark)}
+      />
       <Banner message={t('lostDogs.preview.notice')} />
       <Button
         label={t('lostDogs.preview.submit')}
