@@ -3,7 +3,7 @@ import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
 import { joinMetadata } from '@/utils/joinMetadata';
 
-import { formatConditions } from './conditions';
+import { formatConditions, sizeConditions } from './conditions';
 import type { PlaceSummary } from './types';
 
 export type AdmissionSummary = {
@@ -31,6 +31,10 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
   }
   if (place.status !== 'active') {
     return { status: 'unknown', title: i18n.t('places.admission.unconfirmed'), reason };
+  }
+  if (sizeConditions.every((condition) => place[condition] === false)) {
+    const title = i18n.t('placeReports.noDogs.title');
+    return { status: 'not_allowed', title, reason: i18n.t('placeReports.noDogs.reason') };
   }
   const admitsDogsTitle = i18n.t('places.admission.admitsDogs');
   if (!dog) return { status: 'unknown', title: admitsDogsTitle, reason };
