@@ -13,6 +13,7 @@ from sallang.medicine_prices.router import router as medicine_prices_router
 from sallang.moderation.router import router as moderation_router
 from sallang.notifications.router import router as notifications_router
 from sallang.one_liners.router import router as one_liners_router
+from sallang.owners.router import router as owners_router
 from sallang.place_reports.router import router as place_reports_router
 from sallang.places.router import router as places_router
 from sallang.regions.router import router as regions_router
@@ -48,4 +49,5 @@ ROUTERS = [
     one_liners_router,
     medicine_prices_router,
     walk_pins_router,
+    owners_router,
 ]

@@ -17,6 +17,7 @@ from sallang.live_status.widget_refreshes import push_widget_refreshes
 from sallang.lost_reports.jobs import process_open_reports, remind_expiring_reports
 from sallang.media.service import delete_unused_media
 from sallang.notifications.delivery import deliver_notifications, prune_notifications
+from sallang.owners.jobs import announce_weekly_reports, prune_view_counts
 from sallang.weather.refresh import prune_forecasts, refresh_forecasts
 
 # Each running job holds the connection of its claim besides the one that it works on.
@@ -52,6 +53,8 @@ JOBS = [
     Job(prune_forecasts, create_trigger(hour=3, minute=41)),
     Job(push_live_statuses, create_trigger(second="*/10")),
     Job(push_widget_refreshes, create_trigger(minute="*/5")),
+    Job(announce_weekly_reports, create_trigger(day_of_week="mon", hour=9, minute=0)),
+    Job(prune_view_counts, create_trigger(hour=4, minute=50)),
     Job(remind_expiring_reports, create_trigger(hour="9-20", minute=0)),
 ]
 

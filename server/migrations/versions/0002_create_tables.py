@@ -461,6 +461,9 @@ def upgrade() -> None:
                 "lost_report_expiring",
                 "sighting",
                 "comment",
+                "new_review",
+                "owner_reply",
+                "weekly_report",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -1247,6 +1250,54 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "owner_claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "revoked",
+                name="claimstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("document_url", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'pending') = (document_url IS NOT NULL)",
+            name=op.f("ck_owner_claims_pending_document"),
+        ),
+        sa.ForeignKeyConstraint(["place_id"], ["places.id"], name=op.f("fk_owner_claims_place_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_owner_claims_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_owner_claims")),
+        sa.UniqueConstraint("user_id", "place_id", name=op.f("uq_owner_claims_user_id_place_id")),
+    )
+    op.create_index(op.f("ix_owner_claims_place_id"), "owner_claims", ["place_id"], unique=False)
+    op.create_index(
+        op.f("ix_owner_claims_status_created_at"),
+        "owner_claims",
+        ["status", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_owner_claims_approved",
+        "owner_claims",
+        ["place_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.create_table(
         "place_confirmations",
         sa.Column("place_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1264,6 +1315,16 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_place_confirmations_user_id"), "place_confirmations", ["user_id"], unique=False
+    )
+    op.create_table(
+        "place_view_counts",
+        sa.Column("place_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("view_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_place_view_counts_place_id")
+        ),
+        sa.PrimaryKeyConstraint("place_id", "day", name=op.f("pk_place_view_counts")),
     )
     op.create_table(
         "push_registrations",
@@ -1309,6 +1370,7 @@ def upgrade() -> None:
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("photo_urls", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("merge_rank", sa.SmallInteger(), server_default="0", nullable=False),
         sa.Column("owner_reply", sa.Text(), nullable=True),
         sa.Column("owner_replied_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False),
@@ -1318,7 +1380,12 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["place_id"], ["places.id"], name=op.f("fk_reviews_place_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
-        sa.UniqueConstraint("author_id", "place_id", name=op.f("uq_reviews_author_id_place_id")),
+        sa.UniqueConstraint(
+            "author_id",
+            "place_id",
+            "merge_rank",
+            name=op.f("uq_reviews_author_id_place_id_merge_rank"),
+        ),
     )
     op.create_index(
         "ix_reviews_filters",
@@ -1462,7 +1529,9 @@ def downgrade() -> None:
     op.drop_table("saved_places")
     op.drop_table("reviews")
     op.drop_table("push_registrations")
+    op.drop_table("place_view_counts")
     op.drop_table("place_confirmations")
+    op.drop_table("owner_claims")
     op.drop_table("one_liners")
     op.drop_table("medicine_prices")
     op.drop_table("medicine_price_summaries")

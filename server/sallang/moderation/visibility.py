@@ -12,6 +12,14 @@ from sallang.moderation.models import Block, ContentType, Flag, FlaggableContent
 SuspendedAuthor = aliased(User, name="suspended_author")
 
 
+def is_published(model: type[FlaggableContent]) -> ColumnElement[bool]:
+    """Return the WHERE condition for named content that counts in ratings and reports."""
+    is_author_suspended = exists().where(
+        SuspendedAuthor.id == model.author_id, SuspendedAuthor.suspended_at.is_not(None)
+    )
+    return and_(~model.is_hidden, ~is_author_suspended)
+
+
 def is_visible_to(
     model: type[FlaggableContent], viewer_id: uuid.UUID | SQLColumnExpression[uuid.UUID | None]
 ) -> ColumnElement[bool]:
@@ -27,7 +35,4 @@ def is_visible_to(
     is_author_blocked = exists().where(
         Block.blocker_id == viewer_id, Block.blocked_user_id == model.author_id
     )
-    is_author_suspended = exists().where(
-        SuspendedAuthor.id == model.author_id, SuspendedAuthor.suspended_at.is_not(None)
-    )
-    return and_(~model.is_hidden, ~is_author_blocked, ~is_author_suspended)
+    return and_(is_published(model), ~is_author_blocked)

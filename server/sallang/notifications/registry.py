@@ -10,6 +10,7 @@ from sallang.feed.notifications import load_comment_contents
 from sallang.lost_reports import notifications as lost_reports
 from sallang.notifications.definition import NotificationContent, NotificationDefinition
 from sallang.notifications.models import NotificationGroup, NotificationKind
+from sallang.owners import notifications as owners
 
 SubjectKey = tuple[NotificationKind, uuid.UUID]
 
@@ -18,6 +19,9 @@ DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {
     NotificationKind.LOST_REPORT_FILED: lost_reports.LOST_REPORT_FILED,
     NotificationKind.LOST_REPORT_EXPIRING: lost_reports.LOST_REPORT_EXPIRING,
     NotificationKind.SIGHTING: lost_reports.SIGHTING,
+    NotificationKind.NEW_REVIEW: owners.NEW_REVIEW,
+    NotificationKind.OWNER_REPLY: owners.OWNER_REPLY,
+    NotificationKind.WEEKLY_REPORT: owners.WEEKLY_REPORT,
     NotificationKind.COMMENT: NotificationDefinition(
         NotificationGroup.COMMENTS, load_comment_contents
     ),

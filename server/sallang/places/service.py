@@ -48,7 +48,7 @@ _SELECT_DETAIL = select(
     Place.created_by.is_not_distinct_from(_user_id).label("is_creator"),
     Place.verified_owner_id.is_not_distinct_from(_user_id).label("is_owner"),
     select(Review.id)
-    .where(Review.author_id == _user_id, Review.place_id == Place.id)
+    .where(Review.author_id == _user_id, Review.place_id == Place.id, Review.merge_rank == 0)
     .label("own_review_id"),
     select(PlaceConfirmation.confirmed_at)
     .where(PlaceConfirmation.user_id == _user_id, PlaceConfirmation.place_id == Place.id)

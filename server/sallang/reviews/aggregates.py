@@ -5,6 +5,7 @@ import uuid
 from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
+from sallang.moderation.visibility import is_published
 from sallang.places.admission import Conditions, DogSize
 from sallang.places.models import Place
 from sallang.places.writing import set_review_aggregates
@@ -18,7 +19,7 @@ SELECT_TOTALS = select(
     func.bool_or(Review.dog_size == DogSize.LARGE).label("has_large"),
     func.bool_or(Review.space == Space.INDOOR).label("has_indoor"),
     func.count().filter(Review.leash_required).label("leash_count"),
-).where(Review.place_id == bindparam("place_id"), ~Review.is_hidden)
+).where(Review.place_id == bindparam("place_id"), is_published(Review))
 
 
 def decide_by_majority(yes_count: int, total_count: int) -> bool | None:
@@ -26,7 +27,7 @@ def decide_by_majority(yes_count: int, total_count: int) -> bool | None:
 
 
 def refresh_review_aggregates(session: Session, place_id: uuid.UUID) -> None:
-    """Recompute them from the place's reviews that are not hidden, under the place's row lock."""
+    """Recompute them from the place's published reviews, under the place's row lock."""
     session.flush()
     place = session.get_one(
         Place, place_id, with_for_update={"key_share": True}, populate_existing=True

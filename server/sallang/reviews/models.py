@@ -20,7 +20,7 @@ class Review(FlaggableContent):
 
     __tablename__ = "reviews"
     __table_args__ = (
-        UniqueConstraint("author_id", "place_id"),
+        UniqueConstraint("author_id", "place_id", "merge_rank"),
         CheckConstraint("rating BETWEEN 1 AND 5", name="rating_range"),
         Index(None, "place_id", "created_at", "id"),
         Index(
@@ -45,5 +45,7 @@ class Review(FlaggableContent):
     text: Mapped[str]
     photo_urls: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     edited_at: Mapped[datetime | None]
+    # Above 0 only if a merge of places brought two reviews of one author together.
+    merge_rank: Mapped[int] = mapped_column(SmallInteger, server_default="0")
     owner_reply: Mapped[str | None]
     owner_replied_at: Mapped[datetime | None]

@@ -8,6 +8,8 @@ from sqlalchemy.orm import Session
 from sallang.core.errors import ForbiddenError
 from sallang.core.idempotency import insert_once
 from sallang.media.service import attach_media, release_media
+from sallang.notifications.models import NotificationKind
+from sallang.notifications.queue import delete_notifications, notify_users
 from sallang.places.models import Place
 from sallang.places.service import get_listed_place
 from sallang.reviews.aggregates import refresh_review_aggregates
@@ -33,7 +35,8 @@ def lock_own_review(session: Session, review_id: uuid.UUID, user_id: uuid.UUID) 
 def create_review(
     session: Session, author_id: uuid.UUID, request: ReviewRequest, current_time: datetime
 ) -> Review:
-    reject_place_owner(get_listed_place(session, request.place_id), author_id)
+    place = get_listed_place(session, request.place_id)
+    reject_place_owner(place, author_id)
     values = dict(request) | {"author_id": author_id, "created_at": current_time}
     review, is_created = insert_once(
         session, Review, values, owner_column="author_id", conflict_code="review_exists"
@@ -41,6 +44,9 @@ def create_review(
     if is_created:
         attach_media(session, author_id, review.photo_urls)
         refresh_review_aggregates(session, review.place_id)
+        if owner_id := place.verified_owner_id:
+            kind = NotificationKind.NEW_REVIEW
+            notify_users(session, [owner_id], kind, review.id, current_time, actor_id=author_id)
     return review
 
 
@@ -64,5 +70,6 @@ def update_review(
 def delete_review(session: Session, review_id: uuid.UUID, author_id: uuid.UUID) -> None:
     review = lock_own_review(session, review_id, author_id)
     release_media(session, review.photo_urls)
+    delete_notifications(session, review.id)
     session.delete(review)
     refresh_review_aggregates(session, review.place_id)

@@ -1,0 +1,98 @@
+"""A claim's life cycle. The row lock of a place serialises every change to its claims."""
+
+import uuid
+from datetime import datetime
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from sallang.core.errors import ConflictError, NotFoundError
+from sallang.core.idempotency import insert_once
+from sallang.media.models import MediaPurpose
+from sallang.media.service import attach_media, release_media
+from sallang.owners.models import ClaimStatus, OwnerClaim
+from sallang.owners.schemas import ClaimEvidence, ClaimRequest, ShopRegistration
+from sallang.place_reports.registration import register_place
+from sallang.place_reports.schemas import PlaceRegistration
+from sallang.places.enums import PlaceSource
+from sallang.places.models import Place
+from sallang.places.precedence import release_owner_fields
+from sallang.places.service import get_listed_place
+
+MAX_CLAIM_COUNT = 50
+
+
+def submit_claim(
+    session: Session, user_id: uuid.UUID, request: ClaimRequest, current_time: datetime
+) -> OwnerClaim:
+    """File a claim, which replaces the user's rejected or revoked claim to the same place."""
+    get_listed_place(session, request.place_id, lock=True)
+    own_claims = select(OwnerClaim).where(OwnerClaim.user_id == user_id)
+    previous_claim = session.scalar(own_claims.where(OwnerClaim.place_id == request.place_id))
+    if previous_claim is None:
+        claim_count = session.scalar(select(func.count()).select_from(own_claims.subquery())) or 0
+        if claim_count >= MAX_CLAIM_COUNT:
+            raise ConflictError("too_many_claims", f"A user has at most {MAX_CLAIM_COUNT} claims.")
+    elif previous_claim.id == request.id:
+        return previous_claim
+    elif previous_claim.status in (ClaimStatus.REJECTED, ClaimStatus.REVOKED):
+        session.delete(previous_claim)
+        session.flush()
+
+    values = dict(request) | {"user_id": user_id, "created_at": current_time}
+    claim, is_created = insert_once(
+        session, OwnerClaim, values, owner_column="user_id", conflict_code="claim_exists"
+    )
+    if is_created:
+        purpose = MediaPurpose.CLAIM_DOCUMENT
+        attach_media(session, user_id, [claim.document_url], purpose=purpose, field="documentUrl")
+    return claim
+
+
+def register_shop(
+    session: Session, user_id: uuid.UUID, registration: ShopRegistration, current_time: datetime
+) -> OwnerClaim:
+    """Create a pending place and its claim together."""
+    place_fields = {
+        name: value for name, value in registration if name not in ClaimEvidence.model_fields
+    }
+    place = register_place(
+        session, user_id, PlaceRegistration(**place_fields), current_time, PlaceSource.OWNER
+    )
+    request = ClaimRequest(
+        id=place.id,
+        place_id=place.id,
+        document_url=registration.document_url,
+        note=registration.note,
+    )
+    return submit_claim(session, user_id, request, current_time)
+
+
+def lock_claim(session: Session, claim_id: uuid.UUID) -> tuple[OwnerClaim, Place]:
+    place = session.scalar(
+        select(Place)
+        .join(OwnerClaim)
+        .where(OwnerClaim.id == claim_id)
+        .with_for_update(of=Place, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    claim = session.get(OwnerClaim, claim_id, populate_existing=True)
+    if place is None or claim is None or claim.place_id != place.id:
+        raise NotFoundError("not_found", f"No claim has the id {claim_id}.")
+    return claim, place
+
+
+def remove_owner(place: Place) -> None:
+    place.verified_owner_id = None
+    release_owner_fields(place)
+
+
+def delete_claim(session: Session, claim_id: uuid.UUID, user_id: uuid.UUID) -> None:
+    """Withdraw a claim in any state. An approved one takes the ownership with it."""
+    claim, place = lock_claim(session, claim_id)
+    if claim.user_id != user_id:
+        raise NotFoundError("not_found", f"You have no claim with the id {claim_id}.")
+    if claim.status is ClaimStatus.APPROVED:
+        remove_owner(place)
+    release_media(session, [claim.document_url])
+    session.delete(claim)
