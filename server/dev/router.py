@@ -6,10 +6,11 @@ from http import HTTPStatus
 from fastapi import APIRouter, Depends, Request
 
 from dev.push_router import router as push_router
-from dev.seeds.accounts import DEMO_ACCOUNTS, DemoAccount
+from dev.seeds.accounts import DemoAccount, restore_demo_credentials
 from dev.services import StandIns
 from dev.weather_router import router as weather_router
 from sallang.context import Context
+from sallang.core.clock import CurrentTime
 from sallang.core.errors import ForbiddenError, NotFoundError
 from sallang.core.pagination import Page
 from sallang.core.schemas import ApiModel, RequestTime
@@ -40,8 +41,10 @@ def set_clock(body: ClockUpdate, stand_ins: StandIns) -> None:
 
 
 @router.get("/accounts")
-def list_demo_accounts() -> Page[DemoAccount]:
-    return Page(items=DEMO_ACCOUNTS, next_cursor=None)
+def list_demo_accounts(context: Context, current_time: CurrentTime) -> Page[DemoAccount]:
+    """List the demo logins, after making each secret open its account again."""
+    with context.database.begin_transaction() as session:
+        return Page(items=restore_demo_credentials(session, current_time), next_cursor=None)
 
 
 @router.post("/jobs/{job_name}", status_code=HTTPStatus.NO_CONTENT)

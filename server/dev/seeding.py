@@ -10,6 +10,7 @@ from dev.seeds.feed import seed_feed
 from dev.seeds.imports import seed_real_data
 from dev.seeds.lost_reports import seed_lost_reports
 from dev.seeds.places import seed_demo_places, seed_sample_places
+from dev.seeds.ranking import seed_ranking
 from dev.settings import DevSettings
 from sallang.context import AppContext
 
@@ -22,6 +23,7 @@ SEEDS: list[Seed] = [
     seed_feed,
     seed_lost_reports,
     seed_contributions,
+    seed_ranking,
 ]
 
 # In a schema of its own, which the migrations do not compare.

@@ -17,6 +17,8 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("the-public-secret-key-of-the-dev-server")
     rate_limit_multiplier: int = 10_000
     flyer_font_file: Path | None = FLYER_FONT_FILE
+    operator_name: str | None = "살랑 개발팀"
+    contact_email: str | None = "help@sallang.example"
     host: str = "127.0.0.1"
     port: int = 8000
     data_dir: Path = Path("../shared/data")

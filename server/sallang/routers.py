@@ -1,6 +1,7 @@
 """Every router of the API."""
 
 from sallang.accounts.router import router as accounts_router
+from sallang.activity.router import router as activity_router
 from sallang.care_log.router import router as care_log_router
 from sallang.dogs.router import router as dogs_router
 from sallang.feed.router import router as feed_router
@@ -14,12 +15,16 @@ from sallang.moderation.router import router as moderation_router
 from sallang.notifications.router import router as notifications_router
 from sallang.one_liners.router import router as one_liners_router
 from sallang.owners.router import router as owners_router
+from sallang.photo_cards.router import router as photo_cards_router
 from sallang.place_reports.router import router as place_reports_router
 from sallang.places.router import router as places_router
+from sallang.ranking.router import router as ranking_router
+from sallang.referrals.router import router as referrals_router
 from sallang.regions.router import router as regions_router
 from sallang.reviews.router import router as reviews_router
 from sallang.saved_places.router import router as saved_places_router
 from sallang.search.router import router as search_router
+from sallang.service_information.router import router as service_information_router
 from sallang.tiles.router import router as tiles_router
 from sallang.visits.router import router as visits_router
 from sallang.walk_pins.router import router as walk_pins_router
@@ -50,4 +55,9 @@ ROUTERS = [
     medicine_prices_router,
     walk_pins_router,
     owners_router,
+    ranking_router,
+    referrals_router,
+    photo_cards_router,
+    activity_router,
+    service_information_router,
 ]

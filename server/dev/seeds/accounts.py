@@ -2,9 +2,12 @@
 
 import hashlib
 import uuid
+from datetime import datetime
+
+from sqlalchemy.orm import Session
 
 from dev.seeds.context import SeedContext
-from sallang.accounts.credentials import add_credential
+from sallang.accounts.credentials import add_credential, find_credential
 from sallang.accounts.models import User
 from sallang.accounts.service import set_home_area, set_nickname
 from sallang.core.geography import Coordinate
@@ -45,3 +48,16 @@ def seed_accounts(context: SeedContext) -> None:
         set_nickname(context.session, user.id, account.nickname)
         set_home_area(context.session, user, DEMO_HOME_AREA)
         add_credential(context.session, user, account.device_secret, context.current_time)
+
+
+def restore_demo_credentials(session: Session, current_time: datetime) -> list[DemoAccount]:
+    """Rebind the secrets that a sign-out revoked, and return the accounts that still exist."""
+    accounts = []
+    for account in DEMO_ACCOUNTS:
+        if user := session.get(User, account.id):
+            credential = find_credential(session, account.device_secret) or add_credential(
+                session, user, account.device_secret, current_time
+            )
+            credential.user_id = user.id
+            accounts.append(account)
+    return accounts

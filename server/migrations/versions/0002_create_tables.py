@@ -99,6 +99,15 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "ranking_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("starts_at < ends_at", name=op.f("ck_ranking_events_period_order")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ranking_events")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.LargeBinary(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -192,6 +201,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("recovery_code_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("referral_code", sa.Text(), nullable=False),
         sa.Column("home_lat", sa.Double(), nullable=True),
         sa.Column("home_lon", sa.Double(), nullable=True),
         sa.Column(
@@ -212,6 +222,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("nickname_key", name=op.f("uq_users_nickname_key")),
         sa.UniqueConstraint("recovery_code_hash", name=op.f("uq_users_recovery_code_hash")),
+        sa.UniqueConstraint("referral_code", name=op.f("uq_users_referral_code")),
     )
     op.create_index(
         op.f("ix_users_home_location"),
@@ -817,6 +828,75 @@ def upgrade() -> None:
         op.f("ix_posts_region_code_created_at_id"),
         "posts",
         ["region_code", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "referrals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("referrer_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["referrer_id"], ["users.id"], name=op.f("fk_referrals_referrer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_referrals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_referrals")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_referrals_user_id")),
+    )
+    op.create_index(
+        op.f("ix_referrals_referrer_id_created_at_id"),
+        "referrals",
+        ["referrer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "score_buckets",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "board",
+            sa.Enum("footprints", "invites", name="board", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("bucket_index", sa.Integer(), nullable=False),
+        sa.Column("score_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["ranking_events.id"],
+            name=op.f("fk_score_buckets_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "event_id", "board", "points", "bucket_index", name=op.f("pk_score_buckets")
+        ),
+    )
+    op.create_table(
+        "scores",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "board",
+            sa.Enum("footprints", "invites", name="board", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("arrival_index", sa.Integer(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("day_points", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["ranking_events.id"], name=op.f("fk_scores_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_scores_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "event_id", "board", name=op.f("pk_scores")),
+    )
+    op.create_index(
+        "ix_scores_order",
+        "scores",
+        ["event_id", "board", sa.literal_column("points DESC"), "arrival_index", "user_id"],
         unique=False,
     )
     op.create_table(
@@ -1544,6 +1624,9 @@ def downgrade() -> None:
     op.drop_table("comments")
     op.drop_table("care_members")
     op.drop_table("walk_pins")
+    op.drop_table("scores")
+    op.drop_table("score_buckets")
+    op.drop_table("referrals")
     op.drop_table("posts")
     op.drop_table("places")
     op.drop_table("notifications")
@@ -1560,6 +1643,7 @@ def downgrade() -> None:
     op.drop_table("stations")
     op.drop_table("regions")
     op.drop_table("rate_limit_counters")
+    op.drop_table("ranking_events")
     op.drop_table("place_cell_counts")
     op.drop_table("medicines")
     op.drop_table("job_schedules")

@@ -7,8 +7,8 @@ from datetime import datetime
 from sqlalchemy import delete, func, or_, select, update
 from sqlalchemy.orm import Session
 
+from sallang.accounts.codes import generate_recovery_code, normalize_code
 from sallang.accounts.models import Credential, User
-from sallang.accounts.recovery_codes import generate_recovery_code, normalize_recovery_code
 from sallang.core.errors import FieldError
 
 
@@ -51,19 +51,22 @@ def revoke_credential(session: Session, credential_id: uuid.UUID) -> None:
 
 def replace_recovery_code(session: Session, user_id: uuid.UUID) -> str:
     recovery_code = generate_recovery_code()
-    code_hash = hash_secret(normalize_recovery_code(recovery_code))
+    code_hash = hash_secret(normalize_code(recovery_code))
     session.execute(update(User).where(User.id == user_id).values(recovery_code_hash=code_hash))
     return recovery_code
+
+
+def lock_user_by_recovery_code(session: Session, recovery_code: str) -> User | None:
+    code_hash = hash_secret(normalize_code(recovery_code))
+    statement = select(User).where(User.recovery_code_hash == code_hash)
+    return session.scalar(statement.with_for_update())
 
 
 def recover_account(
     session: Session, recovery_code: str, device_secret: str, current_time: datetime
 ) -> tuple[Credential, str]:
     """Make `device_secret` the account's only credential. Return it and the next recovery code."""
-    code_hash = hash_secret(normalize_recovery_code(recovery_code))
-    user = session.scalar(
-        select(User).where(User.recovery_code_hash == code_hash).with_for_update()
-    )
+    user = lock_user_by_recovery_code(session, recovery_code)
     if user is None:
         raise FieldError(
             "recoveryCode", "invalid_recovery_code", "recoveryCode matches no account."

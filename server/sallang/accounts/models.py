@@ -6,6 +6,7 @@ from geoalchemy2 import WKBElement
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from sallang.accounts.codes import generate_referral_code
 from sallang.core.geography import Coordinate, create_point_column
 from sallang.core.models import Entity
 from sallang.regions.models import Region
@@ -25,6 +26,7 @@ class User(Entity):
     nickname_key: Mapped[str | None] = mapped_column(unique=True)
     language: Mapped[Language] = mapped_column(default=Language.KOREAN)
     recovery_code_hash: Mapped[bytes | None] = mapped_column(unique=True)
+    referral_code: Mapped[str] = mapped_column(unique=True, default=generate_referral_code)
     home_lat: Mapped[float | None]
     home_lon: Mapped[float | None]
     home_location: Mapped[WKBElement | None] = create_point_column("home_lat", "home_lon")

@@ -27,6 +27,7 @@ from sallang.core.rate_limits import (
     get_client_network,
     limit_per_address,
 )
+from sallang.referrals.service import apply_referral_code
 
 ACCOUNT_CREATION_LIMIT = RateLimit("account_creation", 20, timedelta(hours=1))
 ACCOUNT_RECOVERY_LIMIT = RateLimit("account_recovery", 10, timedelta(hours=1))
@@ -89,5 +90,10 @@ def update_profile(body: ProfileUpdate, user: CurrentUser, session: DatabaseSess
 
 
 @router.post("/me/nickname")
-def set_nickname(body: NicknameRequest, user: CurrentUser, session: DatabaseSession) -> Profile:
+def set_nickname(
+    body: NicknameRequest, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
+) -> Profile:
+    """Set the nickname. Only a user's first nickname can come with a `referralCode`."""
+    if body.referral_code:
+        apply_referral_code(session, user.id, body.referral_code, current_time)
     return Profile.model_validate(service.set_nickname(session, user.id, body.nickname))

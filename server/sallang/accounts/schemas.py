@@ -35,6 +35,7 @@ class RecoveryResponse(SessionResponse, RecoveryCodeResponse):
 
 class NicknameRequest(ApiModel):
     nickname: Annotated[str, limit_text(2, 12)]
+    referral_code: Annotated[str, limit_text(0, 40)] | None = None
 
 
 class ProfileUpdate(ApiModel):
@@ -48,5 +49,6 @@ class Profile(ApiModel):
     id: uuid.UUID
     nickname: str | None
     language: Language
+    referral_code: str
     home_area: Coordinate | None
     home_region: RegionResponse | None

@@ -25,6 +25,8 @@ class DataPortalSettings(BaseSettings):
 class Settings(DatabaseSettings, DataPortalSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(default="http://localhost:8000", pattern=r"^https?://.*[^/]$")
+    operator_name: str | None = None
+    contact_email: str | None = Field(default=None, pattern=r"^[\w.+-]+@[\w-]+(\.[\w-]+)+$")
     media_directory: Path = Path("var/media")
     tile_bundle_path: FilePath | None = None
     apns_key_file: FilePath | None = None

@@ -3,6 +3,7 @@ import uuid
 from pydantic import Field
 
 from sallang.core.schemas import ApiModel
+from sallang.visits.titles import Title
 
 
 class VisitCreation(ApiModel):
@@ -13,6 +14,7 @@ class VisitCreation(ApiModel):
 class VisitResponse(VisitCreation):
     visit_count: int
     is_counted: bool = Field(description="False when the dog has already visited that day.")
+    new_title: Title | None = Field(description="The title that this visit earned.")
 
 
 class DogVisitSummary(ApiModel):

@@ -12,8 +12,11 @@ from sallang.core.errors import NotFoundError
 from sallang.dogs.membership import create_dog_not_found_error, has_membership
 from sallang.dogs.models import CareMember
 from sallang.places.models import IS_LISTED, Place
+from sallang.ranking.models import Board
+from sallang.ranking.scoring import add_point
 from sallang.visits.models import Visit
 from sallang.visits.schemas import DogVisitSummary, VisitCreation, VisitResponse
+from sallang.visits.titles import find_new_title
 
 SELECT_PRECONDITIONS = select(
     has_membership(bindparam("dog_id"), bindparam("user_id")),
@@ -54,12 +57,16 @@ def record_visit(
         raise create_dog_not_found_error(creation.dog_id)
     if not is_listed:
         raise NotFoundError("place_not_found", f"No listed place has id {creation.place_id}.")
-    visit_id = connection.scalar(INSERT_VISIT, values | {"visited_at": current_time})
+    is_counted = connection.scalar(INSERT_VISIT, values | {"visited_at": current_time}) is not None
+    if is_counted:
+        add_point(session, Board.FOOTPRINTS, user_id, current_time)
+    visit_count = other_day_count + 1
     return VisitResponse(
         place_id=creation.place_id,
         dog_id=creation.dog_id,
-        visit_count=other_day_count + 1,
-        is_counted=visit_id is not None,
+        visit_count=visit_count,
+        is_counted=is_counted,
+        new_title=find_new_title(visit_count) if is_counted else None,
     )
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from sallang.accounts.recovery_codes import normalize_recovery_code
+from sallang.accounts.codes import normalize_code
 from sallang.accounts.router import ACCOUNT_RECOVERY_LIMIT
 from tests.support import get_invalid_fields
 
@@ -50,7 +50,7 @@ def test_new_code_invalidates_the_previous_one(anonymous_client, client, recover
     "typed_code", ["a0b1 c2d3", " AOBI–C2D3\n", "Ａ０Ｂ１Ｃ２Ｄ３", "aobl-c2d3"]
 )
 def test_code_is_read_as_people_type_it(typed_code):
-    assert normalize_recovery_code(typed_code) == "A0B1C2D3"
+    assert normalize_code(typed_code) == "A0B1C2D3"
 
 
 def test_failed_attempts_count_towards_the_rate_limit(anonymous_client, recovery_code):

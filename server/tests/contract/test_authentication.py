@@ -15,6 +15,7 @@ PUBLIC_OPERATIONS = {
     ("GET", "/health"),
     ("POST", "/auth/session"),
     ("POST", "/auth/recovery"),
+    ("GET", "/operator"),
     ("GET", "/tiles"),
     ("GET", "/tiles/{z}/{x}/{y}"),
     ("GET", "/media/{file_name}"),

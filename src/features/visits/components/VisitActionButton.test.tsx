@@ -16,7 +16,12 @@ async function openSheet(): Promise<void> {
 beforeEach(() => {
   stubDogs([buildDog(), buildDog({ id: 'ruby', name: 'Ruby' })]);
   fakeApi.on('get', '/places/{place_id}/visits', { items: [], nextCursor: null });
-  fakeApi.on('post', '/visits', ({ body }) => ({ ...body, visitCount: 1, isCounted: true }));
+  fakeApi.on('post', '/visits', ({ body }) => ({
+    ...body,
+    visitCount: 2,
+    isCounted: true,
+    newTitle: null,
+  }));
 });
 
 test('records a visit for several dogs', async () => {

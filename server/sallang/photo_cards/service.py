@@ -1,0 +1,79 @@
+"""The places that a user's dogs have visited."""
+
+import uuid
+from typing import Any
+
+from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy.orm import Session
+
+from sallang.core.errors import NotFoundError
+from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.dogs.models import CareMember, Dog
+from sallang.photo_cards.schemas import NextTitle, PhotoCard
+from sallang.places.models import Place
+from sallang.visits.models import Visit
+from sallang.visits.titles import REQUIRED_VISIT_COUNTS, find_next_title, get_title
+
+VISIT_COUNTS = (
+    select(
+        Visit.dog_id,
+        Visit.place_id,
+        func.count().label("visit_count"),
+        func.max(Visit.visit_date).label("last_visit_date"),
+    )
+    .join(CareMember, CareMember.dog_id == Visit.dog_id)
+    .where(CareMember.user_id == bindparam("user_id"))
+    .group_by(Visit.dog_id, Visit.place_id)
+    .subquery()
+)
+SELECT_CARDS = (
+    select(
+        Visit.id,
+        Visit.place_id,
+        Visit.dog_id,
+        Visit.visited_at.label("last_visited_at"),
+        VISIT_COUNTS.c.visit_count,
+        Place.name.label("place_name"),
+        Place.category,
+        Place.region_label,
+        Dog.name.label("dog_name"),
+        Dog.photo_url.label("dog_photo_url"),
+    )
+    .select_from(Visit)
+    .join(Place, Place.id == Visit.place_id)
+    .join(Dog, Dog.id == Visit.dog_id)
+    .join(
+        VISIT_COUNTS,
+        (VISIT_COUNTS.c.dog_id == Visit.dog_id)
+        & (VISIT_COUNTS.c.place_id == Visit.place_id)
+        & (VISIT_COUNTS.c.last_visit_date == Visit.visit_date),
+    )
+)
+SELECT_CARD = SELECT_CARDS.where(
+    Visit.dog_id == bindparam("dog_id"), Visit.place_id == bindparam("place_id")
+)
+
+
+def build_card(row: Row[*tuple[Any, ...]]) -> PhotoCard:
+    next_title = None
+    if title := find_next_title(row.visit_count):
+        next_title = NextTitle(title=title, required_visit_count=REQUIRED_VISIT_COUNTS[title])
+    return PhotoCard(**row._asdict(), title=get_title(row.visit_count), next_title=next_title)
+
+
+def list_cards(session: Session, user_id: uuid.UUID, page_request: PageRequest) -> Page[PhotoCard]:
+    statement = paginate_statement(SELECT_CARDS, page_request, Visit.visited_at, Visit.id)
+    rows = session.connection().execute(statement, {"user_id": user_id})
+    cards = [build_card(row) for row in rows]
+    return create_page(cards, page_request, lambda card: (card.last_visited_at, card.id))
+
+
+def get_card(
+    session: Session, user_id: uuid.UUID, dog_id: uuid.UUID, place_id: uuid.UUID
+) -> PhotoCard:
+    parameters = {"user_id": user_id, "dog_id": dog_id, "place_id": place_id}
+    row = session.connection().execute(SELECT_CARD, parameters).first()
+    if row is None:
+        message = f"The user has no dog {dog_id} with a visit to place {place_id}."
+        raise NotFoundError("not_found", message)
+    return build_card(row)

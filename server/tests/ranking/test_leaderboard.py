@@ -1,0 +1,100 @@
+from collections import Counter
+from datetime import datetime, timedelta
+from random import Random
+
+import pytest
+from sqlalchemy import delete
+
+from sallang.accounts.models import User
+from sallang.ranking import leaderboard
+from sallang.ranking.models import SCORE_BUCKET_SIZE, Board
+from sallang.ranking.scoring import add_point
+from tests.factories.accounts import CREATION_TIME
+from tests.factories.ranking import (
+    EVENT_END,
+    EVENT_START,
+    create_ranking_event,
+    get_ranking,
+    list_leaders,
+)
+
+DAY = timedelta(days=1)
+
+
+def create_user_ids(session, count):
+    users = [User(created_at=CREATION_TIME) for _ in range(count)]
+    session.add_all(users)
+    session.flush()
+    return [user.id for user in users]
+
+
+def score_in_order(session, user_ids):
+    for user_id in user_ids:
+        add_point(session, Board.INVITES, user_id, EVENT_START)
+    session.commit()
+
+
+def test_ranking_is_empty_without_an_event(client):
+    ranking = get_ranking(client)
+
+    assert (ranking["event"], ranking["leaders"], ranking["ownStanding"]) == (None, [], None)
+
+
+@pytest.mark.parametrize(
+    ("day_offset", "expected_start_offset"), [(-5, 0), (9, 0), (11, 0), (19, 20), (400, 20)]
+)
+def test_ranking_shows_the_nearest_event(session, client, clock, day_offset, expected_start_offset):
+    create_ranking_event(session)
+    create_ranking_event(session, EVENT_END + 10 * DAY, EVENT_END + 20 * DAY)
+
+    clock.set_current_time(EVENT_START + day_offset * DAY)
+
+    starts_at = datetime.fromisoformat(get_ranking(client)["event"]["startsAt"])
+    assert starts_at == EVENT_START + expected_start_offset * DAY
+
+
+def test_tie_goes_to_the_user_who_reached_the_score_first(session, client, other_client):
+    create_ranking_event(session)
+    first_id, second_id = client.user.id, other_client.user.id
+
+    score_in_order(session, [first_id, second_id, second_id, first_id])
+
+    assert list_leaders(client, "invites") == [("루비언니", 2), ("코코엄마", 2)]
+
+
+def test_own_rank_is_given_below_the_top_50(session, client):
+    create_ranking_event(session)
+
+    score_in_order(session, [*create_user_ids(session, 60), client.user.id])
+
+    ranking = get_ranking(client, "invites")
+    assert [leader["rank"] for leader in ranking["leaders"]] == list(range(1, 51))
+    assert ranking["ownStanding"] == {"rank": 61, "points": 1}
+
+
+def test_suspended_leader_has_no_nickname(session, client, sign_in):
+    create_ranking_event(session)
+
+    score_in_order(session, [sign_in(suspended_at=EVENT_START).user.id])
+
+    assert list_leaders(client, "invites") == [(None, 1)]
+
+
+def test_ranks_equal_a_full_sort_across_buckets_and_deletions(session):
+    create_ranking_event(session)
+    random = Random(0)
+    user_ids = create_user_ids(session, 2 * SCORE_BUCKET_SIZE + 50)
+    scorer_ids = user_ids + random.choices(user_ids, k=len(user_ids))
+    deleted_ids = set(random.sample(user_ids, 30))
+
+    score_in_order(session, scorer_ids)
+    session.execute(delete(User).where(User.id.in_(deleted_ids)))
+
+    points = Counter(scorer_ids)
+    last_indexes = {user_id: index for index, user_id in enumerate(scorer_ids)}
+    expected_order = sorted(
+        set(user_ids) - deleted_ids, key=lambda user_id: (-points[user_id], last_indexes[user_id])
+    )
+    for index, user_id in list(enumerate(expected_order))[::10]:
+        ranking = leaderboard.get_ranking(session, Board.INVITES, user_id, EVENT_START)
+        assert ranking.own_standing.rank == index + 1
