@@ -55,6 +55,7 @@ export function ListRow({
         <Switch
           accessible
           accessibilityLabel={title}
+          aria-checked={toggle.isOn}
           value={toggle.isOn}
           onValueChange={toggle.onChange}
           disabled={toggle.isDisabled}
