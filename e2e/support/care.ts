@@ -30,7 +30,8 @@ export async function restartOffline(page: Page): Promise<void> {
     ({ pathname }) => !pathname.startsWith('/api/'),
     async (route) => route.fulfill({ response: await route.fetch() }),
   );
-  await page.reload();
+  await page.reload({ waitUntil: 'networkidle' });
+  await page.unrouteAll({ behavior: 'wait' });
 }
 
 /** Answers the source sheet and the file chooser that the previous tap opened. */

@@ -14,6 +14,8 @@ import { getLogQueryOptions, type LogDay } from './queries';
 export type TimelineEntry = LogEntry & { syncState: 'stored' | 'pending' | 'failed' };
 
 export type LogView = {
+  /** False while the server's entries for the day are unknown, so that zero means nothing. */
+  isLoaded: boolean;
   /** The day's entries, newest first. */
   entries: TimelineEntry[];
   /** Candidates for the last entry before the day. */
@@ -51,6 +53,7 @@ export function buildLogView(
     .map((entry): TimelineEntry => ({ ...entry, syncState: syncStates.get(entry.id) ?? 'stored' }));
   const previousDay = shiftDay(day, -1);
   return {
+    isLoaded: log !== undefined,
     entries: entries.filter((entry) => isOnDay(entry.at, day)),
     earlierEntries: [
       ...entries.filter((entry) => entry.syncState === 'pending' && isOnDay(entry.at, previousDay)),

@@ -68,8 +68,14 @@ export class CareQueue {
     if (this.items.length >= MAX_QUEUE_LENGTH) throw new ApiError('queue_full');
     const item = { id: randomUUID(), operation };
     // A deletion is sent even if it supersedes a creation, whose response may have been lost.
-    if (isDeletion(operation)) await this.replaceSubject(getSubjectId(operation), [item], photos);
-    else await this.setItems([...this.items, item]);
+    if (isDeletion(operation)) return this.replaceSubject(getSubjectId(operation), [item], photos);
+    try {
+      await this.setItems([...this.items, item]);
+    } catch (error) {
+      // The user sees the error and tries again, which must not add a second item.
+      this.publishItems(this.items.filter(({ id }) => id !== item.id));
+      throw error;
+    }
   }
 
   /** Sends the failed items of an entry or a dose again. A dose is then stored unguarded. */

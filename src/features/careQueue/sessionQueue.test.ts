@@ -172,6 +172,14 @@ test('refuses an entry when the queue is full', async () => {
   await expect(enqueue(operation)).rejects.toMatchObject({ code: 'queue_full' });
 });
 
+test('withdraws an entry that the phone cannot store', async () => {
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(enqueueEntries('A')).rejects.toThrow('Disk full');
+
+  expect(getQueueItems()).toEqual([]);
+});
+
 test('opens format version 1', async () => {
   await AsyncStorage.setItem(
     'careQueue:first-user',

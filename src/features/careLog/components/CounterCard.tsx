@@ -12,6 +12,8 @@ import { formatRelativeTime } from '@/utils/seoulTime';
 import { entryStyles, type CounterType } from '../entryTypes';
 import { summarizeCounter, type LogView } from '../logView';
 
+const UNKNOWN_VALUE = '–';
+
 type CounterCardProps = {
   type: CounterType;
   view: LogView;
@@ -35,10 +37,16 @@ export function CounterCard({
   const typeName = t(`careLog.types.${type}`);
   const cardStyle = [styles.card, { backgroundColor: colors[background] }];
 
+  function formatCount(dogId?: string): string {
+    const { count } = summarizeCounter(view, type, dogId);
+    return count > 0 || view.isLoaded ? String(count) : UNKNOWN_VALUE;
+  }
+
   function formatElapsedTime(dog: Dog): string {
     if (!showsElapsedTime) return '';
     const { lastAt } = summarizeCounter(view, type, dog.id);
-    return lastAt ? formatRelativeTime(lastAt, currentTime) : t('careLog.notYet');
+    if (lastAt) return formatRelativeTime(lastAt, currentTime);
+    return view.isLoaded ? t('careLog.notYet') : UNKNOWN_VALUE;
   }
 
   function renderElapsedTime(dog: Dog): ReactElement | null {
@@ -54,7 +62,10 @@ export function CounterCard({
     const { count } = summarizeCounter(view, type, dog.id);
     return {
       'aria-label': t('careLog.addFor', { name: dog.name, type: typeName }),
-      'aria-valuetext': joinMetadata(t('careLog.count', { count }), formatElapsedTime(dog)),
+      'aria-valuetext': joinMetadata(
+        view.isLoaded && t('careLog.count', { count }),
+        formatElapsedTime(dog),
+      ),
       onPress: () => onAdd(dog),
     };
   }
@@ -63,7 +74,7 @@ export function CounterCard({
     <View style={styles.total}>
       <Text variant="button">{typeName}</Text>
       <Text testID={`${type}-count`} variant="display">
-        {summarizeCounter(view, type).count}
+        {formatCount()}
       </Text>
     </View>
   );
@@ -96,7 +107,7 @@ export function CounterCard({
               {dog.name}
             </Text>
             <Text variant="label" color={foreground} style={styles.dogCount}>
-              {summarizeCounter(view, type, dog.id).count}
+              {formatCount(dog.id)}
             </Text>
             <Icon name="add" size={16} />
           </View>
@@ -108,8 +119,8 @@ export function CounterCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, gap: spacing.xs, padding: 6, borderRadius: radii.card },
-  singleDogCard: { gap: 0, padding: spacing.md },
+  card: { flex: 1, gap: spacing.xs, padding: 5, borderRadius: radii.card },
+  singleDogCard: { gap: 0, paddingVertical: spacing.md, paddingHorizontal: 10 },
   heading: { paddingHorizontal: 6, paddingTop: 6 },
   spacedRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   total: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
@@ -118,8 +129,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     paddingVertical: 6,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.xs,
+    paddingLeft: 7,
+    paddingRight: 2,
     borderRadius: radii.card - 6,
     backgroundColor: colors.page,
   },

@@ -173,6 +173,15 @@ test('a picked photo opens the editor', async () => {
   await waitFor(() => expect(navigate.mock.lastCall?.[1].draft.photoUri).toBe(PICKED_PHOTO_URI));
 });
 
+test('shows no zero while the count is unknown', async () => {
+  fakeApi.fail('get', '/log');
+  await renderScreen(LogScreen);
+
+  await screen.findByText("Couldn't load the log");
+
+  expect(screen.getByTestId('meal-count')).toHaveTextContent('–');
+});
+
 test('a failed load offers a retry, and the counters still work', async () => {
   fakeApi.fail('get', '/log');
   await renderScreen(LogScreen);

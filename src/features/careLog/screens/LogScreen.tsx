@@ -62,8 +62,8 @@ export function LogScreen(): ReactElement {
               {!isToday && <PastDayBar {...dayProps} />}
               <Counters view={view} dogs={dogs} day={day} isToday={isToday} />
               <EntryShortcuts dogs={dogs} day={day} />
-              <DoseConflicts />
               {isToday && <WalkAdviceCard />}
+              <DoseConflicts />
               <MedicationCard dogs={dogs} day={day} isToday={isToday} />
               <SectionHeader
                 title={t(isToday ? 'careLog.timeline.today' : 'careLog.timeline.past')}

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
+import { installBackButton } from '@tests/androidBack';
 import { buildDog } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { renderComponent } from '@tests/renderScreen';
@@ -19,6 +20,16 @@ test('can be skipped', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Skip' }));
 
   expect(onComplete).toHaveBeenCalled();
+});
+
+test("Android's back button returns from the code to the dog form", async () => {
+  const pressBackButton = installBackButton();
+  await renderStep();
+  fireEvent.press(screen.getByRole('button', { name: 'Enter a code' }));
+
+  pressBackButton();
+
+  expect(await screen.findByText('Tell us about your dog')).toBeOnTheScreen();
 });
 
 test('an invited carer joins instead of adding a dog', async () => {
