@@ -9,6 +9,7 @@ from dev.seeds.contributions import seed_contributions
 from dev.seeds.feed import seed_feed
 from dev.seeds.imports import seed_real_data
 from dev.seeds.lost_reports import seed_lost_reports
+from dev.seeds.owners import seed_admin_queues, seed_owners
 from dev.seeds.places import seed_demo_places, seed_sample_places
 from dev.seeds.ranking import seed_ranking
 from dev.settings import DevSettings
@@ -23,6 +24,8 @@ SEEDS: list[Seed] = [
     seed_feed,
     seed_lost_reports,
     seed_contributions,
+    seed_owners,
+    seed_admin_queues,
     seed_ranking,
 ]
 

@@ -15,6 +15,7 @@ FLYER_FONT_FILE = (
 class DevSettings(Settings):
     database_url: str = "postgresql://localhost/sallang_dev"
     secret_key: SecretStr = SecretStr("the-public-secret-key-of-the-dev-server")
+    admin_cookie_secure: bool = False
     rate_limit_multiplier: int = 10_000
     flyer_font_file: Path | None = FLYER_FONT_FILE
     operator_name: str | None = "살랑 개발팀"

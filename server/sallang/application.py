@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from sallang.admin.application import mount_admin_view
 from sallang.context import AppContext
 from sallang.core.body_limit import DEFAULT_MAX_BODY_BYTES, PayloadTooLargeMiddleware
 from sallang.core.database import connect_database
@@ -54,4 +55,5 @@ def create_api() -> FastAPI:
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
     app.state.context = AppContext(settings, connect_database(settings.database_url), services)
+    mount_admin_view(app)
     return app

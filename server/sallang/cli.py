@@ -5,12 +5,14 @@ from pathlib import Path
 
 import typer
 
+from sallang.admin.commands import moderator_cli
 from sallang.application import create_api
 from sallang.imports.commands import import_cli
 from sallang.ranking.commands import event_cli
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(import_cli, name="import")
+cli.add_typer(moderator_cli, name="moderator")
 cli.add_typer(event_cli, name="event")
 
 

@@ -67,6 +67,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("key", name=op.f("pk_medicines")),
     )
     op.create_table(
+        "moderators",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("username", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderators")),
+        sa.UniqueConstraint("username", name=op.f("uq_moderators_username")),
+    )
+    op.create_table(
         "place_cell_counts",
         sa.Column("axis_minute", sa.Integer(), nullable=False),
         sa.Column("cell_number", sa.Integer(), nullable=False),
@@ -435,6 +444,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "moderator_sessions",
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["moderators.id"], name=op.f("fk_moderator_sessions_moderator_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_moderator_sessions")),
+    )
+    op.create_index(
+        op.f("ix_moderator_sessions_moderator_id"),
+        "moderator_sessions",
+        ["moderator_id"],
+        unique=False,
+    )
+    op.create_table(
         "muted_notification_groups",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -472,6 +497,7 @@ def upgrade() -> None:
                 "lost_report_expiring",
                 "sighting",
                 "comment",
+                "moderator_decision",
                 "new_review",
                 "owner_reply",
                 "weekly_report",
@@ -764,6 +790,15 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_places_queued",
+        "places",
+        ["status"],
+        unique=False,
+        postgresql_where=sa.text(
+            "status = 'pending' OR suspect_since IS NOT NULL OR left_official_list_at IS NOT NULL"
+        ),
+    )
+    op.create_index(
         "ix_places_search_vector",
         "places",
         ["search_vector"],
@@ -917,6 +952,78 @@ def upgrade() -> None:
         ["user_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "approve_place",
+                "reject_place",
+                "keep_place",
+                "close_place",
+                "reopen_place",
+                "merge_place",
+                "accept_error_report",
+                "reject_error_report",
+                "approve_claim",
+                "reject_claim",
+                "revoke_owner",
+                "hide_content",
+                "restore_content",
+                "dismiss_flags",
+                "remove_reply",
+                "suspend_user",
+                "reinstate_user",
+                name="auditaction",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "content_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "review",
+                "one_liner",
+                "lost_report",
+                "sighting",
+                name="contenttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("place_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["moderators.id"], name=op.f("fk_audit_entries_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_audit_entries_place_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_action_target_id"),
+        "audit_entries",
+        ["action", "target_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_place_id"), "audit_entries", ["place_id"], unique=False)
+    op.create_index(op.f("ix_audit_entries_user_id"), "audit_entries", ["user_id"], unique=False)
     op.create_table(
         "care_members",
         sa.Column("dog_id", sa.Uuid(), nullable=False),
@@ -1623,6 +1730,7 @@ def downgrade() -> None:
     op.drop_table("error_reports")
     op.drop_table("comments")
     op.drop_table("care_members")
+    op.drop_table("audit_entries")
     op.drop_table("walk_pins")
     op.drop_table("scores")
     op.drop_table("score_buckets")
@@ -1631,6 +1739,7 @@ def downgrade() -> None:
     op.drop_table("places")
     op.drop_table("notifications")
     op.drop_table("muted_notification_groups")
+    op.drop_table("moderator_sessions")
     op.drop_table("media")
     op.drop_table("lost_report_quotas")
     op.drop_table("flags")
@@ -1645,6 +1754,7 @@ def downgrade() -> None:
     op.drop_table("rate_limit_counters")
     op.drop_table("ranking_events")
     op.drop_table("place_cell_counts")
+    op.drop_table("moderators")
     op.drop_table("medicines")
     op.drop_table("job_schedules")
     op.drop_table("import_runs")

@@ -27,6 +27,7 @@ class NotificationKind(enum.StrEnum):
     LOST_REPORT_EXPIRING = "lost_report_expiring"
     SIGHTING = "sighting"
     COMMENT = "comment"
+    MODERATOR_DECISION = "moderator_decision"
     NEW_REVIEW = "new_review"
     OWNER_REPLY = "owner_reply"
     WEEKLY_REPORT = "weekly_report"

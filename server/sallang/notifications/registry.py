@@ -6,6 +6,7 @@ from collections.abc import Iterable
 
 from sqlalchemy.orm import Session
 
+from sallang.admin.notifications import MODERATOR_DECISION
 from sallang.feed.notifications import load_comment_contents
 from sallang.lost_reports import notifications as lost_reports
 from sallang.notifications.definition import NotificationContent, NotificationDefinition
@@ -19,6 +20,7 @@ DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {
     NotificationKind.LOST_REPORT_FILED: lost_reports.LOST_REPORT_FILED,
     NotificationKind.LOST_REPORT_EXPIRING: lost_reports.LOST_REPORT_EXPIRING,
     NotificationKind.SIGHTING: lost_reports.SIGHTING,
+    NotificationKind.MODERATOR_DECISION: MODERATOR_DECISION,
     NotificationKind.NEW_REVIEW: owners.NEW_REVIEW,
     NotificationKind.OWNER_REPLY: owners.OWNER_REPLY,
     NotificationKind.WEEKLY_REPORT: owners.WEEKLY_REPORT,

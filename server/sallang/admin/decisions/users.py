@@ -1,0 +1,40 @@
+"""Suspension, which stops a user from publishing and withholds their named content."""
+
+import uuid
+from datetime import datetime
+
+from sqlalchemy import select
+
+from sallang.accounts.models import User
+from sallang.admin.audit import DecisionContext, create_already_decided_error
+from sallang.admin.models import AuditAction
+from sallang.reviews.aggregates import refresh_review_aggregates
+from sallang.reviews.models import Review
+
+
+def set_suspension(
+    context: DecisionContext, user_id: uuid.UUID, suspended_at: datetime | None
+) -> None:
+    session = context.session
+    user = session.get(User, user_id, with_for_update={"key_share": True})
+    if user is None or (user.suspended_at is None) == (suspended_at is None):
+        raise create_already_decided_error(user_id)
+    user.suspended_at = suspended_at
+    # A fixed order of place locks prevents a deadlock between two suspensions.
+    place_ids = select(Review.place_id).filter_by(author_id=user_id).order_by(Review.place_id)
+    for place_id in session.scalars(place_ids).all():
+        refresh_review_aggregates(session, place_id)
+
+
+def suspend_user(context: DecisionContext, user_id: uuid.UUID, reason: str) -> None:
+    set_suspension(context, user_id, context.current_time)
+    context.record_decision(
+        AuditAction.SUSPEND_USER, user_id, user_id=user_id, reason=reason, recipient_ids=[user_id]
+    )
+
+
+def reinstate_user(context: DecisionContext, user_id: uuid.UUID) -> None:
+    set_suspension(context, user_id, None)
+    context.record_decision(
+        AuditAction.REINSTATE_USER, user_id, user_id=user_id, recipient_ids=[user_id]
+    )

@@ -1,0 +1,75 @@
+from functools import partial
+
+import pytest
+from sqlalchemy import func, select
+
+from sallang.admin.models import AuditEntry
+from sallang.places.enums import PlaceStatus
+from tests.factories.admin import ModeratorClient, flag_content
+from tests.factories.contributions import post_error_report, post_review
+from tests.factories.owners import file_claim
+from tests.factories.places import CREATION_TIME, create_place
+from tests.support import run_concurrently
+
+pytestmark = pytest.mark.commits
+
+
+@pytest.fixture
+def assert_one_decision(app, session, moderator):
+    moderators = [moderator, ModeratorClient(app, session, "jisu")]
+
+    def submit_together(*paths):
+        submissions = zip(moderators, paths, strict=True)
+        responses = run_concurrently([partial(m.submit_form, path) for m, path in submissions])
+        assert sorted(response.status_code for response in responses) == [303, 409]
+        assert session.scalar(select(func.count(AuditEntry.id))) == 1
+
+    return submit_together
+
+
+def test_a_claim(assert_one_decision, client, place):
+    path = f"claims/{file_claim(client, place)['id']}"
+
+    assert_one_decision(f"{path}/approve", f"{path}/reject")
+
+
+def test_a_pending_place(assert_one_decision, session):
+    path = f"places/{create_place(session, status=PlaceStatus.PENDING).id}"
+
+    assert_one_decision(f"{path}/approve", f"{path}/reject")
+
+
+@pytest.mark.parametrize(
+    ("queue", "column"),
+    [("suspect-places", "suspect_since"), ("delisted-places", "left_official_list_at")],
+)
+def test_a_queued_place(assert_one_decision, session, queue, column):
+    path = f"places/{create_place(session, **{column: CREATION_TIME}).id}"
+
+    assert_one_decision(f"{path}/keep?queue={queue}", f"{path}/close?queue={queue}")
+
+
+def test_an_error_report(assert_one_decision, client, place):
+    path = f"error-reports/{post_error_report(client, place, {'field': 'no_dogs'}).json()['id']}"
+
+    assert_one_decision(f"{path}/accept", f"{path}/reject")
+
+
+def test_flagged_content(assert_one_decision, client, other_client, place):
+    review = post_review(client, place).json()
+    flag_content(other_client, "review", review)
+    path = f"content/review/{review['id']}"
+
+    assert_one_decision(f"{path}/hide", f"{path}/dismiss")
+
+
+def test_a_suspension(assert_one_decision, client):
+    assert_one_decision(*[f"users/{client.user.id}/suspend"] * 2)
+
+
+def test_merges_in_opposite_directions(assert_one_decision, session, place):
+    first_id, second_id = place.id, create_place(session).id
+
+    assert_one_decision(
+        f"places/{first_id}/merge/{second_id}", f"places/{second_id}/merge/{first_id}"
+    )
