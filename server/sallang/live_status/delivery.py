@@ -5,7 +5,7 @@ import logging
 from collections.abc import Callable, Sequence
 from concurrent.futures import ThreadPoolExecutor
 
-from sallang.push.sender import InvalidPushTokenError, PushError
+from sallang.push.sender import InvalidPushTokenError, PushError, RejectedPushError
 
 logger = logging.getLogger(__name__)
 
@@ -15,6 +15,8 @@ MAX_CONCURRENT_SENDS = 8
 class Outcome(enum.Enum):
     SENT = enum.auto()
     FAILED = enum.auto()
+    # The same message must not be sent again.
+    REJECTED = enum.auto()
     INVALID_TOKEN = enum.auto()
 
 
@@ -25,7 +27,7 @@ def _attempt_send(send: Callable[[], None]) -> Outcome:
         return Outcome.INVALID_TOKEN
     except PushError as error:
         logger.warning("A live status or widget push failed: %s", error)
-        return Outcome.FAILED
+        return Outcome.REJECTED if isinstance(error, RejectedPushError) else Outcome.FAILED
     return Outcome.SENT
 
 

@@ -122,7 +122,7 @@ def _record_outcome(
     )
     statement = update(LiveStatus).where(is_same_registration)
     match outcome:
-        case Outcome.SENT:
+        case Outcome.SENT | Outcome.REJECTED:
             session.execute(statement.values(shown_values=item.values.model_dump_json()))
         case Outcome.FAILED:
             session.execute(statement.values(next_attempt_at=current_time + RETRY_DELAY))

@@ -10,7 +10,7 @@ from datetime import datetime, timedelta
 from functools import partial
 from typing import Any
 
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, delete, func, select, update
+from sqlalchemy import ARRAY, Interval, Row, Uuid, any_, bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import Credential, User
@@ -18,7 +18,13 @@ from sallang.context import AppContext
 from sallang.notifications.definition import NotificationText
 from sallang.notifications.models import MutedGroup, Notification, PushRegistration
 from sallang.notifications.registry import DEFINITIONS, load_contents
-from sallang.push.sender import InvalidPushTokenError, PushError, PushSender, PushToken
+from sallang.push.sender import (
+    InvalidPushTokenError,
+    PushError,
+    PushSender,
+    PushToken,
+    RejectedPushError,
+)
 
 logger = logging.getLogger(__name__)
 
@@ -118,9 +124,13 @@ def send_message(sender: PushSender, message: PushMessage) -> PushError | None:
 
 def send_messages(
     session: Session, sender: PushSender, executor: Executor, messages: Sequence[PushMessage]
-) -> set[uuid.UUID]:
-    """Send `messages`, delete invalid tokens, and return the ids of the notifications to retry."""
-    sent_ids, failed_ids, invalid_tokens = set(), set(), set()
+) -> dict[uuid.UUID, timedelta]:
+    """Send `messages` and delete invalid tokens.
+
+    Return the notifications to retry, each with the least delay that its gateway asks for.
+    """
+    sent_ids, invalid_tokens = set(), set()
+    min_retry_delays = {}
     failure_counts = Counter[str]()
     errors = executor.map(partial(send_message, sender), messages)
     for message, error in zip(messages, errors, strict=True):
@@ -129,14 +139,31 @@ def send_messages(
         elif isinstance(error, InvalidPushTokenError):
             invalid_tokens.add(message.token.value)
         else:
-            failed_ids.add(message.notification_id)
             failure_counts[str(error)] += 1
+            if not isinstance(error, RejectedPushError):
+                min_retry_delays[message.notification_id] = error.min_retry_delay
     for reason, failure_count in failure_counts.items():
         logger.warning("Push delivery failed for %d messages: %s", failure_count, reason)
     if invalid_tokens:
         session.execute(delete(PushRegistration).where(PushRegistration.token.in_(invalid_tokens)))
     # A retry would repeat the push on the recipient's phone that did receive it.
-    return failed_ids - sent_ids
+    return {key: delay for key, delay in min_retry_delays.items() if key not in sent_ids}
+
+
+def schedule_retries(
+    session: Session, min_retry_delays: dict[uuid.UUID, timedelta], current_time: datetime
+) -> None:
+    for min_delay in set(min_retry_delays.values()):
+        retry_ids = [key for key, delay in min_retry_delays.items() if delay == min_delay]
+        session.connection().execute(
+            update(Notification)
+            .where(Notification.id.in_(retry_ids))
+            .values(
+                next_attempt_at=current_time
+                + func.greatest(RETRY_DELAY, min_delay, type_=Interval),
+                failed_attempt_count=Notification.failed_attempt_count + 1,
+            )
+        )
 
 
 def deliver_batch(context: AppContext, executor: Executor) -> bool:
@@ -148,17 +175,9 @@ def deliver_batch(context: AppContext, executor: Executor) -> bool:
         if not rows:
             return False
         messages = create_messages(session, rows, current_time)
-        retry_ids = send_messages(session, context.services.push_sender, executor, messages)
-        connection.execute(DEQUEUE, {"ids": [row.id for row in rows if row.id not in retry_ids]})
-        if retry_ids:
-            connection.execute(
-                update(Notification)
-                .where(Notification.id.in_(retry_ids))
-                .values(
-                    next_attempt_at=context.services.clock.get_current_time() + RETRY_DELAY,
-                    failed_attempt_count=Notification.failed_attempt_count + 1,
-                )
-            )
+        retries = send_messages(session, context.services.push_sender, executor, messages)
+        connection.execute(DEQUEUE, {"ids": [row.id for row in rows if row.id not in retries]})
+        schedule_retries(session, retries, context.services.clock.get_current_time())
     return len(rows) == BATCH_SIZE
 
 

@@ -10,7 +10,13 @@ from urllib.parse import quote
 import jwt
 
 from sallang.core.clock import Clock
-from sallang.push.sender import InvalidPushTokenError, PushEnvironment, PushError, PushToken
+from sallang.push.sender import (
+    InvalidPushTokenError,
+    PushEnvironment,
+    PushError,
+    PushToken,
+    RejectedPushError,
+)
 from sallang.push.token_cache import BearerTokenCache
 from sallang.push.transport import GatewayTransport, read_json_object
 
@@ -19,6 +25,9 @@ HOSTS_BY_ENVIRONMENT = {
     PushEnvironment.SANDBOX: "api.sandbox.push.apple.com",
 }
 TOPIC_SUFFIXES_BY_PUSH_TYPE = {"liveactivity": ".push-type.liveactivity"}
+# Both are from Apple's "Handling notification responses from APNs".
+NON_RETRYABLE_REASONS = frozenset({"DeviceTokenNotForTopic", "Forbidden", "PayloadTooLarge"})
+SERVER_ERROR_RETRY_DELAY = timedelta(minutes=15)
 
 
 @dataclass(frozen=True)
@@ -69,6 +78,10 @@ class ApnsClient:
         message = f"APNs answered {response.status_code} {reason}."
         if response.status_code == HTTPStatus.GONE or reason == "BadDeviceToken":
             raise InvalidPushTokenError(message)
+        if reason in NON_RETRYABLE_REASONS:
+            raise RejectedPushError(message)
+        if response.is_server_error:
+            raise PushError(message, min_retry_delay=SERVER_ERROR_RETRY_DELAY)
         raise PushError(message)
 
     def _sign_provider_token(self, current_time: datetime) -> str:

@@ -2,19 +2,29 @@
 
 from collections.abc import Mapping
 from datetime import datetime, timedelta
+from http import HTTPStatus
 from typing import Literal
 
+import httpx
 import jwt
 from pydantic import BaseModel, ConfigDict, SecretStr
 
 from sallang.core.clock import Clock
-from sallang.push.sender import InvalidPushTokenError, PushError, PushToken
+from sallang.push.sender import InvalidPushTokenError, PushError, PushToken, RejectedPushError
 from sallang.push.token_cache import BearerTokenCache
 from sallang.push.transport import GatewayTransport, read_json_object
 
 OAUTH_TOKEN_URL = "https://oauth2.googleapis.com/token"
 OAUTH_GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer"
 OAUTH_SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
+# The least that FCM asks for after QUOTA_EXCEEDED.
+DEFAULT_RETRY_DELAY = timedelta(minutes=1)
+
+
+def get_retry_delay(response: httpx.Response) -> timedelta:
+    retry_after = response.headers.get("Retry-After", "")
+    requested_delay = timedelta(seconds=int(retry_after) if retry_after.isdecimal() else 0)
+    return max(requested_delay, DEFAULT_RETRY_DELAY)
 
 
 class ServiceAccount(BaseModel):
@@ -56,7 +66,9 @@ class FcmClient:
         message = f"FCM answered {response.status_code} {error_codes}."
         if "UNREGISTERED" in error_codes:
             raise InvalidPushTokenError(message)
-        raise PushError(message)
+        if response.status_code == HTTPStatus.BAD_REQUEST or "SENDER_ID_MISMATCH" in error_codes:
+            raise RejectedPushError(message)
+        raise PushError(message, min_retry_delay=get_retry_delay(response))
 
     def _fetch_access_token(self, current_time: datetime) -> str:
         claims = {

@@ -3,6 +3,7 @@
 import enum
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from datetime import timedelta
 from typing import Protocol
 
 
@@ -27,6 +28,14 @@ class PushToken:
 
 class PushError(Exception):
     """The message was not accepted, and a later attempt may succeed."""
+
+    def __init__(self, message: str, *, min_retry_delay: timedelta = timedelta()) -> None:
+        super().__init__(message)
+        self.min_retry_delay = min_retry_delay
+
+
+class RejectedPushError(PushError):
+    """The gateway forbids a retry of this message. The token may still be valid."""
 
 
 class InvalidPushTokenError(PushError):

@@ -1,6 +1,6 @@
 """The providers' daily quotas, counted in PostgreSQL so that they hold across processes."""
 
-from datetime import datetime
+from datetime import UTC, date, datetime
 
 from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
@@ -18,16 +18,22 @@ def get_daily_call_limit(settings: Settings, provider: Provider) -> int:
     return settings.open_meteo_daily_call_limit
 
 
+def get_quota_day(provider: Provider, current_time: datetime) -> date:
+    """Open-Meteo resets its quota at midnight UTC, which is 09:00 in Seoul."""
+    if provider is Provider.KMA:
+        return to_seoul_date(current_time)
+    return current_time.astimezone(UTC).date()
+
+
 def reserve_calls(
     session: Session, policy: FeedPolicy, call_limit: int, current_time: datetime
 ) -> bool:
     """Count one fetch, unless it would take the day's total above `call_limit`."""
+    day = get_quota_day(policy.provider, current_time)
     new_call_count = ProviderUsage.call_count + policy.call_count
     statement = (
         insert(ProviderUsage)
-        .values(
-            provider=policy.provider, day=to_seoul_date(current_time), call_count=policy.call_count
-        )
+        .values(provider=policy.provider, day=day, call_count=policy.call_count)
         .on_conflict_do_update(
             index_elements=[ProviderUsage.provider, ProviderUsage.day],
             set_={"call_count": new_call_count},
@@ -44,6 +50,9 @@ def exhaust_quota(
     """Stop calls for the rest of the day, after the provider has reported its quota as used."""
     session.execute(
         update(ProviderUsage)
-        .where(ProviderUsage.provider == provider, ProviderUsage.day == to_seoul_date(current_time))
+        .where(
+            ProviderUsage.provider == provider,
+            ProviderUsage.day == get_quota_day(provider, current_time),
+        )
         .values(call_count=get_daily_call_limit(settings, provider))
     )

@@ -6,7 +6,7 @@ from sqlalchemy import delete, select
 from sallang.dogs.models import CareMember
 from sallang.live_status.models import LiveStatus
 from sallang.live_status.status_updates import push_live_statuses
-from sallang.push.sender import InvalidPushTokenError, PushError
+from sallang.push.sender import InvalidPushTokenError, PushError, RejectedPushError
 from sallang.weather import service as weather_service
 from tests.factories.dogs import create_dog
 from tests.factories.weather import SEONGSU, create_hour, get_forecast, set_weather
@@ -128,6 +128,17 @@ def test_failed_push_is_retried_after_a_delay(client, add_entry, sender, clock, 
     assert push_values() == []
     clock.set_current_time(create_hour(12, 3))
     assert len(push_values()) == 1
+
+
+def test_rejected_push_is_not_retried(client, add_entry, sender, clock, push_values):
+    register_status(client)
+    add_entry(client)
+    sender.error = RejectedPushError("failure")
+    push_values()
+    sender.error = None
+    clock.set_current_time(create_hour(12, 3))
+
+    assert push_values() == []
 
 
 def test_invalid_token_ends_the_registration(client, add_entry, sender, context, session):

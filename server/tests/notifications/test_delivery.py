@@ -1,11 +1,13 @@
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import func, select
 
 from sallang.notifications import delivery
 from sallang.notifications.models import PushRegistration
+from sallang.push.sender import PushError, RejectedPushError
 from tests.factories.notifications import deliver_pushes, get_inbox, register_phone
 
 
@@ -81,6 +83,27 @@ def test_retry_delay_doubles(client, token, notify, context, sender, clock):
     assert len(deliver_pushes(context)) == 0
     advance_clock(clock, seconds=28)
     assert len(deliver_pushes(context)) == 1
+
+
+def test_retry_waits_as_long_as_the_gateway_asks(client, token, notify, context, sender, clock):
+    notify(client)
+    error = PushError("busy", min_retry_delay=timedelta(minutes=15))
+    with patch.object(sender, "send", side_effect=error):
+        deliver_pushes(context)
+
+    advance_clock(clock, minutes=14)
+    assert len(deliver_pushes(context)) == 0
+    advance_clock(clock, minutes=1)
+    assert len(deliver_pushes(context)) == 1
+
+
+def test_rejected_push_is_not_retried(client, token, notify, context, sender, clock):
+    notify(client)
+    with patch.object(sender, "send", side_effect=RejectedPushError("too large")):
+        deliver_pushes(context)
+    advance_clock(clock, hours=1)
+
+    assert deliver_pushes(context) == []
 
 
 def test_failed_push_is_not_retried_after_30_days(client, token, notify, context, sender, clock):

@@ -18,6 +18,7 @@ from sallang.push.sender import (
     PushError,
     PushPlatform,
     PushToken,
+    RejectedPushError,
 )
 from sallang.push.transport import GatewayTransport
 
@@ -186,6 +187,9 @@ def test_refused_service_account_is_a_push_error(gateway, send):
         (IOS_TOKEN, httpx.Response(410, json={"reason": "Unregistered"}), InvalidPushTokenError),
         (IOS_TOKEN, httpx.Response(400, json={"reason": "BadDeviceToken"}), InvalidPushTokenError),
         (IOS_TOKEN, httpx.Response(403, json={"reason": "ExpiredProviderToken"}), PushError),
+        (IOS_TOKEN, httpx.Response(413, json={"reason": "PayloadTooLarge"}), RejectedPushError),
+        (ANDROID_TOKEN, create_fcm_error(400, "INVALID_ARGUMENT"), RejectedPushError),
+        (ANDROID_TOKEN, create_fcm_error(403, "SENDER_ID_MISMATCH"), RejectedPushError),
         (IOS_TOKEN, httpx.ConnectTimeout("timed out"), PushError),
         (ANDROID_TOKEN, create_fcm_error(404, "UNREGISTERED"), InvalidPushTokenError),
         (ANDROID_TOKEN, create_fcm_error(429, "QUOTA_EXCEEDED"), PushError),
@@ -199,6 +203,23 @@ def test_failure_is_classified(gateway, send, token, result, expected_error_type
         send(token)
 
     assert error_info.type is expected_error_type
+
+
+@pytest.mark.parametrize(
+    ("token", "result", "expected_seconds"),
+    [
+        (IOS_TOKEN, httpx.Response(503, json={"reason": "ServiceUnavailable"}), 900),
+        (ANDROID_TOKEN, create_fcm_error(429, "QUOTA_EXCEEDED"), 60),
+        (ANDROID_TOKEN, httpx.Response(503, headers={"Retry-After": "300"}), 300),
+    ],
+)
+def test_failure_carries_the_gateways_retry_delay(gateway, send, token, result, expected_seconds):
+    gateway.result = result
+
+    with pytest.raises(PushError) as error_info:
+        send(token)
+
+    assert error_info.value.min_retry_delay == timedelta(seconds=expected_seconds)
 
 
 @pytest.mark.parametrize(

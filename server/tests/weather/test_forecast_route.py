@@ -196,6 +196,17 @@ def test_daily_call_limit_stops_fetches(client, settings, fetch_global_models):
     assert get_unavailable_sources(forecast) == ["ecmwf", "gfs", "icon", "jma"]
 
 
+def test_open_meteo_quota_resets_at_midnight_utc(client, clock, fetch_global_models):
+    clock.set_current_time(create_hour(8, 50))
+    fetch_global_models.side_effect = WeatherProviderError("429", is_daily_quota_exceeded=True)
+    get_forecast(client)
+    clock.set_current_time(create_hour(9, 10))
+
+    get_forecast(client, BUSAN)
+
+    assert fetch_global_models.call_count == 2
+
+
 def test_reported_daily_quota_stops_fetches(client, fetch_kma_forecast):
     fetch_kma_forecast.side_effect = WeatherProviderError("22", is_daily_quota_exceeded=True)
     get_forecast(client)
