@@ -69,7 +69,7 @@ test('register place outside Korea', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/map');
   await page.waitForResponse(/bbox=12[45]/);
   await page.touchscreen.tap(200, 400);
-  await expect(page.getByText(t('placeForm.apiErrors.outside_korea'))).toBeVisible();
+  await expect(page.getByText(t('homeArea.apiErrors.outside_korea'))).toBeVisible();
   await capture('register-outside-korea');
 });
 

@@ -58,7 +58,6 @@ export const placeForm: Translation<typeof source> = {
     },
   },
   apiErrors: {
-    outside_korea: 'This point is outside Korea. Choose one in Korea on the map.',
     place_not_found: 'This place was removed or has closed down',
     invalid_phone: 'Enter a phone number of 7 to 15 digits',
   },

@@ -55,7 +55,6 @@ export const placeForm = {
     },
   },
   apiErrors: {
-    outside_korea: '대한민국 밖의 위치예요. 지도에서 국내 위치를 골라 주세요.',
     place_not_found: '사라졌거나 문을 닫은 장소예요',
     invalid_phone: '전화번호를 숫자 7~15자리로 입력해 주세요',
   },

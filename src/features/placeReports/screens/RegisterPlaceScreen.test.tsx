@@ -169,7 +169,7 @@ test('says at once that the point is outside Korea', async () => {
   fakeApi.fail('get', '/regions/reverse', 404, 'outside_korea');
   await renderForm();
 
-  expect(await screen.findByText(/This point is outside Korea/)).toBeOnTheScreen();
+  expect(await screen.findByText('Only locations in Korea are supported')).toBeOnTheScreen();
 });
 
 test("shows the server's error on its field", async () => {
