@@ -3,8 +3,8 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import Uuid, bindparam, delete, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Uuid, bindparam, delete, exists, select
+from sqlalchemy.orm import Session, aliased
 
 from sallang.core.errors import FieldError, NotFoundError
 from sallang.core.idempotency import insert_once
@@ -28,10 +28,12 @@ SELECT_PRICES = select(
         "is_author"
     ),
 ).where(*IS_IN_GROUP)
+IS_RETRY = exists().where(aliased(MedicinePrice).id == bindparam("id"))
 DELETE_REPLACED_PRICE = delete(MedicinePrice).where(
     *IS_IN_GROUP,
     MedicinePrice.author_id == bindparam("author_id"),
     MedicinePrice.quantity == bindparam("quantity"),
+    ~IS_RETRY,
 )
 
 
@@ -69,8 +71,7 @@ def create_price(
         "medicine_key": get_medicine_key(request.medicine),
         "created_at": current_time,
     }
-    if session.get(MedicinePrice, request.id) is None:
-        session.connection().execute(DELETE_REPLACED_PRICE, values)
+    session.connection().execute(DELETE_REPLACED_PRICE, values)
     price, is_created = insert_once(session, MedicinePrice, values, owner_column="author_id")
     if is_created:
         record_medicine_name(session, price.medicine)

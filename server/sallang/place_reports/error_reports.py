@@ -3,12 +3,12 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, delete, func, select, update
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, and_, bindparam, delete, exists, func, select, update
+from sqlalchemy.orm import Session, aliased
 
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.idempotency import insert_once
-from sallang.place_reports.models import ErrorReport, ErrorReportStatus
+from sallang.place_reports.models import IS_PENDING, ErrorReport, ErrorReportStatus
 from sallang.place_reports.proposals import LocationProposal, ReportedField, get_place_changes
 from sallang.place_reports.schemas import ErrorReportRequest
 from sallang.places.enums import PlaceStatus
@@ -21,6 +21,24 @@ from sallang.regions.service import require_region
 SUSPECT_REPORT_COUNT = 3
 SUSPECT_FIELDS = (ReportedField.CLOSED, ReportedField.NO_DOGS)
 
+IS_RETRY = exists().where(aliased(ErrorReport).id == bindparam("id"))
+DELETE_REPLACED_REPORT = delete(ErrorReport).where(
+    IS_PENDING,
+    ErrorReport.place_id == bindparam("place_id"),
+    ErrorReport.field == bindparam("field"),
+    ErrorReport.reporter_id == bindparam("reporter_id"),
+    ~IS_RETRY,
+)
+COUNT_SUSPECT_REPORTS = (
+    select(func.count())
+    .where(
+        IS_PENDING,
+        ErrorReport.place_id == bindparam("place_id"),
+        ErrorReport.field.in_(SUSPECT_FIELDS),
+    )
+    .group_by(ErrorReport.field)
+)
+
 
 def is_pending_report(place_id: uuid.UUID, *fields: ReportedField) -> ColumnElement[bool]:
     return and_(
@@ -32,11 +50,7 @@ def is_pending_report(place_id: uuid.UUID, *fields: ReportedField) -> ColumnElem
 
 def refresh_suspect_mark(session: Session, place: Place, current_time: datetime) -> None:
     """A place is suspect while three users' reports agree that dogs can no longer go there."""
-    report_counts = session.scalars(
-        select(func.count())
-        .where(is_pending_report(place.id, *SUSPECT_FIELDS))
-        .group_by(ErrorReport.field)
-    )
+    report_counts = session.scalars(COUNT_SUSPECT_REPORTS, {"place_id": place.id})
     is_suspect = max(report_counts, default=0) >= SUSPECT_REPORT_COUNT
     place.suspect_since = (place.suspect_since or current_time) if is_suspect else None
 
@@ -49,11 +63,6 @@ def create_error_report(
     proposal = request.proposal
     if isinstance(proposal, LocationProposal):
         require_region(session, proposal)
-    if session.get(ErrorReport, request.id) is None:
-        is_replaced = is_pending_report(place.id, proposal.field)
-        session.execute(
-            delete(ErrorReport).where(is_replaced, ErrorReport.reporter_id == reporter_id)
-        )
     values = {
         "id": request.id,
         "created_at": current_time,
@@ -63,6 +72,7 @@ def create_error_report(
         "proposal_json": proposal.model_dump(mode="json"),
         "note": request.note,
     }
+    session.connection().execute(DELETE_REPLACED_REPORT, values)
     report, _ = insert_once(session, ErrorReport, values, owner_column="reporter_id")
     if proposal.field in SUSPECT_FIELDS:
         refresh_suspect_mark(session, place, current_time)

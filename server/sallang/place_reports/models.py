@@ -31,6 +31,10 @@ class ErrorReportStatus(enum.StrEnum):
     REJECTED = "rejected"
 
 
+# Literal SQL, because a prepared statement can use a partial index only through literals.
+IS_PENDING = text("status = 'pending'")
+
+
 class ErrorReport(Entity):
     __tablename__ = "error_reports"
     __table_args__ = (
@@ -40,7 +44,7 @@ class ErrorReport(Entity):
             "field",
             "reporter_id",
             unique=True,
-            postgresql_where=text("status = 'pending'"),
+            postgresql_where=IS_PENDING,
         ),
         Index(None, "status", "created_at"),
     )
