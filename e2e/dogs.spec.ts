@@ -62,6 +62,7 @@ test('a visit is recorded once a day for each chosen dog', async ({ page, user, 
   await page.getByRole('checkbox', { name: 'Ruby' }).click();
   await page.getByRole('button', { name: 'Record a visit' }).click();
   await expect(page.getByText('Visit recorded for Koko·Ruby')).toBeVisible();
+  await page.getByRole('dialog', { name: 'A new title!' }).getByLabel('Close').click();
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.getByRole('button', { name: 'Visit', exact: true }).click();

@@ -16,6 +16,7 @@ export function createFakeNotifications(
     getPushToken: jest.fn(async () => ({ token: 'test-push-token', platform: 'ios' as const })),
     subscribeToArrivals: jest.fn(() => () => {}),
     subscribeToTaps: jest.fn(() => () => {}),
+    dismissAll: jest.fn(async () => {}),
     replaceReminders: jest.fn(async () => {}),
   });
 }

@@ -92,4 +92,7 @@ export const browserNotifications: NotificationService = {
   async replaceReminders(newReminders) {
     reminders = newReminders.filter(({ scheduledAt }) => scheduledAt > new Date());
   },
+  async dismissAll() {
+    document.querySelectorAll('[data-testid="push-banner"]').forEach((banner) => banner.remove());
+  },
 };

@@ -1,5 +1,6 @@
 """Every router of the API."""
 
+from sallang.account_deletion.router import router as account_deletion_router
 from sallang.accounts.router import router as accounts_router
 from sallang.activity.router import router as activity_router
 from sallang.care_log.router import router as care_log_router
@@ -32,6 +33,7 @@ from sallang.weather.router import router as weather_router
 
 ROUTERS = [
     accounts_router,
+    account_deletion_router,
     places_router,
     search_router,
     regions_router,

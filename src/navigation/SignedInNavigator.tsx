@@ -31,7 +31,9 @@ export function SignedInNavigator({
       <NavigationRoot key="onboarding">
         <OnboardingStack.Navigator screenOptions={{ headerShown: false }}>
           <OnboardingStack.Screen name="Onboarding">
-            {() => <OnboardingScreen onComplete={() => setIsOnboarding(false)} />}
+            {() => (
+              <OnboardingScreen pendingUrl={initialUrl} onComplete={() => setIsOnboarding(false)} />
+            )}
           </OnboardingStack.Screen>
         </OnboardingStack.Navigator>
       </NavigationRoot>

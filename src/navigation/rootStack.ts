@@ -11,6 +11,7 @@ import { legalRoutes } from './routes/legalRoutes';
 import { lostDogRoutes } from './routes/lostDogRoutes';
 import { moderationRoutes } from './routes/moderationRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
+import { photoCardRoutes } from './routes/photoCardRoutes';
 import { placeRoutes } from './routes/placeRoutes';
 import { weatherRoutes } from './routes/weatherRoutes';
 import { tabs } from './tabs';
@@ -28,6 +29,7 @@ export const rootStack = createNativeStackNavigator({
     ...lostDogRoutes,
     ...moderationRoutes,
     ...notificationRoutes,
+    ...photoCardRoutes,
     ...placeRoutes,
     ...weatherRoutes,
   },

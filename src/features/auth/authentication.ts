@@ -1,4 +1,8 @@
+import { Image } from 'expo-image';
+
+import { getSessionQueue } from '@/features/careQueue/sessionQueue';
 import { getResponseData, httpClient, type Schemas } from '@/services/api/client';
+import type { DeviceServices } from '@/services/device/deviceServices';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import { endSession, startSession } from '@/services/session/sessionStore';
 
@@ -27,13 +31,23 @@ export async function recoverAccount(
   return getResponseData(httpClient.POST('/auth/recovery', { body }));
 }
 
-/** Deletes the secret, the token and the cache from this phone, without calling the server. */
-export async function deleteLocalAccount(secureStorage: SecureStorage): Promise<void> {
+/** Deletes the secret, the token and everything cached for the account from this phone. */
+async function deleteLocalAccount({ secureStorage, notifications }: DeviceServices): Promise<void> {
   await secureStorage.deleteItem(DEVICE_SECRET_KEY);
   await endSession();
+  await Promise.all([notifications.dismissAll(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
-export async function signOut(secureStorage: SecureStorage): Promise<void> {
+/** Unsent log entries stay, under the account's id, until it is recovered on this phone. */
+export async function signOut(services: DeviceServices): Promise<void> {
   await httpClient.DELETE('/auth/session');
-  await deleteLocalAccount(secureStorage);
+  await deleteLocalAccount(services);
+}
+
+export async function deleteAccount(services: DeviceServices): Promise<void> {
+  // Taken first: once the account is gone, any other request's 401 ends the session.
+  const queue = getSessionQueue();
+  await queue?.load();
+  await httpClient.DELETE('/me');
+  await Promise.all([queue?.erase(services.photos), deleteLocalAccount(services)]);
 }

@@ -10,7 +10,7 @@ import {
   type Operation,
   type QueueItem,
 } from './operations';
-import { loadQueueItems, saveQueueItems } from './queueStorage';
+import { deleteQueueItems, loadQueueItems, saveQueueItems } from './queueStorage';
 
 // Keeps the stored value below the 2 MB that Android can read, even with the longest notes.
 export const MAX_QUEUE_LENGTH = 1000;
@@ -24,6 +24,12 @@ function shouldKeepPending(error: unknown): boolean {
 
 function getFailureCode(error: unknown): string {
   return error instanceof ApiError ? (error.issues[0]?.type ?? error.code) : 'unknown';
+}
+
+async function deletePhotos(items: readonly QueueItem[], photos: PhotoService): Promise<void> {
+  const photoUris = items.flatMap((item) => getLocalPhotoUri(item.operation) ?? []);
+  // A file that is already deleted is no reason to stop the queue.
+  await Promise.allSettled(photoUris.map((uri) => photos.deletePersistedPhoto(uri)));
 }
 
 /** One account's unsent log entries and doses, in order, mirrored to AsyncStorage. */
@@ -61,6 +67,13 @@ export class CareQueue {
   /** Stops all sending and storing, so that a later instance for the account owns the storage. */
   close(): void {
     this.isClosed = true;
+  }
+
+  /** Closes the queue of a deleted account, and deletes its loaded items with their photos. */
+  async erase(photos: PhotoService): Promise<void> {
+    this.close();
+    await deleteQueueItems(this.userId);
+    await deletePhotos(this.items, photos);
   }
 
   async enqueue(operation: Operation, photos: PhotoService): Promise<void> {
@@ -147,9 +160,7 @@ export class CareQueue {
     if (this.isClosed) return;
     const removedIds = new Set(removedItems.map((item) => item.id));
     await this.setItems([...this.items.filter((item) => !removedIds.has(item.id)), ...newItems]);
-    const photoUris = removedItems.flatMap((item) => getLocalPhotoUri(item.operation) ?? []);
-    // A file that is already deleted is no reason to stop the queue.
-    await Promise.allSettled(photoUris.map((uri) => photos.deletePersistedPhoto(uri)));
+    await deletePhotos(removedItems, photos);
   }
 
   private async setItems(items: readonly QueueItem[]): Promise<void> {

@@ -32,3 +32,9 @@ export async function loadQueueItems(userId: string): Promise<QueueItem[]> {
   await AsyncStorage.removeItem(key);
   return [];
 }
+
+/** Deletes the account's queue, and the backups of its unreadable ones. */
+export async function deleteQueueItems(userId: string): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getStorageKey(userId))));
+}

@@ -35,6 +35,7 @@ export function invalidatePlaces(): Promise<void> {
     '/places/{place_id}',
     '/search',
     '/me/saved-places',
+    '/me/places',
   );
 }
 

@@ -35,7 +35,7 @@ export function useReviewQuery(reviewId: string): UseQueryResult<Review, unknown
 
 /** Refetches the review lists, and the places, whose ratings and conditions follow from them. */
 export function invalidateReviews(): void {
-  void invalidateRoutes('/places/{place_id}/reviews');
+  void invalidateRoutes('/places/{place_id}/reviews', '/me/reviews');
   void invalidatePlaces();
 }
 

@@ -27,13 +27,17 @@ export const legal: Translation<typeof source> = {
         heading: 'What is not allowed',
         body: "Animals and medicines cannot be traded. False reports, harassment, advertising, other people's personal details and reviews of your own shop are not allowed either.",
       },
+      ranking: {
+        heading: 'Ranking events',
+        body: 'Visits and invitations count only during an event, and the ranking is fixed when it ends. Record only visits that happened, and refer only real people.',
+      },
       moderation: {
         heading: 'Reports and suspension',
         body: 'Moderators check reported content. They may hide content that breaks these terms and suspend its author.',
       },
       termination: {
         heading: 'Leaving',
-        body: 'You can delete your account at any time in the My tab.',
+        body: 'You can delete your account at any time in the My tab, or on our account deletion web page with your recovery code.',
       },
     },
   },
@@ -44,15 +48,15 @@ export const legal: Translation<typeof source> = {
     sections: {
       stored: {
         heading: 'What we store',
-        body: 'To run the service we store your nickname, language, notification token, dogs, saved places, and the text, photos and log entries you add. Your secret key and recovery code are kept only in a form that cannot be reversed. Your network address is used to limit excessive requests.',
+        body: 'To run the service we store your nickname, language, notification token and settings, dogs and care teams, log entries and doses, saved places, visits, ranking points, who referred you, the users you block, and the text, photos, reports and owner claims you send. Your secret key and recovery code are kept only in a form that cannot be reversed. To limit excessive requests, your network address is counted in such a form too, for about two hours.',
       },
       location: {
         heading: 'Location',
-        body: 'The location used to browse the map or search is never stored, and the places you view are not linked to you. The neighbourhood you choose (rounded to about 500 m), walk pins, visits, lost-dog reports and sightings are linked to your account. The area of your weather forecast is kept on your phone for the widgets. While the live status is on, its 5 km forecast cell is linked to your account for up to 8 hours after the last update.',
+        body: 'The location used to browse the map or search is never stored, and the places you view are only counted, not linked to you. These locations are linked to your account: the neighbourhood you choose (rounded to about 500 m), walk pins, the places you visit, save, review, confirm or register, the neighbourhood of each post, and the points of lost-dog reports and sightings. Forecasts are stored by 5 km cell, without your account, and your forecast area is kept on your phone for the widgets. While the live status is on, its cell is linked to your account for up to 8 hours after the last update.',
       },
       visibility: {
         heading: 'Who sees what',
-        body: "Reviews, posts, comments and rankings show your nickname. One-liners never show their author. Only a dog's care team sees its log and log photos, and only you see your walk pins. An owner's proof is seen only by moderators and deleted after their decision.",
+        body: "Reviews, posts, comments and rankings show your nickname, and a review says whether you recorded a visit. The friend whose referral code you enter sees your nickname. One-liners never show their author. Only a dog's care team sees its log, log photos, visits and sightings, and only you see your walk pins. Shop owners see visitor counts without names. Moderators see reports and reported content. An owner's proof is seen only by moderators and deleted after their decision.",
       },
       lostDogs: {
         heading: 'Lost-dog reports',
@@ -60,7 +64,7 @@ export const legal: Translation<typeof source> = {
       },
       photos: {
         heading: 'Photos',
-        body: 'We remove metadata, including where a photo was taken, before storing it.',
+        body: 'We remove metadata, including where a photo was taken, before storing it. A photo that you pick for a photo card is never uploaded.',
       },
       thirdParties: {
         heading: 'Other services',
@@ -68,8 +72,53 @@ export const legal: Translation<typeof source> = {
       },
       deletion: {
         heading: 'When you delete your account',
-        body: 'We delete your profile, notification tokens, walk pins, visits, saved places, private photos, lost-dog reports, sightings, owner claims and dogs that only you care for. Reviews, posts, comments and entries for a shared dog remain as "deleted user". One-liners, medicine prices and places you registered remain, no longer linked to you.',
+        body: 'We keep your data until you delete it or your account. Deletion at once removes your profile, notification tokens, walk pins, visits, saved places, ranks, referrals, private photos, lost-dog reports, sightings, owner claims and dogs that only you care for. Reviews, posts, comments, their photos and entries for a shared dog remain as "deleted user". One-liners, medicine prices, places you registered, owner\'s replies, error reports, flags and moderators\' decisions remain, no longer linked to you.',
       },
+    },
+  },
+  contact: {
+    title: 'Contact',
+    heading: 'How can we help?',
+    description:
+      "Write to us about a problem, a moderator's decision, or the data we hold about you.",
+    operator: 'Operated by {{name}}',
+    write: 'Write an email',
+    subject: 'Sallang enquiry',
+    noMailApp: 'No mail app found, so the address was copied',
+    noAddress: "The operator hasn't published a contact address yet.",
+    warning:
+      'Include your nickname, but never your recovery code. We will not ask for it by email.',
+    loadFailed: "Couldn't load the contact address",
+  },
+  attribution: {
+    title: 'Data sources',
+    summary:
+      'Sallang is built on these sources. We merge and correct them, so details may differ from the originals.',
+    sources: {
+      mfds: { name: 'Official restaurant list', credit: 'Ministry of Food and Drug Safety' },
+      kcisa: {
+        name: 'Pet-friendly facilities',
+        credit: 'Korea Culture Information Service Agency',
+      },
+      permits: { name: 'Restaurant locations', credit: 'Ministry of the Interior and Safety' },
+      regions: {
+        name: 'Neighbourhood boundaries',
+        credit: 'Statistics Korea SGIS through vuski/admdongkor (CC BY 4.0), GIS Developer',
+      },
+      stations: { name: 'Railway stations', credit: 'Korea National Railway (KOGL Type 1)' },
+      openStreetMap: {
+        name: 'Offline map and stations',
+        credit: '© OpenStreetMap contributors (ODbL)',
+      },
+      kma: {
+        name: 'Observations and forecasts',
+        credit: 'Korea Meteorological Administration (KOGL Type 1)',
+      },
+      openMeteo: {
+        name: 'Other forecasts and air quality',
+        credit: 'ECMWF, NOAA GFS, DWD ICON, JMA and CAMS through Open-Meteo.com (CC BY 4.0)',
+      },
+      font: { name: 'Typeface', credit: 'Noto Sans KR (SIL Open Font License 1.1)' },
     },
   },
 };

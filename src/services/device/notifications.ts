@@ -25,6 +25,8 @@ export type NotificationService = {
   subscribeToTaps(listener: (path: string) => void): () => void;
   /** Replaces all scheduled reminders. Only the earliest `MAX_REMINDER_COUNT` are kept. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Removes the delivered notifications from the system's tray. */
+  dismissAll(): Promise<void>;
 };
 
 // iOS keeps 64 pending notifications for an app.

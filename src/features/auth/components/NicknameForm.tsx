@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,6 +7,8 @@ import { z } from 'zod';
 import { FormTextField, useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
 import type { HeaderProps } from '@/components/layout/Header';
+import { parseReferralCode } from '@/features/referrals/referralCodes';
+import { i18n } from '@/locales/i18n';
 import { useProfile } from '@/providers/ProfileProvider';
 import { getResponseData, httpClient, type Schemas } from '@/services/api/client';
 import { ApiError, hasErrorCode } from '@/services/api/errors';
@@ -16,7 +18,16 @@ import { cacheProfile } from '../queries';
 import { StepIntroduction } from './StepIntroduction';
 
 const MAX_NICKNAME_LENGTH = 12;
-const nicknameSchema = z.object({ nickname: createTextSchema(2, MAX_NICKNAME_LENGTH) });
+const nicknameSchema = z.object({
+  nickname: createTextSchema(2, MAX_NICKNAME_LENGTH),
+  referralCode: z
+    .string()
+    .trim()
+    .refine((text) => text === '' || parseReferralCode(text) !== null, {
+      error: () => i18n.t('referrals.field.malformed'),
+    })
+    .transform((text) => parseReferralCode(text) ?? undefined),
+});
 
 async function saveNickname(body: Schemas['NicknameRequest']): Promise<void> {
   try {
@@ -30,17 +41,31 @@ async function saveNickname(body: Schemas['NicknameRequest']): Promise<void> {
   }
 }
 
-type NicknameFormProps = HeaderProps & { submitLabel: string; onSaved: () => void };
+type NicknameFormProps = HeaderProps & {
+  submitLabel: string;
+  onSaved: () => void;
+  /** Shows the referral field, and fills it with the code from a link. */
+  referral?: { linkedCode: string | null };
+};
 
-export function NicknameForm({ onSaved, ...screenProps }: NicknameFormProps): ReactElement {
+export function NicknameForm({
+  onSaved,
+  referral,
+  ...screenProps
+}: NicknameFormProps): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
   const form = useForm({
     resolver: zodResolver(nicknameSchema),
-    defaultValues: { nickname: profile.nickname ?? '' },
+    defaultValues: { nickname: profile.nickname ?? '', referralCode: '' },
     mode: 'onTouched',
   });
   const submission = useFormSubmission(form, { save: saveNickname, onSaved: () => onSaved() });
+  const linkedCode = referral?.linkedCode;
+
+  useEffect(() => {
+    if (linkedCode) form.setValue('referralCode', linkedCode);
+  }, [form, linkedCode]);
 
   return (
     <FormScreen {...screenProps} {...submission}>
@@ -61,6 +86,21 @@ export function NicknameForm({ onSaved, ...screenProps }: NicknameFormProps): Re
         returnKeyType="done"
         onSubmitEditing={submission.onSubmit}
       />
+      {referral && (
+        <FormTextField
+          control={form.control}
+          name="referralCode"
+          label={t('referrals.field.label')}
+          placeholder={t('referrals.field.placeholder')}
+          hint={t('referrals.field.hint')}
+          isOptional
+          keyboardType="ascii-capable"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          returnKeyType="done"
+          onSubmitEditing={submission.onSubmit}
+        />
+      )}
     </FormScreen>
   );
 }

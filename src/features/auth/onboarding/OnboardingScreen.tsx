@@ -17,8 +17,13 @@ const STEPS: ComponentType<OnboardingStepProps>[] = [
   FirstDogStep,
 ];
 
+type OnboardingScreenProps = Omit<OnboardingStepProps, 'progress'>;
+
 /** Each step saves its own result, so the sequence only moves forward. */
-export function OnboardingScreen({ onComplete }: { onComplete: () => void }): ReactElement | null {
+export function OnboardingScreen({
+  pendingUrl,
+  onComplete,
+}: OnboardingScreenProps): ReactElement | null {
   const { t } = useTranslation();
   const [stepIndex, setStepIndex] = useState(0);
   const Step = STEPS[stepIndex];
@@ -40,7 +45,9 @@ export function OnboardingScreen({ onComplete }: { onComplete: () => void }): Re
       ))}
     </View>
   );
-  return Step ? <Step progress={progress} onComplete={completeStep} /> : null;
+  return Step ? (
+    <Step progress={progress} pendingUrl={pendingUrl} onComplete={completeStep} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,7 @@ function submitNickname(nickname: string): void {
 }
 
 test('saves the trimmed nickname and closes', async () => {
-  fakeApi.on('post', '/me/nickname', ({ body }) => buildProfile(body));
+  fakeApi.on('post', '/me/nickname', ({ body }) => buildProfile({ nickname: body.nickname }));
   const { isClosed } = await renderScreen(EditNicknameScreen);
 
   submitNickname(' 루비언니 ');

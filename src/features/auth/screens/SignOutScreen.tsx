@@ -10,9 +10,9 @@ import { RecoveryCodeForm } from '../components/RecoveryCodeForm';
 
 export function SignOutScreen(): ReactElement {
   const { t } = useTranslation();
-  const { secureStorage } = useDeviceServices();
+  const services = useDeviceServices();
   const requestConfirmation = useConfirmDialog();
-  const signOutMutation = useMutation({ mutationFn: () => signOut(secureStorage) });
+  const signOutMutation = useMutation({ mutationFn: () => signOut(services) });
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({

@@ -6,6 +6,8 @@ import { Card, Text } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { spacing } from '@/constants';
 
+import { OperatorCard } from './OperatorCard';
+
 export function LegalDocument({ name }: { name: 'terms' | 'privacy' }): ReactElement {
   const { t } = useTranslation();
   const sections = t(`legal.${name}.sections`, { returnObjects: true });
@@ -22,6 +24,7 @@ export function LegalDocument({ name }: { name: 'terms' | 'privacy' }): ReactEle
           <Text color="textSecondary">{body}</Text>
         </View>
       ))}
+      <OperatorCard />
     </ScrollScreen>
   );
 }

@@ -12,6 +12,10 @@ import { DogOptionRow } from '@/features/dogs/components/DogOptionRow';
 import { joinDogNames } from '@/features/dogs/dogFormat';
 import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { useDogsQuery, type Dog } from '@/features/dogs/queries';
+import {
+  TitleCelebration,
+  type EarnedTitle,
+} from '@/features/photoCards/components/TitleCelebration';
 import { api, getResponseData, httpClient } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errors';
 import { queryClient } from '@/services/api/queryClient';
@@ -26,6 +30,7 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
   const dogsQuery = useDogsQuery();
   const { dogs, selectedDog } = useDogSelection();
   const [toggledDogIds, setToggledDogIds] = useState<string[]>();
+  const [earnedTitles, setEarnedTitles] = useState<EarnedTitle[]>([]);
   const { data: summaries } = api.useQuery(
     'get',
     '/places/{place_id}/visits',
@@ -47,12 +52,17 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
       ),
     onSuccess(visits, visitors) {
       const countedDogs = visitors.filter((_dog, index) => visits[index]?.isCounted);
+      const newTitles = visitors.flatMap((dog, index) => {
+        const visit = visits[index];
+        return visit?.newTitle ? { dog, title: visit.newTitle, visitCount: visit.visitCount } : [];
+      });
       showToast(
         countedDogs.length > 0
           ? t('visits.recorded', { names: joinDogNames(countedDogs) })
           : t('visits.alreadyRecorded'),
       );
-      onClose();
+      if (newTitles.length > 0) setEarnedTitles(newTitles);
+      else onClose();
     },
     // Reviews, photo cards and the ranking all depend on visits.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: ['get'] }),
@@ -61,6 +71,11 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
   function addDog(): void {
     onClose();
     navigation.navigate('DogEditor', {});
+  }
+
+  function openCard(dog: Dog): void {
+    onClose();
+    navigation.navigate('PhotoCard', { dogId: dog.id, placeId });
   }
 
   function renderDog(dog: Dog): ReactElement {
@@ -85,6 +100,13 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
     );
   }
 
+  if (earnedTitles.length > 0) {
+    return (
+      <Sheet isVisible onClose={onClose} title={t('photoCards.celebration.title')}>
+        <TitleCelebration earnedTitles={earnedTitles} onOpenCard={openCard} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet isVisible onClose={onClose} title={t('visits.title')}>
       <QueryBoundary query={dogsQuery} errorTitle={t('dogs.loadFailed')} isCompact>

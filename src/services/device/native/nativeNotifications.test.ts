@@ -12,6 +12,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
@@ -146,4 +147,10 @@ test('keeps only the later of two overlapping replacements', async () => {
   ]);
 
   expect(scheduledIds).toEqual(['3']);
+});
+
+test('dismisses the delivered notifications', async () => {
+  await nativeNotifications.dismissAll();
+
+  expect(expoNotifications.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

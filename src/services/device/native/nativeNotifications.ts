@@ -92,4 +92,5 @@ export const nativeNotifications: NotificationService = {
     lastReplacement = Promise.allSettled([replacement]);
     return replacement;
   },
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 };

@@ -1,4 +1,4 @@
-{% extends "lost_reports/layout.html" %}
+{% extends "public_layout.html" %}
 {% block head %}
 <meta property="og:title" content="{{ self.heading() }}">
 <meta property="og:description" content="{{ summary.area }} · {{ summary.traits }}">

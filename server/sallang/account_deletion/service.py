@@ -1,0 +1,68 @@
+"""Account deletion. The foreign keys to `users` delete or unlink whatever is not handled here."""
+
+import uuid
+
+from sqlalchemy import delete, select, union_all, update
+from sqlalchemy.orm import Session
+
+from sallang.accounts.models import User
+from sallang.care_log.models import LogEntry
+from sallang.dogs.care_team import set_owner
+from sallang.dogs.membership import find_role, list_member_ids, lock_care_team
+from sallang.dogs.models import CareMember, CareRole
+from sallang.dogs.service import delete_dog
+from sallang.feed.models import Comment, Post
+from sallang.lost_reports.models import LostReport, Sighting
+from sallang.media.service import release_personal_media
+from sallang.notifications.queue import delete_notifications
+from sallang.owners.claims import delete_claim
+from sallang.owners.models import OwnerClaim
+from sallang.reviews.models import Review
+
+
+def withdraw_lost_dog_notifications(session: Session, user_id: uuid.UUID) -> None:
+    report_ids = select(LostReport.id).where(LostReport.author_id == user_id)
+    sighting_ids = select(Sighting.id).where(
+        (Sighting.author_id == user_id) | Sighting.report_id.in_(report_ids)
+    )
+    delete_notifications(session, *session.scalars(union_all(report_ids, sighting_ids)))
+
+
+def leave_care_teams(session: Session, user_id: uuid.UUID) -> None:
+    """Delete each dog without another member, and pass an owned one to its earliest carer."""
+    # The order by id gives concurrent deletions one lock order.
+    dog_ids = select(CareMember.dog_id).filter_by(user_id=user_id).order_by(CareMember.dog_id)
+    for dog_id in session.scalars(dog_ids).all():
+        lock_care_team(session, dog_id)
+        other_ids = [
+            member_id for member_id in list_member_ids(session, dog_id) if member_id != user_id
+        ]
+        if not other_ids:
+            delete_dog(session, dog_id)
+        elif find_role(session, dog_id, user_id) is CareRole.OWNER:
+            set_owner(session, dog_id, other_ids[0])
+
+
+def hide_named_content(session: Session, user_id: uuid.UUID) -> None:
+    for model in (Post, Comment, Review):
+        session.execute(update(model).filter_by(author_id=user_id).values(is_hidden=True))
+
+
+def delete_account(session: Session, user_id: uuid.UUID) -> None:
+    """Delete the user and release their private media. `delete_unused_media` deletes the files."""
+    # The lock defers other inserts that refer to the user, which then fail.
+    user = session.get(User, user_id, with_for_update=True)
+    if user is None:
+        return
+    withdraw_lost_dog_notifications(session, user_id)
+    leave_care_teams(session, user_id)
+    for claim_id in session.scalars(select(OwnerClaim.id).filter_by(user_id=user_id)).all():
+        delete_claim(session, claim_id, user_id)
+    released_urls = release_personal_media(session, user_id)
+    session.execute(
+        update(LogEntry).where(LogEntry.photo_url.in_(released_urls)).values(photo_url=None)
+    )
+    if user.suspended_at is not None:
+        # The suspension hides this content only while the content has its author.
+        hide_named_content(session, user_id)
+    session.execute(delete(User).where(User.id == user_id))

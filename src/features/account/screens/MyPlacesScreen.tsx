@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PagedList, StateMessage } from '@/components/common';
+import { Screen } from '@/components/layout';
+import { PlaceRow } from '@/features/places/components/PlaceRow';
+import { api, cursorPagination } from '@/services/api/client';
+
+export function MyPlacesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const placesQuery = api.useInfiniteQuery('get', '/me/places', {}, cursorPagination);
+  return (
+    <Screen title={t('account.places.title')}>
+      <PagedList
+        query={placesQuery}
+        itemGap={0}
+        renderItem={(place) => (
+          <PlaceRow
+            place={place}
+            onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
+          />
+        )}
+        emptyState={
+          <StateMessage
+            title={t('account.places.empty')}
+            description={t('account.places.emptyDescription')}
+            action={{
+              label: t('account.places.openMap'),
+              onPress: () => navigation.navigate('Tabs', { screen: 'Map' }, { pop: true }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

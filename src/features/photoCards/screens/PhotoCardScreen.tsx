@@ -1,0 +1,43 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { QueryBoundary, Skeleton, SkeletonGroup } from '@/components/common';
+import { ScrollScreen } from '@/components/layout';
+import { radii } from '@/constants';
+import { api } from '@/services/api/client';
+
+import { CardStudio } from '../components/CardStudio';
+
+type PhotoCardScreenProps = StaticScreenProps<{ dogId: string; placeId: string }>;
+
+export function PhotoCardScreen({ route }: PhotoCardScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { dogId, placeId } = route.params;
+  const cardQuery = api.useQuery('get', '/photo-cards/{dog_id}/{place_id}', {
+    params: { path: { dog_id: dogId, place_id: placeId } },
+  });
+
+  if (cardQuery.data) return <CardStudio key={dogId + placeId} card={cardQuery.data} />;
+  return (
+    <ScrollScreen title={t('photoCards.title')}>
+      <QueryBoundary
+        query={cardQuery}
+        errorTitle={t('photoCards.loadFailed')}
+        skeleton={
+          <SkeletonGroup style={styles.skeleton}>
+            <Skeleton width={270} height={480} radius={radii.card} />
+            <Skeleton width={270} height={12} />
+          </SkeletonGroup>
+        }
+      >
+        {() => null}
+      </QueryBoundary>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { alignItems: 'center' },
+});

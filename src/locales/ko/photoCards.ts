@@ -1,0 +1,20 @@
+export const photoCards = {
+  title: '포토 카드',
+  listTitle: '포토 카드',
+  titles: { first_sniff: '첫 킁킁', regular: '단골 손님', local_legend: '동네 전설' },
+  visitNumber: '{{count}}번째 방문',
+  remainingVisits: '{{title}}까지 {{count}}번',
+  highestTitle: '최고 칭호 달성',
+  photo: '사진 선택',
+  resetPhoto: '원래 사진으로 되돌리기',
+  share: '공유하기',
+  shareFailed: '카드를 공유하지 못했어요. 다시 시도해 주세요.',
+  loadFailed: '포토 카드를 불러오지 못했어요',
+  empty: '아직 다녀온 곳이 없어요',
+  emptyDescription: '장소에서 발자국을 남기면 첫 카드가 생겨요.',
+  celebration: {
+    title: '새 칭호를 얻었어요!',
+    description: '{{name}}의 {{count}}번째 방문이에요',
+    openCard: '{{name}}의 포토 카드 보기',
+  },
+};
