@@ -1,17 +1,19 @@
-"""The dependencies that guard routes."""
+"""The dependencies that guard routes.
+
+They read the context from the request, since FastAPI resolves each further dependency per use.
+"""
 
 import uuid
 from dataclasses import dataclass
 from typing import Annotated, Any
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 
 from sallang.accounts.models import Credential, User
 from sallang.accounts.tokens import read_credential_id
-from sallang.context import Context
-from sallang.core.clock import CurrentTime
+from sallang.context import AppContext
 from sallang.core.database import DatabaseSession
 from sallang.core.errors import ForbiddenError, UnauthorizedError
 from sallang.core.rate_limits import RateLimit, enforce_rate_limit
@@ -35,8 +37,9 @@ SELECT_AUTHENTICATED_USER = (
 def authenticate_user(
     authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
     session: DatabaseSession,
-    context: Context,
+    request: Request,
 ) -> AuthenticatedUser:
+    context: AppContext = request.app.state.context
     credential_id = read_credential_id(authorization.credentials, context.settings.secret_key)
     parameters = {"credential_id": credential_id}
     row = session.connection().execute(SELECT_AUTHENTICATED_USER, parameters).first()
@@ -61,9 +64,9 @@ UnsuspendedUser = Annotated[AuthenticatedUser, Depends(reject_suspended_user)]
 def limit_per_user(limit: RateLimit) -> Any:
     """Return a route dependency that applies `limit` to each user."""
 
-    def count_request(
-        user: CurrentUser, session: DatabaseSession, context: Context, current_time: CurrentTime
-    ) -> None:
+    def count_request(user: CurrentUser, session: DatabaseSession, request: Request) -> None:
+        context: AppContext = request.app.state.context
+        current_time = context.services.clock.get_current_time()
         enforce_rate_limit(session, context.settings, limit, str(user.id), current_time)
 
     return Depends(count_request)

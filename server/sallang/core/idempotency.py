@@ -1,9 +1,11 @@
 """Creation that a client can retry: a repeated `id` returns the stored row and adds nothing."""
 
 import uuid
+from functools import cache
 from typing import Any, TypeVar
 
 from pydantic import Field
+from sqlalchemy import Executable
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -16,6 +18,13 @@ EntityT = TypeVar("EntityT", bound=Entity)
 
 class CreationRequest(ApiModel):
     id: uuid.UUID = Field(default_factory=uuid.uuid4)
+
+
+@cache
+def build_insert(model: type[Entity]) -> Executable:
+    statement = insert(model).on_conflict_do_nothing().returning(model)
+    # The default strategy for separate parameters is the slower one for bulk inserts.
+    return statement.execution_options(dml_strategy="orm")
 
 
 def insert_once(
@@ -31,8 +40,9 @@ def insert_once(
     Raises `ConflictError(conflict_code)` if another unique constraint rejects the row, or if the
     stored row with that `id` has a different value in `owner_column`.
     """
-    statement = insert(model).on_conflict_do_nothing().returning(model)
-    if created_row := session.scalar(statement.values(values)):
+    parameters = {model.__mapper__.columns[name].name: value for name, value in values.items()}
+    created_row: EntityT | None = session.scalar(build_insert(model), parameters)
+    if created_row is not None:
         return created_row, True
     stored_row = session.get(model, values["id"])
     if stored_row is None or getattr(stored_row, owner_column) != values[owner_column]:

@@ -4,7 +4,8 @@ import uuid
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from typing import Annotated, Any, Generic, TypeVar
+from functools import lru_cache
+from typing import Annotated, Any, Generic, TypeVar, cast
 
 from fastapi import Depends, Query
 from sqlalchemy import Select, SQLColumnExpression, tuple_
@@ -54,6 +55,20 @@ async def get_page_request(
 Pagination = Annotated[PageRequest, Depends(get_page_request)]
 
 
+# SQLAlchemy analyses each new statement object, which takes longer than running most of ours.
+@lru_cache(maxsize=256)
+def order_and_limit(
+    statement: Select[*tuple[Any, ...]],
+    timestamp_column: SQLColumnExpression[datetime],
+    id_column: SQLColumnExpression[uuid.UUID],
+    page_size: int,
+    is_oldest_first: bool,
+) -> Select[*tuple[Any, ...]]:
+    if is_oldest_first:
+        return statement.order_by(timestamp_column, id_column).limit(page_size + 1)
+    return statement.order_by(timestamp_column.desc(), id_column.desc()).limit(page_size + 1)
+
+
 def paginate_statement(
     statement: SelectT,
     page_request: PageRequest,
@@ -63,16 +78,18 @@ def paginate_statement(
     is_oldest_first: bool = False,
 ) -> SelectT:
     """Order and limit `statement`. It selects one extra row, which `create_page` consumes."""
-    sort_key = tuple_(timestamp_column, id_column)
-    if last_sort_key := page_request.last_sort_key:
-        statement = statement.where(
-            sort_key > last_sort_key if is_oldest_first else sort_key < last_sort_key
-        )
-    if is_oldest_first:
-        statement = statement.order_by(timestamp_column, id_column)
-    else:
-        statement = statement.order_by(timestamp_column.desc(), id_column.desc())
-    return statement.limit(page_request.limit + 1)
+    page_statement = cast(
+        SelectT,
+        order_and_limit(
+            statement, timestamp_column, id_column, page_request.limit, is_oldest_first
+        ),
+    )
+    if page_request.last_sort_key is None:
+        return page_statement
+    sort_key, last_sort_key = tuple_(timestamp_column, id_column), page_request.last_sort_key
+    return page_statement.where(
+        sort_key > last_sort_key if is_oldest_first else sort_key < last_sort_key
+    )
 
 
 def create_page(

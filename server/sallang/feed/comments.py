@@ -35,10 +35,10 @@ SELECT_POST_COMMENTS = SELECT_COMMENTS.where(
 
 def get_comment(session: Session, comment_id: uuid.UUID, viewer_id: uuid.UUID) -> CommentResponse:
     parameters = {"comment_id": comment_id, "viewer_id": viewer_id}
-    row = session.execute(SELECT_COMMENT, parameters).first()
+    row = session.connection().execute(SELECT_COMMENT, parameters).first()
     if row is None:
         raise create_not_found_error(Comment, comment_id)
-    return CommentResponse.model_validate(row)
+    return CommentResponse.model_validate(row._asdict())
 
 
 def list_comments(
@@ -47,15 +47,19 @@ def list_comments(
     statement = paginate_statement(
         SELECT_POST_COMMENTS, page_request, Comment.created_at, Comment.id, is_oldest_first=True
     )
-    rows = session.execute(statement, {"post_id": post_id, "viewer_id": viewer_id})
-    comments = [CommentResponse.model_validate(row) for row in rows]
+    rows = session.connection().execute(statement, {"post_id": post_id, "viewer_id": viewer_id})
+    comments = [CommentResponse.model_validate(row._asdict()) for row in rows]
     return create_page(comments, page_request, lambda comment: (comment.created_at, comment.id))
 
 
 def create_comment(
     session: Session, author_id: uuid.UUID, request: CommentRequest, current_time: datetime
 ) -> None:
-    post = session.execute(LOCK_POST, {"post_id": request.post_id, "viewer_id": author_id}).first()
+    post = (
+        session.connection()
+        .execute(LOCK_POST, {"post_id": request.post_id, "viewer_id": author_id})
+        .first()
+    )
     if post is None:
         raise create_not_found_error(Post, request.post_id)
     values = {

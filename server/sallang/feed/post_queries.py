@@ -1,6 +1,7 @@
 """Reading posts."""
 
 import uuid
+from functools import cache
 from typing import Any
 
 from sqlalchemy import Select, bindparam, func, select
@@ -43,11 +44,26 @@ SELECT_POSTS_BY_SCOPE = {
 }
 
 
+SELECT_OWN_POSTS = SELECT_POSTS.where(Post.author_id == VIEWER_ID)
+
+
+@cache
+def build_feed_statement(
+    scope: FeedScope | None, category: PostCategory | None
+) -> Select[*tuple[Any, ...]]:
+    statement = SELECT_POSTS_BY_SCOPE[scope] if scope else SELECT_POSTS
+    return statement.where(Post.category == category) if category else statement
+
+
 def get_post(session: Session, post_id: uuid.UUID, viewer_id: uuid.UUID) -> PostResponse:
-    row = session.execute(SELECT_POST, {"post_id": post_id, "viewer_id": viewer_id}).first()
+    row = (
+        session.connection()
+        .execute(SELECT_POST, {"post_id": post_id, "viewer_id": viewer_id})
+        .first()
+    )
     if row is None:
         raise create_not_found_error(Post, post_id)
-    return PostResponse.model_validate(row)
+    return PostResponse.model_validate(row._asdict())
 
 
 def read_post_page(
@@ -57,8 +73,8 @@ def read_post_page(
     page_request: PageRequest,
 ) -> Page[PostResponse]:
     page_statement = paginate_statement(statement, page_request, Post.created_at, Post.id)
-    rows = session.execute(page_statement, parameters)
-    posts = [PostResponse.model_validate(row) for row in rows]
+    rows = session.connection().execute(page_statement, parameters)
+    posts = [PostResponse.model_validate(row._asdict()) for row in rows]
     return create_page(posts, page_request, lambda post: (post.created_at, post.id))
 
 
@@ -71,9 +87,7 @@ def list_feed_posts(
     scope: FeedScope,
     category: PostCategory | None,
 ) -> Page[PostResponse]:
-    statement = SELECT_POSTS_BY_SCOPE[scope] if region_code else SELECT_POSTS
-    if category:
-        statement = statement.where(Post.category == category)
+    statement = build_feed_statement(scope if region_code else None, category)
     parameters = {"viewer_id": viewer_id, "region_code": region_code}
     return read_post_page(session, statement, parameters, page_request)
 
@@ -81,5 +95,4 @@ def list_feed_posts(
 def list_own_posts(
     session: Session, user_id: uuid.UUID, page_request: PageRequest
 ) -> Page[PostResponse]:
-    statement = SELECT_POSTS.where(Post.author_id == VIEWER_ID)
-    return read_post_page(session, statement, {"viewer_id": user_id}, page_request)
+    return read_post_page(session, SELECT_OWN_POSTS, {"viewer_id": user_id}, page_request)

@@ -4,13 +4,52 @@ import uuid
 from collections.abc import Collection
 from datetime import datetime
 
-from sqlalchemy import Select, delete, exists, func, literal, select
+from sqlalchemy import (
+    Insert,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    delete,
+    exists,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.moderation.models import Block
 from sallang.notifications.models import Notification, NotificationKind
+
+
+def build_insert(recipient_ids: Select[uuid.UUID]) -> Insert:
+    # The select is not joined to `users`: PostGIS underestimates a radius, which makes the join a
+    # quadratic nested loop.
+    (recipient_id,) = recipient_ids.subquery().columns
+    current_time = bindparam("current_time", type_=Notification.created_at.type)
+    actor_id = bindparam("actor_id", type_=User.id.type)
+    values = {
+        "id": func.gen_random_uuid(),
+        "recipient_id": recipient_id,
+        "kind": bindparam("notification_kind", type_=Text),
+        "subject_id": bindparam("subject", type_=Uuid),
+        "occurrence_key": bindparam("occurrence", type_=Text),
+        "created_at": current_time,
+        "next_attempt_at": current_time,
+    }
+    is_actor_blocked = exists().where(
+        Block.blocker_id == recipient_id, Block.blocked_user_id == actor_id
+    )
+    rows = select(*values.values()).where(
+        recipient_id.is_not(None), recipient_id.is_distinct_from(actor_id), ~is_actor_blocked
+    )
+    return insert(Notification).from_select(list(values), rows).on_conflict_do_nothing()
+
+
+INSERT_FOR_RECIPIENT_IDS = build_insert(
+    select(User.id).where(User.id.in_(bindparam("recipient_ids", expanding=True)))
+)
 
 
 def notify_users(
@@ -28,27 +67,19 @@ def notify_users(
     A repeated `kind`, `subject_id` and `occurrence_key` adds nothing. The user `actor_id`, and
     those who blocked that user, are left out.
     """
-    # A select is not joined to `users`: PostGIS underestimates a radius, which makes the join a
-    # quadratic nested loop.
-    if not isinstance(recipient_ids, Select):
-        recipient_ids = select(User.id).where(User.id.in_(recipient_ids))
-    (recipient_id,) = recipient_ids.subquery().columns
-    values = {
-        "id": func.gen_random_uuid(),
-        "recipient_id": recipient_id,
-        "kind": literal(kind.value),
-        "subject_id": literal(subject_id),
-        "occurrence_key": literal(occurrence_key),
-        "created_at": literal(current_time),
-        "next_attempt_at": literal(current_time),
+    session.flush()
+    parameters = {
+        "notification_kind": kind.value,
+        "subject": subject_id,
+        "occurrence": occurrence_key,
+        "current_time": current_time,
+        "actor_id": actor_id,
     }
-    rows = select(*values.values()).where(recipient_id.is_not(None))
-    if actor_id is not None:
-        is_actor_blocked = exists().where(
-            Block.blocker_id == recipient_id, Block.blocked_user_id == actor_id
-        )
-        rows = rows.where(recipient_id != actor_id, ~is_actor_blocked)
-    session.execute(insert(Notification).from_select(list(values), rows).on_conflict_do_nothing())
+    if isinstance(recipient_ids, Select):
+        session.connection().execute(build_insert(recipient_ids), parameters)
+    else:
+        parameters_with_ids = {**parameters, "recipient_ids": list(recipient_ids)}
+        session.connection().execute(INSERT_FOR_RECIPIENT_IDS, parameters_with_ids)
 
 
 def delete_notifications(session: Session, *subject_ids: uuid.UUID) -> None:

@@ -2,7 +2,7 @@ import asyncio
 from collections.abc import Callable
 from typing import Annotated, TypeVar
 
-from fastapi import APIRouter, Depends, Query, Response
+from fastapi import APIRouter, Depends, Query, Request, Response
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
@@ -49,6 +49,7 @@ async def _wait_for_feeds(context: AppContext, cell: GridCell) -> list[StoredFee
 async def get_forecast(
     coordinate: Annotated[Coordinate, Query()],
     authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
+    request: Request,
     context: Context,
 ) -> Response:
     """Compare five sources over 24 hours, and advise on walks."""
@@ -57,7 +58,7 @@ async def get_forecast(
     user, stored_feeds = await _run_query(
         context,
         lambda session: (
-            authenticate_user(authorization, session, context),
+            authenticate_user(authorization, session, request),
             load_feeds(session, cell, current_time),
         ),
     )

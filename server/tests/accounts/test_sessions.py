@@ -1,5 +1,7 @@
 import secrets
+import time
 from datetime import timedelta
+from types import SimpleNamespace
 
 import pytest
 from sqlalchemy import func, select
@@ -70,6 +72,15 @@ def test_expired_token_is_unauthorized(anonymous_client, monkeypatch):
     token = create_session(anonymous_client).json()["token"]
 
     assert get_profile(anonymous_client, token).status_code == 401
+
+
+def test_token_in_use_still_expires(client, monkeypatch):
+    client.get("/me").raise_for_status()
+    expiry_timestamp = time.time() + tokens.TOKEN_LIFETIME.total_seconds()
+
+    monkeypatch.setattr(tokens, "time", SimpleNamespace(time=lambda: expiry_timestamp))
+
+    assert client.get("/me").status_code == 401
 
 
 def test_sign_out_revokes_the_token(client):
