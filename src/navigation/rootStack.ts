@@ -12,6 +12,7 @@ import { lostDogRoutes } from './routes/lostDogRoutes';
 import { moderationRoutes } from './routes/moderationRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
 import { photoCardRoutes } from './routes/photoCardRoutes';
+import { ownerRoutes } from './routes/ownerRoutes';
 import { placeRoutes } from './routes/placeRoutes';
 import { weatherRoutes } from './routes/weatherRoutes';
 import { tabs } from './tabs';
@@ -30,6 +31,7 @@ export const rootStack = createNativeStackNavigator({
     ...moderationRoutes,
     ...notificationRoutes,
     ...photoCardRoutes,
+    ...ownerRoutes,
     ...placeRoutes,
     ...weatherRoutes,
   },

@@ -16,6 +16,7 @@ export { medicinePrices } from './medicinePrices';
 export { moderation } from './moderation';
 export { notifications } from './notifications';
 export { oneLiners } from './oneLiners';
+export { owner } from './owner';
 export { photoCards } from './photoCards';
 export { placeForm } from './placeForm';
 export { placeReports } from './placeReports';

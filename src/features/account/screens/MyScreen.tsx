@@ -61,6 +61,11 @@ export function MyScreen(): ReactElement {
           title={t('account.invitations.title')}
           onPress={() => navigation.navigate('SentInvitations')}
         />
+        <ListRow
+          icon="storefront"
+          title={t('owner.shops.title')}
+          onPress={() => navigation.navigate('Shops')}
+        />
       </MenuSection>
       <MenuSection title={t('account.sections.settings')}>
         <HomeAreaRow />

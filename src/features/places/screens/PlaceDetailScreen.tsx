@@ -7,6 +7,8 @@ import { ScrollScreen } from '@/components/layout';
 import { PhotoStrip } from '@/features/media/components/PhotoStrip';
 import { MedicinePriceSection } from '@/features/medicinePrices/components/MedicinePriceSection';
 import { OneLinerSection } from '@/features/oneLiners/components/OneLinerSection';
+import { OwnerEntry } from '@/features/owner/components/OwnerEntry';
+import { usePlaceViewReport } from '@/features/owner/hooks/usePlaceViewReport';
 import { PendingPlaceCard } from '@/features/placeReports/components/PendingPlaceCard';
 import { PlaceAccuracyCard } from '@/features/placeReports/components/PlaceAccuracyCard';
 import { ReviewSection } from '@/features/reviews/components/ReviewSection';
@@ -35,6 +37,7 @@ function refreshSections(): Promise<void> {
 export function PlaceDetailScreen({ route }: StaticScreenProps<{ placeId: string }>): ReactElement {
   const { t } = useTranslation();
   const placeQuery = usePlaceQuery(route.params.placeId);
+  usePlaceViewReport(route.params.placeId);
   return (
     <ScrollScreen
       headerRight={placeQuery.data && <PlaceHeaderActions place={placeQuery.data} />}
@@ -59,6 +62,7 @@ export function PlaceDetailScreen({ route }: StaticScreenProps<{ placeId: string
             <OneLinerSection place={place} />
             <PlaceLocationMap place={place} />
             {isListedPlace(place) && <PlaceAccuracyCard place={place} />}
+            <OwnerEntry place={place} />
             <PlaceSource place={place} />
           </>
         )}

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Banner, ListRow } from '@/components/common';
+import { FormCard, useFormSubmission } from '@/components/form';
+import { FormScreen } from '@/components/layout';
+import { FormPhotoField } from '@/features/media/components/FormPhotoField';
+import { AdmissionFields } from '@/features/placeForm/components/AdmissionFields';
+import {
+  AddressField,
+  CategoryField,
+  HoursField,
+  LocationField,
+  NameField,
+  ParkingField,
+  PhoneField,
+} from '@/features/placeForm/components/fields';
+import {
+  placeFormSchema,
+  toPlaceDescription,
+  toPlaceFormValues,
+} from '@/features/placeForm/placeFormValues';
+import { sizeConditions } from '@/features/places/conditions';
+import type { PlaceDetail } from '@/features/places/types';
+
+import { updateShop } from '../queries';
+
+const shopFormSchema = placeFormSchema.extend({ refusesDogs: z.boolean() });
+
+function toShopFormValues(place: PlaceDetail): z.infer<typeof shopFormSchema> {
+  const refusesDogs = sizeConditions.every((size) => place.admissionPolicy[size] === false);
+  // A shop that admits dogs again starts from an unknown policy, and not from the refusals.
+  const admissionPolicy = refusesDogs ? {} : place.admissionPolicy;
+  return { ...toPlaceFormValues({ ...place, admissionPolicy }), refusesDogs };
+}
+
+/** The place form, with what an owner changes most often first. */
+export function ShopForm({ place }: { place: PlaceDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: zodResolver(shopFormSchema),
+    defaultValues: toShopFormValues(place),
+    mode: 'onTouched',
+  });
+  const { control } = form;
+  const { field: refusal } = useController({ control, name: 'refusesDogs' });
+  const submission = useFormSubmission(form, {
+    save: (values) =>
+      updateShop(place.id, { ...toPlaceDescription(values), admitsDogs: !values.refusesDogs }),
+    isLongForm: true,
+    successMessage: t('owner.edit.saved'),
+    onSaved: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen title={t('owner.edit.title')} submitLabel={t('common.save')} {...submission}>
+      <Banner tone="primary" icon="check-decagram" message={t('owner.edit.introduction')} />
+      <FormProvider {...form}>
+        <FormCard title={t('placeForm.cards.admission')}>
+          <ListRow
+            title={t('owner.edit.refusesDogs')}
+            description={t('owner.edit.refusesDogsDescription')}
+            toggle={{ isOn: refusal.value, onChange: refusal.onChange }}
+          />
+          {!refusal.value && <AdmissionFields />}
+        </FormCard>
+        <FormCard title={t('placeForm.cards.hours')}>
+          <HoursField />
+        </FormCard>
+        <FormCard title={t('placeForm.cards.more')}>
+          <ParkingField />
+          <PhoneField />
+          <FormPhotoField control={control} name="photos" label={t('media.photos')} isOptional />
+        </FormCard>
+        <FormCard title={t('placeForm.cards.basics')}>
+          <NameField />
+          <CategoryField />
+          <LocationField />
+          <AddressField />
+        </FormCard>
+      </FormProvider>
+    </FormScreen>
+  );
+}
