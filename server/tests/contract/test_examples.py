@@ -1,0 +1,17 @@
+"""The other contract tests rest on the examples, so a new route must add a valid one."""
+
+import pytest
+
+from tests.contract.example_requests import OPERATIONS, send_example
+from tests.contract.examples import EXAMPLES
+
+
+def test_every_operation_has_an_example():
+    assert set(EXAMPLES) == set(OPERATIONS)
+
+
+@pytest.mark.parametrize("operation", EXAMPLES)
+def test_example_succeeds(dataset, operation):
+    response = send_example(dataset, operation)
+
+    assert response.is_success, response.text
