@@ -16,13 +16,13 @@ from dev.sample.demo_places import (
 )
 from dev.seeds.accounts import CARER, GUARDIAN, NEIGHBORS, OWNER
 from dev.seeds.context import SeedContext
+from dev.seeds.photos import upload_image
 from dev.settings import FLYER_FONT_FILE
 from sallang.admin.audit import DecisionContext
 from sallang.admin.decisions.claims import approve_claim
 from sallang.admin.moderators import create_moderator
 from sallang.core.clock import to_seoul_date
 from sallang.media.models import MediaPurpose
-from sallang.media.service import create_media
 from sallang.moderation.flags import create_flag
 from sallang.moderation.models import FlagReason
 from sallang.moderation.schemas import FlagRequest
@@ -75,8 +75,7 @@ def draw_document(place: Place) -> BytesIO:
 def add_claim(context: SeedContext, place_id: uuid.UUID, age: timedelta) -> OwnerClaim:
     session, created_at = context.session, context.current_time - age
     document = draw_document(session.get_one(Place, place_id))
-    directory, purpose = context.settings.media_directory, MediaPurpose.CLAIM_DOCUMENT
-    url = create_media(session, directory, OWNER.id, document, created_at, purpose)
+    url = upload_image(context, OWNER.id, document, MediaPurpose.CLAIM_DOCUMENT)
     request = ClaimRequest(place_id=place_id, document_url=url, note="대표자 본인이에요.")
     return submit_claim(session, OWNER.id, request, created_at)
 

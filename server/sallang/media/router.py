@@ -11,6 +11,7 @@ from sallang.core.database import DatabaseSession
 from sallang.core.errors import PayloadTooLargeError
 from sallang.core.rate_limits import RateLimit
 from sallang.media.access import can_read_media
+from sallang.media.images import convert_upload
 from sallang.media.models import MediaPurpose, MediaSize
 from sallang.media.responses import (
     JpegResponse,
@@ -18,7 +19,8 @@ from sallang.media.responses import (
     create_media_not_found_error,
 )
 from sallang.media.schemas import FILE_NAME_PATTERN, UploadResponse
-from sallang.media.service import PRIVATE_URL_PREFIX, PUBLIC_URL_PREFIX, create_media
+from sallang.media.service import PRIVATE_URL_PREFIX, PUBLIC_URL_PREFIX, register_media
+from sallang.media.storage import write_files
 
 MAX_FILE_BYTES = 15 * 1024 * 1024
 MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -46,8 +48,11 @@ def upload_media(
     """Store an image of at most 15 MB and 50 megapixels. It expires unless attached in a day."""
     if (file.size or 0) > MAX_FILE_BYTES:
         raise PayloadTooLargeError(f"file must have at most {MAX_FILE_BYTES} bytes.")
-    media_directory = context.settings.media_directory
-    url = create_media(session, media_directory, user.id, file.file, current_time, purpose)
+    contents = convert_upload(file.file)
+    url = register_media(session, user.id, purpose, current_time)
+    # The row is committed first, so that the cleanup job finds the files of an interrupted upload.
+    session.commit()
+    write_files(context.settings.media_directory, url, contents)
     return UploadResponse(url=url)
 
 

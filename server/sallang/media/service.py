@@ -4,38 +4,28 @@ import secrets
 import uuid
 from collections.abc import Iterable
 from datetime import datetime, timedelta
-from pathlib import Path
-from typing import BinaryIO
 
 from sqlalchemy import delete, or_, update
 from sqlalchemy.orm import Session
 
 from sallang.context import AppContext
 from sallang.core.errors import FieldError
-from sallang.media.images import convert_upload
 from sallang.media.models import Media, MediaPurpose, MediaStatus
-from sallang.media.storage import delete_files, write_files
+from sallang.media.storage import delete_files
 
 PUBLIC_URL_PREFIX = "/media/"
 PRIVATE_URL_PREFIX = "/media/private/"
 UNATTACHED_MEDIA_LIFETIME = timedelta(days=1)
 
 
-def create_media(
-    session: Session,
-    media_directory: Path,
-    uploader_id: uuid.UUID,
-    file: BinaryIO,
-    current_time: datetime,
-    purpose: MediaPurpose = MediaPurpose.PUBLIC,
+def register_media(
+    session: Session, uploader_id: uuid.UUID, purpose: MediaPurpose, current_time: datetime
 ) -> str:
-    """Store the image in `file` and return its URL."""
-    contents = convert_upload(file)
+    """Add the row of an upload and return its URL. The caller writes the files."""
     prefix = PUBLIC_URL_PREFIX if purpose is MediaPurpose.PUBLIC else PRIVATE_URL_PREFIX
     url = f"{prefix}{secrets.token_hex(16)}.jpg"
     session.add(Media(url=url, uploader_id=uploader_id, purpose=purpose, created_at=current_time))
     session.flush()
-    write_files(media_directory, url, contents)
     return url
 
 

@@ -1,5 +1,6 @@
 """The files of an upload in the media directory."""
 
+import os
 from collections.abc import Mapping
 from pathlib import Path, PurePosixPath
 
@@ -13,10 +14,14 @@ def get_file_path(media_directory: Path, url: str, size: MediaSize = MediaSize.F
 
 
 def write_files(media_directory: Path, url: str, contents: Mapping[MediaSize, bytes]) -> None:
+    """Write and sync the files, which a power failure must not lose once a row refers to them."""
     for size, content in contents.items():
         path = get_file_path(media_directory, url, size)
         path.parent.mkdir(parents=True, exist_ok=True)
-        path.write_bytes(content)
+        with path.open("wb") as file:
+            file.write(content)
+            file.flush()
+            os.fsync(file.fileno())
 
 
 def delete_files(media_directory: Path, url: str) -> None:

@@ -80,6 +80,7 @@ ACCOUNT_EXAMPLES = {
     "POST /auth/recovery": Example(body={"recoveryCode": "{recovery_code}", **DEVICE_SECRET}),
     "POST /me/recovery-code": Example(),
     "GET /me": Example(),
+    "DELETE /me": Example(),
     "PATCH /me": Example(body={"homeArea": POINT, "language": "en"}),
     "POST /me/nickname": Example(body={"nickname": "보리아빠", "referralCode": ""}),
     "PUT /me/push-token": Example(body={"token": "abc", "platform": "ios"}),

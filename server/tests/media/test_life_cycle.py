@@ -1,8 +1,10 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 
 from sallang.core.errors import FieldError
+from sallang.media import storage
 from sallang.media.access import READ_RULES
 from sallang.media.models import MediaPurpose
 from sallang.media.service import (
@@ -109,3 +111,17 @@ def test_private_photo_is_not_served_on_the_public_path(client):
 
 def test_claim_document_is_not_served_by_the_api(client):
     assert client.get(upload_photo(client, "claim_document")).status_code == 404
+
+
+def test_files_of_an_interrupted_upload_are_deleted(client, context, settings, clock):
+    with (
+        patch.object(storage.os, "fsync", side_effect=OSError("disk full")),
+        pytest.raises(OSError, match="disk full"),
+    ):
+        upload_photo(client)
+    assert count_files(settings) == 1
+    clock.set_current_time(clock.get_current_time() + timedelta(days=1))
+
+    delete_unused_media(context)
+
+    assert count_files(settings) == 0
