@@ -1,3 +1,4 @@
+import shutil
 import sqlite3
 from concurrent.futures import Executor
 from contextlib import closing, contextmanager
@@ -74,6 +75,10 @@ def discard_changes(connection):
 
 
 @pytest.fixture
-def dataset(shared_dataset, discard_changes):
+def dataset(shared_dataset, discard_changes, monkeypatch, tmp_path):
+    # A rollback does not restore deleted files.
+    settings = shared_dataset.app.state.context.settings
+    media_directory = shutil.copytree(settings.media_directory, tmp_path / "media")
+    monkeypatch.setattr(settings, "media_directory", media_directory)
     with discard_changes():
         yield shared_dataset
