@@ -1,7 +1,7 @@
 """The admin view: an application of its own, with HTML errors and no OpenAPI document."""
 
+import re
 from http import HTTPStatus
-from urllib.parse import urlsplit
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -14,11 +14,13 @@ from sallang.admin.rendering import MAX_REASON_LENGTH, render_admin_page
 from sallang.admin.routes import actions, pages, sign_in
 from sallang.core.errors import ApiError
 
+ADMIN_URL_PATTERN = re.compile(rf"https?://[^/]+(?P<path>{ADMIN_PATH}/[^?#]*)")
+
 
 def render_error(request: Request, status_code: int, code: str) -> Response:
     """The page leads back to the referring admin page, or else to the overview."""
-    referrer_path = urlsplit(request.headers.get("referer", "")).path
-    back_path = referrer_path if referrer_path.startswith(f"{ADMIN_PATH}/") else f"{ADMIN_PATH}/"
+    referrer_match = ADMIN_URL_PATTERN.match(request.headers.get("referer", ""))
+    back_path = referrer_match["path"] if referrer_match else f"{ADMIN_PATH}/"
     return render_admin_page(
         request,
         "error",
