@@ -29,8 +29,8 @@ class CellFeed(Base):
     cell_x: Mapped[int] = mapped_column(primary_key=True)
     cell_y: Mapped[int] = mapped_column(primary_key=True)
     feed: Mapped[Feed] = mapped_column(primary_key=True)
-    # `FeedData` as JSON text, which the read path uses as a cache key without parsing it.
-    payload: Mapped[str | None]
+    # From `encode_feed_data`. The read path uses it as a cache key without decoding it.
+    payload: Mapped[bytes | None]
     fetched_at: Mapped[datetime | None]
     attempted_at: Mapped[datetime]
     # During a fetch, the time at which its claim lapses.

@@ -1,6 +1,7 @@
 """Hourly weather in the one form to which every provider's response is converted and stored."""
 
 import enum
+import zlib
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
@@ -60,6 +61,15 @@ Series = dict[datetime, Reading]
 FeedData = dict[str, Series]
 AIR_QUALITY_SERIES = "cams"
 FEED_DATA_ADAPTER = TypeAdapter(FeedData)
+
+
+def encode_feed_data(data: FeedData) -> bytes:
+    """Return compressed JSON, since every request reads a cell's payloads and few decode them."""
+    return zlib.compress(FEED_DATA_ADAPTER.dump_json(data, exclude_none=True))
+
+
+def decode_feed_data(payload: bytes) -> FeedData:
+    return FEED_DATA_ADAPTER.validate_json(zlib.decompress(payload))
 
 
 def get_start_of_hour(instant: datetime) -> datetime:

@@ -10,7 +10,7 @@ from sallang.core.rate_limits import RateLimit, enforce_rate_limit
 from sallang.weather.forecast import build_forecast
 from sallang.weather.grid import GridCell
 from sallang.weather.models import Feed
-from sallang.weather.readings import FEED_DATA_ADAPTER, get_start_of_hour
+from sallang.weather.readings import decode_feed_data, get_start_of_hour
 from sallang.weather.refresh import start_cell_refresh
 from sallang.weather.schemas import ForecastResponse
 from sallang.weather.storage import StoredFeed, load_feeds
@@ -57,9 +57,9 @@ def is_awaiting_fetch(stored_feeds: list[StoredFeed], current_time: datetime) ->
 
 @lru_cache(maxsize=MAX_CACHED_FORECASTS)
 def _render_payloads(
-    payloads: tuple[tuple[Feed, str], ...], current_hour: datetime, is_pending: bool
+    payloads: tuple[tuple[Feed, bytes], ...], current_hour: datetime, is_pending: bool
 ) -> RenderedForecast:
-    data_by_feed = {feed: FEED_DATA_ADAPTER.validate_json(payload) for feed, payload in payloads}
+    data_by_feed = {feed: decode_feed_data(payload) for feed, payload in payloads}
     response = build_forecast(data_by_feed, current_hour, is_pending=is_pending)
     return RenderedForecast(response, response.model_dump_json())
 

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from sallang.weather.feeds import FEED_POLICIES
 from sallang.weather.grid import GridCell
 from sallang.weather.models import CellFeed, Feed
-from sallang.weather.readings import FEED_DATA_ADAPTER, FeedData, keep_recent_hours
+from sallang.weather.readings import FeedData, decode_feed_data, encode_feed_data, keep_recent_hours
 
 CLAIM_DURATION = timedelta(minutes=1)
 MAX_CLOCK_SKEW = timedelta(minutes=1)
@@ -22,7 +22,7 @@ MAX_RETRY_DELAY_MINUTES = 60
 class StoredFeed:
     feed: Feed
     # None if the feed has not been fetched or is stale.
-    payload: str | None
+    payload: bytes | None
     attempted_at: datetime
     requested_at: datetime
     is_fetching: bool
@@ -123,9 +123,8 @@ def store_success(
     row = session.get(CellFeed, (*cell, feed), with_for_update=True)
     if row is None:
         return
-    old_data = FEED_DATA_ADAPTER.validate_json(row.payload or "{}")
-    merged_data = keep_recent_hours(old_data, data, current_time)
-    row.payload = FEED_DATA_ADAPTER.dump_json(merged_data, exclude_none=True).decode()
+    old_data = decode_feed_data(row.payload) if row.payload else {}
+    row.payload = encode_feed_data(keep_recent_hours(old_data, data, current_time))
     row.fetched_at = current_time
     row.next_attempt_at = FEED_POLICIES[feed].schedule.get_next_publication_time(current_time)
     row.is_fetching = False
