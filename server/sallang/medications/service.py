@@ -36,6 +36,11 @@ SELECT_MEDICATIONS = (
     )
     .order_by(Medication.created_at, Medication.id)
 )
+SELECT_MEDICATION = select(Medication).where(
+    Medication.id == bindparam("medication_id"),
+    has_membership(Medication.dog_id, bindparam("user_id")),
+)
+LOCK_MEDICATION = SELECT_MEDICATION.with_for_update(of=Medication)
 SELECT_DOSES = select(
     Dose.__table__, select(User.nickname).where(User.id == Dose.given_by).label("giver_nickname")
 )
@@ -81,10 +86,8 @@ def list_medications(
 def get_medication(
     session: Session, medication_id: uuid.UUID, user_id: uuid.UUID, *, lock: bool = False
 ) -> Medication:
-    statement = select(Medication).where(
-        Medication.id == medication_id, has_membership(Medication.dog_id, user_id)
-    )
-    medication = session.scalar(statement.with_for_update(of=Medication) if lock else statement)
+    parameters = {"medication_id": medication_id, "user_id": user_id}
+    medication = session.scalar(LOCK_MEDICATION if lock else SELECT_MEDICATION, parameters)
     if medication is None:
         message = f"None of the user's dogs has a medication with id {medication_id}."
         raise NotFoundError("medication_not_found", message)
