@@ -3,6 +3,7 @@
 from sqlalchemy import text
 
 from dev.seeds.accounts import seed_accounts
+from dev.seeds.activity import seed_activity
 from dev.seeds.care import seed_care
 from dev.seeds.context import Seed, SeedContext
 from dev.seeds.contributions import seed_contributions
@@ -27,6 +28,7 @@ SEEDS: list[Seed] = [
     seed_owners,
     seed_admin_queues,
     seed_ranking,
+    seed_activity,
 ]
 
 # In a schema of its own, which the migrations do not compare.

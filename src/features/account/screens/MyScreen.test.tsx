@@ -6,6 +6,13 @@ import { MyScreen } from './MyScreen';
 
 test.each([
   [/코코엄마/, 'EditNickname'],
+  [/Photo cards/, 'PhotoCards'],
+  [/My places/, 'MyPlaces'],
+  [/My reviews/, 'MyReviews'],
+  [/Invitations sent/, 'SentInvitations'],
+  [/Data sources/, 'Attribution'],
+  [/Contact/, 'Contact'],
+  [/Delete account/, 'DeleteAccount'],
   [/Recovery code/, 'RecoveryCode'],
   [/Sign out/, 'SignOut'],
 ])('the row %s opens %s', async (name, expectedRoute) => {
