@@ -1,4 +1,8 @@
-"""Creation that a client can retry: a repeated `id` returns the stored row and adds nothing."""
+"""Creation that a client can retry: a repeated `id` adds no row.
+
+A user whose response was lost may edit the form before the retry. The creation of a form's content
+therefore applies a repeated request to the stored row, with `upsert_once` or its update function.
+"""
 
 import uuid
 from functools import cache
@@ -48,3 +52,30 @@ def insert_once(
     if stored_row is None or getattr(stored_row, owner_column) != values[owner_column]:
         raise ConflictError(conflict_code, f"The {model.__name__} conflicts with a stored one.")
     return stored_row, False
+
+
+def overwrite_row(session: Session, row: Entity, values: dict[str, Any]) -> None:
+    """Assign `values` except `created_at`. Raises `ConflictError` if a foreign key would change."""
+    for name, value in values.items():
+        if row.__mapper__.columns[name].foreign_keys and getattr(row, name) != value:
+            raise ConflictError("conflict", f"The row with the id {row.id} has another {name}.")
+        if name != "created_at":
+            setattr(row, name, value)
+    session.flush()
+
+
+def upsert_once(
+    session: Session,
+    model: type[EntityT],
+    values: dict[str, Any],
+    *,
+    owner_column: str,
+    conflict_code: str = "conflict",
+) -> tuple[EntityT, bool]:
+    """Like `insert_once`, but a repeated `id` overwrites the stored row with `values`."""
+    row, is_created = insert_once(
+        session, model, values, owner_column=owner_column, conflict_code=conflict_code
+    )
+    if not is_created:
+        overwrite_row(session, row, values)
+    return row, is_created

@@ -3,11 +3,11 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import Uuid, bindparam, delete, exists, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import Uuid, bindparam, delete, select
+from sqlalchemy.orm import Session
 
 from sallang.core.errors import FieldError, NotFoundError
-from sallang.core.idempotency import insert_once
+from sallang.core.idempotency import insert_once, overwrite_row
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
 from sallang.medicine_prices.models import MedicinePrice, WeightBand
 from sallang.medicine_prices.names import get_medicine_key, record_medicine_name
@@ -28,12 +28,11 @@ SELECT_PRICES = select(
         "is_author"
     ),
 ).where(*IS_IN_GROUP)
-IS_RETRY = exists().where(aliased(MedicinePrice).id == bindparam("id"))
 DELETE_REPLACED_PRICE = delete(MedicinePrice).where(
     *IS_IN_GROUP,
     MedicinePrice.author_id == bindparam("author_id"),
     MedicinePrice.quantity == bindparam("quantity"),
-    ~IS_RETRY,
+    MedicinePrice.id != bindparam("id"),
 )
 
 
@@ -73,9 +72,12 @@ def create_price(
     }
     session.connection().execute(DELETE_REPLACED_PRICE, values)
     price, is_created = insert_once(session, MedicinePrice, values, owner_column="author_id")
-    if is_created:
-        record_medicine_name(session, price.medicine)
-        refresh_price_summaries(session, price.place_id, price.medicine_key)
+    if not is_created:
+        previous_key = price.medicine_key
+        overwrite_row(session, price, values)
+        refresh_price_summaries(session, price.place_id, previous_key)
+    record_medicine_name(session, price.medicine)
+    refresh_price_summaries(session, price.place_id, price.medicine_key)
     return MedicinePriceResponse.model_validate(vars(price) | {"is_author": True})
 
 

@@ -2,6 +2,8 @@ import uuid
 from datetime import datetime
 from typing import Annotated
 
+from pydantic import Field
+
 from sallang.core.idempotency import CreationRequest
 from sallang.core.schemas import ApiModel
 from sallang.core.text import limit_text
@@ -16,4 +18,4 @@ class OneLinerResponse(ApiModel):
     id: uuid.UUID
     text: str
     is_author: bool
-    created_at: datetime
+    created_at: datetime = Field(description="Only its day in Asia/Seoul is meaningful.")

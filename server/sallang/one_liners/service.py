@@ -1,12 +1,13 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import Uuid, bindparam, delete, select
+from sqlalchemy import Uuid, bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
+from sallang.core.clock import get_start_of_day, to_seoul_date
 from sallang.core.errors import NotFoundError
-from sallang.core.idempotency import insert_once
-from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.idempotency import upsert_once
+from sallang.core.pagination import MICROSECOND, Page, PageRequest, create_page, paginate_statement
 from sallang.moderation.visibility import is_visible_to
 from sallang.one_liners.models import OneLiner
 from sallang.one_liners.schemas import OneLinerRequest, OneLinerResponse
@@ -19,6 +20,9 @@ SELECT_ONE_LINERS = select(
     OneLiner.created_at,
     OneLiner.author_id.is_not_distinct_from(VIEWER_ID).label("is_author"),
 ).where(OneLiner.place_id == bindparam("place_id"), is_visible_to(OneLiner, VIEWER_ID))
+SELECT_LATEST_TIME = select(func.max(OneLiner.created_at)).where(
+    OneLiner.place_id == bindparam("place_id")
+)
 
 
 def list_one_liners(
@@ -32,12 +36,23 @@ def list_one_liners(
     return create_page(one_liners, page_request, lambda item: (item.created_at, item.id))
 
 
+def get_anonymous_time(session: Session, place_id: uuid.UUID, current_time: datetime) -> datetime:
+    """Return the start of the day, plus the microseconds that order the place's one-liners.
+
+    The real time would link a one-liner to the named review that its author wrote a minute before.
+    """
+    start_of_day = get_start_of_day(to_seoul_date(current_time))
+    latest_time = session.connection().scalar(SELECT_LATEST_TIME, {"place_id": place_id})
+    return max(start_of_day, latest_time + MICROSECOND) if latest_time else start_of_day
+
+
 def create_one_liner(
     session: Session, author_id: uuid.UUID, request: OneLinerRequest, current_time: datetime
 ) -> OneLinerResponse:
     get_listed_place(session, request.place_id)
-    values = dict(request) | {"author_id": author_id, "created_at": current_time}
-    one_liner, _ = insert_once(session, OneLiner, values, owner_column="author_id")
+    created_at = get_anonymous_time(session, request.place_id, current_time)
+    values = dict(request) | {"author_id": author_id, "created_at": created_at}
+    one_liner, _ = upsert_once(session, OneLiner, values, owner_column="author_id")
     return OneLinerResponse(
         id=one_liner.id, text=one_liner.text, is_author=True, created_at=one_liner.created_at
     )

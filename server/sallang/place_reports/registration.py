@@ -2,20 +2,22 @@
 
 import uuid
 from datetime import datetime
+from typing import cast
 
-from sqlalchemy import Double, bindparam, func, select
+from sqlalchemy import Double, Text, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import ConflictError
 from sallang.core.geography import to_geography
 from sallang.imports.venues import is_similar_name
 from sallang.media.service import attach_media
-from sallang.place_reports.schemas import PlaceRegistration, SimilarPlaceQuery
+from sallang.place_reports.schemas import PlaceDescription, PlaceRegistration, SimilarPlaceQuery
 from sallang.places.enums import PlaceSource, PlaceStatus
 from sallang.places.models import IS_ON_MAP, Place
+from sallang.places.precedence import Authority, PlaceChanges
 from sallang.places.schemas import PlaceSummary
 from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
-from sallang.places.writing import save_place
+from sallang.places.writing import save_place, update_place
 from sallang.regions.service import require_region
 
 SIMILAR_PLACE_RADIUS_METERS = 100
@@ -29,6 +31,8 @@ SELECT_CANDIDATES = (
     .order_by(func.ST_Distance(Place.location, POINT))
     .limit(MAX_CANDIDATE_COUNT)
 )
+LOCK_REGISTRATION = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("key", type_=Text))))
+LOCK_PLACE = select(Place).where(Place.id == bindparam("place_id")).with_for_update(key_share=True)
 
 
 def find_similar_places(
@@ -39,6 +43,25 @@ def find_similar_places(
     return [build_summary(row, current_time) for row in similar_rows[:MAX_SIMILAR_PLACE_COUNT]]
 
 
+def update_unconfirmed_place(
+    session: Session,
+    place: Place,
+    user_id: uuid.UUID,
+    description: PlaceChanges,
+    current_time: datetime,
+) -> None:
+    """Apply a repeated registration, which may have been edited after a lost response."""
+    if place.created_by != user_id:
+        raise ConflictError("conflict", f"Another place has the id {place.id}.")
+    previous_urls = place.photo_urls
+    # The lowest authority, which is the one that a registration's fields have.
+    is_changed = update_place(session, place, description, Authority.IMPORT, current_time)
+    if is_changed and (place.status is not PlaceStatus.PENDING or place.confirmation_count > 0):
+        message = f"The place {place.id} has been confirmed, so only an error report changes it."
+        raise ConflictError("place_already_confirmed", message)
+    attach_media(session, user_id, place.photo_urls, previous_urls=previous_urls)
+
+
 def register_place(
     session: Session,
     user_id: uuid.UUID,
@@ -46,17 +69,23 @@ def register_place(
     current_time: datetime,
     source: PlaceSource = PlaceSource.REPORT,
 ) -> Place:
-    """Create a pending place. A repeated `id` returns the stored place and adds nothing."""
+    """Create a pending place. A repeated `id` updates the stored place and adds nothing."""
     # Simultaneous retries wait here, since there is no row to lock yet.
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(str(registration.id)))))
-    if stored_place := session.get(Place, registration.id):
-        if stored_place.created_by != user_id:
-            raise ConflictError("conflict", f"Another place has the id {registration.id}.")
-        return stored_place
-    place = Place(
-        **dict(registration), source=source, status=PlaceStatus.PENDING, created_by=user_id
+    session.connection().execute(LOCK_REGISTRATION, {"key": str(registration.id)})
+    description = cast(
+        PlaceChanges, {name: getattr(registration, name) for name in PlaceDescription.model_fields}
     )
-    place.address = place.address or require_region(session, registration).address
+    description["address"] = registration.address or require_region(session, registration).address
+    if place := session.scalar(LOCK_PLACE, {"place_id": registration.id}):
+        update_unconfirmed_place(session, place, user_id, description, current_time)
+        return place
+    place = Place(
+        **description,
+        id=registration.id,
+        source=source,
+        status=PlaceStatus.PENDING,
+        created_by=user_id,
+    )
     attach_media(session, user_id, registration.photo_urls)
     save_place(session, place, current_time)
     return place

@@ -41,12 +41,14 @@ def create_review(
     review, is_created = insert_once(
         session, Review, values, owner_column="author_id", conflict_code="review_exists"
     )
-    if is_created:
-        attach_media(session, author_id, review.photo_urls)
-        refresh_review_aggregates(session, review.place_id)
-        if owner_id := place.verified_owner_id:
-            kind = NotificationKind.NEW_REVIEW
-            notify_users(session, [owner_id], kind, review.id, current_time, actor_id=author_id)
+    if not is_created:
+        update_review(session, review.id, author_id, request, current_time)
+        return review
+    attach_media(session, author_id, review.photo_urls)
+    refresh_review_aggregates(session, review.place_id)
+    if owner_id := place.verified_owner_id:
+        kind = NotificationKind.NEW_REVIEW
+        notify_users(session, [owner_id], kind, review.id, current_time, actor_id=author_id)
     return review
 
 
@@ -60,8 +62,8 @@ def update_review(
     review = lock_own_review(session, review_id, author_id)
     reject_place_owner(session.get_one(Place, review.place_id), author_id)
     attach_media(session, author_id, content.photo_urls, previous_urls=review.photo_urls)
-    for attribute, value in content:
-        setattr(review, attribute, value)
+    for attribute in ReviewContent.model_fields:
+        setattr(review, attribute, getattr(content, attribute))
     if session.is_modified(review):
         review.edited_at = current_time
         refresh_review_aggregates(session, review.place_id)

@@ -5,7 +5,7 @@ from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import ConflictError, NotFoundError
-from sallang.core.idempotency import insert_once
+from sallang.core.idempotency import upsert_once
 from sallang.core.pagination import (
     MAX_PAGE_SIZE,
     Page,
@@ -37,7 +37,7 @@ def create_pin(
     session: Session, user_id: uuid.UUID, request: WalkPinRequest, current_time: datetime
 ) -> WalkPin:
     values = dict(request) | {"user_id": user_id, "created_at": current_time}
-    pin, _ = insert_once(session, WalkPin, values, owner_column="user_id")
+    pin, _ = upsert_once(session, WalkPin, values, owner_column="user_id")
     if session.execute(COUNT_PINS, {"user_id": user_id}).scalar_one() > MAX_PIN_COUNT:
         raise ConflictError("too_many_walk_pins", f"A user has at most {MAX_PIN_COUNT} walk pins.")
     return pin

@@ -140,3 +140,20 @@ def test_another_user_cannot_delete_a_price(client, other_client, pharmacy):
     price_id = post_price(client, pharmacy).json()["id"]
 
     assert other_client.delete(f"/medicine-prices/{price_id}").status_code == 404
+
+
+def test_retry_saves_an_edit_made_after_a_lost_response(client, pharmacy):
+    price_id = post_price(client, pharmacy, medicine="Hartgard", priceKrw=1_500).json()["id"]
+
+    post_price(client, pharmacy, id=price_id, medicine="Heartgard", priceKrw=15_000)
+
+    assert get_groups(client, pharmacy, "medicine", "median", "n") == [("Heartgard", 15_000, 1)]
+
+
+def test_edited_retry_replaces_the_older_price_of_its_new_pack(client, pharmacy):
+    post_price(client, pharmacy, quantity=6, priceKrw=48_000)
+    price_id = post_price(client, pharmacy, quantity=1).json()["id"]
+
+    post_price(client, pharmacy, id=price_id, quantity=6, priceKrw=54_000)
+
+    assert get_groups(client, pharmacy, "median", "n") == [(54_000, 1)]

@@ -1,9 +1,11 @@
 import unicodedata
 import uuid
+from datetime import datetime, timedelta
 
 import pytest
 
 from tests.factories.contributions import post_one_liner
+from tests.factories.places import create_place
 from tests.support import get_error, get_invalid_fields
 
 SERVICE_DOG = "🐕‍🦺"
@@ -69,3 +71,40 @@ def test_unknown_place_is_not_found(client, place):
     response = post_one_liner(client, place, placeId=str(uuid.uuid4()))
 
     assert get_error(response) == (404, "place_not_found")
+
+
+def test_retry_saves_an_edit_made_after_a_lost_response(client, place):
+    one_liner_id = post_one_liner(client, place, "first").json()["id"]
+
+    post_one_liner(client, place, "edited", id=one_liner_id)
+
+    assert [item["text"] for item in list_one_liners(client, place)] == ["edited"]
+
+
+def test_repeated_id_cannot_move_it_to_another_place(client, session, place):
+    one_liner_id = post_one_liner(client, place).json()["id"]
+
+    response = post_one_liner(client, create_place(session), id=one_liner_id)
+
+    assert get_error(response) == (409, "conflict")
+
+
+def test_repeated_id_of_another_user_conflicts(client, other_client, place):
+    one_liner_id = post_one_liner(client, place).json()["id"]
+
+    assert get_error(post_one_liner(other_client, place, id=one_liner_id)) == (409, "conflict")
+
+
+def test_time_of_day_is_not_revealed(client, place):
+    created_at = datetime.fromisoformat(post_one_liner(client, place).json()["createdAt"])
+
+    assert created_at == datetime.fromisoformat("2027-01-13T00:00+09:00")
+
+
+def test_newest_is_listed_first(client, place, clock):
+    for text in "abcd":
+        post_one_liner(client, place, text)
+    clock.set_current_time(clock.get_current_time() + timedelta(days=1))
+    post_one_liner(client, place, "e")
+
+    assert [item["text"] for item in list_one_liners(client, place)] == list("edcba")

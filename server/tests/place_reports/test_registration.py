@@ -121,3 +121,37 @@ def test_similar_name_within_100_meters_is_found(client, place, name, lat_offset
 
 def test_similar_name_does_not_block_registration(client, place):
     assert register_place(client, name=place.name).status_code == 201
+
+
+def test_retry_saves_an_edit_made_after_a_lost_response(client):
+    place_id = register_place(client).json()["id"]
+
+    place = register_place(client, id=place_id, name="살랑 식당", parking="free").json()
+
+    assert (place["id"], place["name"], place["parking"]) == (place_id, "살랑 식당", "free")
+
+
+def test_retry_releases_a_removed_photo(client):
+    photo_url = upload_photo(client)
+    place_id = register_place(client, photoUrls=[photo_url]).json()["id"]
+
+    register_place(client, id=place_id, photoUrls=[])
+
+    assert client.get(photo_url).status_code == 404
+
+
+def test_retry_cannot_change_a_confirmed_place(client, other_client):
+    place = register_place(client).json()
+    other_client.post(f"/places/{place['id']}/confirm")
+
+    response = register_place(client, id=place["id"], name="살랑 식당")
+
+    assert get_error(response) == (409, "place_already_confirmed")
+    assert client.get(f"/places/{place['id']}").json()["name"] == place["name"]
+
+
+def test_unchanged_retry_of_a_confirmed_place_succeeds(client, other_client):
+    place_id = register_place(client).json()["id"]
+    other_client.post(f"/places/{place_id}/confirm")
+
+    assert register_place(client, id=place_id).status_code == 201

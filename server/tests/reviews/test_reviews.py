@@ -139,3 +139,19 @@ def test_review_of_a_deleted_account_stays_without_a_name(client, other_client, 
     [review] = list_reviews(other_client, place)["items"]
 
     assert (review["authorId"], review["authorNickname"]) == (None, None)
+
+
+def test_retry_saves_an_edit_made_after_a_lost_response(client, place):
+    review_id = post_review(client, place, rating=5).json()["id"]
+    photo_url = upload_photo(client)
+
+    review = post_review(client, place, id=review_id, rating=2, photoUrls=[photo_url]).json()
+
+    assert review["photoUrls"] == [photo_url]
+    assert get_detail(client, place)["rating"] == 2
+
+
+def test_unchanged_retry_is_not_an_edit(client, place):
+    review_id = post_review(client, place).json()["id"]
+
+    assert post_review(client, place, id=review_id).json()["editedAt"] is None

@@ -60,3 +60,11 @@ def test_pin_past_the_limit_is_refused(client, session):
     session.commit()
 
     assert get_error(drop_pin(client)) == (409, "too_many_walk_pins")
+
+
+def test_retry_saves_a_point_moved_after_a_lost_response(client):
+    pin_id = drop_pin(client).json()["id"]
+
+    drop_pin(client, id=pin_id, lat=37.5)
+
+    assert [pin["lat"] for pin in list_pins(client)] == [37.5]
