@@ -7,15 +7,14 @@ from typing import TypeVar
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from sallang.core.geography import Coordinate
 from sallang.imports.errors import ImportFailedError
 from sallang.imports.matching import PlaceMatches, Venue
 from sallang.imports.runs import ImportContext
+from sallang.places.bulk_insert import insert_places
 from sallang.places.enums import PlaceStatus
 from sallang.places.models import Place
-from sallang.places.writing import BATCH_SIZE, save_places
+from sallang.places.writing import BATCH_SIZE, derive_columns
 from sallang.regions.models import Region
-from sallang.regions.service import find_regions
 
 VenueT = TypeVar("VenueT", bound=Venue)
 
@@ -60,27 +59,26 @@ def _write_batch(
         if place_id is None or session.is_modified(place):
             changed_places.append(place)
 
-    located_places = _skip_places_outside_regions(context, changed_places)
-    updated_count = sum(place in session for place in located_places)
-    context.result.updated_count += updated_count
-    context.result.created_count += len(located_places) - updated_count
-    save_places(session, located_places, context.current_time)
+    for place in derive_columns(session, changed_places):
+        context.result.skip_record(f"{place.name} lies outside every loaded region")
+        changed_places.remove(place)
+        if place in session:
+            session.expunge(place)
+    _store_places(context, changed_places)
+
+
+def _store_places(context: ImportContext, places: list[Place]) -> None:
+    for place in places:
+        place.created_at = place.created_at or context.current_time
+        place.updated_at = context.current_time
+    new_places = [place for place in places if place not in context.session]
+    context.session.flush()
+    insert_places(context.session, new_places)
+    context.result.created_count += len(new_places)
+    context.result.updated_count += len(places) - len(new_places)
 
 
 def _lock_places(session: Session, place_ids: Iterable[uuid.UUID]) -> dict[uuid.UUID, Place]:
     """The lock keeps an owner's concurrent edit from being overwritten."""
     statement = select(Place).where(Place.id.in_(place_ids)).with_for_update(key_share=True)
     return {place.id: place for place in session.scalars(statement)}
-
-
-def _skip_places_outside_regions(context: ImportContext, places: list[Place]) -> list[Place]:
-    coordinates = [Coordinate(lat=place.lat, lon=place.lon) for place in places]
-    located_places = []
-    for place, region in zip(places, find_regions(context.session, coordinates), strict=True):
-        if region is not None:
-            located_places.append(place)
-            continue
-        context.result.skip_record(f"{place.name} lies outside every loaded region")
-        if place in context.session:
-            context.session.expunge(place)
-    return located_places

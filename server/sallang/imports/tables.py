@@ -117,7 +117,12 @@ def _map_rows(rows: Iterable[Sequence[str]], columns: Columns) -> Iterator[Table
     header = _consume_header(numbered_rows, columns)
     indexes = _index_columns(header, columns)
     min_cell_count = max(indexes[name] for name in columns.required) + 1
+    previous_cells, values = None, dict[str, str]()
     for number, cells in numbered_rows:
+        # Two thirds of the KCISA file's rows repeat the row before them.
+        if cells == previous_cells:
+            yield TableRow(number, values)
+            continue
         if cells == header or not any(map(str.strip, cells)):
             continue
         if len(cells) < min_cell_count or any(map(str.strip, cells[len(header) :])):
@@ -127,6 +132,7 @@ def _map_rows(rows: Iterable[Sequence[str]], columns: Columns) -> Iterator[Table
         values = dict.fromkeys(columns.optional, "")
         for name, index in indexes.items():
             values[name] = _clean_cell(cells[index]) if index < len(cells) else ""
+        previous_cells = cells
         yield TableRow(number, values)
 
 

@@ -1,6 +1,7 @@
 """Opening hours as people state them. `timetable` compiles them for evaluation."""
 
 from enum import StrEnum
+from functools import lru_cache
 from typing import Annotated, Literal, Self
 
 from pydantic import Field, StringConstraints, model_validator
@@ -31,6 +32,28 @@ def parse_clock_time(clock_time: ClockTime) -> int:
     return int(clock_time[:2]) * 60 + int(clock_time[3:])
 
 
+@lru_cache(maxsize=4096)
+def _compute_open_ranges(
+    open_time: ClockTime,
+    close_time: ClockTime,
+    break_start: ClockTime | None,
+    break_end: ClockTime | None,
+) -> tuple[MinuteRange, ...]:
+    open_minute = parse_clock_time(open_time)
+
+    def get_minute_after_open(clock_time: ClockTime) -> int:
+        minute = parse_clock_time(clock_time)
+        return minute + MINUTES_PER_DAY if minute < open_minute else minute
+
+    close_minute = get_minute_after_open(close_time)
+    if break_start is None or break_end is None:
+        return ((open_minute, close_minute),)
+    return (
+        (open_minute, get_minute_after_open(break_start)),
+        (get_minute_after_open(break_end), close_minute),
+    )
+
+
 class DayHours(ApiModel):
     """A `close` earlier than `open` falls on the next day. 00:00 to 24:00 is all day."""
 
@@ -52,21 +75,9 @@ class DayHours(ApiModel):
             raise ValueError("breakStart and breakEnd must lie between open and close, in order")
         return self
 
-    def get_open_ranges(self) -> list[MinuteRange]:
+    def get_open_ranges(self) -> tuple[MinuteRange, ...]:
         """Return one range, or two around the break."""
-        open_minute = parse_clock_time(self.open)
-
-        def get_minute_after_open(clock_time: ClockTime) -> int:
-            minute = parse_clock_time(clock_time)
-            return minute + MINUTES_PER_DAY if minute < open_minute else minute
-
-        close_minute = get_minute_after_open(self.close)
-        if self.break_start is None or self.break_end is None:
-            return [(open_minute, close_minute)]
-        return [
-            (open_minute, get_minute_after_open(self.break_start)),
-            (get_minute_after_open(self.break_end), close_minute),
-        ]
+        return _compute_open_ranges(self.open, self.close, self.break_start, self.break_end)
 
 
 # A missing weekday is a day off. A null weekday is unknown.

@@ -5,7 +5,7 @@ from typing import Any
 from geoalchemy2 import WKBElement
 from pydantic import TypeAdapter
 from sqlalchemy import BigInteger, Computed, ForeignKey, Identity, Index, SmallInteger, Text, text
-from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, TSVECTOR, Range
+from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sallang.core.geography import create_point_column
@@ -94,7 +94,8 @@ class Place(Entity):
     effective_admission = JsonAttribute(TypeAdapter(EffectiveAdmission))
     admission_mask: Mapped[int] = mapped_column(SmallInteger)
     encoded_timetable: Mapped[str | None]
-    open_minutes: Mapped[list[Range[int]]] = mapped_column(INT4MULTIRANGE, deferred=True)
+    # Written as a literal, and read only in SQL.
+    open_minutes: Mapped[str] = mapped_column(INT4MULTIRANGE, deferred=True)
     closure_mask: Mapped[int] = mapped_column(BigInteger)
     has_irregular_hours: Mapped[bool]
     name_length: Mapped[int]

@@ -63,10 +63,11 @@ def apply_changes(place: Place, changes: PlaceChanges, authority: Authority) -> 
     """
     if "hours" in changes:
         changes = {"hours_text": None, **changes}
+    is_unrestricted = not place.field_authorities
     permitted_changes = {
         field: value
         for field, value in changes.items()
-        if can_change_field(place, field, authority)
+        if is_unrestricted or can_change_field(place, field, authority)
     }
     if authority is not Authority.IMPORT:
         new_authorities = {_get_group(field): authority.value for field in permitted_changes}

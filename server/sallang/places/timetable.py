@@ -79,7 +79,7 @@ def select_day_hours(
 
 def _get_day_ranges(day_hours: HolidayHours) -> DayRanges:
     if isinstance(day_hours, DayHours):
-        return tuple(day_hours.get_open_ranges())
+        return day_hours.get_open_ranges()
     return () if day_hours == "closed" else None
 
 

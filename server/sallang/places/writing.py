@@ -2,14 +2,18 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import lru_cache
+from typing import Any
 
+from pydantic import TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import Range
 from sqlalchemy.orm import Session
 
 from sallang.core.geography import Coordinate
 from sallang.places.admission import Conditions, get_admission_mask, resolve_admission
 from sallang.places.enums import LocationPrecision
+from sallang.places.hours import ClosureRule, HolidayHours, WeeklyHours
 from sallang.places.models import Place
 from sallang.places.precedence import Authority, PlaceChanges, apply_changes
 from sallang.places.timetable import compile_timetable, encode_timetable
@@ -20,6 +24,9 @@ from sallang.search.document import build_search_vector
 from sallang.search.text import normalize_search_text
 
 BATCH_SIZE = 1000
+_SCHEDULE_ADAPTER = TypeAdapter(
+    tuple[WeeklyHours | None, HolidayHours | None, list[ClosureRule] | None]
+)
 
 
 def _derive_admission(place: Place) -> None:
@@ -28,13 +35,24 @@ def _derive_admission(place: Place) -> None:
     place.admission_mask = get_admission_mask(admission)
 
 
-def _derive_timetable(place: Place) -> None:
-    timetable = compile_timetable(place.hours, place.holiday_hours, place.closure_rules)
-    place.encoded_timetable = encode_timetable(timetable) if timetable else None
+@lru_cache(maxsize=4096)
+def _compile_timetable_columns(schedule_json: bytes) -> dict[str, Any]:
+    """Most imported places share their schedule with hundreds of others."""
+    hours, holiday_hours, closure_rules = _SCHEDULE_ADAPTER.validate_json(schedule_json)
+    timetable = compile_timetable(hours, holiday_hours, closure_rules or [])
     axis_ranges = timetable.get_axis_ranges() if timetable else []
-    place.open_minutes = [Range(start, end) for start, end in axis_ranges]
-    place.closure_mask = timetable.closure_mask if timetable else 0
-    place.has_irregular_hours = timetable.is_irregular() if timetable else False
+    return {
+        "encoded_timetable": encode_timetable(timetable) if timetable else None,
+        "open_minutes": "{" + ",".join(f"[{start},{end})" for start, end in axis_ranges) + "}",
+        "closure_mask": timetable.closure_mask if timetable else 0,
+        "has_irregular_hours": timetable.is_irregular() if timetable else False,
+    }
+
+
+def _derive_timetable(place: Place) -> None:
+    schedule_json = to_json([place.hours_json, place.holiday_hours_json, place.closure_rules_json])
+    for name, value in _compile_timetable_columns(schedule_json).items():
+        setattr(place, name, value)
 
 
 def _derive_region_and_search_terms(place: Place, region: Region, stations: list[Station]) -> None:
@@ -49,8 +67,8 @@ def _derive_region_and_search_terms(place: Place, region: Region, stations: list
     place.search_vector = build_search_vector(place.name, place.category, region, stations)
 
 
-def _derive_columns(session: Session, places: Sequence[Place]) -> list[Place]:
-    """Return the places that lie outside every region, whose columns are left unchanged."""
+def derive_columns(session: Session, places: Sequence[Place]) -> list[Place]:
+    """Set the derived columns, and return the places outside every region, left unchanged."""
     coordinates = [Coordinate(lat=place.lat, lon=place.lon) for place in places]
     with session.no_autoflush:
         regions = find_regions(session, coordinates)
@@ -70,7 +88,7 @@ def save_places(session: Session, places: Sequence[Place], current_time: datetim
     """Insert or update `places`. Raises a 422 on `lat` if one lies outside every region."""
     for start in range(0, len(places), BATCH_SIZE):
         batch = places[start : start + BATCH_SIZE]
-        if unlocated_places := _derive_columns(session, batch):
+        if unlocated_places := derive_columns(session, batch):
             raise create_outside_korea_error(f"The place {unlocated_places[0].name!r}")
         for place in batch:
             place.created_at = place.created_at or current_time
@@ -115,5 +133,5 @@ def rederive_all_places(session: Session) -> None:
         statement.where(Place.sequence_number > last_sequence_number)
     ).all():
         last_sequence_number = batch[-1].sequence_number
-        _derive_columns(session, batch)
+        derive_columns(session, batch)
         session.flush()

@@ -11,7 +11,6 @@ from sallang.search.text import normalize_search_text, split_tokens
 _NUMBER_SUFFIX_PATTERN = regex.compile(r"\s*\d.*")
 
 
-@lru_cache(maxsize=4096)
 def _list_forms(name: str) -> frozenset[str]:
     """Return the name and its words. Seongsu-dong1(il)-ga also gives seongsudong and seongsu."""
     forms = {normalize_search_text(name), *split_tokens(name)}
@@ -22,11 +21,12 @@ def _list_forms(name: str) -> frozenset[str]:
     return frozenset(forms - {""})
 
 
-def _merge_forms(*names: str) -> list[str]:
-    return sorted({form for name in names for form in _list_forms(name)})
+@lru_cache(maxsize=8192)
+def _merge_forms(*names: str) -> tuple[str, ...]:
+    return tuple(sorted({form for name in names for form in _list_forms(name)}))
 
 
-def list_district_names(region: Region) -> list[str]:
+def list_district_names(region: Region) -> tuple[str, ...]:
     """Return the names of the first two levels."""
     # The English name of the merged province would make all of 전남 match "Gwangju".
     province_en = region.region1_en.partition("-Gwangju")[0]
@@ -36,11 +36,11 @@ def list_district_names(region: Region) -> list[str]:
     )
 
 
-def list_neighborhood_names(region: Region) -> list[str]:
+def list_neighborhood_names(region: Region) -> tuple[str, ...]:
     return _merge_forms(region.region3, region.region3_en, *region.region3_aliases)
 
 
-def list_station_names(station: Station) -> list[str]:
+def list_station_names(station: Station) -> tuple[str, ...]:
     names = [station.name, *station.aliases]
     names_with_suffix = [f"{name.removesuffix('역')}역" for name in names]
     return _merge_forms(*names_with_suffix, station.name_en)

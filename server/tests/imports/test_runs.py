@@ -54,13 +54,13 @@ def test_shrunken_input_fails_and_changes_nothing(import_row_count, session, row
 
 
 def test_crash_after_the_first_batch_leaves_no_place(import_row_count, session, monkeypatch):
-    save_places = place_batches.save_places
+    insert_places = place_batches.insert_places
 
-    def save_then_crash(*arguments):
-        save_places(*arguments)
+    def insert_then_crash(*arguments):
+        insert_places(*arguments)
         raise MemoryError
 
-    monkeypatch.setattr(place_batches, "save_places", save_then_crash)
+    monkeypatch.setattr(place_batches, "insert_places", insert_then_crash)
 
     with pytest.raises(MemoryError):
         import_row_count(3)

@@ -20,7 +20,7 @@ def build_day_hours(*times):
     ],
 )
 def test_open_ranges_count_from_the_midnight_before_opening(times, expected_ranges):
-    assert build_day_hours(*times).get_open_ranges() == expected_ranges
+    assert build_day_hours(*times).get_open_ranges() == tuple(expected_ranges)
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,7 @@
 """Parsers of the columns that say which dogs may enter, and where."""
 
 import re
+from functools import lru_cache
 
 from sallang.places.admission import AdmissionPolicy, WeightLimit
 
@@ -45,6 +46,7 @@ def excludes_dogs(name: str, description: str, size_text: str, restriction_text:
     )
 
 
+@lru_cache(maxsize=1024)
 def parse_admission(
     size_text: str, restriction_text: str, indoor_flag: bool | None, *, is_hospital: bool = False
 ) -> AdmissionPolicy:

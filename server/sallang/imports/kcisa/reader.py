@@ -88,7 +88,6 @@ def read_facilities(rows: Iterable[TableRow]) -> FacilityFile:
     file = FacilityFile()
     previous_values = None
     for row in rows:
-        # Two thirds of the rows repeat the row before them.
         if row.values != previous_values:
             _add_row(file, row)
         previous_values = row.values

@@ -1,6 +1,7 @@
 """Combination of the 운영시간 and 휴무일 columns into a place's hours."""
 
 from dataclasses import dataclass, field
+from functools import lru_cache
 
 from sallang.imports.kcisa.days_off import DaysOff, parse_days_off
 from sallang.imports.kcisa.opening_times import OpeningTimes, parse_opening_times
@@ -18,6 +19,7 @@ class Schedule:
     hours_text: str | None = None
 
 
+@lru_cache(maxsize=4096)
 def parse_schedule(hours_text: str, days_off_text: str) -> Schedule:
     """Parse both columns. A day that they leave out or contradict is unknown."""
     original_text = describe_schedule(hours_text, days_off_text)
