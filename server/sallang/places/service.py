@@ -80,6 +80,8 @@ def get_listed_place(session: Session, place_id: uuid.UUID, *, lock: bool = Fals
 
 def _get_today_hours(fields: dict[str, Any], current_time: datetime) -> HolidayHours:
     today = to_seoul_date(current_time)
+    if fields["status"] == PlaceStatus.CLOSED:
+        return "closed"
     if not fields["hours"]:
         return "unknown"
     if fields["closure_mask"] & get_day_closure_mask(today):
@@ -101,7 +103,8 @@ def get_place_detail(
     if row is None:
         raise _create_not_found_error(place_id)
     fields = row._asdict() | get_summary_fields(row, current_time)
-    timetable = decode_timetable(row.encoded_timetable) if row.encoded_timetable else None
+    has_timetable = row.encoded_timetable and row.status != PlaceStatus.CLOSED
+    timetable = decode_timetable(row.encoded_timetable) if has_timetable else None
     fields.update(
         admission_policy=row.admission_policy or {},
         closure_rules=row.closure_rules or [],

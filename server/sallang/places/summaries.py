@@ -9,7 +9,7 @@ from sqlalchemy import Label, Text, cast, type_coerce
 from sqlalchemy.orm import InstrumentedAttribute
 
 from sallang.places.admission import EffectiveAdmission
-from sallang.places.business_status import StatusSummary, summarize_status
+from sallang.places.business_status import BusinessStatus, StatusSummary, summarize_status
 from sallang.places.dog_admission import build_admission_table
 from sallang.places.enums import PlaceSource, PlaceStatus
 from sallang.places.models import Place
@@ -43,6 +43,7 @@ SUMMARY_COLUMNS = (
     Place.encoded_timetable,
 )
 _SUMMARY_KEYS = [column.key for column in SUMMARY_COLUMNS]
+_PERMANENTLY_CLOSED = StatusSummary(BusinessStatus.CLOSED, None, is_open_all_day=False)
 
 _BADGES_BY_SOURCE = {
     PlaceSource.OFFICIAL: SourceBadge.OFFICIAL,
@@ -77,9 +78,11 @@ def _summarize_encoded_status(encoded_timetable: str | None, minute: datetime) -
 
 def get_summary_fields(row: Sequence[Any], current_time: datetime) -> dict[str, Any]:
     fields: dict[str, Any] = dict(zip(_SUMMARY_KEYS, row, strict=False))
-    status = _summarize_encoded_status(
-        fields["encoded_timetable"], current_time.replace(second=0, microsecond=0)
-    )
+    if fields["status"] == PlaceStatus.CLOSED:
+        status = _PERMANENTLY_CLOSED
+    else:
+        minute = current_time.replace(second=0, microsecond=0)
+        status = _summarize_encoded_status(fields["encoded_timetable"], minute)
     review_count = fields["review_count"]
     fields.update(
         _get_admission_fields(fields["effective_admission"], fields["status"]),

@@ -13,7 +13,7 @@ from sallang.places.schemas import PlaceSummary
 from sallang.places.summaries import build_summary
 from sallang.regions.stations import find_stations_by_name
 from sallang.search import tsquery
-from sallang.search.category_words import CATEGORIES_BY_WORD, GENERIC_WORDS, split_category_word
+from sallang.search.category_words import CATEGORIES_BY_WORD, GENERIC_WORDS, split_words
 from sallang.search.document import Field
 from sallang.search.statements import (
     MAX_RESULTS,
@@ -76,9 +76,10 @@ def _can_forgive_typo(words: list[str]) -> bool:
 
 
 def _select_rows(session: Session, tokens: list[str], origin: Coordinate) -> Rows:
-    words = [word for token in tokens for word in split_category_word(token)]
-    if len(words) == 1 and words[0] in CATEGORIES_BY_WORD:
-        statement = SELECT_NEAREST_BY_CATEGORY[CATEGORIES_BY_WORD[words[0]]]
+    words = [word for token in tokens for word in split_words(token)]
+    required_words = tsquery.list_required_words(words)
+    if len(required_words) == 1 and required_words[0] in CATEGORIES_BY_WORD:
+        statement = SELECT_NEAREST_BY_CATEGORY[CATEGORIES_BY_WORD[required_words[0]]]
         return session.connection().execute(statement, get_origin_parameters(origin)).all()
 
     query = tsquery.build_exact_query(words)

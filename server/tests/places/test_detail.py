@@ -102,3 +102,12 @@ def test_only_the_creator_sees_a_rejected_place(client, other_client, session):
 
 def test_unknown_id_is_not_found(client):
     assert get_error(client.get(f"/places/{uuid.uuid4()}")) == (404, "place_not_found")
+
+
+def test_place_that_closed_down_is_never_open(client, session):
+    place = create_place(session, status=PlaceStatus.CLOSED, hours=HOURS_WITH_BREAK)
+
+    detail = get_detail(client, place)
+
+    assert (detail["businessStatus"], detail["todayHours"]) == ("closed", "closed")
+    assert (detail["nextStatusChange"], detail["statusChanges"]) == (None, [])

@@ -92,6 +92,36 @@ def test_category_word_finds_the_category(client, session, query):
 
 
 @pytest.mark.parametrize(
+    "query",
+    [
+        "성수동애견동반카페",
+        "성수 카페 추천",
+        "성수동근처카페",
+        "강아지랑 갈만한 카페",
+        "내 주변 카페",
+    ],
+)
+def test_generic_words_need_not_match(client, session, query):
+    create_place(session, SEONGSU, name="한낮")
+
+    assert search_names(client, query) == ["한낮"]
+
+
+def test_category_with_generic_words_lists_the_nearest_first(client, session):
+    create_place(session, SEONGSU, name="한낮")
+    create_place(session, BUSAN_JUNG_GU, name="애견카페왕")
+
+    assert search_names(client, "애견카페", SEONGSU) == ["한낮", "애견카페왕"]
+
+
+def test_both_spellings_of_24_hours_match(client, session):
+    create_place(session, name="24시 한낮동물병원", category=Category.HOSPITAL)
+    create_place(session, name="24시간 별빛동물병원", category=Category.HOSPITAL)
+
+    assert len(search_names(client, "24시간 동물병원")) == 2
+
+
+@pytest.mark.parametrize(
     ("query", "expected_name"),
     [
         ("서울", "가"),

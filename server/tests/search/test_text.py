@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from sallang.search.category_words import split_category_word
+from sallang.search.category_words import split_words
 from sallang.search.text import get_initials, normalize_search_text, split_tokens
 
 TEXTS = st.text(st.characters(exclude_categories=["C"]) | st.sampled_from("마루 카페É"))
@@ -40,4 +40,4 @@ def test_typed_consonants_equal_the_initials_of_a_name():
     ],
 )
 def test_category_word_is_split_off(token, expected_words):
-    assert split_category_word(token) == expected_words
+    assert split_words(token) == expected_words

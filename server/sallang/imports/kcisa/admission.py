@@ -17,6 +17,7 @@ _LARGE_REFUSED_PATTERN = re.compile(rf"(?<!초)대형견(?: 및 \S+)? {_REFUSAL}
 _LARGE_CONDITIONAL_PATTERN = re.compile(
     rf"(?<!초)대형견(?:,.*{_REFUSAL}|[^,]*(?:만 (?:\S+ )?가능|문의|거부))"
 )
+_SOME_DAYS_ONLY_PATTERN = re.compile(rf"^평일만 |^주말(?:, 공휴일)?은 {_REFUSAL}")
 
 _OUTDOOR_ONLY_PATTERN = re.compile(
     r"(?:실외|야외|테라스|루프탑|외부 공간|산책로)만|루프탑 외 입장 불가|문 밖에"
@@ -26,7 +27,9 @@ _PARTIAL_RULE_PATTERN = re.compile(r"[소중대]형견[^,]*(?:실외|야외|테�
 _LEASH_PATTERN = re.compile("목줄|리드|하네스")
 _CONDITIONAL_LEASH_PATTERN = re.compile("대형견|맹견|거나|없이|불필요")
 
-_DOG_WORD_PATTERN = re.compile(r"강아지|도그|독스|퍼피|(?i:dog)")
+_DOG_WORD_PATTERN = re.compile(r"강아지|도그|독스|퍼피|댕댕|멍|개냥|(?i:dog)")
+# The file describes nearly every café as 애견카페, so only its name reveals a cat café.
+_CAT_NAME_PATTERN = re.compile(r"고양이|캣|(?<!그)냥|(?i:(?<![a-z])cats?\b)")
 _CAT_VENUE_PATTERN = re.compile(r"(?:고양이|캣) ?(?:카페|까페|병원|동물병원|메디컬)")
 _DOG_SIZE_PATTERN = re.compile(rf"{_ALL_SIZES}|[소중대]형|개|견|강아지|(?i:kg)")
 
@@ -37,9 +40,15 @@ def excludes_dogs(name: str, description: str, size_text: str, restriction_text:
         _CAT_VENUE_PATTERN.search(text) and not _DOG_WORD_PATTERN.search(text)
         for text in (name, description)
     )
+    is_cat_cafe = (
+        description.startswith("애견카페")
+        and bool(_CAT_NAME_PATTERN.search(name))
+        and not _DOG_WORD_PATTERN.search(name)
+    )
     names_only_other_animals = bool(size_text) and not _DOG_SIZE_PATTERN.search(size_text)
     return (
         is_cat_venue
+        or is_cat_cafe
         or names_only_other_animals
         or "고양이 전용" in restriction_text
         or "반려동물 미진료" in description
@@ -54,6 +63,8 @@ def parse_admission(
     # For a hospital, 대형 means that it treats large dogs too.
     is_any_size = size_text.startswith(_ALL_SIZES) or (is_hospital and size_text == "대형")
     small, medium, large = (True, True, True) if is_any_size else _parse_size_list(size_text)
+    if _SOME_DAYS_ONLY_PATTERN.search(restriction_text):
+        small, medium, large = None, None, None
     if _LARGE_REFUSED_PATTERN.search(restriction_text):
         large = False
     elif large and _LARGE_CONDITIONAL_PATTERN.search(restriction_text):

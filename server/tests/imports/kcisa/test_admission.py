@@ -46,6 +46,11 @@ def test_restriction_overrides_the_size_column(restriction_text, expected_allows
     assert parse_sizes("모두 가능", restriction_text)[2] is expected_allows_large
 
 
+@pytest.mark.parametrize("restriction_text", ["평일만 애견동반 가능", "주말, 공휴일은 입장 불가"])
+def test_admission_on_some_days_only_is_unknown(restriction_text):
+    assert parse_sizes("모두 가능", restriction_text) == (None, None, None)
+
+
 @given(
     kilograms=st.integers(1, 99),
     unit=st.sampled_from(["kg", "Kg", "KG"]),
@@ -102,6 +107,10 @@ def test_leash_is_required_only_where_stated_for_all_dogs(restriction_text, expe
         ("다락방", "고양이 카페, 노키즈존", "모두 가능", True),
         ("나비 고양이병원", "일반동물병원", "모두 가능", True),
         ("바다 수산병원", "", "어류", True),
+        ("고양이마당", "애견카페, 상주묘 있음", "모두 가능", True),
+        ("3Cats", "애견카페", "모두 가능", True),
+        ("그냥 커피", "애견카페", "모두 가능", False),
+        ("냥냥댕댕", "애견카페", "모두 가능", False),
         ("마루", "강아지, 고양이 카페", "모두 가능", False),
         ("마루", "애견카페, 고양이 등 다른 동물도 입장 가능", "", False),
         ("도그앤캣동물병원", "일반동물병원", "개, 고양이", False),
