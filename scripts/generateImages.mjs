@@ -8,13 +8,10 @@ import typescript from 'typescript';
 /** @typedef {{ path: string, size: number, scales: number[], html: string }} ImageDefinition */
 
 const iconDirectory = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
-const boldFontPath = 'node_modules/@expo-google-fonts/noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf';
 const glyphs = JSON.parse(readFileSync(`${iconDirectory}/glyphmaps/Ionicons.json`, 'utf8'));
 const mascot = readFileSync('assets/mascot.svg', 'utf8');
 const { colors } = await importConstants('src/constants/colors.ts');
-const { categoryIcons, clusterThresholds, markerSizes } = await importConstants(
-  'src/constants/markers.ts',
-);
+const { categoryIcons, markerSizes } = await importConstants('src/constants/markers.ts');
 
 /** @param {string} path A TypeScript module without runtime imports. */
 function importConstants(path) {
@@ -95,14 +92,6 @@ const images = [
       ),
     ];
   }),
-  ...clusterThresholds.map((count) =>
-    defineMarker(
-      `cluster_${count}`,
-      markerSizes.cluster,
-      `font: ${count < 100 ? 13 : 12}px/1 Bold; letter-spacing: -0.3px; padding-bottom: 1px; background: ${colors.primary} padding-box; border: 4px solid ${colors.primaryFill}99; box-shadow: none`,
-      count < 10 ? String(count) : `${count < 1000 ? count : `${count / 1000}k`}+`,
-    ),
-  ),
   defineIconMarker(
     'walk_pin',
     markerSizes.regular,
@@ -126,7 +115,6 @@ const images = [
 
 const stylesheet = `
   ${createFontFace('Icons', `${iconDirectory}/Fonts/Ionicons.ttf`)}
-  ${createFontFace('Bold', boldFontPath)}
   body { margin: 0 }
   main, .disc, .brand { display: flex; align-items: center; justify-content: center; box-sizing: border-box }
   .disc { color: white; border: 2px solid white; border-radius: 50%; box-shadow: 0 1px 2px rgba(26, 26, 26, 0.35) }

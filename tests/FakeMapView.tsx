@@ -31,7 +31,7 @@ export function FakeMapView({
           key={marker.id}
           role="button"
           aria-label={marker.accessibilityLabel}
-          testID={`marker-${marker.image}`}
+          testID={`marker-${'image' in marker ? marker.image : 'cluster'}`}
           onPress={() => onMarkerPress?.(marker.id)}
         />
       ))}

@@ -104,7 +104,7 @@ export function LeafletMapView({
       {map && userLocation && <LeafletUserLocation map={map} {...userLocation} />}
       {map &&
         markers.map((marker) => (
-          <LeafletMarker key={marker.id} map={map} {...marker} onPress={onMarkerPress} />
+          <LeafletMarker key={marker.id} map={map} marker={marker} onPress={onMarkerPress} />
         ))}
     </div>
   );

@@ -1,22 +1,37 @@
 import * as Leaflet from 'leaflet';
 import { useEffect, useEffectEvent } from 'react';
 
-import { colors, fontFamilies } from '@/constants';
-import { captionSize, type MapMarker } from '@/services/device/map/mapView';
-import { markerImages, type MarkerImageName } from '@/services/device/map/markerImages';
+import { colors, fontFamilies, markerSizes } from '@/constants';
+import {
+  captionSize,
+  clusterHalo,
+  type ClusterMarker,
+  type ImageMarker,
+  type MapMarker,
+} from '@/services/device/map/mapView';
+import { markerImages } from '@/services/device/map/markerImages';
 import type { Coordinate } from '@/utils/mercator';
 
-function createMarkerElement(
-  imageName: MarkerImageName,
-  label: string,
-  caption?: string,
-): HTMLElement {
-  const { source, size } = markerImages[imageName];
+function createClusterElement({ countText, accessibilityLabel }: ClusterMarker): HTMLElement {
+  const element = document.createElement('div');
+  element.textContent = countText;
+  element.role = 'button';
+  element.ariaLabel = accessibilityLabel;
+  element.style.cssText = `position: absolute; translate: -50% -50%; box-sizing: border-box;
+    width: ${markerSizes.cluster}px; height: ${markerSizes.cluster}px; display: grid; place-items: center;
+    border: ${clusterHalo.width}px solid ${clusterHalo.color}; border-radius: 50%;
+    background: ${colors.primary} padding-box; color: ${colors.page}; font: 12px ${fontFamilies.bold}`;
+  return element;
+}
+
+function createImageElement(marker: ImageMarker): HTMLElement {
+  const { accessibilityLabel, caption } = marker;
+  const { source, size } = markerImages[marker.image];
   const element = document.createElement('div');
   const image = Leaflet.DomUtil.create('img', '', element);
   // In a browser bundle an image module is an object, and its 3x file sits beside the 1x file.
   image.src = (source as unknown as { uri: string }).uri.replace('.png', '@3x.png');
-  image.alt = label;
+  image.alt = accessibilityLabel;
   image.role = 'button';
   image.style.cssText = `position: absolute; width: ${size}px; height: ${size}px; translate: -50% -50%`;
   if (caption) {
@@ -31,32 +46,30 @@ function createMarkerElement(
   return element;
 }
 
-type LeafletMarkerProps = MapMarker & { map: Leaflet.Map; onPress?: (markerId: string) => void };
+type LeafletMarkerProps = {
+  map: Leaflet.Map;
+  marker: MapMarker;
+  onPress?: (markerId: string) => void;
+};
 
-export function LeafletMarker({
-  map,
-  id,
-  lat,
-  lon,
-  image,
-  accessibilityLabel,
-  caption,
-  isSelected,
-  onPress,
-}: LeafletMarkerProps): null {
-  const emitPress = useEffectEvent(() => onPress?.(id));
-  useEffect(() => {
-    const html = createMarkerElement(image, accessibilityLabel, caption);
-    const marker = Leaflet.marker([lat, lon], {
+export function LeafletMarker({ map, marker, onPress }: LeafletMarkerProps): null {
+  const emitPress = useEffectEvent(() => onPress?.(marker.id));
+  const isCluster = 'countText' in marker;
+  const addLayer = useEffectEvent(() => {
+    const html = isCluster ? createClusterElement(marker) : createImageElement(marker);
+    return Leaflet.marker([marker.lat, marker.lon], {
       icon: Leaflet.divIcon({ html, className: '', iconSize: [0, 0] }),
-      zIndexOffset: isSelected ? 1000 : 0,
+      zIndexOffset: !isCluster && marker.isSelected ? 1000 : 0,
       keyboard: false,
       // As on iOS, a tap on a marker also reaches the map.
       bubblingMouseEvents: true,
-    });
-    marker.on('click', () => emitPress()).addTo(map);
-    return () => void marker.remove();
-  }, [map, lat, lon, image, accessibilityLabel, caption, isSelected]);
+    }).addTo(map);
+  });
+  const appearance = isCluster ? marker.countText : `${marker.image}:${marker.caption}`;
+  useEffect(() => {
+    const layer = addLayer().on('click', () => emitPress());
+    return () => void layer.remove();
+  }, [map, marker.lat, marker.lon, marker.accessibilityLabel, appearance]);
   return null;
 }
 

@@ -1,17 +1,18 @@
 import { sumBy } from 'lodash';
 
-import { clusterThresholds, markerSizes } from '@/constants';
+import { markerSizes } from '@/constants';
 import type { PlaceSummary } from '@/features/places/types';
 import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
-import { captionSize, type MapMarker } from '@/services/device/map/mapView';
+import { captionSize, type ClusterMarker, type ImageMarker } from '@/services/device/map/mapView';
 import type { MarkerImageName } from '@/services/device/map/markerImages';
 import { projectCoordinate, type Point } from '@/utils/mercator';
 
 // openapi-fetch widens the `bbox` tuple of a response to an array.
 export type Cluster = Omit<Schemas['Cluster'], 'bbox'> & { bbox: number[] };
 export type Viewport = { places: PlaceSummary[]; clusters: Cluster[] };
-export type ViewportMarker = MapMarker & ({ place: PlaceSummary } | { cluster: Cluster });
+export type ViewportMarker =
+  (ImageMarker & { place: PlaceSummary }) | (ClusterMarker & { cluster: Cluster });
 
 const MINIMUM_CAPTION_ZOOM = 14;
 const MAXIMUM_CAPTION_COUNT = 15;
@@ -41,14 +42,12 @@ export function createPlaceMarker(place: PlaceSummary, isSelected: boolean): Vie
 
 function createClusterMarker(cluster: Cluster): ViewportMarker {
   const { lat, lon, placeCount } = cluster;
-  const threshold =
-    clusterThresholds.findLast((count) => count <= placeCount) ?? clusterThresholds[0];
   const accessibilityLabel = i18n.t('map.cluster', { count: placeCount });
   return {
     id: `cluster:${lat},${lon}`,
     lat,
     lon,
-    image: `cluster_${threshold}`,
+    countText: placeCount < 10_000 ? String(placeCount) : `${Math.floor(placeCount / 1000)}k`,
     accessibilityLabel,
     cluster,
   };

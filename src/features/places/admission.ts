@@ -3,7 +3,7 @@ import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
 import { joinMetadata } from '@/utils/joinMetadata';
 
-import { formatConditions, sizeConditions } from './conditions';
+import { formatConditions, formatKnownConditions, sizeConditions } from './conditions';
 import type { PlaceSummary } from './types';
 
 export type AdmissionSummary = {
@@ -36,8 +36,13 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
     const title = i18n.t('placeReports.noDogs.title');
     return { status: 'not_allowed', title, reason: i18n.t('placeReports.noDogs.reason') };
   }
-  const admitsDogsTitle = i18n.t('places.admission.admitsDogs');
-  if (!dog) return { status: 'unknown', title: admitsDogsTitle, reason };
+  if (!dog) {
+    const admitsEveryDog = Object.values(place.admission).every(
+      ({ status }) => status === 'allowed',
+    );
+    const title = i18n.t('places.admission.admitsDogs');
+    return { status: admitsEveryDog ? 'allowed' : 'unknown', title, reason };
+  }
 
   const { name, weightKg } = dog;
   const { status, reason: cause } = findAdmission(place, dog);
@@ -60,5 +65,9 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
     const title = i18n.t('dogs.admission.needsWeight', { name });
     return { status, title, reason, needsWeight: true };
   }
-  return { status, title: i18n.t('dogs.admission.sizeUnknown'), reason };
+  return {
+    status,
+    title: i18n.t('dogs.admission.sizeUnknown'),
+    reason: formatKnownConditions(place),
+  };
 }

@@ -50,7 +50,7 @@ test.each([
 
 test.each([
   ['mon', '24 hours'],
-  ['tue', '11:00–21:00 · Break 15:00–17:00'],
+  ['tue', '11:00–21:00\nBreak 15:00–17:00'],
   ['fri', '18:00–02:00 next day'],
   ['sat', 'Unknown'],
   ['sun', 'Day off'],

@@ -10,12 +10,17 @@ type Destination = Pick<
   'name' | 'lat' | 'lon' | 'locationPrecision' | 'address' | 'regionLabel'
 >;
 
+/** A map app cannot geocode the floor or unit, as in "사당로 304(1층 사당동)". */
+function getBuildingAddress({ address, regionLabel }: Destination): string {
+  return address.replace(/\s*[(,].*/, '') || regionLabel;
+}
+
 /** Apple Maps on iOS. On Android, a `geo:` URI lets the user choose among their map apps. */
 function getDirectionsUrl(place: Destination): string {
   const isExact = place.locationPrecision === 'exact';
   const destination = isExact
     ? `${place.lat},${place.lon}`
-    : encodeURIComponent(place.address || place.regionLabel);
+    : encodeURIComponent(getBuildingAddress(place));
   if (Platform.OS === 'ios') return `maps://?daddr=${destination}`;
   // Parentheses delimit the label of a geo: URI.
   const label = encodeURIComponent(place.name.replace(/[()]/g, ' '));

@@ -14,7 +14,7 @@ export function getWeekdaySchedule(
   return weekday in hours ? (hours[weekday] ?? 'unknown') : 'closed';
 }
 
-/** "11:00–21:00 · 쉬는 시간 15:00–17:00" */
+/** "11:00–21:00", with a break on a second line. */
 export function formatDaySchedule(schedule: DaySchedule): string {
   if (schedule === 'closed') return i18n.t('places.hours.dayOff');
   if (schedule === 'unknown') return i18n.t('places.hours.unknown');
@@ -23,7 +23,7 @@ export function formatDaySchedule(schedule: DaySchedule): string {
   const range =
     open === '00:00' && close === '24:00' ? i18n.t('places.hours.allDay') : `${open}–${closeText}`;
   if (!breakStart) return range;
-  return `${range} · ${i18n.t('places.hours.break', { range: `${breakStart}–${breakEnd}` })}`;
+  return `${range}\n${i18n.t('places.hours.break', { range: `${breakStart}–${breakEnd}` })}`;
 }
 
 export function formatClosureRule(rule: PlaceDetail['closureRules'][number]): string {

@@ -15,10 +15,17 @@ type MapCamera = {
   moveCamera: (target: Partial<Camera>) => void;
 };
 
+type Tolerance = { zoom: number; points: number };
+
 /** The native maps report their own rounding of a region as a change, which needs no request. */
-function isSameView(first: Camera, second: Camera): boolean {
+const ROUNDING_TOLERANCE: Tolerance = { zoom: 0.05, points: 4 };
+/** They also fit the initial region inside the safe area, which is no move by the user. */
+const FITTING_TOLERANCE: Tolerance = { zoom: 0.5, points: 48 };
+
+function isSameView(first: Camera, second: Camera, tolerance: Tolerance): boolean {
   return (
-    Math.abs(first.zoom - second.zoom) < 0.05 && getScreenDistance(first, second, first.zoom) < 4
+    Math.abs(first.zoom - second.zoom) < tolerance.zoom &&
+    getScreenDistance(first, second, first.zoom) < tolerance.points
   );
 }
 
@@ -27,7 +34,9 @@ export function useMapCamera(initialCamera: Camera): MapCamera {
   const [camera, setCamera] = useState(initialCamera);
 
   function handleCameraChange(nextCamera: Camera): void {
-    setCamera((current) => (isSameView(current, nextCamera) ? current : nextCamera));
+    setCamera((current) =>
+      isSameView(current, nextCamera, ROUNDING_TOLERANCE) ? current : nextCamera,
+    );
   }
 
   function moveCamera({
@@ -42,5 +51,6 @@ export function useMapCamera(initialCamera: Camera): MapCamera {
     });
   }
 
-  return { mapRef, camera, hasMoved: camera !== initialCamera, handleCameraChange, moveCamera };
+  const hasMoved = !isSameView(initialCamera, camera, FITTING_TOLERANCE);
+  return { mapRef, camera, hasMoved, handleCameraChange, moveCamera };
 }

@@ -1,7 +1,11 @@
-import { onlineManager } from '@tanstack/react-query';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import { persistOptions } from '@/services/api/persistOptions';
 import { queryClient } from '@/services/api/queryClient';
 import { defaultCamera } from '@/services/device/map/mapView';
 import type { Camera } from '@/utils/mercator';
@@ -16,6 +20,11 @@ import { MapScreen } from './MapScreen';
 
 const cafe = buildPlaceSummary({ rating: 4.7, reviewCount: 38 });
 const busan = { lat: 35.1, lon: 129, zoom: 13 };
+const lastView = {
+  camera: busan,
+  filters: emptyFilters,
+  viewport: { places: [cafe], clusters: [] },
+};
 
 const getCamera = (): Camera => screen.getByTestId('map').props.camera;
 const getViewportQueries = (): Record<string, string>[] =>
@@ -43,6 +52,33 @@ test('asks for location permission on first use and centres on the device', asyn
 
   await waitFor(() => expect(getCamera()).toMatchObject(SEONGSU));
   expect(location.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+describe('before the position is known', () => {
+  async function moveMapThenLocate(camera: Camera): Promise<void> {
+    const location = createFakeLocation();
+    let resolvePosition = (): void => {};
+    const position = new Promise<typeof SEONGSU>((resolve) => {
+      resolvePosition = () => resolve(SEONGSU);
+    });
+    jest.mocked(location.getCurrentCoordinate).mockReturnValue(position);
+    await renderScreen(MapScreen, { services: { location } });
+    fireEvent(await screen.findByTestId('map'), 'cameraChange', camera);
+    resolvePosition();
+    await waitFor(() => expect(screen.getByTestId('map').props.userLocation).toEqual(SEONGSU));
+  }
+
+  test("the platform's fitting of the first view does not prevent centring", async () => {
+    await moveMapThenLocate({ ...defaultCamera, zoom: defaultCamera.zoom - 0.15 });
+
+    expect(getCamera()).toMatchObject(SEONGSU);
+  });
+
+  test('a pan keeps the map where the user put it', async () => {
+    await moveMapThenLocate(busan);
+
+    expect(getCamera()).toEqual(busan);
+  });
 });
 
 test('with location denied it opens on Seoul and hides the location button', async () => {
@@ -201,13 +237,25 @@ test('offers to clear filters that match nothing', async () => {
   expect(screen.getByRole('checkbox', { name: 'Park' })).not.toBeChecked();
 });
 
+test('a warm start draws the stored view before any response', async () => {
+  const storedCache = new QueryClient();
+  storedCache.setQueryData(['device', 'lastMapView'], lastView);
+  await persistQueryClientSave({
+    ...persistOptions,
+    queryClient: storedCache,
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' }),
+  });
+  fakeApi.on('get', '/places', () => new Promise<never>(() => {}));
+
+  await renderScreen(MapScreen);
+
+  expect(await screen.findByRole('button', { name: 'Maru, Café' })).toBeOnTheScreen();
+  expect(getCamera()).toEqual(busan);
+});
+
 test('offline, it opens on the last view under a banner', async () => {
   onlineManager.setOnline(false);
-  queryClient.setQueryData(['device', 'lastMapView'], {
-    camera: busan,
-    filters: emptyFilters,
-    viewport: { places: [cafe], clusters: [] },
-  });
+  queryClient.setQueryData(['device', 'lastMapView'], lastView);
 
   await renderScreen(MapScreen);
 

@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'lodash';
 
 import { queryClient } from '@/services/api/queryClient';
 import { defaultCamera } from '@/services/device/map/mapView';
@@ -10,6 +11,14 @@ import { renderScreen } from '@tests/renderScreen';
 
 import { emptyFilters } from '../filters';
 import { PlaceListScreen } from './PlaceListScreen';
+
+// Gives the list a 900 pt window and 100 pt rows, as Jest lays nothing out.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+}));
 
 const params = { bbox: '127,37,128,38', filters: emptyFilters };
 const place = buildPlaceSummary({ lat: SEONGSU.lat + 0.0029 });
@@ -27,6 +36,18 @@ test('sorts by the distance from the device and shows it', async () => {
       lat: String(SEONGSU.lat),
     }),
   );
+});
+
+test('a list of 1,000 places mounts only the rows near the screen', async () => {
+  const items = range(1000).map((index) =>
+    buildPlaceSummary({ id: `${index}`, name: `Place ${index}` }),
+  );
+  fakeApi.on('get', '/places/nearest', { items, nextCursor: null });
+
+  await renderScreen(PlaceListScreen, { params });
+
+  await screen.findByText('Place 8');
+  expect(screen.getAllByTestId('place-row').length).toBeLessThan(30);
 });
 
 test('with location denied it hides the nearby sort and offers Settings', async () => {

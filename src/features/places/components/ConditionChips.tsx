@@ -6,12 +6,12 @@ import { Badge, type IconName } from '@/components/common';
 import type { Tone } from '@/constants';
 import { i18n } from '@/locales/i18n';
 
-import { formatWeightLimit, sizeConditions } from '../conditions';
+import { formatWeightLimit, hasSizePolicy, sizeConditions } from '../conditions';
 import type { PlaceSummary } from '../types';
 
-const conditions = [...sizeConditions, 'indoor', 'leashRequired'] as const;
+const otherConditions = ['indoor', 'leashRequired'] as const;
 
-type Condition = (typeof conditions)[number];
+type Condition = (typeof sizeConditions | typeof otherConditions)[number];
 
 function describeCondition(
   place: PlaceSummary,
@@ -45,8 +45,11 @@ function describeCondition(
 
 export function ConditionChips({ place }: { place: PlaceSummary }): ReactElement {
   const { t } = useTranslation();
+  const hasSizes = hasSizePolicy(place);
+  const conditions = hasSizes ? [...sizeConditions, ...otherConditions] : otherConditions;
   return (
     <View style={styles.chips}>
+      {!hasSizes && <Badge label={t('places.conditions.sizeUnknown')} tone="neutral" />}
       {conditions.map((condition) => {
         const { label, ...badgeProps } = describeCondition(place, condition);
         const isFromReviews = place.conditionsFromReviews.includes(condition);

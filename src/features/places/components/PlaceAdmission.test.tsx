@@ -5,6 +5,7 @@ import { buildDog, stubDogs } from '@tests/careFixtures';
 import { buildPlaceSummary } from '@tests/places';
 import { renderComponent } from '@tests/renderScreen';
 
+import { summarizeAdmission } from '../admission';
 import { PlaceAdmissionCard, PlaceAdmissionLine } from './PlaceAdmission';
 
 const allowed = { status: 'allowed', reason: 'weight_limit' } as const;
@@ -67,4 +68,22 @@ test('switching the dog changes the answer', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Ruby' }));
 
   expect(await screen.findByText(/^27 kg is outside the limit/)).toBeOnTheScreen();
+});
+
+test.each([
+  [
+    'allowed',
+    buildPlaceSummary({ admission: { small: allowed, medium: allowed, large: allowed } }),
+  ],
+  ['unknown', UNDER_10_KG],
+])('without a dog the answer is %s', (expectedStatus, place) => {
+  expect(summarizeAdmission(place, undefined).status).toBe(expectedStatus);
+});
+
+test('an unknown size limit is stated once', async () => {
+  stubMediumDog(12);
+
+  await renderComponent(<PlaceAdmissionLine place={buildPlaceSummary({ indoor: true })} />);
+
+  expect(await screen.findByText('Admits dogs, size limit unknown · Indoor OK')).toBeOnTheScreen();
 });

@@ -39,9 +39,11 @@ export function PlaceAdmissionCard({
         <Text variant="button" color={tones[tone].foreground}>
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
-          {reason}
-        </Text>
+        {reason ? (
+          <Text variant="caption" color="textSecondary">
+            {reason}
+          </Text>
+        ) : null}
         {place.petPolicy ? (
           <Text variant="caption" numberOfLines={policyLineLimit}>
             {place.petPolicy}

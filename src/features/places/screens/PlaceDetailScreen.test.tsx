@@ -84,6 +84,14 @@ test("opens directions to the coordinate in the platform's map app", async () =>
   );
 });
 
+test("leaves the floor out of an approximate place's directions", async () => {
+  await renderPlace({ locationPrecision: 'approximate', address: 'Sadang-ro 304(1F, 2F)' });
+
+  pressButton('Directions');
+
+  expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(/=Sadang-ro%20304$/));
+});
+
 test('opens directions to the address of an approximate place', async () => {
   await renderPlace({ locationPrecision: 'approximate', address: 'A & B' });
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation } from '@tests/fakeDeviceServices';
@@ -95,4 +96,15 @@ test('a recent search can be removed', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Remove 성수 카페' }));
 
   await waitFor(() => expect(screen.queryByText('성수 카페')).toBeNull());
+});
+
+test('offline, it does not show the results of the previous text', async () => {
+  await renderScreen(SearchScreen);
+  typeQuery('마루');
+  await screen.findByText(/부산 중구/);
+  act(() => onlineManager.setOnline(false));
+
+  typeQuery('한낮');
+
+  await waitFor(() => expect(screen.queryByText(/부산 중구/)).toBeNull());
 });

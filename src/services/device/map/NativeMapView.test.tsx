@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import type { MapMarker, MapViewHandle, MapViewProps } from './mapView';
@@ -38,6 +38,13 @@ const marker: MapMarker = {
   lon: 127,
   image: 'cafe',
   accessibilityLabel: 'Maru',
+};
+const cluster: MapMarker = {
+  id: 'cluster-1',
+  lat: 37.5,
+  lon: 127,
+  countText: '41',
+  accessibilityLabel: '41 places',
 };
 const saveTiles = jest.spyOn(TileCache.prototype, 'saveTiles').mockResolvedValue();
 
@@ -128,10 +135,26 @@ test('reports the id of a pressed marker', () => {
   expect(onMarkerPress).toHaveBeenCalledWith('cafe-1');
 });
 
-test('does not render an unchanged marker again', () => {
-  renderMap({ markers: [marker] });
+test('draws a cluster with its count', () => {
+  renderMap({ markers: [cluster] });
 
-  screen.rerender(<NativeMapView initialCamera={camera} markers={[{ ...marker }]} />);
+  expect(screen.getByLabelText('41 places')).toHaveTextContent('41');
+});
+
+test('stops redrawing a cluster once its text is laid out', async () => {
+  renderMap({ markers: [cluster] });
+
+  await waitFor(() => expect(screen.getByTestId('marker').props.tracksViewChanges).toBe(false));
+});
+
+test.each([marker, cluster])('does not render $id again for a new response', (unchangedMarker) => {
+  // A screen attaches the response's object to its marker, and each response has new objects.
+  const createMarkers = (): (MapMarker & { place: object })[] => [
+    { ...unchangedMarker, place: {} },
+  ];
+  renderMap({ markers: createMarkers() });
+
+  screen.rerender(<NativeMapView initialCamera={camera} markers={createMarkers()} />);
 
   expect(mockRenderMarker).toHaveBeenCalledTimes(1);
 });

@@ -127,7 +127,7 @@ export function NativeMapView({
             opacity={isOnline ? 0 : 1}
           />
           {markers.map((marker) => (
-            <NativeMarker key={marker.id} {...marker} onPress={onMarkerPress} />
+            <NativeMarker key={marker.id} marker={marker} onPress={onMarkerPress} />
           ))}
         </MapView>
       )}

@@ -1,18 +1,24 @@
 import type { Ref } from 'react';
 
+import { colors } from '@/constants';
 import type { Camera, Coordinate } from '@/utils/mercator';
 
 import type { MarkerImageName } from './markerImages';
 
-export type MapMarker = Coordinate & {
-  id: string;
+type MarkerBase = Coordinate & { id: string; accessibilityLabel: string };
+
+export type ImageMarker = MarkerBase & {
   image: MarkerImageName;
-  accessibilityLabel: string;
   /** Text drawn below the image. Use it for a few markers only. */
   caption?: string;
   /** Draws the marker above the others. */
   isSelected?: boolean;
 };
+
+/** A disc that shows `countText`, of up to four characters. */
+export type ClusterMarker = MarkerBase & { countText: string };
+
+export type MapMarker = ImageMarker | ClusterMarker;
 
 export type MapViewHandle = { moveCamera: (camera: Camera) => void };
 
@@ -39,3 +45,6 @@ export const defaultCamera: Camera = { lat: 37.5665, lon: 126.978, zoom: 14 };
 
 /** The box of a marker's caption, in points. Longer text is truncated. */
 export const captionSize = { width: 96, height: 18 } as const;
+
+/** The translucent ring around a cluster's disc. */
+export const clusterHalo = { width: 4, color: `${colors.primaryFill}99` } as const;
