@@ -81,10 +81,12 @@ def create_dog(
     values = to_dog_columns(creation, current_time)
     values |= {"created_by": user_id, "created_at": current_time}
     dog, is_created = insert_once(session, Dog, values, owner_column="created_by")
-    if is_created:
-        add_member(session, dog.id, user_id, CareRole.OWNER, current_time)
-        attach_media(session, user_id, [dog.photo_url], field="photoUrl")
-        session.flush()
+    if not is_created:
+        # The user may have edited the form between a lost response and this retry.
+        return update_dog(session, dog.id, user_id, creation, current_time)
+    add_member(session, dog.id, user_id, CareRole.OWNER, current_time)
+    attach_media(session, user_id, [dog.photo_url], field="photoUrl")
+    session.flush()
     return get_dog(session, dog.id, user_id)
 
 

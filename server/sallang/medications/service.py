@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from sallang.accounts.models import User
 from sallang.core.clock import to_seoul_date
 from sallang.core.errors import ConflictError, FieldError, NotFoundError
-from sallang.core.idempotency import insert_once
+from sallang.core.idempotency import upsert_once
 from sallang.dogs.membership import has_membership, require_member
 from sallang.dogs.models import CareMember
 from sallang.medications.models import Dose, Medication
@@ -106,7 +106,7 @@ def create_medication(
 ) -> MedicationResponse:
     require_member(session, creation.dog_id, user_id)
     values = to_medication_columns(creation, to_seoul_date(current_time))
-    medication, _ = insert_once(
+    medication, _ = upsert_once(
         session, Medication, values | {"created_at": current_time}, owner_column="dog_id"
     )
     medication_count = session.scalar(

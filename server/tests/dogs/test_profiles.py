@@ -76,3 +76,10 @@ def test_deletion_withdraws_the_photo(client):
 
     assert client.get("/dogs").json()["items"] == []
     assert client.get(photo_url).status_code == 404
+
+
+def test_retry_with_an_edited_form_keeps_the_edit(client):
+    body = KOKO | {"id": str(uuid.uuid4())}
+    client.post("/dogs", json=body)
+
+    assert client.post("/dogs", json=body | {"name": "루비"}).json()["name"] == "루비"

@@ -1,3 +1,5 @@
+import uuid
+
 import pytest
 
 from tests.factories.dogs import create_medication
@@ -40,3 +42,13 @@ def test_deleted_medication_is_not_listed(client, session, dog):
     client.delete(f"/medications/{create_medication(session, dog).id}")
 
     assert client.get("/medications").json()["items"] == []
+
+
+def test_retry_with_an_edited_form_keeps_the_edit(client, dog):
+    body = FIELDS | {"id": str(uuid.uuid4()), "dogId": str(dog.id)}
+    client.post("/medications", json=body)
+
+    client.post("/medications", json=body | {"times": ["09:00"]})
+
+    [medication] = client.get("/medications").json()["items"]
+    assert medication["times"] == ["09:00"]
