@@ -30,6 +30,23 @@ test('a neighbour comments on a new trade, and its author sees the comment', asy
   await expect(page.getByTestId('push-banner')).toContainText('Is it still available?');
 });
 
+test('a comment sent under a long thread scrolls into view', async ({ page, user }) => {
+  const { data: profile } = await user.api.PATCH('/me', { body: { homeArea: HOME_AREA } });
+  const { data: post } = await user.api.POST('/posts', {
+    body: { category: 'news', regionCode: profile!.homeRegion!.code, text: 'A long thread' },
+  });
+  for (let index = 0; index < 45; index++) {
+    await user.api.POST('/comments', { body: { postId: post!.id, text: `Comment ${index}` } });
+  }
+
+  await openApp(page, user, `/posts/${post!.id}`);
+  await page.getByRole('textbox', { name: 'Write a comment' }).fill('The last word');
+  await page.getByRole('button', { name: 'Send comment' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Write a comment' })).toBeEmpty();
+  await expect(page.getByText('The last word')).toBeInViewport();
+});
+
 test('blocking an author removes their posts from the feed', async ({ page, user }) => {
   const author = await createUser();
   const { data: profile } = await user.api.PATCH('/me', { body: { homeArea: HOME_AREA } });

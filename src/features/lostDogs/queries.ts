@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useProfile } from '@/providers/ProfileProvider';
 import { api, getResponseData, httpClient, type Schemas } from '@/services/api/client';
+import { hasErrorCode } from '@/services/api/errors';
 import { invalidateRoutes, queryClient } from '@/services/api/queryClient';
 
 export type LostReport = Schemas['LostReportResponse'];
@@ -42,4 +43,38 @@ export function cacheReport(report: LostReport): void {
   );
   queryClient.setQueryData(queryKey, report);
   void invalidateRoutes('/lost-reports');
+}
+
+export async function createReport(body: Schemas['LostReportCreation']): Promise<LostReport> {
+  try {
+    const report = await getResponseData(httpClient.POST('/lost-reports', { body }));
+    cacheReport(report);
+    void invalidateRoutes('/dogs');
+    return report;
+  } catch (error) {
+    // Another member of the care team has reported the dog first.
+    if (hasErrorCode(error, 'lost_report_exists')) void invalidateRoutes('/lost-reports');
+    throw error;
+  }
+}
+
+export async function updateReportTexts(
+  reportId: string,
+  body: Schemas['LostReportTexts'],
+): Promise<void> {
+  const request = httpClient.PUT('/lost-reports/{report_id}/texts', {
+    ...createReportParams(reportId),
+    body,
+  });
+  cacheReport(await getResponseData(request));
+}
+
+export async function createSighting(
+  reportId: string,
+  body: Schemas['SightingCreation'],
+): Promise<void> {
+  await httpClient.POST('/lost-reports/{report_id}/sightings', {
+    ...createReportParams(reportId),
+    body,
+  });
 }

@@ -14,6 +14,7 @@ export const feed: Translation<typeof source> = {
   },
   write: 'New post',
   writeFirst: 'Write the first post',
+  homeAreaRequired: 'Choose your neighbourhood before you post',
   empty: 'No posts here yet',
   emptyHint: 'Find a walking mate or share some local news.',
   loadFailed: "Couldn't load posts",

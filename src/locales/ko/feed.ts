@@ -11,6 +11,7 @@ export const feed = {
   },
   write: '글쓰기',
   writeFirst: '첫 글 쓰기',
+  homeAreaRequired: '글을 올릴 동네를 먼저 정해 주세요',
   empty: '아직 올라온 글이 없어요',
   emptyHint: '산책 친구를 찾거나 동네 소식을 나눠 보세요.',
   loadFailed: '글을 불러오지 못했어요',

@@ -43,6 +43,7 @@ export function CommentComposer({
           placeholderTextColor={colors.placeholder}
           value={field.value}
           onChangeText={field.onChange}
+          readOnly={isSubmitting}
           autoFocus={initialText !== ''}
           multiline
           style={styles.input}

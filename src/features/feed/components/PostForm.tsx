@@ -17,7 +17,7 @@ type PostFormProps<Result> = {
   submitLabel: string;
   areaName: string;
   defaultValues: PostFormValues;
-  save: (content: Schemas['PostContent']) => Promise<Result>;
+  save: (content: Schemas['PostContent'], creationId: string) => Promise<Result>;
   onSaved: (result: Result) => void;
 };
 

@@ -20,6 +20,7 @@ import { PostMenu } from './PostMenu';
 export function PostThread({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const [nextCommentId, setNextCommentId] = useState(randomUUID);
+  const [sentCommentId, setSentCommentId] = useState<string>();
   const [editedComment, setEditedComment] = useState<Comment | null>(null);
   useAndroidBack(editedComment !== null, () => setEditedComment(null));
   const commentsQuery = api.useInfiniteQuery(
@@ -35,6 +36,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
 
   async function addComment(text: string): Promise<void> {
     await createComment({ id: nextCommentId, postId: post.id, text });
+    setSentCommentId(nextCommentId);
     setNextCommentId(randomUUID());
   }
 
@@ -76,6 +78,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
     >
       <PagedList
         query={{ ...commentsQuery, refetch: refreshThread }}
+        scrollTargetId={sentCommentId}
         header={<PostBody post={post} />}
         skeleton={<SkeletonList count={2} />}
         errorTitle={t('feed.commentsLoadFailed')}

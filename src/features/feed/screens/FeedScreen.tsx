@@ -12,6 +12,7 @@ import {
   StateMessage,
 } from '@/components/common';
 import { Screen } from '@/components/layout';
+import { showToast } from '@/components/modal';
 import { spacing } from '@/constants';
 import { formatRegionName } from '@/features/homeArea/regionNames';
 import { NearbyLostDogs } from '@/features/lostDogs/components/NearbyLostDogs';
@@ -46,7 +47,10 @@ export function FeedScreen(): ReactElement {
   }
 
   function writePost(): void {
-    if (!region) return navigation.navigate('HomeArea');
+    if (!region) {
+      showToast(t('feed.homeAreaRequired'), { isError: true });
+      return navigation.navigate('HomeArea');
+    }
     const regionName = formatRegionName(region);
     navigation.navigate('WritePost', { regionCode: region.code, regionName, category });
   }

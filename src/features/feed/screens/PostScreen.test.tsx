@@ -97,3 +97,26 @@ test('closes after the author deletes the post', async () => {
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(fakeApi.getRequests('delete', '/posts/{post_id}')).toHaveLength(1);
 });
+
+test('loads the page that holds a sent comment', async () => {
+  const firstPage = {
+    items: Array.from({ length: 20 }, (_, index) => buildComment({ id: `comment-${index}` })),
+    nextCursor: 'second-page',
+  };
+  fakeApi.on('post', '/comments', ({ body }) => {
+    fakeApi.on('get', '/posts/{post_id}/comments', ({ query }) =>
+      query.cursor ? { items: [buildComment(body)], nextCursor: null } : firstPage,
+    );
+    return buildComment(body);
+  });
+  await openPost(buildPost(), firstPage.items);
+
+  fireEvent.changeText(screen.getByLabelText('Write a comment'), '저도 갈게요');
+  await pressButtons('Send comment');
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests('get', '/posts/{post_id}/comments').at(-1)?.query.cursor).toBe(
+      'second-page',
+    ),
+  );
+});

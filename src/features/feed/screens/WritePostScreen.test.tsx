@@ -16,7 +16,7 @@ function submitTrade(price: string): void {
 }
 
 test('posts a trade with its price as typed, then opens it', async () => {
-  fakeApi.on('post', '/posts', buildPost());
+  fakeApi.on('post', '/posts', ({ body }) => buildPost({ id: body.id }));
   const { navigate } = await renderScreen(WritePostScreen, { params });
 
   submitTrade('18,000원');

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PostCategory } from '../categories';
@@ -14,15 +13,14 @@ export function WritePostScreen({ route }: StaticScreenProps<Params>): ReactElem
   const { regionCode, regionName, category } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [postId] = useState(randomUUID);
   return (
     <PostForm
       title={t('feed.write')}
       submitLabel={t('feed.editor.publish')}
       areaName={regionName}
       defaultValues={toPostFormValues({ category })}
-      save={(content) => createPost({ ...content, id: postId, regionCode })}
-      onSaved={() => navigation.dispatch(StackActions.replace('Post', { postId }))}
+      save={(content, id) => createPost({ ...content, id, regionCode })}
+      onSaved={(post) => navigation.dispatch(StackActions.replace('Post', { postId: post.id }))}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common';
+import type { SheetAction } from '@/components/modal';
 import { spacing } from '@/constants';
 import { ContentMenu } from '@/features/moderation/components/ContentMenu';
 import { dialPhoneNumber } from '@/features/places/externalLinks';
@@ -11,29 +12,28 @@ import { dialPhoneNumber } from '@/features/places/externalLinks';
 import { useEndReport } from '../hooks/useEndReport';
 import type { LostReport } from '../queries';
 
-/** The header menu: any member of the care team acts as the report's author. */
+/** The header menu. A reporter who has left the care team can still close the report. */
 export function ReportMenu({ report }: { report: LostReport }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirmClose } = useEndReport(report);
-  const teamActions = [
-    {
-      label: t('common.edit'),
-      icon: 'create-outline',
-      onPress: () => navigation.navigate('EditLostReport', { reportId: report.id }),
-    },
-    {
-      label: t('lostDogs.detail.close'),
-      icon: 'close-circle-outline',
-      isDestructive: true,
-      onPress: confirmClose,
-    },
-  ] as const;
+  const editAction: SheetAction = {
+    label: t('common.edit'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('EditLostReport', { reportId: report.id }),
+  };
+  const closeAction: SheetAction = {
+    label: t('lostDogs.detail.close'),
+    icon: 'close-circle-outline',
+    isDestructive: true,
+    onPress: confirmClose,
+  };
+  const openReportActions = report.isCareTeam ? [editAction, closeAction] : [closeAction];
   return (
     <ContentMenu
       contentType="lost_report"
       content={{ ...report, isAuthor: report.isCareTeam || report.isAuthor }}
-      authorActions={report.isCareTeam && report.status === 'open' ? teamActions : []}
+      authorActions={report.status === 'open' ? openReportActions : []}
       onBlocked={navigation.goBack}
     />
   );

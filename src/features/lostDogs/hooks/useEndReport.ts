@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast, useConfirmDialog } from '@/components/modal';
+import { showErrorToast, useConfirmDialog } from '@/components/modal';
 import { api } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 
 import { cacheReport, createReportParams, type LostReport } from '../queries';
 
@@ -14,7 +13,7 @@ export function useEndReport(report: LostReport): ReportEnding {
   const requestConfirmation = useConfirmDialog();
   const { mutate, isPending } = api.useMutation('patch', '/lost-reports/{report_id}', {
     onSuccess: cacheReport,
-    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+    onError: showErrorToast,
   });
 
   async function confirmStatus(

@@ -4,16 +4,13 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useUnsavedChangesGuard } from '@/components/form';
+import { useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
-import { api } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
-import { setFieldErrors } from '@/services/api/fieldErrors';
 
 import { LostReportBoundary } from '../components/LostReportBoundary';
 import { ReportTextFields } from '../components/ReportTextFields';
 import { reportTextsSchema } from '../formSchemas';
-import { cacheReport, createReportParams, type LostReport } from '../queries';
+import { updateReportTexts, type LostReport } from '../queries';
 
 function ReportTextsForm({ report }: { report: LostReport }): ReactElement {
   const { t } = useTranslation();
@@ -24,25 +21,12 @@ function ReportTextsForm({ report }: { report: LostReport }): ReactElement {
     mode: 'onTouched',
     defaultValues: { landmark, description, contact },
   });
-  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty);
-  const update = api.useMutation('put', '/lost-reports/{report_id}/texts', {
-    onSuccess: (updatedReport) => {
-      cacheReport(updatedReport);
-      disableGuard();
-      navigation.goBack();
-    },
-    onError: (error) => setFieldErrors(error, form),
+  const submission = useFormSubmission(form, {
+    save: (texts) => updateReportTexts(report.id, texts),
+    onSaved: () => navigation.goBack(),
   });
   return (
-    <FormScreen
-      title={t('lostDogs.form.editTitle')}
-      submitLabel={t('common.save')}
-      onSubmit={form.handleSubmit((body) =>
-        update.mutate({ ...createReportParams(report.id), body }),
-      )}
-      isSubmitting={update.isPending}
-      submitError={update.isError ? getErrorMessage(update.error) : undefined}
-    >
+    <FormScreen title={t('lostDogs.form.editTitle')} submitLabel={t('common.save')} {...submission}>
       <ReportTextFields control={form.control} />
     </FormScreen>
   );

@@ -137,3 +137,12 @@ test('loads the report on retry after an error', async () => {
 
   expect(await screen.findByText('Bori is missing')).toBeOnTheScreen();
 });
+
+test('lets a reporter who has left the care team close the report', async () => {
+  stubLostReport({ isAuthor: true, isCareTeam: false });
+  await renderScreen(LostReportScreen, { params: { reportId: 'report-1' } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Lost-dog report options' }));
+
+  expect(await screen.findByRole('button', { name: 'Close report' })).toBeOnTheScreen();
+});

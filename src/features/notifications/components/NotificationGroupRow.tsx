@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconDisc, ListRow } from '@/components/common';
-import { showToast } from '@/components/modal';
+import { showErrorToast } from '@/components/modal';
 import { api, type Schemas } from '@/services/api/client';
-import { getErrorMessage } from '@/services/api/errors';
 import { invalidateRoutes } from '@/services/api/queryClient';
 
 import { groupStyles } from '../groups';
@@ -17,7 +16,7 @@ export function NotificationGroupRow({
   const update = api.useMutation('put', '/me/notification-settings/{group}', {
     scope: { id: `notification-setting-${group}` },
     onSuccess: () => invalidateRoutes('/me/notification-settings'),
-    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+    onError: showErrorToast,
   });
   return (
     <ListRow

@@ -1,8 +1,9 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { NotificationService } from '@/services/device/notifications';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeNotifications } from '@tests/fakeNotifications';
+import { buildPost } from '@tests/feedFixtures';
 import { stubLostReport } from '@tests/lostReports';
 import { renderApp } from '@tests/renderApp';
 
@@ -53,4 +54,21 @@ test('refreshes the open screen when a push arrives', async () => {
   act(() => notifications.subscribeToArrivals.mock.lastCall?.[0]());
 
   expect(await screen.findByText('Bori was found')).toBeOnTheScreen();
+});
+
+test("keeps a comment's draft out of the post that a tapped push opens", async () => {
+  fakeApi.on('get', '/posts/{post_id}/comments', { items: [], nextCursor: null });
+  fakeApi.on('get', '/posts/{post_id}', buildPost({ id: 'post-1', text: 'First post' }));
+  const notifications = await launchAppByTap('posts/post-1');
+  await screen.findByText('First post');
+  const tapPush = (path: string): void =>
+    act(() => notifications.subscribeToTaps.mock.lastCall?.[0](path));
+  fakeApi.on('get', '/posts/{post_id}', buildPost({ id: 'post-2', text: 'Second post' }));
+  tapPush('posts/post-2');
+  await screen.findByText('Second post');
+  fireEvent.changeText(screen.getByLabelText('Write a comment'), 'For the second post');
+
+  tapPush('posts/post-1');
+
+  expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('');
 });
