@@ -40,3 +40,7 @@ class Entity(Base):
 
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True, default=uuid.uuid4, sort_order=-2)
     created_at: Mapped[datetime] = mapped_column(sort_order=-1)
+
+
+def get_column_values(row: Base) -> dict[str, Any]:
+    return {column.key: getattr(row, column.key) for column in row.__mapper__.column_attrs}

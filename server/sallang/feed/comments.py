@@ -6,7 +6,9 @@ from datetime import datetime
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
+from sallang.accounts.authentication import AuthenticatedUser
 from sallang.core.idempotency import insert_once
+from sallang.core.models import get_column_values
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
 from sallang.feed.authorship import (
     VIEWER_ID,
@@ -53,30 +55,27 @@ def list_comments(
 
 
 def create_comment(
-    session: Session, author_id: uuid.UUID, request: CommentRequest, current_time: datetime
-) -> None:
-    post = (
-        session.connection()
-        .execute(LOCK_POST, {"post_id": request.post_id, "viewer_id": author_id})
-        .first()
-    )
+    session: Session, author: AuthenticatedUser, request: CommentRequest, current_time: datetime
+) -> CommentResponse:
+    """Store the comment. A retry with the same `id` replaces its text."""
+    parameters = {"post_id": request.post_id, "viewer_id": author.id}
+    post = session.connection().execute(LOCK_POST, parameters).first()
     if post is None:
         raise create_not_found_error(Post, request.post_id)
     values = {
         **request.model_dump(by_alias=False),
-        "author_id": author_id,
+        "author_id": author.id,
         "created_at": current_time,
     }
     comment, is_created = insert_once(session, Comment, values, owner_column="author_id")
-    if is_created and post.author_id not in (None, author_id):
-        notify_users(
-            session,
-            [post.author_id],
-            NotificationKind.COMMENT,
-            comment.id,
-            current_time,
-            actor_id=author_id,
-        )
+    if is_created and post.author_id not in (None, author.id):
+        kind = NotificationKind.COMMENT
+        notify_users(session, [post.author_id], kind, comment.id, current_time, actor_id=author.id)
+    if comment.text != request.text:
+        update_comment(session, comment.id, author.id, request, current_time)
+    return CommentResponse(
+        **get_column_values(comment), author_nickname=author.nickname, is_author=True
+    )
 
 
 def update_comment(

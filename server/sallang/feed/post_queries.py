@@ -1,10 +1,10 @@
 """Reading posts."""
 
 import uuid
-from functools import cache
+from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import ColumnElement, Select, any_, bindparam, func, select, true
 from sqlalchemy.orm import Session
 
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
@@ -35,32 +35,46 @@ SELECT_CENTER = (
     .where(Region.code == bindparam("region_code"))
     .correlate(None)
 )
-SELECT_NEARBY_REGION_CODES = select(Region.code).where(
-    func.ST_DWithin(Region.boundary, SELECT_CENTER.scalar_subquery(), NEARBY_DISTANCE_DEGREES)
+IS_NEARBY = func.ST_DWithin(
+    Region.boundary, SELECT_CENTER.scalar_subquery(), NEARBY_DISTANCE_DEGREES
 )
-SELECT_POSTS_BY_SCOPE = {
-    FeedScope.NEIGHBORHOOD: SELECT_POSTS.where(Post.region_code == bindparam("region_code")),
-    FeedScope.NEARBY: SELECT_POSTS.where(Post.region_code.in_(SELECT_NEARBY_REGION_CODES)),
-}
-
-
 SELECT_OWN_POSTS = SELECT_POSTS.where(Post.author_id == VIEWER_ID)
 
 
-@cache
-def build_feed_statement(
-    scope: FeedScope | None, category: PostCategory | None
+def select_nearby_posts(
+    filters: list[ColumnElement[bool]], page_request: PageRequest
 ) -> Select[*tuple[Any, ...]]:
-    statement = SELECT_POSTS_BY_SCOPE[scope] if scope else SELECT_POSTS
-    return statement.where(Post.category == category) if category else statement
+    """Read at most one page per neighbourhood, so that the cost does not grow with old posts."""
+    select_region_ids = (
+        select(Post.id, Post.created_at)
+        .where(Post.region_code == Region.code, is_visible_to(Post, VIEWER_ID), *filters)
+        .correlate(Region)
+    )
+    region_page = paginate_statement(
+        select_region_ids, page_request, Post.created_at, Post.id
+    ).lateral()
+    select_ids = select(region_page.c.id).select_from(Region).join(region_page, true())
+    select_page_ids = paginate_statement(
+        select_ids.where(IS_NEARBY), page_request, region_page.c.created_at, region_page.c.id
+    )
+    return SELECT_POSTS.where(Post.id == any_(func.array(select_page_ids.scalar_subquery())))
+
+
+@lru_cache(maxsize=128)
+def build_feed_statement(
+    scope: FeedScope | None, category: PostCategory | None, page_request: PageRequest
+) -> Select[*tuple[Any, ...]]:
+    filters = [Post.category == category] if category else []
+    if scope is FeedScope.NEARBY:
+        return select_nearby_posts(filters, page_request)
+    if scope is FeedScope.NEIGHBORHOOD:
+        filters.append(Post.region_code == bindparam("region_code"))
+    return SELECT_POSTS.where(*filters)
 
 
 def get_post(session: Session, post_id: uuid.UUID, viewer_id: uuid.UUID) -> PostResponse:
-    row = (
-        session.connection()
-        .execute(SELECT_POST, {"post_id": post_id, "viewer_id": viewer_id})
-        .first()
-    )
+    parameters = {"post_id": post_id, "viewer_id": viewer_id}
+    row = session.connection().execute(SELECT_POST, parameters).first()
     if row is None:
         raise create_not_found_error(Post, post_id)
     return PostResponse.model_validate(row._asdict())
@@ -87,7 +101,7 @@ def list_feed_posts(
     scope: FeedScope,
     category: PostCategory | None,
 ) -> Page[PostResponse]:
-    statement = build_feed_statement(scope if region_code else None, category)
+    statement = build_feed_statement(scope if region_code else None, category, page_request)
     parameters = {"viewer_id": viewer_id, "region_code": region_code}
     return read_post_page(session, statement, parameters, page_request)
 

@@ -3,17 +3,22 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
+from sallang.accounts.authentication import AuthenticatedUser
 from sallang.core.errors import ConflictError, FieldError
 from sallang.core.idempotency import insert_once
+from sallang.core.models import get_column_values
 from sallang.feed.authorship import lock_own_content
 from sallang.feed.models import Comment, Post, PostCategory
-from sallang.feed.schemas import PostContent, PostRequest
+from sallang.feed.post_queries import get_post
+from sallang.feed.schemas import PostContent, PostRequest, PostResponse
 from sallang.media.service import attach_media, release_media
 from sallang.notifications.queue import delete_notifications
 from sallang.regions.models import Region
+
+SELECT_AREA = select(Region.region3).where(Region.code == bindparam("region_code"))
 
 
 def require_trade_price(content: PostContent) -> None:
@@ -22,21 +27,28 @@ def require_trade_price(content: PostContent) -> None:
 
 
 def create_post(
-    session: Session, author_id: uuid.UUID, request: PostRequest, current_time: datetime
-) -> None:
+    session: Session, author: AuthenticatedUser, request: PostRequest, current_time: datetime
+) -> PostResponse:
+    """Store the post. A retry with the same `id` replaces its content."""
     require_trade_price(request)
-    region = session.get(Region, request.region_code)
-    if region is None:
+    area = session.connection().scalar(SELECT_AREA, {"region_code": request.region_code})
+    if area is None:
         raise FieldError("regionCode", "not_found", "regionCode matches no neighbourhood.")
     values = {
         **request.model_dump(by_alias=False),
-        "author_id": author_id,
-        "area": region.region3,
+        "author_id": author.id,
+        "area": area,
         "created_at": current_time,
     }
-    _, is_created = insert_once(session, Post, values, owner_column="author_id")
-    if is_created:
-        attach_media(session, author_id, request.photo_urls)
+    post, is_created = insert_once(session, Post, values, owner_column="author_id")
+    if not is_created:
+        if any(getattr(post, name) != values[name] for name in PostContent.model_fields):
+            update_post(session, post.id, author.id, request, current_time)
+        return get_post(session, post.id, author.id)
+    attach_media(session, author.id, request.photo_urls)
+    return PostResponse(
+        **get_column_values(post), author_nickname=author.nickname, is_author=True, comment_count=0
+    )
 
 
 def update_post(

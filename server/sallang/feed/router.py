@@ -56,8 +56,7 @@ def list_own_posts(
 def create_post(
     body: PostRequest, user: UnsuspendedUser, session: DatabaseSession, current_time: CurrentTime
 ) -> PostResponse:
-    posts.create_post(session, user.id, body, current_time)
-    return post_queries.get_post(session, body.id, user.id)
+    return posts.create_post(session, user, body, current_time)
 
 
 @router.get("/posts/{post_id}")
@@ -104,8 +103,7 @@ def list_comments(
 def create_comment(
     body: CommentRequest, user: UnsuspendedUser, session: DatabaseSession, current_time: CurrentTime
 ) -> CommentResponse:
-    comments.create_comment(session, user.id, body, current_time)
-    return comments.get_comment(session, body.id, user.id)
+    return comments.create_comment(session, user, body, current_time)
 
 
 @router.put("/comments/{comment_id}")

@@ -12,6 +12,7 @@ from sallang.core.clock import to_seoul_date
 from sallang.dogs.models import Dog
 from sallang.lost_reports.models import LostReport, LostReportStatus, Sighting
 from sallang.lost_reports.wording import KOREAN_SIZES
+from sallang.moderation.visibility import is_published
 from sallang.notifications.definition import NotificationContent, NotificationDefinition
 from sallang.notifications.definition import NotificationText as Text
 from sallang.notifications.models import NotificationGroup
@@ -85,7 +86,7 @@ def load_report_contents(
             Dog.size,
         )
         .join(Dog)
-        .where(LostReport.id.in_(report_ids), ~LostReport.is_hidden)
+        .where(LostReport.id.in_(report_ids), is_published(LostReport))
     )
     contents = {}
     for row in rows:
@@ -102,7 +103,7 @@ def load_sighting_contents(
         select(Sighting, LostReport.status, Dog.name)
         .join(LostReport, LostReport.id == Sighting.report_id)
         .join(Dog)
-        .where(Sighting.id.in_(sighting_ids), ~Sighting.is_hidden)
+        .where(Sighting.id.in_(sighting_ids), is_published(Sighting))
     )
     return {
         sighting.id: NotificationContent(

@@ -28,6 +28,7 @@ MAX_NEARBY_REPORTS = 20
 # Null for a visitor of the public page.
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 IS_CARE_TEAM = has_membership(LostReport.dog_id, VIEWER_ID)
+IS_VISIBLE = or_(IS_CARE_TEAM, is_visible_to(LostReport, VIEWER_ID))
 SELECT_REPORTS = (
     select(
         *(column for column in LostReport.__table__.columns if column.name != "location"),
@@ -42,7 +43,7 @@ SELECT_REPORTS = (
     .select_from(LostReport)
     .join(Dog, Dog.id == LostReport.dog_id)
     .join(User, User.id == LostReport.author_id)
-    .where(or_(IS_CARE_TEAM, is_visible_to(LostReport, VIEWER_ID)))
+    .where(IS_VISIBLE)
 )
 SELECT_BY_ID = SELECT_REPORTS.where(LostReport.id == bindparam("report_id"))
 SELECT_BY_TOKEN = SELECT_REPORTS.where(LostReport.public_token == bindparam("public_token"))

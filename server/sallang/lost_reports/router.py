@@ -93,7 +93,7 @@ def create_sighting(
     session: DatabaseSession,
     current_time: CurrentTime,
 ) -> SightingResponse:
-    return sightings.create_sighting(session, report_id, user.id, body, current_time)
+    return sightings.create_sighting(session, report_id, user, body, current_time)
 
 
 @router.get("/{report_id}/sightings")

@@ -4,9 +4,8 @@ import math
 import secrets
 import uuid
 from datetime import datetime, timedelta
-from typing import Any
 
-from sqlalchemy import case, select, update
+from sqlalchemy import ColumnElement, Date, bindparam, case, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -15,7 +14,7 @@ from sallang.core.errors import ConflictError, RateLimitError
 from sallang.core.idempotency import insert_once
 from sallang.dogs.membership import has_membership, require_member
 from sallang.dogs.models import Dog
-from sallang.lost_reports.models import LostReport, LostReportQuota, LostReportStatus
+from sallang.lost_reports.models import IS_OPEN, LostReport, LostReportQuota, LostReportStatus
 from sallang.lost_reports.observations import get_location_columns, require_past_time
 from sallang.lost_reports.queries import create_report_not_found_error
 from sallang.lost_reports.schemas import LostReportCreation, LostReportTexts
@@ -27,6 +26,18 @@ PUBLIC_TOKEN_BYTES = 16
 
 ERASED_TEXTS = {"landmark": "", "description": "", "contact": ""}
 
+TODAY = bindparam("today", type_=Date)
+NEW_REPORT_COUNT = case((LostReportQuota.day == TODAY, LostReportQuota.report_count + 1), else_=1)
+INCREMENT_QUOTA = (
+    insert(LostReportQuota)
+    .values(user_id=bindparam("reporter_id"), day=TODAY, report_count=1)
+    .on_conflict_do_update(
+        index_elements=[LostReportQuota.user_id],
+        set_={"day": TODAY, "report_count": NEW_REPORT_COUNT},
+    )
+    .returning(LostReportQuota.report_count)
+)
+
 
 def create_report_ended_error() -> ConflictError:
     return ConflictError("lost_report_ended", "The lost report is no longer open.")
@@ -35,16 +46,9 @@ def create_report_ended_error() -> ConflictError:
 def consume_daily_quota(session: Session, user_id: uuid.UUID, current_time: datetime) -> None:
     """Count one report. The count rolls back with the request, so a refused report is free."""
     today = to_seoul_date(current_time)
-    new_count = case((LostReportQuota.day == today, LostReportQuota.report_count + 1), else_=1)
-    statement = (
-        insert(LostReportQuota)
-        .values(user_id=user_id, day=today, report_count=1)
-        .on_conflict_do_update(
-            index_elements=[LostReportQuota.user_id], set_={"day": today, "report_count": new_count}
-        )
-        .returning(LostReportQuota.report_count)
-    )
-    if session.execute(statement).scalar_one() > MAX_DAILY_REPORT_COUNT:
+    parameters = {"reporter_id": user_id, "today": today}
+    report_count = session.connection().execute(INCREMENT_QUOTA, parameters).scalar_one()
+    if report_count > MAX_DAILY_REPORT_COUNT:
         time_until_reset = get_start_of_day(today + timedelta(days=1)) - current_time
         raise RateLimitError(
             f"A user can file {MAX_DAILY_REPORT_COUNT} lost reports a day.",
@@ -63,41 +67,52 @@ def replace_dog_photo(session: Session, dog_id: uuid.UUID, user_id: uuid.UUID, u
 def create_report(
     session: Session, user_id: uuid.UUID, creation: LostReportCreation, current_time: datetime
 ) -> None:
-    """Store the report. `jobs.process_open_reports` alerts the neighbours afterwards."""
+    """Store the report. `jobs.process_open_reports` alerts the neighbours afterwards.
+
+    A retry with the same `id` replaces the content of the open report, and alerts nobody again.
+    """
     require_member(session, creation.dog_id, user_id)
     require_past_time(creation.last_seen_at, current_time, "lastSeenAt")
-    values: dict[str, Any] = {
+    content = {
+        "last_seen_at": creation.last_seen_at,
+        "landmark": creation.landmark,
+        "description": creation.description,
+        "contact": creation.contact,
+        **get_location_columns(session, creation.last_seen, "lastSeen"),
+    }
+    values = {
+        **content,
         "id": creation.id,
         "created_at": current_time,
         "author_id": user_id,
         "dog_id": creation.dog_id,
         "status": LostReportStatus.OPEN,
         "public_token": secrets.token_hex(PUBLIC_TOKEN_BYTES),
-        "last_seen_at": creation.last_seen_at,
-        "landmark": creation.landmark,
-        "description": creation.description,
-        "contact": creation.contact,
         "expires_at": current_time + REPORT_LIFETIME,
         "is_alert_pending": True,
-        **get_location_columns(session, creation.last_seen, "lastSeen"),
     }
-    _, is_created = insert_once(
+    report, is_created = insert_once(
         session, LostReport, values, owner_column="author_id", conflict_code="lost_report_exists"
     )
-    if not is_created:
-        return
-    consume_daily_quota(session, user_id, current_time)
+    if is_created:
+        consume_daily_quota(session, user_id, current_time)
+    elif report.dog_id != creation.dog_id:
+        raise ConflictError("conflict", "The report with this id has another dogId.")
+    else:
+        session.execute(
+            update(LostReport).where(LostReport.id == report.id, IS_OPEN).values(content)
+        )
     if creation.photo_url:
         replace_dog_photo(session, creation.dog_id, user_id, creation.photo_url)
 
 
-def lock_team_report(
-    session: Session, report_id: uuid.UUID, user_id: uuid.UUID
+def lock_report(
+    session: Session, report_id: uuid.UUID, is_permitted: ColumnElement[bool]
 ) -> LostReportStatus:
-    """Lock a report of one of the user's dogs, and return its status."""
+    """Lock a report that satisfies `is_permitted`, and return its status."""
     status = session.scalar(
         select(LostReport.status)
-        .where(LostReport.id == report_id, has_membership(LostReport.dog_id, user_id))
+        .where(LostReport.id == report_id, is_permitted)
         .with_for_update(key_share=True)
     )
     if status is None:
@@ -108,7 +123,8 @@ def lock_team_report(
 def update_texts(
     session: Session, report_id: uuid.UUID, user_id: uuid.UUID, texts: LostReportTexts
 ) -> None:
-    if lock_team_report(session, report_id, user_id) is not LostReportStatus.OPEN:
+    is_care_team = has_membership(LostReport.dog_id, user_id)
+    if lock_report(session, report_id, is_care_team) is not LostReportStatus.OPEN:
         raise create_report_ended_error()
     session.execute(
         update(LostReport).filter_by(id=report_id).values(texts.model_dump(by_alias=False))
@@ -119,7 +135,9 @@ def end_report(
     session: Session, report_id: uuid.UUID, user_id: uuid.UUID, status: LostReportStatus
 ) -> None:
     """Set a final status. A closed report can still become found, and a found one stays found."""
-    if lock_team_report(session, report_id, user_id) is not LostReportStatus.FOUND:
+    # A reporter who has left the care team must still be able to withdraw their contact.
+    can_end = or_(has_membership(LostReport.dog_id, user_id), LostReport.author_id == user_id)
+    if lock_report(session, report_id, can_end) is not LostReportStatus.FOUND:
         session.execute(
             update(LostReport).filter_by(id=report_id).values(status=status, **ERASED_TEXTS)
         )

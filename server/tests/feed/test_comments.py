@@ -76,3 +76,15 @@ def test_another_user_cannot_change_a_comment(client, other_client, post, method
 
     response = other_client.request(method, f"/comments/{comment['id']}", json={"text": "x"})
     assert response.status_code == 403
+
+
+def test_retry_with_an_edited_text_stores_the_edit(client, post):
+    comment = create_comment(client, post, text="처음")
+
+    create_comment(client, post, id=comment["id"], text="고친 글")
+
+    assert [item["text"] for item in list_comments(client, post)] == ["고친 글"]
+
+
+def test_created_comment_equals_the_listed_one(client, post):
+    assert [create_comment(client, post)] == list_comments(client, post)

@@ -124,3 +124,43 @@ def test_suspended_user_cannot_post(sign_in, clock, region_code):
     suspended_client = sign_in(suspended_at=clock.get_current_time())
 
     assert get_error(send_post(suspended_client, region_code)) == (403, "account_suspended")
+
+
+def test_created_post_equals_the_stored_one(client, post):
+    assert client.get(f"/posts/{post['id']}").json() == post
+
+
+def test_retry_with_edited_content_stores_the_edit(client, region_code, post):
+    create_post(client, region_code, id=post["id"], **EDITED_CONTENT)
+
+    assert client.get(f"/posts/{post['id']}").json()["text"] == EDITED_CONTENT["text"]
+
+
+def test_unchanged_retry_is_not_marked_edited(client, region_code, post):
+    assert create_post(client, region_code, id=post["id"])["editedAt"] is None
+
+
+def test_nearby_pages_interleave_the_neighborhoods(client, region_code):
+    (adjacent_region,) = client.get("/regions", params={"q": "성수동2가"}).json()["items"]
+    codes = [region_code, adjacent_region["code"], region_code, region_code, region_code]
+    newest_first_ids = [create_post(client, code)["id"] for code in codes][::-1]
+    query = {"regionCode": region_code, "limit": 2}
+
+    cursor = client.get("/posts", params=query).json()["nextCursor"]
+
+    assert list_post_ids(client, **query, cursor=cursor) == newest_first_ids[2:4]
+
+
+def test_nearby_feed_finds_a_category_behind_newer_posts(client, region_code, trade):
+    for _ in range(2):
+        create_post(client, region_code)
+
+    assert list_post_ids(client, regionCode=region_code, category="trade", limit=1) == [trade["id"]]
+
+
+def test_nearby_feed_finds_a_post_behind_a_blocked_authors(client, other_client, region_code, post):
+    for _ in range(2):
+        create_post(other_client, region_code)
+    client.put(f"/me/blocks/{other_client.user.id}").raise_for_status()
+
+    assert list_post_ids(client, regionCode=region_code, limit=1) == [post["id"]]

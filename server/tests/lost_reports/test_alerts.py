@@ -4,6 +4,8 @@ from functools import partial
 import pytest
 from sqlalchemy import update
 
+from sallang.accounts.models import User
+
 from dev.services import create_dev_services
 from sallang.accounts.models import User
 from sallang.context import AppContext
@@ -176,3 +178,12 @@ def test_care_team_is_reminded_once_three_days_before_closing(
     remind_expiring_reports(context)
 
     assert list_kinds(client) == expected_kinds
+
+
+def test_suspended_reporters_alert_is_not_pushed(
+    client, neighbor, report, session, clock, run_workers
+):
+    suspension = update(User).values(suspended_at=clock.get_current_time())
+    session.execute(suspension.filter_by(id=client.user.id))
+
+    assert run_workers() == []

@@ -2,8 +2,9 @@ import uuid
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
+from sallang.dogs.models import CareMember
 from sallang.dogs.service import delete_dog
 from sallang.lost_reports.models import LostReport
 from tests.factories.dogs import create_dog
@@ -57,6 +58,24 @@ def test_retry_returns_the_stored_report(client, dog):
     report_id = str(uuid.uuid4())
 
     assert file_report(client, dog, id=report_id) == file_report(client, dog, id=report_id)
+
+
+def test_retry_with_a_corrected_contact_stores_the_correction(client, dog, report):
+    retried_report = file_report(client, dog, id=report["id"], contact="02-000-1234")
+
+    assert retried_report["contact"] == "02-000-1234"
+
+
+def test_retry_does_not_restore_the_contact_of_an_ended_report(client, dog, report):
+    end_report(client, report)
+
+    assert file_report(client, dog, id=report["id"])["contact"] == ""
+
+
+def test_retry_for_another_dog_is_refused(client, session, report):
+    other_dog = create_dog(session, client.user)
+
+    assert get_error(post_report(client, other_dog, id=report["id"])) == (409, "conflict")
 
 
 def test_dog_can_be_reported_again_after_a_report_ends(client, dog, report):
@@ -145,10 +164,21 @@ def test_carer_can_correct_the_contact(other_client, neighbor, report):
     assert get_report(neighbor, report).json()["phoneNumber"] == "020001234"
 
 
-def test_stranger_cannot_edit_or_end_a_report(neighbor, report):
-    edit_response = neighbor.put(f"/lost-reports/{report['id']}/texts", json={"contact": "x"})
+def test_stranger_cannot_edit_a_report(neighbor, report):
+    response = neighbor.put(f"/lost-reports/{report['id']}/texts", json={"contact": "x"})
 
-    assert (edit_response.status_code, end_report(neighbor, report).status_code) == (404, 404)
+    assert response.status_code == 404
+
+
+def test_stranger_cannot_end_a_report(neighbor, report):
+    assert end_report(neighbor, report).status_code == 404
+
+
+def test_reporter_who_left_the_care_team_can_close_the_report(other_client, dog, session):
+    report = file_report(other_client, dog)
+    session.execute(delete(CareMember).filter_by(user_id=other_client.user.id))
+
+    assert end_report(other_client, report, "closed").json()["status"] == "closed"
 
 
 def test_ended_report_cannot_be_edited(client, report):

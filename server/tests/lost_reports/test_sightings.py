@@ -62,3 +62,11 @@ def test_ended_report_takes_no_sighting(client, neighbor, report):
 )
 def test_invalid_field_is_named(neighbor, report, field, value):
     assert get_invalid_fields(post_sighting(neighbor, report, **{field: value})) == [field]
+
+
+def test_retry_with_an_edited_note_stores_the_edit(client, neighbor, report):
+    sighting_id = post_sighting(neighbor, report).json()["id"]
+
+    post_sighting(neighbor, report, id=sighting_id, note="다리 밑")
+
+    assert [item["note"] for item in list_sightings(client, report).json()["items"]] == ["다리 밑"]
