@@ -91,6 +91,7 @@ test('lost report states', async ({ page, user, t, capture }) => {
 
   await stallRequests(page, '/lost-reports/{report_id}');
   await openApp(page, user, path);
+  await expect(page.getByRole('heading', { name: t('lostDogs.detail.title') })).toBeVisible();
   await capture('lost-report-loading');
 
   await failRequests(page, '/lost-reports/{report_id}');

@@ -7,9 +7,8 @@ from pydantic import SecretStr
 from sallang.core.settings import Settings
 
 REPOSITORY_ROOT = Path(__file__).resolve().parents[2]
-FLYER_FONT_FILE = (
-    REPOSITORY_ROOT / "node_modules/@expo-google-fonts/noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf"
-)
+FONT_DIRECTORY = REPOSITORY_ROOT / "node_modules/@expo-google-fonts/noto-sans-kr"
+FLYER_FONT_FILE = FONT_DIRECTORY / "700Bold/NotoSansKR_700Bold.ttf"
 
 
 class DevSettings(Settings):
@@ -18,6 +17,7 @@ class DevSettings(Settings):
     admin_cookie_secure: bool = False
     rate_limit_multiplier: int = 10_000
     flyer_font_file: Path | None = FLYER_FONT_FILE
+    page_font_file: Path | None = FONT_DIRECTORY / "400Regular/NotoSansKR_400Regular.ttf"
     operator_name: str | None = "살랑 개발팀"
     contact_email: str | None = "help@sallang.example"
     host: str = "127.0.0.1"

@@ -30,6 +30,7 @@ from sallang.tiles.router import router as tiles_router
 from sallang.visits.router import router as visits_router
 from sallang.walk_pins.router import router as walk_pins_router
 from sallang.weather.router import router as weather_router
+from sallang.web.router import router as fonts_router
 
 ROUTERS = [
     accounts_router,
@@ -51,6 +52,7 @@ ROUTERS = [
     moderation_router,
     lost_reports_router,
     lost_report_pages_router,
+    fonts_router,
     place_reports_router,
     reviews_router,
     one_liners_router,

@@ -240,6 +240,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gist",
     )
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "weather_cell_feeds",
         sa.Column("cell_x", sa.Integer(), nullable=False),

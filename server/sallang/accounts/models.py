@@ -3,7 +3,7 @@ import uuid
 from datetime import datetime
 
 from geoalchemy2 import WKBElement
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from sallang.accounts.codes import generate_referral_code
@@ -19,7 +19,11 @@ class Language(enum.StrEnum):
 
 class User(Entity):
     __tablename__ = "users"
-    __table_args__ = (Index(None, "home_location", postgresql_using="gist"),)
+    __table_args__ = (
+        Index(None, "home_location", postgresql_using="gist"),
+        # Every list of user content looks up the suspended authors.
+        Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
+    )
 
     nickname: Mapped[str | None]
     # The case-folded nickname. SQL `lower()` would depend on the database's locale.

@@ -35,6 +35,7 @@ class Settings(DatabaseSettings, DataPortalSettings):
     apns_bundle_id: str = "app.sallang"
     fcm_service_account_file: FilePath | None = None
     flyer_font_file: FilePath | None = None
+    page_font_file: FilePath | None = None
     admin_cookie_secure: bool = True
     rate_limit_multiplier: int = Field(default=1, ge=1)
     kma_base_url: str = "https://apis.data.go.kr/1360000/VilageFcstInfoService_2.0"

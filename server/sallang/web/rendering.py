@@ -31,7 +31,7 @@ def render_page(
     style_nonce = secrets.token_urlsafe(16)
     html = templates.get_template(template_name).render(values, style_nonce=style_nonce)
     policy = (
-        f"default-src 'none'; img-src 'self'; style-src 'nonce-{style_nonce}'; "
+        f"default-src 'none'; font-src 'self'; img-src 'self'; style-src 'nonce-{style_nonce}'; "
         "base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
     )
     return HTMLResponse(html, status_code, {**PRIVATE_HEADERS, "Content-Security-Policy": policy})

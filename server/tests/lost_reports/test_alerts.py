@@ -4,8 +4,6 @@ from functools import partial
 import pytest
 from sqlalchemy import update
 
-from sallang.accounts.models import User
-
 from dev.services import create_dev_services
 from sallang.accounts.models import User
 from sallang.context import AppContext

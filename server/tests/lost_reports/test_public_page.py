@@ -71,3 +71,11 @@ def test_unknown_address_gets_a_404_page(anonymous_client, token):
     response = anonymous_client.get(f"/lost/{token}")
 
     assert (response.status_code, "신고를 찾을 수 없어요" in response.text) == (404, True)
+
+
+@pytest.mark.parametrize("weight", ["regular", "bold"])
+def test_page_links_a_font_that_the_server_serves(anonymous_client, report, weight):
+    font_path = f"/fonts/{weight}"
+
+    assert f'url("{font_path}")' in anonymous_client.get(report["pageUrl"]).text
+    assert anonymous_client.get(font_path).status_code == 200

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -25,6 +25,8 @@ type PagedListProps<Item> = {
   skeleton?: ReactElement;
   errorTitle?: string;
   itemGap?: number;
+  /** Pages are loaded until this item appears, and the list then scrolls to it once. */
+  scrollTargetId?: string;
 };
 
 export function PagedList<Item extends { id: string }>({
@@ -35,6 +37,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   errorTitle,
   itemGap = spacing.md,
+  scrollTargetId,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(query.refetch);
@@ -44,8 +47,21 @@ export function PagedList<Item extends { id: string }>({
     if (query.hasNextPage && query.fetchStatus === 'idle') void query.fetchNextPage();
   }
 
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const targetIndex = items.findIndex((item) => item.id === scrollTargetId);
+  const isTargetLoaded = targetIndex >= 0;
+  const advanceToTarget = useEffectEvent(() => {
+    if (!isTargetLoaded) return loadNextPage();
+    void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: true });
+  });
+  const searchedItemCount = isTargetLoaded ? null : items.length;
+  useEffect(() => {
+    if (scrollTargetId) advanceToTarget();
+  }, [scrollTargetId, searchedItemCount]);
+
   return (
     <FlashList
+      ref={listRef}
       {...refreshProps}
       data={items}
       keyExtractor={(item) => item.id}

@@ -1,3 +1,16 @@
+/* A browser downloads these files only if it finds none of the named local fonts. */
+@font-face {
+  font-family: "Korean Fallback";
+  font-weight: 400;
+  font-display: swap;
+  src: local("NotoSansCJKkr-Regular"), url("/fonts/regular");
+}
+@font-face {
+  font-family: "Korean Fallback";
+  font-weight: 700;
+  font-display: swap;
+  src: local("NotoSansCJKkr-Bold"), url("/fonts/bold");
+}
 :root {
   --primary: #4462d0;
   --primary-tint: #edf1ff;
@@ -19,7 +32,7 @@ body {
   margin: 0;
   background: var(--page);
   color: var(--text);
-  font: 15px/1.6 "Noto Sans KR", "Apple SD Gothic Neo", system-ui, sans-serif;
+  font: 15px/1.6 "Noto Sans KR", "Apple SD Gothic Neo", "Korean Fallback", system-ui, sans-serif;
   overflow-wrap: anywhere;
   word-break: keep-all;
 }
