@@ -43,9 +43,9 @@ def seed_feed(context: SeedContext) -> None:
         post = PostRequest(
             category=category, text=text, price_krw=price_krw, region_code=region.code
         )
-        create_post(context.session, author.id, post, created_at)
+        create_post(context.session, author, post, created_at)
         for commenter, comment_text in COMMENTS:
             if commenter != author:
                 created_at += timedelta(minutes=10)
                 comment = CommentRequest(post_id=post.id, text=comment_text)
-                create_comment(context.session, commenter.id, comment, created_at)
+                create_comment(context.session, commenter, comment, created_at)

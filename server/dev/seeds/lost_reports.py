@@ -32,4 +32,4 @@ def seed_lost_reports(context: SeedContext) -> None:
         seen_at=current_time - timedelta(minutes=15),
         note="거울연못 쪽으로 뛰어갔어요.",
     )
-    create_sighting(session, report.id, witness.id, sighting, current_time)
+    create_sighting(session, report.id, witness, sighting, current_time)

@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
-from sallang.accounts.authentication import AuthenticatedUser
+from sallang.accounts.author import Author
 from sallang.core.idempotency import insert_once
 from sallang.core.models import get_column_values
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
@@ -55,7 +55,7 @@ def list_comments(
 
 
 def create_comment(
-    session: Session, author: AuthenticatedUser, request: CommentRequest, current_time: datetime
+    session: Session, author: Author, request: CommentRequest, current_time: datetime
 ) -> CommentResponse:
     """Store the comment. A retry with the same `id` replaces its text."""
     parameters = {"post_id": request.post_id, "viewer_id": author.id}

@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
-from sallang.accounts.authentication import AuthenticatedUser
+from sallang.accounts.author import Author
 from sallang.core.errors import ConflictError, FieldError
 from sallang.core.idempotency import insert_once
 from sallang.core.models import get_column_values
@@ -27,7 +27,7 @@ def require_trade_price(content: PostContent) -> None:
 
 
 def create_post(
-    session: Session, author: AuthenticatedUser, request: PostRequest, current_time: datetime
+    session: Session, author: Author, request: PostRequest, current_time: datetime
 ) -> PostResponse:
     """Store the post. A retry with the same `id` replaces its content."""
     require_trade_price(request)

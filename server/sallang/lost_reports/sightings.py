@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import Session
 
-from sallang.accounts.authentication import AuthenticatedUser
+from sallang.accounts.author import Author
 from sallang.accounts.models import User
 from sallang.core.errors import ForbiddenError
 from sallang.core.idempotency import insert_once
@@ -52,7 +52,7 @@ def get_status_and_team(
 def create_sighting(
     session: Session,
     report_id: uuid.UUID,
-    author: AuthenticatedUser,
+    author: Author,
     creation: SightingCreation,
     current_time: datetime,
 ) -> SightingResponse:
