@@ -13,6 +13,8 @@ GRAPHEME_PATTERN = regex.compile(r"\X")
 CONTROL_CHARACTER_PATTERN = regex.compile(r"[^\P{Cc}\s]|\p{Cs}")
 # Zero-width spaces, Hangul fillers and bidirectional overrides, which pasted text often carries.
 INVISIBLE_CHARACTER_PATTERN = regex.compile(r"[\u200b\u2060\ufeff\u3164\uffa0\p{Bidi_Control}]")
+# Normalisation is quadratic in a run of combining marks. Unicode's stream-safe format allows 30.
+EXCESSIVE_MARKS_PATTERN = regex.compile(rf"(?:\p{{M}}{INVISIBLE_CHARACTER_PATTERN.pattern}*){{31}}")
 
 
 def count_graphemes(text: str) -> int:
@@ -41,6 +43,8 @@ def limit_text(min_length: int, max_length: int, *, is_multiline: bool = False) 
     def validate_text(raw_text: str) -> str:
         if CONTROL_CHARACTER_PATTERN.search(raw_text):
             raise PydanticCustomError("invalid_character", "Text must have no control characters")
+        if EXCESSIVE_MARKS_PATTERN.search(raw_text):
+            raise PydanticCustomError("invalid_character", "Text must stack at most 30 marks")
         text = normalize_text(raw_text, is_multiline=is_multiline)
         if (
             len(text) > max_length * MAX_CODE_POINTS_PER_GRAPHEME

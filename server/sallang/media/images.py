@@ -1,7 +1,6 @@
 """Turns an upload into upright JPEG files without metadata."""
 
 from io import BytesIO
-from threading import BoundedSemaphore
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
@@ -14,9 +13,6 @@ MAX_PIXEL_COUNT = 50_000_000
 MAX_EDGE_PIXELS = {MediaSize.FULL: 2048, MediaSize.THUMBNAIL: 480}
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "AVIF", "HEIF")
 JPEG_QUALITY = 82
-
-# An image at the pixel limit takes 200 MB once decoded.
-DECODING_SEMAPHORE = BoundedSemaphore(3)
 
 register_heif_opener()
 
@@ -40,8 +36,7 @@ def decode_image(file: BinaryIO) -> Image.Image:
     with Image.open(file, formats=ACCEPTED_FORMATS) as image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise create_pixel_limit_error()
-        with DECODING_SEMAPHORE:
-            resized_image = downscale_image(image, MAX_EDGE_PIXELS[MediaSize.FULL])
+        resized_image = downscale_image(image, MAX_EDGE_PIXELS[MediaSize.FULL])
     if resized_image.mode == "I;16":
         # The conversion would clip a scanner's 16-bit grey levels to white.
         resized_image = resized_image.point(lambda level: level / 256)

@@ -1,8 +1,10 @@
+import asyncio
+from collections.abc import AsyncIterator
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Form, Path, UploadFile
+from fastapi import APIRouter, Depends, Form, Path, UploadFile
 
 from sallang.accounts.authentication import CurrentUser, limit_per_user
 from sallang.context import Context
@@ -25,16 +27,24 @@ from sallang.media.storage import write_files
 MAX_FILE_BYTES = 15 * 1024 * 1024
 MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
 UPLOAD_LIMIT = RateLimit("media_upload", 120, timedelta(hours=1))
+# Converting an image at the pixel limit takes up to 500 MB.
+UPLOAD_SEMAPHORE = asyncio.Semaphore(2)
 
 FileName = Annotated[str, Path(pattern=f"^{FILE_NAME_PATTERN}$")]
 
 router = APIRouter(tags=["media"])
 
 
+async def hold_upload_slot() -> AsyncIterator[None]:
+    """Queue uploads before they take a database session, which other routes need meanwhile."""
+    async with UPLOAD_SEMAPHORE:
+        yield
+
+
 @router.post(
     "/media",
     status_code=HTTPStatus.CREATED,
-    dependencies=[limit_per_user(UPLOAD_LIMIT)],
+    dependencies=[Depends(hold_upload_slot, scope="function"), limit_per_user(UPLOAD_LIMIT)],
     max_body_size=MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES,
 )
 def upload_media(

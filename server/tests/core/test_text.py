@@ -33,6 +33,12 @@ def test_unstorable_or_stacked_characters_are_rejected(text):
         SINGLE_LINE.validate_python(text)
 
 
+@pytest.mark.parametrize("mark", ["\u0301", "\u0301\u200b"])
+def test_run_of_marks_is_rejected_however_long_the_field(mark):
+    with pytest.raises(ValidationError, match="at most 30 marks"):
+        TypeAdapter(Annotated[str, limit_text(1, 2000)]).validate_python("a" + mark * 31)
+
+
 @given(st.text(), st.booleans())
 def test_normalization_is_idempotent(text, is_multiline):
     normalized_text = normalize_text(text, is_multiline=is_multiline)
