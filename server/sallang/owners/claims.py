@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import ConflictError, NotFoundError
-from sallang.core.idempotency import insert_once
+from sallang.core.idempotency import insert_once, overwrite_row
 from sallang.media.models import MediaPurpose
 from sallang.media.service import attach_media, release_media
 from sallang.owners.models import ClaimStatus, OwnerClaim
@@ -22,6 +22,19 @@ from sallang.places.service import get_listed_place
 MAX_CLAIM_COUNT = 50
 
 
+def attach_document(
+    session: Session, user_id: uuid.UUID, url: str, previous_url: str | None = None
+) -> None:
+    attach_media(
+        session,
+        user_id,
+        [url],
+        previous_urls=[previous_url],
+        purpose=MediaPurpose.CLAIM_DOCUMENT,
+        field="documentUrl",
+    )
+
+
 def submit_claim(
     session: Session, user_id: uuid.UUID, request: ClaimRequest, current_time: datetime
 ) -> OwnerClaim:
@@ -34,6 +47,10 @@ def submit_claim(
         if claim_count >= MAX_CLAIM_COUNT:
             raise ConflictError("too_many_claims", f"A user has at most {MAX_CLAIM_COUNT} claims.")
     elif previous_claim.id == request.id:
+        # A retry after a lost response can carry an edited note or another document.
+        if previous_claim.status is ClaimStatus.PENDING:
+            attach_document(session, user_id, request.document_url, previous_claim.document_url)
+            overwrite_row(session, previous_claim, dict(request))
         return previous_claim
     elif previous_claim.status in (ClaimStatus.REJECTED, ClaimStatus.REVOKED):
         session.delete(previous_claim)
@@ -44,8 +61,7 @@ def submit_claim(
         session, OwnerClaim, values, owner_column="user_id", conflict_code="claim_exists"
     )
     if is_created:
-        purpose = MediaPurpose.CLAIM_DOCUMENT
-        attach_media(session, user_id, [claim.document_url], purpose=purpose, field="documentUrl")
+        attach_document(session, user_id, request.document_url)
     return claim
 
 

@@ -3,6 +3,7 @@ import uuid
 from sqlalchemy import func, select
 
 from sallang.owners import claims
+from sallang.owners.models import OwnerClaim
 from sallang.places.models import Place
 from tests.factories.contributions import get_detail
 from tests.factories.media import upload_photo
@@ -33,6 +34,16 @@ def test_a_retried_claim_is_stored_once(client, place):
         assert post_claim(client, place, id=claim_id, documentUrl=document_url).status_code == 201
 
     assert len(list_shops(client)) == 1
+
+
+def test_a_retry_stores_what_was_edited_since(client, session, place):
+    claim = file_claim(client, place)
+    document_url = upload_photo(client, "claim_document")
+
+    file_claim(client, place, id=claim["id"], documentUrl=document_url, note="고친 메모")
+
+    stored_claim = session.scalars(select(OwnerClaim)).one()
+    assert (stored_claim.document_url, stored_claim.note) == (document_url, "고친 메모")
 
 
 def test_a_second_claim_is_refused_while_one_is_pending(client, place):
