@@ -9,7 +9,7 @@ import qrcode
 from PIL import Image, ImageDraw, ImageFilter, ImageOps
 
 from sallang.lost_reports.typesetting import fit_text
-from sallang.lost_reports.wording import ReportSummary
+from sallang.lost_reports.wording import ReportSummary, join_phrases
 
 Box = tuple[int, int, int, int]
 
@@ -93,19 +93,23 @@ def draw_dog(canvas: FlyerCanvas, content: FlyerContent) -> int:
         canvas.draw_text(traits, (LEFT, 1450, RIGHT, 1520), (50, 32), GRAY, is_centered=True)
         return 1545
     # An illustration would suggest the wrong dog, so the name fills the photo's space.
-    canvas.draw_panel((LEFT, 350, RIGHT, 1110), CREAM)
-    canvas.draw_text(name, (140, 410, 1514, 860), (320, 100), BLACK, is_centered=True)
-    canvas.draw_text(traits, (140, 850, 1514, 1050), (96, 56), BLACK, is_centered=True)
-    return 1160
+    bottom = 1110 if content.description else 1600
+    canvas.draw_panel((LEFT, 350, RIGHT, bottom), CREAM)
+    canvas.draw_text(name, (140, 410, 1514, bottom - 250), (420, 100), BLACK, is_centered=True)
+    traits_box = (140, bottom - 260, 1514, bottom - 60)
+    canvas.draw_text(traits, traits_box, (96, 56), BLACK, is_centered=True)
+    return bottom + 50
 
 
 def draw_details(canvas: FlyerCanvas, content: FlyerContent, top: int) -> None:
     size = 54 if content.photo_file else 68
     line_height = round(size * 1.4)
+    # A line for each item of a typed list would cut off all but the first few.
+    description = join_phrases(*map(str.strip, content.description.splitlines()))
     rows = [
         ("언제", content.summary.last_seen_time, line_height),
         ("어디서", content.summary.area, line_height * 3 // 2),
-        ("특징", content.description, DETAILS_BOTTOM),
+        ("특징", description, DETAILS_BOTTOM),
     ]
     for label, text, max_height in rows:
         if not text:

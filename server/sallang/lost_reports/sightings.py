@@ -3,13 +3,13 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import bindparam, func, select, update
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.author import Author
 from sallang.accounts.models import User
 from sallang.core.errors import ForbiddenError
-from sallang.core.idempotency import insert_once
+from sallang.core.idempotency import upsert_once
 from sallang.core.models import get_column_values
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
 from sallang.dogs.models import CareMember
@@ -61,24 +61,19 @@ def create_sighting(
     if status is not LostReportStatus.OPEN:
         raise create_report_ended_error()
     require_past_time(creation.seen_at, current_time, "seenAt")
-    content = {
-        "seen_at": creation.seen_at,
-        "note": creation.note,
-        **get_location_columns(session, creation.location, "location"),
-    }
     values = {
-        **content,
         "id": creation.id,
         "created_at": current_time,
         "author_id": author.id,
         "report_id": report_id,
+        "seen_at": creation.seen_at,
+        "note": creation.note,
+        **get_location_columns(session, creation.location, "location"),
     }
-    sighting, is_created = insert_once(session, Sighting, values, owner_column="author_id")
+    sighting, is_created = upsert_once(session, Sighting, values, owner_column="author_id")
     if is_created:
         kind = NotificationKind.SIGHTING
         notify_users(session, team_ids, kind, sighting.id, current_time, actor_id=author.id)
-    else:
-        session.execute(update(Sighting).filter_by(id=sighting.id).values(content))
     return SightingResponse(
         **get_column_values(sighting), author_nickname=author.nickname, is_author=True
     )

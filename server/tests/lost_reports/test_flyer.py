@@ -58,6 +58,14 @@ def test_markup_is_drawn_as_text(client, dog, drawn_lines):
     assert "<b>파란</b> &amp; <img src=x>" in drawn_lines
 
 
+def test_description_typed_as_a_list_is_drawn_in_full(client, dog, drawn_lines):
+    description = "\n".join(f"특징{index}" for index in range(12))
+
+    fetch_flyer(client, file_report(client, dog, description=description))
+
+    assert "특징11" in " ".join(drawn_lines)
+
+
 def test_long_description_ends_with_an_ellipsis(client, dog, drawn_lines):
     fetch_flyer(client, file_report(client, dog, description="겁이 많아요 " * 140))
 

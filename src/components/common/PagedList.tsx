@@ -50,14 +50,15 @@ export function PagedList<Item extends { id: string }>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const targetIndex = items.findIndex((item) => item.id === scrollTargetId);
   const isTargetLoaded = targetIndex >= 0;
-  const advanceToTarget = useEffectEvent(() => {
-    if (!isTargetLoaded) return loadNextPage();
-    void listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: true });
-  });
-  const searchedItemCount = isTargetLoaded ? null : items.length;
   useEffect(() => {
-    if (scrollTargetId) advanceToTarget();
-  }, [scrollTargetId, searchedItemCount]);
+    if (scrollTargetId && !isTargetLoaded && !query.isFetchNextPageError) loadNextPage();
+  });
+  const scrollToTarget = useEffectEvent(() =>
+    listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: true }),
+  );
+  useEffect(() => {
+    if (isTargetLoaded) void scrollToTarget();
+  }, [scrollTargetId, isTargetLoaded]);
 
   return (
     <FlashList
