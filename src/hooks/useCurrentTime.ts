@@ -1,16 +1,27 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-/** Returns the time, refreshed every `intervalMs` and when the app returns to the foreground. */
+/**
+ * Returns the time, refreshed when the app returns to the foreground and at each multiple of
+ * `intervalMs` on the clock, so that a new minute or day is seen as it starts.
+ */
 export function useCurrentTime(intervalMs = 30_000): Date {
   const [currentTime, setCurrentTime] = useState(() => new Date());
 
   useEffect(() => {
-    const refreshTime = (): void => setCurrentTime(new Date());
-    const interval = setInterval(refreshTime, intervalMs);
+    let timeout: ReturnType<typeof setTimeout>;
+    function scheduleRefresh(): void {
+      timeout = setTimeout(refreshTime, intervalMs - (Date.now() % intervalMs));
+    }
+    function refreshTime(): void {
+      clearTimeout(timeout);
+      setCurrentTime(new Date());
+      scheduleRefresh();
+    }
+    scheduleRefresh();
     const subscription = AppState.addEventListener('change', refreshTime);
     return () => {
-      clearInterval(interval);
+      clearTimeout(timeout);
       subscription.remove();
     };
   }, [intervalMs]);

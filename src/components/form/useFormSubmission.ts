@@ -17,6 +17,8 @@ type SubmissionOptions<Output, Result> = {
   successMessage?: string;
   /** Also reports field errors above the submit button, since they may be scrolled out of view. */
   isLongForm?: boolean;
+  /** Guards input that the form opened with, such as a photo just taken. */
+  hasUnsavedInput?: boolean;
   /** Runs after the unsaved-changes guard is disabled, so it can navigate. */
   onSaved?: (result: Result) => void;
 };
@@ -27,7 +29,13 @@ type FormSubmission = { onSubmit: () => void; isSubmitting: boolean; submitError
 /** Saves a valid form, shows a failure on its field or as `submitError`, and guards unsaved edits. */
 export function useFormSubmission<Values extends FieldValues, Output, Result>(
   form: UseFormReturn<Values, unknown, Output>,
-  { save, successMessage, isLongForm, onSaved }: SubmissionOptions<Output, Result>,
+  {
+    save,
+    successMessage,
+    isLongForm,
+    hasUnsavedInput = false,
+    onSaved,
+  }: SubmissionOptions<Output, Result>,
 ): FormSubmission {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,7 +43,7 @@ export function useFormSubmission<Values extends FieldValues, Output, Result>(
   const isSavingRef = useRef(false);
   const [submitError, setSubmitError] = useState<string>();
   const { isDirty, isSubmitting, isSubmitted, errors } = form.formState;
-  const { disableGuard } = useUnsavedChangesGuard(isDirty);
+  const { disableGuard } = useUnsavedChangesGuard(isDirty || hasUnsavedInput);
 
   async function saveValues(values: Output): Promise<void> {
     // A second tap can arrive before the button is disabled, or while the screen closes.
