@@ -15,7 +15,7 @@ from sallang.medicine_prices.schemas import MedicinePriceRequest, MedicinePriceR
 from sallang.medicine_prices.summaries import refresh_price_summaries
 from sallang.places.enums import Category
 from sallang.places.models import Place
-from sallang.places.service import get_listed_place
+from sallang.places.service import require_listed_place
 
 IS_IN_GROUP = (
     MedicinePrice.place_id == bindparam("place_id"),
@@ -61,7 +61,7 @@ def create_price(
     session: Session, author_id: uuid.UUID, request: MedicinePriceRequest, current_time: datetime
 ) -> MedicinePriceResponse:
     """Record a price, which replaces the author's earlier one for the same pack."""
-    place = get_listed_place(session, request.place_id, lock=True)
+    place = require_listed_place(session, request.place_id, lock=True)
     if place.category is not Category.PHARMACY:
         message = f"placeId must be a pharmacy, but its category is {place.category}."
         raise FieldError("placeId", "not_a_pharmacy", message)

@@ -13,10 +13,9 @@ from sqlalchemy import (
     cast,
     delete,
     func,
-    insert,
     select,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.orm import Session
 
 from sallang.medicine_prices.models import MedicinePrice, MedicinePriceSummary
@@ -43,10 +42,6 @@ SUMMARY_VALUES = {
 }
 SELECT_SUMMARIES = select(*SUMMARY_VALUES.values()).group_by(*GROUP_COLUMNS)
 
-DELETE_SUMMARIES = delete(MedicinePriceSummary).where(
-    MedicinePriceSummary.place_id == bindparam("pharmacy_id"),
-    MedicinePriceSummary.medicine_key == bindparam("key"),
-)
 INSERT_SUMMARIES = insert(MedicinePriceSummary).from_select(
     list(SUMMARY_VALUES),
     SELECT_SUMMARIES.where(
@@ -54,13 +49,25 @@ INSERT_SUMMARIES = insert(MedicinePriceSummary).from_select(
         MedicinePrice.medicine_key == bindparam("key"),
     ),
 )
+UPSERTED_BANDS = (
+    INSERT_SUMMARIES.on_conflict_do_update(
+        index_elements=[column.key for column in GROUP_COLUMNS],
+        set_={name: INSERT_SUMMARIES.excluded[name] for name in SUMMARY_VALUES},
+    )
+    .returning(MedicinePriceSummary.weight_band)
+    .cte("upserted_bands")
+)
+# One statement writes the bands that have prices and deletes the others.
+REFRESH_SUMMARIES = delete(MedicinePriceSummary).where(
+    MedicinePriceSummary.place_id == bindparam("pharmacy_id"),
+    MedicinePriceSummary.medicine_key == bindparam("key"),
+    MedicinePriceSummary.weight_band.not_in(select(UPSERTED_BANDS.c.weight_band)),
+)
 
 
 def refresh_price_summaries(session: Session, place_id: uuid.UUID, medicine_key: str) -> None:
     """Recompute every band of one medicine. The caller holds the row lock of the place."""
-    parameters = {"pharmacy_id": place_id, "key": medicine_key}
-    session.connection().execute(DELETE_SUMMARIES, parameters)
-    session.connection().execute(INSERT_SUMMARIES, parameters)
+    session.connection().execute(REFRESH_SUMMARIES, {"pharmacy_id": place_id, "key": medicine_key})
 
 
 def select_price_groups(place_id: SQLColumnExpression[uuid.UUID]) -> ScalarSelect[Any]:

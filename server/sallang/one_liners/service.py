@@ -11,7 +11,7 @@ from sallang.core.pagination import MICROSECOND, Page, PageRequest, create_page,
 from sallang.moderation.visibility import is_visible_to
 from sallang.one_liners.models import OneLiner
 from sallang.one_liners.schemas import OneLinerRequest, OneLinerResponse
-from sallang.places.service import get_listed_place
+from sallang.places.service import require_listed_place
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 SELECT_ONE_LINERS = select(
@@ -49,7 +49,7 @@ def get_anonymous_time(session: Session, place_id: uuid.UUID, current_time: date
 def create_one_liner(
     session: Session, author_id: uuid.UUID, request: OneLinerRequest, current_time: datetime
 ) -> OneLinerResponse:
-    get_listed_place(session, request.place_id)
+    require_listed_place(session, request.place_id)
     created_at = get_anonymous_time(session, request.place_id, current_time)
     values = dict(request) | {"author_id": author_id, "created_at": created_at}
     one_liner, _ = upsert_once(session, OneLiner, values, owner_column="author_id")

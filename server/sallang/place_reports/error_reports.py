@@ -14,7 +14,7 @@ from sallang.place_reports.schemas import ErrorReportRequest
 from sallang.places.enums import PlaceStatus
 from sallang.places.models import Place
 from sallang.places.precedence import Authority, can_change_field
-from sallang.places.service import get_listed_place
+from sallang.places.service import require_listed_place
 from sallang.places.writing import update_place
 from sallang.regions.service import require_region
 
@@ -48,25 +48,32 @@ def is_pending_report(place_id: uuid.UUID, *fields: ReportedField) -> ColumnElem
     )
 
 
-def refresh_suspect_mark(session: Session, place: Place, current_time: datetime) -> None:
+def is_suspect_place(session: Session, place_id: uuid.UUID) -> bool:
     """A place is suspect while three users' reports agree that dogs can no longer go there."""
-    report_counts = session.scalars(COUNT_SUSPECT_REPORTS, {"place_id": place.id})
-    is_suspect = max(report_counts, default=0) >= SUSPECT_REPORT_COUNT
+    report_counts = session.scalars(COUNT_SUSPECT_REPORTS, {"place_id": place_id})
+    return max(report_counts, default=0) >= SUSPECT_REPORT_COUNT
+
+
+def refresh_suspect_mark(session: Session, place: Place, current_time: datetime) -> None:
+    is_suspect = is_suspect_place(session, place.id)
     place.suspect_since = (place.suspect_since or current_time) if is_suspect else None
 
 
 def create_error_report(
     session: Session, reporter_id: uuid.UUID, request: ErrorReportRequest, current_time: datetime
 ) -> ErrorReport:
-    """File a report, which replaces the reporter's pending one on the same field."""
-    place = get_listed_place(session, request.place_id, lock=True)
+    """File a report, which replaces the reporter's pending one on the same field.
+
+    A stored report never changes, so that a moderator accepts what they have read.
+    """
+    require_listed_place(session, request.place_id, lock=True)
     proposal = request.proposal
     if isinstance(proposal, LocationProposal):
         require_region(session, proposal)
     values = {
         "id": request.id,
         "created_at": current_time,
-        "place_id": place.id,
+        "place_id": request.place_id,
         "reporter_id": reporter_id,
         "field": proposal.field,
         "proposal_json": proposal.model_dump(mode="json"),
@@ -74,8 +81,8 @@ def create_error_report(
     }
     session.connection().execute(DELETE_REPLACED_REPORT, values)
     report, _ = insert_once(session, ErrorReport, values, owner_column="reporter_id")
-    if proposal.field in SUSPECT_FIELDS:
-        refresh_suspect_mark(session, place, current_time)
+    if proposal.field in SUSPECT_FIELDS and is_suspect_place(session, report.place_id):
+        refresh_suspect_mark(session, session.get_one(Place, report.place_id), current_time)
     return report
 
 

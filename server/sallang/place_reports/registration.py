@@ -32,7 +32,7 @@ SELECT_CANDIDATES = (
     .limit(MAX_CANDIDATE_COUNT)
 )
 LOCK_REGISTRATION = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("key", type_=Text))))
-LOCK_PLACE = select(Place).where(Place.id == bindparam("place_id")).with_for_update(key_share=True)
+SELECT_PLACE_ID = select(Place.id).where(Place.id == bindparam("place_id"))
 
 
 def find_similar_places(
@@ -76,7 +76,8 @@ def register_place(
         PlaceChanges, {name: getattr(registration, name) for name in PlaceDescription.model_fields}
     )
     description["address"] = registration.address or require_region(session, registration).address
-    if place := session.scalar(LOCK_PLACE, {"place_id": registration.id}):
+    if session.connection().scalar(SELECT_PLACE_ID, {"place_id": registration.id}):
+        place = session.get_one(Place, registration.id, with_for_update={"key_share": True})
         update_unconfirmed_place(session, place, user_id, description, current_time)
         return place
     place = Place(

@@ -58,8 +58,7 @@ def confirm_place(
     place_id: uuid.UUID, user: UnsuspendedUser, session: DatabaseSession, current_time: CurrentTime
 ) -> ConfirmationResponse:
     """State that the place is correct. Three users other than its creator make it active."""
-    place = confirmations.confirm_place(session, place_id, user.id, current_time)
-    return ConfirmationResponse.model_validate(place)
+    return confirmations.confirm_place(session, place_id, user.id, current_time)
 
 
 @router.post(

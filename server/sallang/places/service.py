@@ -2,7 +2,7 @@
 
 import uuid
 from datetime import datetime
-from typing import Any
+from typing import Any, NamedTuple
 
 from sqlalchemy import bindparam, exists, or_, select
 from sqlalchemy.orm import Session
@@ -13,7 +13,7 @@ from sallang.medicine_prices.summaries import select_price_groups
 from sallang.place_reports.models import PlaceConfirmation
 from sallang.places.business_status import list_status_changes
 from sallang.places.day_types import WEEKDAYS, get_day_closure_mask, is_public_holiday
-from sallang.places.enums import PlaceStatus
+from sallang.places.enums import Category, PlaceStatus
 from sallang.places.hours import HolidayHours
 from sallang.places.models import IS_LISTED, Place
 from sallang.places.schemas import PlaceDetail
@@ -58,6 +58,21 @@ _SELECT_DETAIL = select(
     Place.id == bindparam("place_id"),
     or_(Place.status != PlaceStatus.REJECTED, Place.created_by == _user_id),
 )
+_SELECT_LISTED_PLACE = select(Place).where(Place.id == bindparam("place_id"), IS_LISTED)
+_SELECT_LISTED_COLUMNS = _SELECT_LISTED_PLACE.with_only_columns(
+    Place.category, Place.created_by, Place.verified_owner_id
+)
+# FOR NO KEY UPDATE, which does not block inserts that refer to the place.
+_LOCK_LISTED_PLACE = _SELECT_LISTED_PLACE.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
+_LOCK_LISTED_COLUMNS = _SELECT_LISTED_COLUMNS.with_for_update(key_share=True)
+
+
+class ListedPlace(NamedTuple):
+    category: Category
+    created_by: uuid.UUID | None
+    verified_owner_id: uuid.UUID | None
 
 
 def _create_not_found_error(place_id: uuid.UUID) -> NotFoundError:
@@ -66,16 +81,22 @@ def _create_not_found_error(place_id: uuid.UUID) -> NotFoundError:
 
 def get_listed_place(session: Session, place_id: uuid.UUID, *, lock: bool = False) -> Place:
     """Return a pending or active place, or raise a 404. `lock` takes its row lock."""
-    statement = select(Place).where(Place.id == place_id, IS_LISTED)
-    if lock:
-        # FOR NO KEY UPDATE, which does not block inserts that refer to the place.
-        statement = statement.with_for_update(key_share=True).execution_options(
-            populate_existing=True
-        )
-    place = session.scalar(statement)
+    statement = _LOCK_LISTED_PLACE if lock else _SELECT_LISTED_PLACE
+    place = session.scalar(statement, {"place_id": place_id})
     if place is None:
         raise _create_not_found_error(place_id)
     return place
+
+
+def require_listed_place(
+    session: Session, place_id: uuid.UUID, *, lock: bool = False
+) -> ListedPlace:
+    """Like `get_listed_place`, for a write that does not need the cost of the whole entity."""
+    statement = _LOCK_LISTED_COLUMNS if lock else _SELECT_LISTED_COLUMNS
+    row = session.connection().execute(statement, {"place_id": place_id}).first()
+    if row is None:
+        raise _create_not_found_error(place_id)
+    return ListedPlace(*row)
 
 
 def _get_today_hours(fields: dict[str, Any], current_time: datetime) -> HolidayHours:

@@ -3,7 +3,7 @@
 import uuid
 
 from sqlalchemy import bindparam, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from sallang.moderation.visibility import is_published
 from sallang.places.admission import Conditions, DogSize
@@ -20,6 +20,13 @@ SELECT_TOTALS = select(
     func.bool_or(Review.space == Space.INDOOR).label("has_indoor"),
     func.count().filter(Review.leash_required).label("leash_count"),
 ).where(Review.place_id == bindparam("place_id"), is_published(Review))
+LOCK_PLACE = (
+    select(Place)
+    .where(Place.id == bindparam("place_id"))
+    .options(load_only(Place.admission_policy_json))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def decide_by_majority(yes_count: int, total_count: int) -> bool | None:
@@ -29,9 +36,7 @@ def decide_by_majority(yes_count: int, total_count: int) -> bool | None:
 def refresh_review_aggregates(session: Session, place_id: uuid.UUID) -> None:
     """Recompute them from the place's published reviews, under the place's row lock."""
     session.flush()
-    place = session.get_one(
-        Place, place_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    place = session.scalars(LOCK_PLACE, {"place_id": place_id}).one()
     totals = session.connection().execute(SELECT_TOTALS, {"place_id": place_id}).one()
     # A visit proves that a size or a space is allowed. The lack of one proves nothing.
     conditions = Conditions(

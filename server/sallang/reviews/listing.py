@@ -1,6 +1,7 @@
 """Reading reviews as one user sees them."""
 
 import uuid
+from functools import cache
 from typing import Any
 
 from sqlalchemy import Select, Uuid, bindparam, exists, or_, select
@@ -52,12 +53,23 @@ def read_review_page(
     statement: Select[*tuple[Any, ...]],
     viewer_id: uuid.UUID,
     page_request: PageRequest,
+    **parameters: Any,
 ) -> Page[ReviewResponse]:
     """Return a page, newest first, of a statement that extends `SELECT_REVIEWS`."""
     page_statement = paginate_statement(statement, page_request, Review.created_at, Review.id)
-    rows = session.connection().execute(page_statement, {"viewer_id": viewer_id})
+    rows = session.connection().execute(page_statement, {"viewer_id": viewer_id, **parameters})
     reviews = [ReviewResponse.model_validate(row._asdict()) for row in rows]
     return create_page(reviews, page_request, lambda review: (review.created_at, review.id))
+
+
+@cache
+def select_place_reviews(dog_size: DogSize | None, space: Space | None) -> Select[*tuple[Any, ...]]:
+    statement = SELECT_VISIBLE_REVIEWS.where(Review.place_id == bindparam("place_id"))
+    if dog_size:
+        statement = statement.where(Review.dog_size == dog_size)
+    if space:
+        statement = statement.where(Review.space == space)
+    return statement
 
 
 def list_place_reviews(
@@ -68,9 +80,5 @@ def list_place_reviews(
     dog_size: DogSize | None = None,
     space: Space | None = None,
 ) -> Page[ReviewResponse]:
-    statement = SELECT_VISIBLE_REVIEWS.where(Review.place_id == place_id)
-    if dog_size:
-        statement = statement.where(Review.dog_size == dog_size)
-    if space:
-        statement = statement.where(Review.space == space)
-    return read_review_page(session, statement, viewer_id, page_request)
+    statement = select_place_reviews(dog_size, space)
+    return read_review_page(session, statement, viewer_id, page_request, place_id=place_id)

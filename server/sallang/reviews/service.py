@@ -11,14 +11,14 @@ from sallang.media.service import attach_media, release_media
 from sallang.notifications.models import NotificationKind
 from sallang.notifications.queue import delete_notifications, notify_users
 from sallang.places.models import Place
-from sallang.places.service import get_listed_place
+from sallang.places.service import ListedPlace, require_listed_place
 from sallang.reviews.aggregates import refresh_review_aggregates
 from sallang.reviews.listing import create_review_not_found_error
 from sallang.reviews.models import Review
 from sallang.reviews.schemas import ReviewContent, ReviewRequest
 
 
-def reject_place_owner(place: Place, user_id: uuid.UUID) -> None:
+def reject_place_owner(place: Place | ListedPlace, user_id: uuid.UUID) -> None:
     if place.verified_owner_id == user_id:
         raise ForbiddenError("owner_cannot_review", "An owner cannot review their own shop.")
 
@@ -35,7 +35,7 @@ def lock_own_review(session: Session, review_id: uuid.UUID, user_id: uuid.UUID) 
 def create_review(
     session: Session, author_id: uuid.UUID, request: ReviewRequest, current_time: datetime
 ) -> Review:
-    place = get_listed_place(session, request.place_id)
+    place = require_listed_place(session, request.place_id)
     reject_place_owner(place, author_id)
     values = dict(request) | {"author_id": author_id, "created_at": current_time}
     review, is_created = insert_once(
