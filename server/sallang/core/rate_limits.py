@@ -56,14 +56,10 @@ INCREMENT_COUNTER = (
 )
 
 
-def enforce_rate_limit(
+def consume_rate_limit(
     session: Session, settings: Settings, limit: RateLimit, subject: str, current_time: datetime
 ) -> None:
-    """Count one request by `subject`, or raise `RateLimitError`.
-
-    This commits `session`, so that a request that later fails still counts. Call it before the
-    request's first write.
-    """
+    """Count one request by `subject` in the caller's transaction, or raise `RateLimitError`."""
     counter_key = hmac.digest(
         settings.secret_key.get_secret_value().encode(),
         f"{limit.name}:{subject}".encode(),
@@ -75,13 +71,23 @@ def enforce_rate_limit(
         "window_end": current_time + limit.window,
     }
     request_count, expires_at = session.connection().execute(INCREMENT_COUNTER, parameters).one()
-    session.commit()
     max_request_count = limit.max_request_count * settings.rate_limit_multiplier
     if request_count > max_request_count:
         raise RateLimitError(
             f"{limit.name} is limited to {max_request_count} requests per {limit.window}.",
             retry_after_seconds=math.ceil((expires_at - current_time).total_seconds()),
         )
+
+
+def enforce_rate_limit(
+    session: Session, settings: Settings, limit: RateLimit, subject: str, current_time: datetime
+) -> None:
+    """Count one request and commit `session`, so that a request that later fails still counts.
+
+    Call it before the request's first write.
+    """
+    consume_rate_limit(session, settings, limit, subject, current_time)
+    session.commit()
 
 
 def get_client_network(request: Request) -> str:

@@ -5,11 +5,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from sallang.accounts.authentication import CurrentUser, UnsuspendedUser, limit_per_user
+from sallang.accounts.authentication import CurrentUser, UnsuspendedUser
+from sallang.context import Context
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
-from sallang.core.rate_limits import RateLimit
+from sallang.core.rate_limits import RateLimit, consume_rate_limit
 from sallang.feed import comments, post_queries, posts
 from sallang.feed.models import PostCategory
 from sallang.feed.schemas import (
@@ -52,10 +53,15 @@ def list_own_posts(
     return post_queries.list_own_posts(session, user.id, page_request)
 
 
-@router.post("/posts", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(POST_LIMIT)])
+@router.post("/posts", status_code=HTTPStatus.CREATED)
 def create_post(
-    body: PostRequest, user: UnsuspendedUser, session: DatabaseSession, current_time: CurrentTime
+    body: PostRequest,
+    user: UnsuspendedUser,
+    session: DatabaseSession,
+    context: Context,
+    current_time: CurrentTime,
 ) -> PostResponse:
+    consume_rate_limit(session, context.settings, POST_LIMIT, str(user.id), current_time)
     return posts.create_post(session, user, body, current_time)
 
 
@@ -97,12 +103,15 @@ def list_comments(
     return comments.list_comments(session, post_id, user.id, page_request)
 
 
-@router.post(
-    "/comments", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(COMMENT_LIMIT)]
-)
+@router.post("/comments", status_code=HTTPStatus.CREATED)
 def create_comment(
-    body: CommentRequest, user: UnsuspendedUser, session: DatabaseSession, current_time: CurrentTime
+    body: CommentRequest,
+    user: UnsuspendedUser,
+    session: DatabaseSession,
+    context: Context,
+    current_time: CurrentTime,
 ) -> CommentResponse:
+    consume_rate_limit(session, context.settings, COMMENT_LIMIT, str(user.id), current_time)
     return comments.create_comment(session, user, body, current_time)
 
 

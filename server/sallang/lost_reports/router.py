@@ -4,12 +4,12 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from sallang.accounts.authentication import CurrentUser, UnsuspendedUser, limit_per_user
+from sallang.accounts.authentication import CurrentUser, UnsuspendedUser
 from sallang.context import Context
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
-from sallang.core.rate_limits import RateLimit
+from sallang.core.rate_limits import RateLimit, consume_rate_limit
 from sallang.lost_reports import queries, service, sightings
 from sallang.lost_reports.models import LostReportStatus
 from sallang.lost_reports.schemas import (
@@ -81,18 +81,16 @@ def end_lost_report(
     return queries.get_report(session, report_id, user.id, context.settings.public_url)
 
 
-@router.post(
-    "/{report_id}/sightings",
-    status_code=HTTPStatus.CREATED,
-    dependencies=[limit_per_user(SIGHTING_LIMIT)],
-)
+@router.post("/{report_id}/sightings", status_code=HTTPStatus.CREATED)
 def create_sighting(
     report_id: uuid.UUID,
     body: SightingCreation,
     user: UnsuspendedUser,
     session: DatabaseSession,
+    context: Context,
     current_time: CurrentTime,
 ) -> SightingResponse:
+    consume_rate_limit(session, context.settings, SIGHTING_LIMIT, str(user.id), current_time)
     return sightings.create_sighting(session, report_id, user, body, current_time)
 
 

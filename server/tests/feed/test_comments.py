@@ -88,3 +88,10 @@ def test_retry_with_an_edited_text_stores_the_edit(client, post):
 
 def test_created_comment_equals_the_listed_one(client, post):
     assert [create_comment(client, post)] == list_comments(client, post)
+
+
+def test_sixty_first_comment_of_an_hour_is_refused(client, post):
+    for _ in range(60):
+        create_comment(client, post)
+
+    assert send_comment(client, post).status_code == 429

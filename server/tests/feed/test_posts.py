@@ -164,3 +164,10 @@ def test_nearby_feed_finds_a_post_behind_a_blocked_authors(client, other_client,
     client.put(f"/me/blocks/{other_client.user.id}").raise_for_status()
 
     assert list_post_ids(client, regionCode=region_code, limit=1) == [post["id"]]
+
+
+def test_eleventh_post_of_an_hour_is_refused(client, region_code):
+    for _ in range(10):
+        create_post(client, region_code)
+
+    assert get_error(send_post(client, region_code)) == (429, "rate_limited")

@@ -70,3 +70,10 @@ def test_retry_with_an_edited_note_stores_the_edit(client, neighbor, report):
     post_sighting(neighbor, report, id=sighting_id, note="다리 밑")
 
     assert [item["note"] for item in list_sightings(client, report).json()["items"]] == ["다리 밑"]
+
+
+def test_twenty_first_sighting_of_an_hour_is_refused(neighbor, report):
+    for _ in range(20):
+        post_sighting(neighbor, report).raise_for_status()
+
+    assert get_error(post_sighting(neighbor, report)) == (429, "rate_limited")
