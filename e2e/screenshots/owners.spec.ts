@@ -103,7 +103,7 @@ test('shop without reviews', async ({ page, t, capture }) => {
 
 test('claim form', async ({ page, user, t, capture }) => {
   await openApp(page, user, `/places/${RESTAURANT_ID}`);
-  await page.getByTestId('review').first().waitFor();
+  await page.getByText(t('reviews.empty')).waitFor();
   await page.getByText(t('owner.entry.claim.description')).scrollIntoViewIfNeeded();
   await capture('claim-entry');
 

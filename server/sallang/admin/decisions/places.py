@@ -93,6 +93,8 @@ def close_place(
     place = lock_place(context, place_id, LISTED_STATUSES, queue)
     place.status = PlaceStatus.CLOSED
     place.suspect_since = place.left_official_list_at = None
+    # An import reopens only the places that it has marked as closed itself.
+    place.left_public_data_at = None
     reporter_ids = settle_reports(context, place, ErrorReportStatus.ACCEPTED, ReportedField.CLOSED)
     context.record_decision(
         AuditAction.CLOSE_PLACE,
