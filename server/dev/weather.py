@@ -1,7 +1,6 @@
 """Stand-ins for the weather providers, which report the same invented day every day."""
 
 import time
-from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from typing import Annotated, Any
@@ -16,7 +15,6 @@ from sallang.weather.providers import WeatherProviderError
 from sallang.weather.readings import (
     HOUR,
     PAST_HOUR_COUNT,
-    FeedData,
     ForecastSource,
     PrecipitationType,
     Reading,
@@ -83,36 +81,27 @@ class FakeWeatherProvider:
     scenario: WeatherScenario = field(default_factory=create_default_scenario)
 
     def fetch_forecast(self, cell: GridCell, current_time: datetime) -> Series:
-        return self._fetch_kma_series(range(-PAST_HOUR_COUNT, FORECAST_HOUR_COUNT))
+        return self._fetch_series(ForecastSource.KMA, range(-PAST_HOUR_COUNT, FORECAST_HOUR_COUNT))
 
     def fetch_observation(self, cell: GridCell, current_time: datetime) -> Series:
-        return self._fetch_kma_series(range(1))
+        return self._fetch_series(ForecastSource.KMA, range(1))
 
     def fetch_nowcast(self, cell: GridCell, current_time: datetime) -> Series:
-        return self._fetch_kma_series(range(1, NOWCAST_HOUR_COUNT + 1))
+        return self._fetch_series(ForecastSource.KMA, range(1, NOWCAST_HOUR_COUNT + 1))
 
-    def fetch_forecasts(self, center: Coordinate) -> FeedData:
-        sources = [source for source in ForecastSource if source is not ForecastSource.KMA]
-        self._delay_response(sources)
-        return {
-            source: self._create_series(source, range(-PAST_HOUR_COUNT, FORECAST_HOUR_COUNT))
-            for source in sources
-            if source not in self.scenario.failing_sources
-        }
+    def fetch_model_forecast(self, source: ForecastSource, center: Coordinate) -> Series:
+        return self._fetch_series(source, range(-PAST_HOUR_COUNT, FORECAST_HOUR_COUNT))
 
     def fetch_air_quality(self, center: Coordinate) -> Series:
         series = self._create_series(ForecastSource.ECMWF, range(FORECAST_HOUR_COUNT))
         return {hour: Reading(pm10=item.pm10, pm2_5=item.pm2_5) for hour, item in series.items()}
 
-    def _delay_response(self, sources: Sequence[ForecastSource]) -> None:
-        if set(sources) & set(self.scenario.slow_sources):
+    def _fetch_series(self, source: ForecastSource, hour_offsets: range) -> Series:
+        if source in self.scenario.slow_sources:
             time.sleep(SLOW_RESPONSE_SECONDS)
-
-    def _fetch_kma_series(self, hour_offsets: range) -> Series:
-        self._delay_response([ForecastSource.KMA])
-        if ForecastSource.KMA in self.scenario.failing_sources:
-            raise WeatherProviderError("failingSources contains kma.")
-        return self._create_series(ForecastSource.KMA, hour_offsets)
+        if source in self.scenario.failing_sources:
+            raise WeatherProviderError(f"failingSources contains {source}.")
+        return self._create_series(source, hour_offsets)
 
     def _create_series(self, source: ForecastSource, hour_offsets: range) -> Series:
         current_hour = get_start_of_hour(self.clock.get_current_time())

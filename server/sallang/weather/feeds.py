@@ -1,4 +1,4 @@
-"""What each feed costs, when it is fetched and how long it stays usable."""
+"""Who provides each feed, when it is fetched and how long it stays usable."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -7,14 +7,19 @@ from sallang.services import Services
 from sallang.weather import publication
 from sallang.weather.grid import GridCell, get_cell_center
 from sallang.weather.models import Feed, Provider
-from sallang.weather.readings import AIR_QUALITY_SERIES, HOUR, FeedData, ForecastSource
+from sallang.weather.readings import HOUR, ForecastSource, Series
+
+SOURCE_BY_MODEL_FEED = {
+    Feed.ECMWF: ForecastSource.ECMWF,
+    Feed.GFS: ForecastSource.GFS,
+    Feed.ICON: ForecastSource.ICON,
+    Feed.JMA: ForecastSource.JMA,
+}
 
 
 @dataclass(frozen=True)
 class FeedPolicy:
     provider: Provider
-    # What one fetch counts against the provider's daily quota.
-    call_count: int
     schedule: publication.PublicationSchedule
 
     def is_stale(self, fetched_at: datetime, current_time: datetime) -> bool:
@@ -23,25 +28,27 @@ class FeedPolicy:
 
 
 FEED_POLICIES = {
-    Feed.KMA_FORECAST: FeedPolicy(Provider.KMA, 1, publication.KMA_FORECAST_SCHEDULE),
-    Feed.KMA_OBSERVATION: FeedPolicy(Provider.KMA, 1, publication.KMA_OBSERVATION_SCHEDULE),
-    Feed.KMA_NOWCAST: FeedPolicy(Provider.KMA, 1, publication.KMA_NOWCAST_SCHEDULE),
-    # Open-Meteo counts one call per ten columns, and this request has 28.
-    Feed.GLOBAL_MODELS: FeedPolicy(Provider.OPEN_METEO, 3, publication.GLOBAL_MODEL_SCHEDULE),
-    Feed.AIR_QUALITY: FeedPolicy(Provider.OPEN_METEO, 1, publication.AIR_QUALITY_SCHEDULE),
+    Feed.KMA_FORECAST: FeedPolicy(Provider.KMA, publication.KMA_FORECAST_SCHEDULE),
+    Feed.KMA_OBSERVATION: FeedPolicy(Provider.KMA, publication.KMA_OBSERVATION_SCHEDULE),
+    Feed.KMA_NOWCAST: FeedPolicy(Provider.KMA, publication.KMA_NOWCAST_SCHEDULE),
+    **dict.fromkeys(
+        SOURCE_BY_MODEL_FEED, FeedPolicy(Provider.OPEN_METEO, publication.GLOBAL_MODEL_SCHEDULE)
+    ),
+    Feed.AIR_QUALITY: FeedPolicy(Provider.OPEN_METEO, publication.AIR_QUALITY_SCHEDULE),
 }
 
 
-def fetch_feed(services: Services, feed: Feed, cell: GridCell, current_time: datetime) -> FeedData:
+def fetch_feed(services: Services, feed: Feed, cell: GridCell, current_time: datetime) -> Series:
     kma, global_models = services.kma_provider, services.global_model_provider
     match feed:
         case Feed.KMA_FORECAST:
-            return {ForecastSource.KMA: kma.fetch_forecast(cell, current_time)}
+            return kma.fetch_forecast(cell, current_time)
         case Feed.KMA_OBSERVATION:
-            return {ForecastSource.KMA: kma.fetch_observation(cell, current_time)}
+            return kma.fetch_observation(cell, current_time)
         case Feed.KMA_NOWCAST:
-            return {ForecastSource.KMA: kma.fetch_nowcast(cell, current_time)}
-        case Feed.GLOBAL_MODELS:
-            return global_models.fetch_forecasts(get_cell_center(cell))
+            return kma.fetch_nowcast(cell, current_time)
         case Feed.AIR_QUALITY:
-            return {AIR_QUALITY_SERIES: global_models.fetch_air_quality(get_cell_center(cell))}
+            return global_models.fetch_air_quality(get_cell_center(cell))
+        case Feed.ECMWF | Feed.GFS | Feed.ICON | Feed.JMA:
+            source = SOURCE_BY_MODEL_FEED[feed]
+            return global_models.fetch_model_forecast(source, get_cell_center(cell))

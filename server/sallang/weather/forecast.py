@@ -4,16 +4,9 @@ from collections.abc import Mapping
 from datetime import datetime
 
 from sallang.weather.agreement import summarize_agreement
+from sallang.weather.feeds import SOURCE_BY_MODEL_FEED
 from sallang.weather.models import Feed
-from sallang.weather.readings import (
-    AIR_QUALITY_SERIES,
-    HOUR,
-    FeedData,
-    ForecastSource,
-    Reading,
-    Series,
-    combine_series,
-)
+from sallang.weather.readings import HOUR, ForecastSource, Reading, Series, combine_series
 from sallang.weather.schemas import (
     ForecastResponse,
     HourlyForecast,
@@ -68,6 +61,16 @@ def _to_walk_window(window: range | None) -> WalkWindow | None:
     return WalkWindow(start_time=f"{window.start:02}:00", end_time=f"{window.stop:02}:00")
 
 
+def _find_temperature_source(
+    series_by_source: Mapping[ForecastSource, Series], hour: datetime
+) -> ForecastSource:
+    return next(
+        source
+        for source, series in series_by_source.items()
+        if hour in series and series[hour].temperature is not None
+    )
+
+
 def _build_hourly_advice(
     series_by_source: Mapping[ForecastSource, Series], air_quality: Series, hours: list[datetime]
 ) -> list[WalkAdvice]:
@@ -76,7 +79,7 @@ def _build_hourly_advice(
     return [
         WalkAdvice(
             time=hour,
-            source=next(source for source, series in series_by_source.items() if hour in series),
+            source=_find_temperature_source(series_by_source, hour),
             temperature=assessment.temperature,
             precipitation_probability=_get_probability(combined_series[hour]),
             condition=assessment.condition,
@@ -92,29 +95,25 @@ def _build_hourly_advice(
 
 
 def build_forecast(
-    data_by_feed: Mapping[Feed, FeedData], current_hour: datetime, *, is_pending: bool
+    series_by_feed: Mapping[Feed, Series], current_hour: datetime, *, is_pending: bool
 ) -> ForecastResponse:
-    """`data_by_feed` holds only the feeds that are not stale. `current_hour` is in Seoul."""
-
-    def get_series(feed: Feed, name: str) -> Series:
-        return data_by_feed.get(feed, {}).get(name, {})
-
+    """`series_by_feed` holds only the feeds that are not stale. `current_hour` is in Seoul."""
     hours = [current_hour + offset * HOUR for offset in range(FORECAST_HOUR_COUNT)]
-    series_by_source = {source: get_series(Feed.GLOBAL_MODELS, source) for source in ForecastSource}
-    series_by_source[ForecastSource.KMA] = combine_series(
-        [get_series(feed, ForecastSource.KMA) for feed in KMA_FEEDS_BY_PRECEDENCE]
-    )
+    kma_series = combine_series([series_by_feed.get(feed, {}) for feed in KMA_FEEDS_BY_PRECEDENCE])
+    series_by_source = {ForecastSource.KMA: kma_series} | {
+        source: series_by_feed.get(feed, {}) for feed, source in SOURCE_BY_MODEL_FEED.items()
+    }
     # An observation alone is not a forecast to compare or to choose a window from.
     compared_series = dict(series_by_source)
-    if Feed.KMA_FORECAST not in data_by_feed:
+    if Feed.KMA_FORECAST not in series_by_feed:
         compared_series[ForecastSource.KMA] = {}
     sources = [_build_source_forecast(*item, hours) for item in compared_series.items()]
 
     hourly_advice = []
     if any(source.is_available for source in sources):
-        air_quality = get_series(Feed.AIR_QUALITY, AIR_QUALITY_SERIES)
+        air_quality = series_by_feed.get(Feed.AIR_QUALITY, {})
         hourly_advice = _build_hourly_advice(series_by_source, air_quality, hours)
-    observations = get_series(Feed.KMA_OBSERVATION, ForecastSource.KMA)
+    observations = series_by_feed.get(Feed.KMA_OBSERVATION, {})
     return ForecastResponse(
         start_time=current_hour,
         sources=sources,

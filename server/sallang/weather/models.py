@@ -17,7 +17,10 @@ class Feed(enum.StrEnum):
     KMA_FORECAST = "kma_forecast"
     KMA_OBSERVATION = "kma_observation"
     KMA_NOWCAST = "kma_nowcast"
-    GLOBAL_MODELS = "global_models"
+    ECMWF = "ecmwf"
+    GFS = "gfs"
+    ICON = "icon"
+    JMA = "jma"
     AIR_QUALITY = "air_quality"
 
 
@@ -29,7 +32,7 @@ class CellFeed(Base):
     cell_x: Mapped[int] = mapped_column(primary_key=True)
     cell_y: Mapped[int] = mapped_column(primary_key=True)
     feed: Mapped[Feed] = mapped_column(primary_key=True)
-    # From `encode_feed_data`. The read path uses it as a cache key without decoding it.
+    # From `encode_series`. The read path uses it as a cache key without decoding it.
     payload: Mapped[bytes | None]
     fetched_at: Mapped[datetime | None]
     attempted_at: Mapped[datetime]

@@ -18,7 +18,7 @@ from sallang.weather.open_meteo_parsing import (
     parse_response,
 )
 from sallang.weather.providers import WeatherProviderError
-from sallang.weather.readings import PAST_HOUR_COUNT, FeedData, ForecastSource, Series
+from sallang.weather.readings import PAST_HOUR_COUNT, ForecastSource, Series
 
 MODEL_ID_BY_SOURCE = {
     ForecastSource.ECMWF: "ecmwf_ifs025",
@@ -46,23 +46,21 @@ class OpenMeteoClient:
     air_quality_base_url: str
     api_key: SecretStr | None
 
-    def fetch_forecasts(self, center: Coordinate) -> FeedData:
+    def fetch_model_forecast(self, source: ForecastSource, center: Coordinate) -> Series:
+        """Request one model: in a combined request, one model's error would fail all four."""
         url = f"{self.forecast_base_url}/v1/forecast"
+        model_id = MODEL_ID_BY_SOURCE[source]
         parameters = {
-            "models": ",".join(MODEL_ID_BY_SOURCE.values()),
+            "models": model_id,
+            # Up to ten variables count as one call against the quota.
             "hourly": ",".join(FIELD_BY_FORECAST_VARIABLE),
             "wind_speed_unit": "ms",
         }
         with _convert_errors(url):
-            response = self._fetch_response(url, center, parameters)
-            data: FeedData = {
-                source: series
-                for source, model_id in MODEL_ID_BY_SOURCE.items()
-                if (series := parse_model_series(response, model_id))
-            }
-        if not data:
-            raise WeatherProviderError(f"GET {url} has no temperature of a requested model.")
-        return data
+            series = parse_model_series(self._fetch_response(url, center, parameters), model_id)
+        if not series:
+            raise WeatherProviderError(f"GET {url} has no temperature for models={model_id}.")
+        return series
 
     def fetch_air_quality(self, center: Coordinate) -> Series:
         url = f"{self.air_quality_base_url}/v1/air-quality"

@@ -79,10 +79,9 @@ def _interpret_weather_code(reading: Reading) -> Reading:
 def parse_model_series(response: LocationResponse, model_id: str) -> Series:
     """Return the hours for which the model has a temperature.
 
-    Columns lack the model's suffix when only one model covers the point. Nothing then says which
-    model that is, so they are not read.
+    A column has the model's id as a suffix only in a response with several models.
     """
-    field_by_column = {
+    field_by_column = FIELD_BY_FORECAST_VARIABLE | {
         f"{variable}_{model_id}": field for variable, field in FIELD_BY_FORECAST_VARIABLE.items()
     }
     return {

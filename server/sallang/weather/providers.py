@@ -5,7 +5,7 @@ from typing import Protocol
 
 from sallang.core.geography import Coordinate
 from sallang.weather.grid import GridCell
-from sallang.weather.readings import FeedData, Series
+from sallang.weather.readings import ForecastSource, Series
 
 REQUEST_TIMEOUT_SECONDS = 10
 
@@ -26,7 +26,7 @@ class KmaProvider(Protocol):
 
 
 class GlobalModelProvider(Protocol):
-    def fetch_forecasts(self, center: Coordinate) -> FeedData:
-        """Return a series for each of ECMWF, GFS, ICON and JMA that has temperatures."""
+    def fetch_model_forecast(self, source: ForecastSource, center: Coordinate) -> Series:
+        """`source` is ECMWF, GFS, ICON or JMA."""
 
     def fetch_air_quality(self, center: Coordinate) -> Series: ...

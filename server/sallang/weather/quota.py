@@ -8,7 +8,6 @@ from sqlalchemy.orm import Session
 
 from sallang.core.clock import to_seoul_date
 from sallang.core.settings import Settings
-from sallang.weather.feeds import FeedPolicy
 from sallang.weather.models import Provider, ProviderUsage
 
 
@@ -25,15 +24,15 @@ def get_quota_day(provider: Provider, current_time: datetime) -> date:
     return current_time.astimezone(UTC).date()
 
 
-def reserve_calls(
-    session: Session, policy: FeedPolicy, call_limit: int, current_time: datetime
+def reserve_call(
+    session: Session, provider: Provider, call_limit: int, current_time: datetime
 ) -> bool:
     """Count one fetch, unless it would take the day's total above `call_limit`."""
-    day = get_quota_day(policy.provider, current_time)
-    new_call_count = ProviderUsage.call_count + policy.call_count
+    day = get_quota_day(provider, current_time)
+    new_call_count = ProviderUsage.call_count + 1
     statement = (
         insert(ProviderUsage)
-        .values(provider=policy.provider, day=day, call_count=policy.call_count)
+        .values(provider=provider, day=day, call_count=1)
         .on_conflict_do_update(
             index_elements=[ProviderUsage.provider, ProviderUsage.day],
             set_={"call_count": new_call_count},

@@ -57,19 +57,16 @@ class Reading(BaseModel):
 
 # Keyed by the start of the hour.
 Series = dict[datetime, Reading]
-# Keyed by a `ForecastSource`, or by `AIR_QUALITY_SERIES`.
-FeedData = dict[str, Series]
-AIR_QUALITY_SERIES = "cams"
-FEED_DATA_ADAPTER = TypeAdapter(FeedData)
+SERIES_ADAPTER = TypeAdapter(Series)
 
 
-def encode_feed_data(data: FeedData) -> bytes:
+def encode_series(series: Series) -> bytes:
     """Return compressed JSON, since every request reads a cell's payloads and few decode them."""
-    return zlib.compress(FEED_DATA_ADAPTER.dump_json(data, exclude_none=True))
+    return zlib.compress(SERIES_ADAPTER.dump_json(series, exclude_none=True))
 
 
-def decode_feed_data(payload: bytes) -> FeedData:
-    return FEED_DATA_ADAPTER.validate_json(zlib.decompress(payload))
+def decode_series(payload: bytes) -> Series:
+    return SERIES_ADAPTER.validate_json(zlib.decompress(payload))
 
 
 def get_start_of_hour(instant: datetime) -> datetime:
@@ -85,15 +82,12 @@ def combine_series(series_by_precedence: Sequence[Series]) -> Series:
     return {hour: Reading.model_validate(values) for hour, values in values_by_hour.items()}
 
 
-def keep_recent_hours(old_data: FeedData, new_data: FeedData, current_time: datetime) -> FeedData:
-    """Add to `new_data` the current and past hours of `old_data`, which a newer issue omits."""
+def keep_recent_hours(old_series: Series, new_series: Series, current_time: datetime) -> Series:
+    """Add the current and past hours of `old_series`, which a newer issue omits."""
     earliest_hour = get_start_of_hour(current_time) - PAST_HOUR_COUNT * HOUR
-    return {
-        name: {
-            hour: reading
-            for hour, reading in old_data.get(name, {}).items()
-            if earliest_hour <= hour <= current_time
-        }
-        | series
-        for name, series in new_data.items()
+    recent_series = {
+        hour: reading
+        for hour, reading in old_series.items()
+        if earliest_hour <= hour <= current_time
     }
+    return recent_series | new_series

@@ -20,12 +20,14 @@ logger = logging.getLogger(__name__)
 RECENT_USE_PERIOD = timedelta(hours=3)
 RETENTION_PERIOD = timedelta(days=2)
 # With a run every two minutes, this stays under Open-Meteo's 5,000 calls an hour.
-MAX_CELLS_PER_RUN = 35
+MAX_CELLS_PER_RUN = 30
+# A slow feed stops in time for the next run, which also refreshes the other feeds.
+MAX_RUN_DURATION = timedelta(seconds=90)
 # The rest of a quota is kept for guardians who are waiting for an answer.
 SCHEDULED_QUOTA_SHARE = 0.8
 
-# A pool per feed, so that a slow provider occupies only its own threads. Open-Meteo serves one
-# request at a time per address.
+# A pool per feed, so that a slow provider occupies only its own threads. Open-Meteo's free hosts
+# refuse more than five pending requests per address, which is one for each of its feeds.
 FETCH_EXECUTORS = {
     feed: ThreadPoolExecutor(2 if policy.provider is Provider.KMA else 1, feed)
     for feed, policy in FEED_POLICIES.items()
@@ -36,25 +38,25 @@ def refresh_claimed_feed(
     context: AppContext, cell: GridCell, feed: Feed, quota_share: float = 1
 ) -> bool:
     """Fetch and store one feed, and return whether that succeeded."""
-    policy = FEED_POLICIES[feed]
+    provider = FEED_POLICIES[feed].provider
     current_time = context.services.clock.get_current_time()
-    call_limit = int(quota.get_daily_call_limit(context.settings, policy.provider) * quota_share)
+    call_limit = int(quota.get_daily_call_limit(context.settings, provider) * quota_share)
     with context.database.begin_transaction() as session:
-        if not quota.reserve_calls(session, policy, call_limit, current_time):
+        if not quota.reserve_call(session, provider, call_limit, current_time):
             logger.warning("%s was not fetched: %d daily calls are used.", feed, call_limit)
             storage.store_failure(session, cell, feed, current_time)
             return False
     try:
-        data = fetch_feed(context.services, feed, cell, current_time)
+        series = fetch_feed(context.services, feed, cell, current_time)
     except WeatherProviderError as error:
         logger.warning("Fetching %s failed: %s", feed, error)
         with context.database.begin_transaction() as session:
             if error.is_daily_quota_exceeded:
-                quota.exhaust_quota(session, context.settings, policy.provider, current_time)
+                quota.exhaust_quota(session, context.settings, provider, current_time)
             storage.store_failure(session, cell, feed, current_time)
         return False
     with context.database.begin_transaction() as session:
-        storage.store_success(session, cell, feed, data, current_time)
+        storage.store_success(session, cell, feed, series, current_time)
     return True
 
 
@@ -86,8 +88,13 @@ def _refresh_due_cells(context: AppContext, feed: Feed) -> None:
     for cell in cells:
         with context.database.begin_transaction() as session:
             is_claimed = storage.claim_feed(session, cell, feed, clock.get_current_time())
-        # After a failure the provider is left alone until the next run.
-        if is_claimed and not refresh_claimed_feed(context, cell, feed, SCHEDULED_QUOTA_SHARE):
+        if not is_claimed:
+            continue
+        refresh = FETCH_EXECUTORS[feed].submit(
+            refresh_claimed_feed, context, cell, feed, SCHEDULED_QUOTA_SHARE
+        )
+        # After a failure the feed is not requested again until the next run.
+        if not refresh.result() or clock.get_current_time() - start_time > MAX_RUN_DURATION:
             return
 
 

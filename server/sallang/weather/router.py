@@ -7,7 +7,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
 
-from sallang.accounts.authentication import authenticate_user
+from sallang.accounts.authentication import AuthenticatedUser, authenticate_user
 from sallang.context import AppContext, Context
 from sallang.core.geography import Coordinate
 from sallang.weather import service
@@ -45,22 +45,26 @@ async def _wait_for_feeds(context: AppContext, cell: GridCell) -> list[StoredFee
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
+async def _authenticate_in_own_session(
+    authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())], request: Request
+) -> AuthenticatedUser:
+    return await _run_query(
+        request.app.state.context,
+        lambda session: authenticate_user(authorization, session, request),
+    )
+
+
 @router.get("/forecast", response_model=ForecastResponse)
 async def get_forecast(
     coordinate: Annotated[Coordinate, Query()],
-    authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
-    request: Request,
+    user: Annotated[AuthenticatedUser, Depends(_authenticate_in_own_session)],
     context: Context,
 ) -> Response:
     """Compare five sources over 24 hours, and advise on walks."""
     current_time = context.services.clock.get_current_time()
     cell = require_grid_cell(coordinate, "query")
-    user, stored_feeds = await _run_query(
-        context,
-        lambda session: (
-            authenticate_user(authorization, session, request),
-            load_feeds(session, cell, current_time),
-        ),
+    stored_feeds = await _run_query(
+        context, lambda session: load_feeds(session, cell, current_time)
     )
     is_refresh_needed = service.is_refresh_needed(stored_feeds, current_time)
     if is_refresh_needed:

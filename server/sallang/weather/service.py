@@ -10,7 +10,7 @@ from sallang.core.rate_limits import RateLimit, enforce_rate_limit
 from sallang.weather.forecast import build_forecast
 from sallang.weather.grid import GridCell
 from sallang.weather.models import Feed
-from sallang.weather.readings import decode_feed_data, get_start_of_hour
+from sallang.weather.readings import decode_series, get_start_of_hour
 from sallang.weather.refresh import start_cell_refresh
 from sallang.weather.schemas import ForecastResponse
 from sallang.weather.storage import StoredFeed, load_feeds
@@ -59,8 +59,8 @@ def is_awaiting_fetch(stored_feeds: list[StoredFeed], current_time: datetime) ->
 def _render_payloads(
     payloads: tuple[tuple[Feed, bytes], ...], current_hour: datetime, is_pending: bool
 ) -> RenderedForecast:
-    data_by_feed = {feed: decode_feed_data(payload) for feed, payload in payloads}
-    response = build_forecast(data_by_feed, current_hour, is_pending=is_pending)
+    series_by_feed = {feed: decode_series(payload) for feed, payload in payloads}
+    response = build_forecast(series_by_feed, current_hour, is_pending=is_pending)
     return RenderedForecast(response, response.model_dump_json())
 
 

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from sallang.weather.feeds import FEED_POLICIES
 from sallang.weather.grid import GridCell
 from sallang.weather.models import CellFeed, Feed
-from sallang.weather.readings import FeedData, decode_feed_data, encode_feed_data, keep_recent_hours
+from sallang.weather.readings import Series, decode_series, encode_series, keep_recent_hours
 
 CLAIM_DURATION = timedelta(minutes=1)
 MAX_CLOCK_SKEW = timedelta(minutes=1)
@@ -118,13 +118,13 @@ def list_due_cells(
 
 
 def store_success(
-    session: Session, cell: GridCell, feed: Feed, data: FeedData, current_time: datetime
+    session: Session, cell: GridCell, feed: Feed, series: Series, current_time: datetime
 ) -> None:
     row = session.get(CellFeed, (*cell, feed), with_for_update=True)
     if row is None:
         return
-    old_data = decode_feed_data(row.payload) if row.payload else {}
-    row.payload = encode_feed_data(keep_recent_hours(old_data, data, current_time))
+    old_series = decode_series(row.payload) if row.payload else {}
+    row.payload = encode_series(keep_recent_hours(old_series, series, current_time))
     row.fetched_at = current_time
     row.next_attempt_at = FEED_POLICIES[feed].schedule.get_next_publication_time(current_time)
     row.is_fetching = False

@@ -9,12 +9,20 @@ def create_series(hours=range(12, 60), **values):
 
 
 def build_noon_forecast(kma=None, observation=None, **global_models):
-    data_by_feed = {Feed.GLOBAL_MODELS: global_models}
+    series_by_feed = {Feed(name): series for name, series in global_models.items()}
     if kma:
-        data_by_feed[Feed.KMA_FORECAST] = {"kma": kma}
+        series_by_feed[Feed.KMA_FORECAST] = kma
     if observation:
-        data_by_feed[Feed.KMA_OBSERVATION] = {"kma": observation}
-    return build_forecast(data_by_feed, create_hour(12), is_pending=False)
+        series_by_feed[Feed.KMA_OBSERVATION] = observation
+    return build_forecast(series_by_feed, create_hour(12), is_pending=False)
+
+
+def test_advice_credits_the_source_of_its_temperature():
+    forecast = build_noon_forecast(
+        observation=create_series([12], humidity=40), gfs=create_series(temperature=21)
+    )
+
+    assert forecast.walk_advice.source == "gfs"
 
 
 def test_kma_value_wins_over_other_sources():
@@ -86,9 +94,9 @@ def test_single_source_has_no_agreement():
 
 
 def test_new_issue_keeps_the_last_six_hours_of_the_old_one():
-    old_data = {"kma": create_series(range(24), temperature=1)}
-    new_data = {"kma": create_series([15], temperature=2)}
+    old_series = create_series(range(24), temperature=1)
+    new_series = create_series([15], temperature=2)
 
-    series = keep_recent_hours(old_data, new_data, create_hour(14, 10))["kma"]
+    series = keep_recent_hours(old_series, new_series, create_hour(14, 10))
 
     assert [hour.hour for hour in series] == list(range(8, 16))
