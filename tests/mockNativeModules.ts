@@ -1,5 +1,5 @@
-// TZDate ignores its time zone when @date-fns/tz first loads under fake timers.
-import '@date-fns/tz';
+// UTCDate reads local time when @date-fns/utc first loads under fake timers.
+import '@date-fns/utc';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -14,7 +14,7 @@ function offsetDate(offsetMs: number): void {
 
 /**
  * Sets the time of the open and future pages of `context`; the clock keeps running.
- * Playwright's own clock breaks subclasses of Date, so TZDate would ignore its time zone.
+ * Playwright's own clock breaks subclasses of Date, so UTCDate would read local time.
  */
 export async function setBrowserClock(context: BrowserContext, isoTime: string): Promise<void> {
   const offsetMs = Date.parse(isoTime) - Date.now();

@@ -15,6 +15,14 @@ test('the day changes at midnight in Seoul', () => {
   expect(getSeoulDay('2027-01-10T15:00:00Z')).toBe('2027-01-11');
 });
 
+test('formats without Intl', () => {
+  const intlReplacement = jest.replaceProperty(globalThis, 'Intl', {} as typeof Intl);
+  const time = formatTime('2027-01-10T15:30:00Z');
+  intlReplacement.restore();
+
+  expect(time).toBe('00:30');
+});
+
 test('parseSeoulDay inverts getSeoulDay and formatTime', () => {
   const dates = fc.date({ min: new Date('2000'), max: new Date('2100'), noInvalidDate: true });
   fc.assert(

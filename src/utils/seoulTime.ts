@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { UTCDate } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
@@ -6,23 +6,28 @@ import { ko } from 'date-fns/locale/ko';
 import { getLanguage, i18n } from '@/locales/i18n';
 
 export const SEOUL_TIME_ZONE = 'Asia/Seoul';
+// Korea has no daylight saving time. A named zone would need Intl, which Hermes has only in part.
+const SEOUL_OFFSET_MS = 9 * 60 * 60 * 1000;
 
 /** A Date, or an ISO 8601 string with an offset. */
 export type Instant = Date | string;
 
-/** Returns a date whose getters, and date-fns functions on it, work in Asia/Seoul. */
-export function toSeoulDate(instant: Instant): TZDate {
-  return new TZDate(new Date(instant), SEOUL_TIME_ZONE);
+/**
+ * Returns a date whose getters, and date-fns functions on it, read Seoul's clock at `instant`.
+ * Its own timestamp is 9 hours later, so it must not be passed on as an instant.
+ */
+export function toSeoulWallClock(instant: Instant): UTCDate {
+  return new UTCDate(new Date(instant).getTime() + SEOUL_OFFSET_MS);
 }
 
 /** Returns the instant of `day` (YYYY-MM-DD) at `time` (HH:MM) in Seoul. */
-export function parseSeoulDay(day: string, time = '00:00'): TZDate {
-  return toSeoulDate(`${day}T${time}:00+09:00`);
+export function parseSeoulDay(day: string, time = '00:00'): Date {
+  return new Date(`${day}T${time}:00+09:00`);
 }
 
 /** Formats with a date-fns `pattern`, in the app's language. */
 export function formatInSeoul(instant: Instant, pattern: string): string {
-  return format(toSeoulDate(instant), pattern, { locale: getLanguage() === 'ko' ? ko : enUS });
+  return format(toSeoulWallClock(instant), pattern, { locale: getLanguage() === 'ko' ? ko : enUS });
 }
 
 /** Returns the day as YYYY-MM-DD, the API's date format. */

@@ -70,6 +70,20 @@ test('restores the persisted cache in a headless task', async () => {
   expect((await readCareSnapshot(new Date()))?.slots).toHaveLength(1);
 });
 
+test('is null, not free of doses, while the medications have not been fetched', async () => {
+  queryClient.removeQueries({ queryKey: ['get', '/medications'] });
+
+  expect(await readCareSnapshot(new Date())).toBeNull();
+});
+
+test('dates a log that has not been fetched to the start of the day', async () => {
+  queryClient.removeQueries({ queryKey: ['get', '/log'] });
+
+  const snapshot = await readCareSnapshot(new Date());
+
+  expect(snapshot?.updatedAt).toBe(Date.parse('2027-01-13T00:00:00+09:00'));
+});
+
 test('is null after sign-out', async () => {
   await endSession();
 

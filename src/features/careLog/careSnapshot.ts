@@ -9,13 +9,13 @@ import type { Schemas } from '@/services/api/client';
 import { persistOptions } from '@/services/api/persistOptions';
 import { queryClient } from '@/services/api/queryClient';
 import type { PhotoService } from '@/services/device/photos';
-import { getSeoulDay } from '@/utils/seoulTime';
+import { getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
 
 import { buildLogView, type TimelineEntry } from './logView';
 import { getLogQueryOptions, type LogDay } from './queries';
 
 export type CareSnapshot = {
-  /** When the day's log was last fetched, or else the dogs, in epoch milliseconds. */
+  /** The earlier of the last fetches of the log and the medications, in epoch milliseconds. */
   updatedAt: number;
   dogs: Dog[];
   /** Newest first. */
@@ -37,7 +37,7 @@ export async function refreshCareData(photos: PhotoService): Promise<void> {
   ]);
 }
 
-/** Reads the cache and the queue, never the network. Null until the user's dogs are cached. */
+/** Reads the cache and the queue, never the network. Null until dogs and medications are cached. */
 export async function readCareSnapshot(currentTime: Date): Promise<CareSnapshot | null> {
   const queue = getSessionQueue();
   await queue?.load();
@@ -46,21 +46,22 @@ export async function readCareSnapshot(currentTime: Date): Promise<CareSnapshot 
     await persistQueryClientRestore({ queryClient, ...persistOptions });
   }
   const dogs = queryClient.getQueryData<Schemas['Page_DogResponse_']>(dogsQueryOptions.queryKey);
-  if (!queue || !dogs) return null;
-
-  const dogsUpdatedAt = queryClient.getQueryState(dogsQueryOptions.queryKey)?.dataUpdatedAt ?? 0;
-  const day = getSeoulDay(currentTime);
-  const logState = queryClient.getQueryState<LogDay>(getLogQueryOptions(day).queryKey);
-  const medications = queryClient.getQueryData<Schemas['Page_ScheduledMedication_']>(
+  const medicationState = queryClient.getQueryState<Schemas['Page_ScheduledMedication_']>(
     getMedicationsQueryOptions().queryKey,
   );
+  if (!queue || !dogs || !medicationState?.data) return null;
+
+  const day = getSeoulDay(currentTime);
+  const logState = queryClient.getQueryState<LogDay>(getLogQueryOptions(day).queryKey);
+  // A day that has not been fetched is known to be empty only at its start.
+  const logUpdatedAt = logState?.dataUpdatedAt || parseSeoulDay(day).getTime();
   const view = buildLogView(day, logState?.data, queue.getItems(), dogs.items);
   const entries = view.entries.filter((entry) => entry.syncState !== 'failed');
   return {
-    updatedAt: logState?.dataUpdatedAt || dogsUpdatedAt,
+    updatedAt: Math.min(logUpdatedAt, medicationState.dataUpdatedAt),
     dogs: dogs.items,
     entries,
-    slots: listSlots(medications?.items ?? [], queue.getItems(), dogs.items),
+    slots: listSlots(medicationState.data.items, queue.getItems(), dogs.items),
   };
 }
 

@@ -2,7 +2,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 
 import { i18n } from '@/locales/i18n';
 import { joinMetadata } from '@/utils/joinMetadata';
-import { parseSeoulDay, toSeoulDate } from '@/utils/seoulTime';
+import { parseSeoulDay, toSeoulWallClock } from '@/utils/seoulTime';
 
 import type { Dog } from './queries';
 
@@ -12,7 +12,10 @@ export function joinDogNames(dogs: readonly Dog[]): string {
 }
 
 function formatAge(birthday: string, currentTime: Date): string {
-  const monthCount = differenceInMonths(toSeoulDate(currentTime), parseSeoulDay(birthday));
+  const monthCount = differenceInMonths(
+    toSeoulWallClock(currentTime),
+    toSeoulWallClock(parseSeoulDay(birthday)),
+  );
   return monthCount < 12
     ? i18n.t('dogs.ageMonths', { count: monthCount })
     : i18n.t('dogs.ageYears', { count: Math.floor(monthCount / 12) });

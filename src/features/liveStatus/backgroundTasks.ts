@@ -38,7 +38,7 @@ async function fetchAndRedraw(services: DeviceServices): Promise<void> {
   if (!(await restoreAppState(services.secureStorage))) return redraw(services);
   const [weatherResult] = await Promise.allSettled([fetchWeather(), fetchCareData(services)]);
   const weather = weatherResult.status === 'fulfilled' ? weatherResult.value : null;
-  await redraw(services, weather ? { weather } : undefined);
+  await redraw(services, { weather });
 }
 
 /** Keeps the widgets current without the screens. An entry point calls it as the bundle loads. */

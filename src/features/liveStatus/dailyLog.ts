@@ -1,3 +1,4 @@
+import { isOnDay } from '@/features/careLog/days';
 import { i18n } from '@/locales/i18n';
 import type { CounterTile } from '@/services/device/liveStatus/snapshot';
 import { formatTime, getSeoulDay } from '@/utils/seoulTime';
@@ -17,7 +18,7 @@ export type DailyLog = {
 /** Only the entries of the day of `time` count, so a stored log reads as zero after midnight. */
 export function summarizeDailyLog({ dogs, entries }: CareData, time: Date): DailyLog {
   const day = getSeoulDay(time);
-  const dayEntries = entries.filter((entry) => getSeoulDay(entry.at) === day);
+  const dayEntries = entries.filter((entry) => isOnDay(entry.at, day));
   const [lastEntry] = dayEntries;
   const names = dogs.map((dog) => dog.name);
   return {

@@ -1,10 +1,12 @@
 import sortBy from 'lodash/sortBy';
 
+import { filterTodaySlots } from '@/features/medications/slots';
 import { i18n } from '@/locales/i18n';
 import type { DoseRow } from '@/services/device/liveStatus/snapshot';
-import { formatTime, getSeoulDay } from '@/utils/seoulTime';
+import { getSeoulDay } from '@/utils/seoulTime';
 
 import type { StatusSlot } from './statusData';
+import { formatDatedTime } from './timeText';
 import { doseIcons, palette } from './widgetAppearance';
 
 const MAX_ROW_COUNT = 3;
@@ -16,15 +18,10 @@ function getState(slot: StatusSlot, time: Date): (typeof STATES_BY_URGENCY)[numb
   return new Date(slot.scheduledAt) <= time ? 'overdue' : 'upcoming';
 }
 
-function isShown(slot: StatusSlot, time: Date): boolean {
-  const isStillDue = getState(slot, time) === 'overdue' && time < new Date(slot.dueUntil);
-  return isStillDue || getSeoulDay(slot.scheduledAt) === getSeoulDay(time);
-}
-
 function buildRow(slot: StatusSlot, time: Date, hasDogName: boolean): DoseRow {
   const state = getState(slot, time);
   const label = i18n.t(`liveStatus.doses.${state}`, {
-    time: formatTime(slot.scheduledAt),
+    time: formatDatedTime(slot.scheduledAt, time),
     count: slot.doses.length,
   });
   const dose = state === 'given' ? slot.doses[0] : undefined;
@@ -32,7 +29,7 @@ function buildRow(slot: StatusSlot, time: Date, hasDogName: boolean): DoseRow {
     icon: { ...doseIcons[state], label },
     name: hasDogName ? `${slot.medication.name} · ${slot.dog.name}` : slot.medication.name,
     status: dose
-      ? `${formatTime(dose.at)} ${dose.giverNickname ?? i18n.t('common.deletedUser')}`
+      ? `${formatDatedTime(dose.at, time)} ${dose.giverNickname ?? i18n.t('common.deletedUser')}`
       : label,
     statusColor: dose ? palette.secondary : doseIcons[state].color,
   };
@@ -46,7 +43,7 @@ export function buildDoseRows(
   const hasSeveralDogs = new Set(slots.map((slot) => slot.dog.id)).size > 1;
   const getScheduledTime = (slot: StatusSlot): number => Date.parse(slot.scheduledAt);
   const daySlots = sortBy(
-    slots.filter((slot) => isShown(slot, time)),
+    filterTodaySlots(slots, getSeoulDay(time), time),
     (slot) => STATES_BY_URGENCY.indexOf(getState(slot, time)),
     getScheduledTime,
   );

@@ -1,7 +1,6 @@
-import { addDays } from 'date-fns/addDays';
-import { startOfDay } from 'date-fns/startOfDay';
 import mapValues from 'lodash/mapValues';
 
+import { shiftDay } from '@/features/careLog/days';
 import type { Forecast } from '@/features/weather/forecast';
 import { formatTemperature } from '@/features/weather/formatting';
 import { i18n } from '@/locales/i18n';
@@ -11,7 +10,7 @@ import type {
   LiveContent,
   WidgetImage,
 } from '@/services/device/liveStatus/snapshot';
-import { formatTime, toSeoulDate } from '@/utils/seoulTime';
+import { formatTime, getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
 
 import type { DailyLog } from './dailyLog';
 import { conditionIcons, palette } from './widgetAppearance';
@@ -23,7 +22,7 @@ const MAX_NAMES_LENGTH = 30;
 type LiveWeather = Schemas['LiveWeather'];
 
 export function getMidnight(time: Date, dayOffset: number): Date {
-  return new Date(addDays(startOfDay(toSeoulDate(time)), dayOffset).getTime());
+  return parseSeoulDay(shiftDay(getSeoulDay(time), dayOffset));
 }
 
 function getLiveWeather(forecast: Forecast | null): LiveWeather | null {

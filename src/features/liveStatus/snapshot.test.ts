@@ -98,11 +98,24 @@ test.each([
   expect(describeMedication([slot], TIME)).toContain(expectedText);
 });
 
-test("last night's dose stays after midnight while it is due", () => {
+test("last night's dose stays after midnight, with its date", () => {
   const slots = [buildSlot('Heartgard', createTime('23:00'))];
 
-  expect(describeMedication(slots, createTime('00:20', 1))).toContain('Not given, due 23:00');
+  expect(describeMedication(slots, createTime('00:20', 1))).toContain(
+    'Not given, due Jan 13, 23:00',
+  );
+});
+
+test("last night's dose leaves once it is no longer due", () => {
+  const slots = [buildSlot('Heartgard', createTime('23:00'))];
+
   expect(describeMedication(slots, createTime('11:00', 1))).toContain('No medication today');
+});
+
+test("yesterday's dose that was given today is listed", () => {
+  const slots = [buildSlot('Heartgard', createTime('23:00', -1), ['00:10'])];
+
+  expect(describeMedication(slots, TIME)).toContain('Heartgard 00:10 Mina');
 });
 
 test('given doses give way when the rows do not fit', () => {

@@ -2,11 +2,11 @@ import { advanceForecast, countHourChanges, HOUR_MS } from '@/features/weather/f
 import { formatSourceCredit } from '@/features/weather/formatting';
 import { i18n } from '@/locales/i18n';
 import type { Snapshot, WidgetContent, WidgetName } from '@/services/device/liveStatus/snapshot';
-import { formatInSeoul, formatTime, getSeoulDay } from '@/utils/seoulTime';
 
 import { summarizeDailyLog } from './dailyLog';
 import { buildLiveContent, getMidnight, LOG_URL } from './liveContent';
 import type { StatusData } from './statusData';
+import { formatDatedTime } from './timeText';
 import { palette } from './widgetAppearance';
 import {
   buildDailyLogSection,
@@ -23,12 +23,7 @@ const TIMELINE_HOUR_COUNT = 24;
 const SCHEDULE_DAY_COUNT = 7;
 
 function formatAge(updatedAt: number, time: Date): string {
-  const updateTime = new Date(updatedAt);
-  const timeText =
-    getSeoulDay(updateTime) === getSeoulDay(time)
-      ? formatTime(updateTime)
-      : formatInSeoul(updateTime, i18n.t('liveStatus.agePattern'));
-  return i18n.t('liveStatus.age', { time: timeText });
+  return i18n.t('liveStatus.age', { time: formatDatedTime(new Date(updatedAt), time) });
 }
 
 function buildWidget(name: WidgetName, section: WidgetSection, age: string): WidgetContent {

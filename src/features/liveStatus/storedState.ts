@@ -32,8 +32,17 @@ export async function loadState(): Promise<StoredState> {
   return { ...initialState, ...JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}') };
 }
 
+/** A forecast belongs to its area, and the app's cached one can be older than a task's. */
+function selectWeather(state: StoredState, changes: Partial<StoredState>): WeatherData | null {
+  const { weather = null, areaName = state.areaName } = changes;
+  if (areaName !== state.areaName || !state.weather) return weather;
+  return weather && weather.updatedAt >= state.weather.updatedAt ? weather : state.weather;
+}
+
 export async function saveState(changes: Partial<StoredState>): Promise<void> {
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ ...(await loadState()), ...changes }));
+  const state = await loadState();
+  const weather = selectWeather(state, changes);
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ ...state, ...changes, weather }));
 }
 
 export async function deleteState(): Promise<void> {

@@ -11,6 +11,8 @@ import type { Medication } from './queries';
 
 export type MedicationSlot = Schemas['Slot'] & { medication: Medication; dog: Dog };
 
+type SlotTimes = { scheduledAt: string; dueUntil: string; doses: { at: string }[] };
+
 export function getSlotKey({ medication, scheduledAt }: MedicationSlot): string {
   return `${medication.id}:${Date.parse(scheduledAt)}`;
 }
@@ -32,11 +34,11 @@ export function listSlots(
 }
 
 /** Today's slots, after the earlier ones that are still due or were given late today. */
-export function filterTodaySlots(
-  slots: readonly MedicationSlot[],
+export function filterTodaySlots<Slot extends SlotTimes>(
+  slots: readonly Slot[],
   today: string,
   currentTime: Date,
-): MedicationSlot[] {
+): Slot[] {
   return slots.filter(({ scheduledAt, dueUntil, doses }) => {
     if (isOnDay(scheduledAt, today)) return true;
     if (doses.length > 0) return doses.some((dose) => isOnDay(dose.at, today));

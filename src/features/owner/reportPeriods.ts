@@ -1,6 +1,7 @@
+import { format } from 'date-fns/format';
 import { previousSunday } from 'date-fns/previousSunday';
 
-import { getSeoulDay, toSeoulDate } from '@/utils/seoulTime';
+import { toSeoulWallClock } from '@/utils/seoulTime';
 
 export const reportPeriods = ['recent', 'lastWeek'] as const;
 
@@ -9,5 +10,6 @@ export type ReportPeriod = (typeof reportPeriods)[number];
 
 /** Returns the report's `endDate`. The recent period leaves it to the server. */
 export function getPeriodEndDate(period: ReportPeriod, currentTime: Date): string | undefined {
-  return period === 'lastWeek' ? getSeoulDay(previousSunday(toSeoulDate(currentTime))) : undefined;
+  if (period === 'recent') return undefined;
+  return format(previousSunday(toSeoulWallClock(currentTime)), 'yyyy-MM-dd');
 }

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
-import { formatInSeoul, formatTime, toSeoulDate } from '@/utils/seoulTime';
+import { formatInSeoul, formatTime, toSeoulWallClock } from '@/utils/seoulTime';
 
 import type { PlaceDetail, PlaceSummary } from './types';
 
@@ -59,7 +59,10 @@ export function formatNextChange(
 }
 
 function formatChangeTime(instant: string, currentTime: Date): string {
-  const dayCount = differenceInCalendarDays(toSeoulDate(instant), toSeoulDate(currentTime));
+  const dayCount = differenceInCalendarDays(
+    toSeoulWallClock(instant),
+    toSeoulWallClock(currentTime),
+  );
   const time = formatTime(instant);
   if (dayCount === 0) return time;
   if (dayCount === 1)

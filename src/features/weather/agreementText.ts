@@ -1,21 +1,27 @@
 import { i18n } from '@/locales/i18n';
-import type { Schemas } from '@/services/api/client';
 
+import { countHourChanges, type Forecast } from './forecast';
 import { formatHour } from './formatting';
 
 const MAX_CLOSE_SPREAD_DEGREES = 3;
+const MAX_SNOW_TEMPERATURE = 5;
 
-export function describeAgreement(agreement: Schemas['SourceAgreement']): {
-  title: string;
-  sentence: string;
-} {
-  if (agreement.precipitationTime) {
+export function describeAgreement({
+  agreement,
+  hourlyAdvice,
+}: Forecast): { title: string; sentence: string } | null {
+  if (!agreement) return null;
+  const { precipitationTime } = agreement;
+  if (precipitationTime) {
+    const advice = hourlyAdvice.find(({ time }) => countHourChanges(time, precipitationTime) === 0);
+    const isTooWarmForSnow = advice && advice.temperature > MAX_SNOW_TEMPERATURE;
+    const titleKey = isTooWarmForSnow ? 'rainTitle' : 'precipitationTitle';
     return {
-      title: i18n.t('weather.comparison.precipitationTitle', {
-        hour: formatHour(agreement.precipitationTime),
+      title: i18n.t(`weather.comparison.${titleKey}`, {
+        hour: formatHour(precipitationTime),
       }),
       sentence: i18n.t('weather.comparison.precipitationSentence', {
-        wetCount: agreement.precipitationSourceCount,
+        count: agreement.precipitationSourceCount,
         total: agreement.probabilitySourceCount,
       }),
     };

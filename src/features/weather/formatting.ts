@@ -1,6 +1,6 @@
 import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
-import { formatTime, toSeoulDate } from '@/utils/seoulTime';
+import { formatTime, toSeoulWallClock } from '@/utils/seoulTime';
 
 import type { WalkAdvice } from './forecast';
 
@@ -15,7 +15,7 @@ export function formatProbability(probability: number | null): string {
 }
 
 export function formatHour(time: string): string {
-  return i18n.t('weather.hour', { hour: toSeoulDate(time).getHours() });
+  return i18n.t('weather.hour', { hour: toSeoulWallClock(time).getHours() });
 }
 
 export function formatWindowRange({ startTime, endTime }: Schemas['WalkWindow']): string {

@@ -12,7 +12,7 @@ export const liveStatus: Translation<typeof source> = {
   moreDogs: '{{name}} +{{count}}',
   counters: { poop: 'Poop', pee: 'Pee', meal: 'Meal' },
   age: 'As of {{time}}',
-  agePattern: 'MMM d, HH:mm',
+  dateTimePattern: 'MMM d, HH:mm',
   widgetTitles: {
     DailyLog: "Today's log",
     HourlyWeather: 'Hourly weather',

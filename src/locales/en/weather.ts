@@ -108,8 +108,10 @@ export const weather: Translation<typeof source> = {
   comparison: {
     title: 'Forecast comparison',
     period: 'Next 24 hours',
-    precipitationTitle: 'Rain or snow is possible at {{hour}}',
-    precipitationSentence: 'Sources giving a 50% chance or more: {{wetCount}} of {{total}}',
+    rainTitle: 'It may rain at {{hour}}',
+    precipitationTitle: 'It may rain or snow at {{hour}}',
+    precipitationSentence: '{{count}} of {{total}} sources give 50% or more',
+    precipitationSentence_one: '{{count}} of {{total}} sources gives 50% or more',
     dryTitle: 'Rain is unlikely',
     temperatureTitle: 'Only temperatures are available',
     closeSentence: 'All {{total}} sources agree to within {{spread}}°',

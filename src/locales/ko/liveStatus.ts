@@ -9,7 +9,7 @@ export const liveStatus = {
   moreDogs: '{{name}} 외 {{count}}마리',
   counters: { poop: '응가', pee: '쉬', meal: '밥' },
   age: '{{time}} 기준',
-  agePattern: 'M/d HH:mm',
+  dateTimePattern: 'M/d HH:mm',
   widgetTitles: {
     DailyLog: '오늘의 기록',
     HourlyWeather: '시간별 날씨',

@@ -105,8 +105,9 @@ export const weather = {
   comparison: {
     title: '예보 비교',
     period: '앞으로 24시간',
+    rainTitle: '{{hour}}에 비가 올 수 있어요',
     precipitationTitle: '{{hour}}에 비나 눈이 올 수 있어요',
-    precipitationSentence: '강수확률을 주는 {{total}}곳 중 {{wetCount}}곳이 50% 이상이에요',
+    precipitationSentence: '강수확률을 주는 {{total}}곳 중 {{count}}곳이 50% 이상이에요',
     dryTitle: '비 소식은 없어요',
     temperatureTitle: '기온만 비교할 수 있어요',
     closeSentence: '{{total}}곳의 기온이 {{spread}}° 안에서 비슷해요',

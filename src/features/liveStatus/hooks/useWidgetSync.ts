@@ -1,9 +1,15 @@
 import debounce from 'lodash/debounce';
+import isEqual from 'lodash/isEqual';
+import omit from 'lodash/omit';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { refreshCareData, subscribeToCareData } from '@/features/careLog/careSnapshot';
+import {
+  readCareSnapshot,
+  refreshCareData,
+  subscribeToCareData,
+} from '@/features/careLog/careSnapshot';
 import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { useForecastQuery } from '@/features/weather/hooks/useForecast';
 import { useWeatherLocation } from '@/features/weather/hooks/useWeatherLocation';
@@ -25,12 +31,8 @@ function useSelectionSync(): void {
 
   useEffect(() => {
     const weather = forecast && toWeatherData(forecast, dataUpdatedAt);
-    redraw(services, {
-      dogId,
-      ...(coordinate && { coordinate }),
-      // The name changes only with the forecast that it labels.
-      ...(weather && { weather, areaName }),
-    }).catch(logRedrawFailure);
+    const changes = coordinate ? { dogId, coordinate, areaName, weather } : { dogId };
+    redraw(services, changes).catch(logRedrawFailure);
   }, [services, language, dogId, coordinate, areaName, forecast, dataUpdatedAt]);
 }
 
@@ -42,16 +44,29 @@ function useCareSync(): void {
       () => void redraw(services).catch(logRedrawFailure),
       REDRAW_DELAY_MS,
     );
+    // The Log polls every few seconds, and a drawing wakes every widget and calls the server.
+    let drawnContent: unknown;
+    async function redrawIfChanged(): Promise<void> {
+      const content = omit(await readCareSnapshot(new Date()), 'updatedAt');
+      if (isEqual(content, drawnContent)) return;
+      drawnContent = content;
+      scheduleRedraw();
+    }
     function refresh(): void {
       scheduleRedraw();
       // Offline, the stored data stays. A success reports itself through the subscription.
       void Promise.allSettled([refreshCareData(services.photos)]);
     }
-    const unsubscribeFromCare = subscribeToCareData(scheduleRedraw);
-    const unsubscribeFromToken = services.liveStatus.subscribeToActivityToken(scheduleRedraw);
-    const appStateSubscription = AppState.addEventListener('change', (state) =>
-      state === 'active' ? refresh() : scheduleRedraw.flush(),
+    const unsubscribeFromCare = subscribeToCareData(
+      () => void redrawIfChanged().catch(logRedrawFailure),
     );
+    const unsubscribeFromToken = services.liveStatus.subscribeToActivityToken(scheduleRedraw);
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') return refresh();
+      // The widgets come into view, and timers stop in the background.
+      scheduleRedraw.cancel();
+      redraw(services).catch(logRedrawFailure);
+    });
     refresh();
     return () => {
       unsubscribeFromCare();

@@ -6,7 +6,7 @@ import { Icon, Text, Touchable } from '@/components/common';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { joinMetadata } from '@/utils/joinMetadata';
-import { getSeoulDay, toSeoulDate } from '@/utils/seoulTime';
+import { getSeoulDay, toSeoulWallClock } from '@/utils/seoulTime';
 
 import { formatClosureRule, formatDaySchedule, getWeekdaySchedule, weekdays } from '../hoursFormat';
 import type { PlaceDetail } from '../types';
@@ -51,7 +51,7 @@ export function PlaceHours({ place, fetchedAt }: PlaceHoursProps): ReactElement 
   );
   if (!hours) return summary;
 
-  const todayIndex = (toSeoulDate(currentTime).getDay() + 6) % 7;
+  const todayIndex = (toSeoulWallClock(currentTime).getDay() + 6) % 7;
   return (
     <View>
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } fro
 import { Text } from '@/components/common';
 import { colors, radii, spacing, type ColorName } from '@/constants';
 import type { Schemas } from '@/services/api/client';
-import { toSeoulDate } from '@/utils/seoulTime';
+import { toSeoulWallClock } from '@/utils/seoulTime';
 
 import { sourceColors } from '../appearance';
 import type { SourceForecast } from '../forecast';
@@ -66,7 +66,7 @@ export function ForecastTable({ sources, hours }: ForecastTableProps): ReactElem
 
   function formatColumnHeader(time: string, index: number): string {
     if (index === 0) return t('weather.now');
-    return toSeoulDate(time).getHours() === 0 ? t('weather.tomorrow') : formatHour(time);
+    return toSeoulWallClock(time).getHours() === 0 ? t('weather.tomorrow') : formatHour(time);
   }
 
   return (

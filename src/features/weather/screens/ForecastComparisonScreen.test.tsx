@@ -43,12 +43,23 @@ test.each([
   [{ maxTemperatureSpread: 4.2 }, 'The 5 sources differ by up to 5°'],
   [
     { precipitationTime: '2027-01-13T16:00:00+09:00', precipitationSourceCount: 3 },
-    'Sources giving a 50% chance or more: 3 of 4',
+    '3 of 4 sources give 50% or more',
   ],
 ])('agreement %j reads "%s"', async (agreement, expectedText) => {
   await renderComparison({ agreement: { ...buildForecast().agreement!, ...agreement } });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  [6, 'It may rain at 16:00'],
+  [5, 'It may rain or snow at 16:00'],
+])('precipitation at %d degrees reads "%s"', async (temperature, expectedTitle) => {
+  const { agreement, hourlyAdvice } = buildForecast({ temperature });
+  const precipitationTime = '2027-01-13T16:00:00+09:00';
+  await renderComparison({ hourlyAdvice, agreement: { ...agreement!, precipitationTime } });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('the chart is described by its range', async () => {

@@ -53,7 +53,7 @@ function Comparison({ forecast, areaName, onRetry }: ComparisonProps): ReactElem
   const hours = availableSources[0]?.hourlyForecasts.map(({ time }) => time);
   if (!hours) return <NoForecastMessage onRetry={onRetry} />;
 
-  const agreement = forecast.agreement && describeAgreement(forecast.agreement);
+  const agreement = describeAgreement(forecast);
   const title =
     availableSources.length === 1 ? t('weather.comparison.singleSourceTitle') : agreement?.title;
   return (
