@@ -1,31 +1,24 @@
-/** Exports the production entry for both phones, and fails if a bundle holds dev tooling. */
+/** Exports the production Hermes bundles, and fails if one holds dev tooling or is too large. */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = 'dist';
+const BYTES_PER_MEGABYTE = 1_000_000;
+const MAX_BUNDLE_MEGABYTES = 6;
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|e2e|tests)\/|node_modules\/(react-native-web|leaflet)\//;
 
-function readBundleSources(platform) {
+function findBundlePath(platform) {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  return readdirSync(directory)
-    .filter((name) => name.endsWith('.map'))
-    .flatMap((name) => JSON.parse(readFileSync(path.join(directory, name), 'utf8')).sources);
+  const fileName = readdirSync(directory).find((name) => name.endsWith('.hbc'));
+  return path.join(directory, fileName);
 }
 
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 execFileSync(
   'npx',
-  [
-    'expo',
-    'export',
-    ...platformOptions,
-    '--source-maps',
-    '--no-bytecode',
-    '--output-dir',
-    OUTPUT_DIRECTORY,
-  ],
+  ['expo', 'export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
   {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -33,7 +26,11 @@ execFileSync(
 );
 
 for (const platform of PLATFORMS) {
-  const sources = readBundleSources(platform);
+  const bundlePath = findBundlePath(platform);
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const megabytes = statSync(bundlePath).size / BYTES_PER_MEGABYTE;
+  console.log(`${platform}: ${megabytes.toFixed(2)} MB, ${sources.length} modules`);
+
   // Guards against a change of the path format, after which the pattern would match nothing.
   if (!sources.some((source) => /^\/?src\/App\.tsx$/.test(source))) {
     throw new Error(`The ${platform} source map does not list src/App.tsx.`);
@@ -42,5 +39,7 @@ for (const platform of PLATFORMS) {
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle holds dev modules:\n${forbiddenSources.join('\n')}`);
   }
-  console.log(`${platform}: ${sources.length} modules, none from dev tooling`);
+  if (megabytes > MAX_BUNDLE_MEGABYTES) {
+    throw new Error(`The ${platform} bundle exceeds ${MAX_BUNDLE_MEGABYTES} MB.`);
+  }
 }
