@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { attempt } from 'lodash';
+import attempt from 'lodash/attempt';
 import { z } from 'zod';
 
 import { queueItemSchema, type QueueItem } from './operations';

@@ -1,4 +1,4 @@
-import { sortBy } from 'lodash';
+import sortBy from 'lodash/sortBy';
 
 import { projectCoordinate, type Coordinate } from '@/utils/mercator';
 

@@ -1,4 +1,4 @@
-import { sumBy } from 'lodash';
+import sumBy from 'lodash/sumBy';
 
 import { markerSizes } from '@/constants';
 import type { PlaceSummary } from '@/features/places/types';

@@ -1,5 +1,6 @@
 import { skipToken, useQuery, type InfiniteData } from '@tanstack/react-query';
-import { isEqual, sortBy } from 'lodash';
+import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import { useEffect } from 'react';
 
 import { api } from '@/services/api/client';

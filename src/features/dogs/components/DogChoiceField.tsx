@@ -1,4 +1,4 @@
-import { xor } from 'lodash';
+import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 
 import { Chip, ChipRow } from '@/components/common';

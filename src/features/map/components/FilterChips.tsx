@@ -1,4 +1,4 @@
-import { xor } from 'lodash';
+import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

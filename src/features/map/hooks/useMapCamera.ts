@@ -1,4 +1,4 @@
-import { clamp } from 'lodash';
+import clamp from 'lodash/clamp';
 import { useRef, useState, type RefObject } from 'react';
 
 import { zoomLimits, type MapViewHandle } from '@/services/device/map/mapView';

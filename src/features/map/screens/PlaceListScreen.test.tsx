@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
-import { range } from 'lodash';
+import range from 'lodash/range';
 
 import { queryClient } from '@/services/api/queryClient';
 import { defaultCamera } from '@/services/device/map/mapView';

@@ -1,4 +1,5 @@
-import { union, without } from 'lodash';
+import union from 'lodash/union';
+import without from 'lodash/without';
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

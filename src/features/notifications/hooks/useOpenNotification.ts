@@ -1,5 +1,5 @@
 import { StackActions, useLinkBuilder, useNavigation } from '@react-navigation/native';
-import { isEqual } from 'lodash';
+import isEqual from 'lodash/isEqual';
 import { useCallback } from 'react';
 
 /** Returns the function that opens a notification's deep link. */

@@ -1,5 +1,7 @@
 /** Opening hours as the editor holds them: sets of weekdays that share one schedule. */
-import { difference, isEqual, xor } from 'lodash';
+import difference from 'lodash/difference';
+import isEqual from 'lodash/isEqual';
+import xor from 'lodash/xor';
 
 import { weekdays } from '@/features/places/hoursFormat';
 import type { PlaceDetail } from '@/features/places/types';

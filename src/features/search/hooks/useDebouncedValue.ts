@@ -1,4 +1,4 @@
-import { debounce } from 'lodash';
+import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useState } from 'react';
 
 /** Returns `value` once it has been unchanged for `delayMs`. */

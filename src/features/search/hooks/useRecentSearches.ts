@@ -1,5 +1,5 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { uniq } from 'lodash';
+import uniq from 'lodash/uniq';
 
 const queryKey = ['device', 'recentSearches'];
 const MAXIMUM_SEARCH_COUNT = 10;

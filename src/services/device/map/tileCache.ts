@@ -1,5 +1,6 @@
 import { Directory, File } from 'expo-file-system';
-import { sortBy, sum } from 'lodash';
+import sortBy from 'lodash/sortBy';
+import sum from 'lodash/sum';
 
 import { TILE_URL_TEMPLATE } from './tiles';
 

@@ -1,4 +1,4 @@
-import { range } from 'lodash';
+import range from 'lodash/range';
 
 import { apiBaseUrl } from '@/services/api/baseUrl';
 import { projectCoordinate, TILE_SIZE_POINTS, type Bounds } from '@/utils/mercator';
