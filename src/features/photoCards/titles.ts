@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/common';
 import type { Tone } from '@/constants';
+import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
 
 export type Title = Schemas['Title'];
@@ -10,3 +11,10 @@ export const titleAppearances: Record<Title, { icon: IconName; tone: Tone }> = {
   regular: { icon: 'paw', tone: 'primary' },
   local_legend: { icon: 'crown', tone: 'cream' },
 };
+
+/** The first visit has its own key, because Korean has no `_one` form and does not say "1번째". */
+export function formatVisitCount(count: number): string {
+  return count === 1
+    ? i18n.t('photoCards.firstVisit')
+    : i18n.t('photoCards.visitNumber', { count });
+}

@@ -5,8 +5,8 @@ export const photoCards: Translation<typeof source> = {
   title: 'Photo card',
   listTitle: 'Photo cards',
   titles: { first_sniff: 'First Sniff', regular: 'Regular', local_legend: 'Local Legend' },
+  firstVisit: '1 visit',
   visitNumber: '{{count}} visits',
-  visitNumber_one: '{{count}} visit',
   remainingVisits: '{{count}} more to {{title}}',
   highestTitle: 'Top title reached',
   photo: 'Photo',
@@ -18,8 +18,6 @@ export const photoCards: Translation<typeof source> = {
   emptyDescription: 'Record a visit at a place to get your first card.',
   celebration: {
     title: 'A new title!',
-    description: '{{name}} has been here {{count}} times',
-    description_one: "{{name}}'s first time here",
     openCard: "See {{name}}'s photo card",
   },
 };

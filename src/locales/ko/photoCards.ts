@@ -2,6 +2,7 @@ export const photoCards = {
   title: '포토 카드',
   listTitle: '포토 카드',
   titles: { first_sniff: '첫 킁킁', regular: '단골 손님', local_legend: '동네 전설' },
+  firstVisit: '첫 방문',
   visitNumber: '{{count}}번째 방문',
   remainingVisits: '{{title}}까지 {{count}}번',
   highestTitle: '최고 칭호 달성',
@@ -14,7 +15,6 @@ export const photoCards = {
   emptyDescription: '장소에서 발자국을 남기면 첫 카드가 생겨요.',
   celebration: {
     title: '새 칭호를 얻었어요!',
-    description: '{{name}}의 {{count}}번째 방문이에요',
     openCard: '{{name}}의 포토 카드 보기',
   },
 };

@@ -9,7 +9,7 @@ import { joinMetadata } from '@/utils/joinMetadata';
 import { formatInSeoul } from '@/utils/seoulTime';
 
 import { CARD_ASPECT_RATIO } from '../captureCard';
-import { titleAppearances, type PhotoCard, type Title } from '../titles';
+import { formatVisitCount, titleAppearances, type PhotoCard, type Title } from '../titles';
 import { CardBackground } from './CardBackground';
 
 // Every length below is in units of a card that is this wide.
@@ -49,6 +49,7 @@ export function CardArtwork({
   const { t } = useTranslation();
   const unit = width / DESIGN_WIDTH;
   const { color, patternColor, textColor } = THEMES[card.title];
+  const captionFontSize = countGraphemes(card.dogName) <= 10 ? 15 : 12;
   const photoSize = PHOTO_SIZE * unit;
   const getTextProps = (fontSize: number): { allowFontScaling: boolean; style: TextStyle } => ({
     allowFontScaling: false,
@@ -79,8 +80,13 @@ export function CardArtwork({
           <Text weight="bold" numberOfLines={3} {...getTextProps(getNameFontSize(card.placeName))}>
             {card.placeName}
           </Text>
-          <Text weight="medium" color="textSecondary" numberOfLines={2} {...getTextProps(15)}>
-            {joinMetadata(card.dogName, t('photoCards.visitNumber', { count: card.visitCount }))}
+          <Text
+            weight="medium"
+            color="textSecondary"
+            numberOfLines={2}
+            {...getTextProps(captionFontSize)}
+          >
+            {joinMetadata(card.dogName, formatVisitCount(card.visitCount))}
           </Text>
         </View>
       </View>

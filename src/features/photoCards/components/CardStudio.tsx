@@ -13,7 +13,7 @@ import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { joinMetadata } from '@/utils/joinMetadata';
 
 import { captureCard, CARD_ASPECT_RATIO, getCaptureWidth } from '../captureCard';
-import type { PhotoCard } from '../titles';
+import { formatVisitCount, type PhotoCard } from '../titles';
 import { CardArtwork } from './CardArtwork';
 import { TitleProgress } from './TitleProgress';
 
@@ -39,7 +39,7 @@ export function CardStudio({ card }: { card: PhotoCard }): ReactElement {
   const description = joinMetadata(
     card.placeName,
     card.dogName,
-    t('photoCards.visitNumber', { count: card.visitCount }),
+    formatVisitCount(card.visitCount),
     t(`photoCards.titles.${card.title}`),
   );
 

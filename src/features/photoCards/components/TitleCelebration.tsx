@@ -9,8 +9,9 @@ import { Button, IconDisc, Text } from '@/components/common';
 import { colors, spacing } from '@/constants';
 import { DogAvatar } from '@/features/dogs/components/DogAvatar';
 import type { Dog } from '@/features/dogs/queries';
+import { joinMetadata } from '@/utils/joinMetadata';
 
-import { titleAppearances, type Title } from '../titles';
+import { formatVisitCount, titleAppearances, type Title } from '../titles';
 
 const CONFETTI = [
   { transform: 'translate(24 40) rotate(30)', fill: colors.star },
@@ -61,10 +62,7 @@ export function TitleCelebration({
           {t(`photoCards.titles.${featured.title}`)}
         </Text>
         <Text color="textSecondary" align="center">
-          {t('photoCards.celebration.description', {
-            name: featured.dog.name,
-            count: featured.visitCount,
-          })}
+          {joinMetadata(featured.dog.name, formatVisitCount(featured.visitCount))}
         </Text>
       </View>
       {earnedTitles.map(({ dog }) => (
