@@ -14,7 +14,8 @@ describe.each([2, 2.75, 3])('at a pixel ratio of %d', (pixelRatio) => {
     // The iOS module multiplies the size by the screen's scale, and the Android module does not.
     const scale = Platform.OS === 'ios' ? pixelRatio : 1;
     const { width = 0, height = 0 } = jest.mocked(captureRef).mock.lastCall?.[1] ?? {};
-    expect([width * scale, height * scale]).toEqual([1080, 1920]);
+    // A bitmap has whole pixels, and any excess would add a row or a column.
+    expect([width * scale, height * scale].map(Math.ceil)).toEqual([1080, 1920]);
   });
 
   test('the captured view is 1080 pixels wide', () => {
