@@ -96,7 +96,7 @@ test('acceptance check 11: 50 won is refused and 15,000 updates the median', asy
     body: { placeId, ...pack, priceKrw: 11_000, prescription: false },
   });
   await openApp(page, user, `/places/${placeId}`);
-  await expect(page.getByText('median paid ₩11,000 · 1 price')).toBeVisible();
+  await expect(page.getByText('1 price · median paid ₩11,000')).toBeVisible();
 
   await pressButton(page, 'Add a price');
   await fillField(page, 'Medicine name', 'heart gard');
@@ -108,7 +108,7 @@ test('acceptance check 11: 50 won is refused and 15,000 updates the median', asy
   await fillField(page, 'Total price', '15,000');
   await pressButton(page, 'Save');
 
-  await expect(page.getByText('median paid ₩13,000 · 2 prices')).toBeVisible();
+  await expect(page.getByText('2 prices · median paid ₩13,000')).toBeVisible();
 });
 
 test('acceptance check 12: a walk pin is neither a place nor a search result', async ({
@@ -173,12 +173,12 @@ test('a review with a photo survives going offline', async ({ page, user }) => {
   await setOffline(page, false);
   await pressButton(page, 'Post review');
 
-  await expect(page.getByRole('heading', { name: 'Reviews 1' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Reviews (1)' })).toBeVisible();
   await pressButton(page, 'View photo 1');
   await expect(page.getByRole('img', { name: 'Photo 1' })).toHaveJSProperty('naturalWidth', 1024);
 });
 
-test('a retry after a lost response creates one one-liner', async ({ page, user }) => {
+test('an edited retry after a lost response saves one one-liner', async ({ page, user }) => {
   await openApp(page, user, `/places/${await createPlace()}`);
   await pressButton(page, 'Leave a one-liner');
   await fillField(page, 'Your tip', 'Bring a blanket');
@@ -193,7 +193,8 @@ test('a retry after a lost response creates one one-liner', async ({ page, user 
 
   await pressButton(page, 'Post anonymously');
   await expect(page.getByText(/Couldn't reach the server/)).toBeVisible();
+  await fillField(page, 'Your tip', 'Bring a warm blanket');
   await pressButton(page, 'Post anonymously');
 
-  await expect(page.getByTestId('one-liner')).toHaveText([/Bring a blanket/]);
+  await expect(page.getByTestId('one-liner')).toHaveText([/Bring a warm blanket/]);
 });

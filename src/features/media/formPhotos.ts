@@ -9,7 +9,7 @@ export type FormPhoto = {
   /** The local file of a picked photo, or the URL of a stored one. */
   uri: string;
   url?: string;
-  uploadError?: string;
+  uploadError?: { message: string; isTransient: boolean };
 };
 
 export function toFormPhotos(urls: readonly (string | null | undefined)[]): FormPhoto[] {

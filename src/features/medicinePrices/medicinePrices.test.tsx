@@ -39,7 +39,7 @@ describe('the place detail', () => {
     await renderComponent(<MedicinePriceSection place={place} />);
 
     expect(screen.getByText('₩9,000 per unit')).toBeOnTheScreen();
-    expect(screen.getByText('10–20 kg · median paid ₩48,000 · 3 prices')).toBeOnTheScreen();
+    expect(screen.getByText('10–20 kg · 3 prices · median paid ₩48,000')).toBeOnTheScreen();
   });
 
   test('has no prices for a café', async () => {

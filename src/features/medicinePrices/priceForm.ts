@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { i18n } from '@/locales/i18n';
 import { formatWon } from '@/utils/money';
+import { requiredChoice } from '@/utils/requiredChoice';
 import { createTextSchema } from '@/utils/textSchema';
 import { parseWholeNumber } from '@/utils/wholeNumber';
 
@@ -21,7 +22,6 @@ function describePriceRange(): string {
   return i18n.t('medicinePrices.form.priceRange', { min: formatWon(min), max: formatWon(max) });
 }
 
-const requiredChoice = { error: () => i18n.t('reviews.form.chooseOne') };
 const invalidQuantity = {
   error: () => i18n.t('medicinePrices.form.quantityRange', QUANTITY_RANGE),
 };

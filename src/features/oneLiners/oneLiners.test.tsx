@@ -62,6 +62,16 @@ test("another user's one-liner can be reported but not deleted", async () => {
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
 
+test('shows the day of a one-liner and never its time', async () => {
+  const items = [tip, { ...tip, id: 'tip-2', createdAt: new Date().toISOString() }];
+  fakeApi.on('get', LIST_ROUTE, { items, nextCursor: null });
+
+  await renderComponent(<OneLinerSection place={servePlace()} />);
+
+  expect(await screen.findByText('Anonymous · today')).toBeOnTheScreen();
+  expect(screen.getByText('Anonymous · Jan 1, 2027')).toBeOnTheScreen();
+});
+
 test('appends the next page', async () => {
   fakeApi.on('get', LIST_ROUTE, ({ query }) =>
     query.cursor

@@ -7,7 +7,6 @@ import { invalidateRoutes } from '@/services/api/queryClient';
 export type Review = Schemas['ReviewResponse'];
 export type ReviewFilters = Partial<Pick<Review, 'dogSize' | 'space'>>;
 
-export const dogSizes: readonly Review['dogSize'][] = ['small', 'medium', 'large'];
 export const spaces: readonly Review['space'][] = ['indoor', 'outdoor'];
 
 export function useReviewsQuery(
@@ -40,8 +39,8 @@ export function invalidateReviews(): void {
 }
 
 export async function createReview(body: Schemas['ReviewRequest']): Promise<void> {
-  await httpClient.POST('/reviews', { body });
-  invalidateReviews();
+  // After a lost response the review exists, and the place must offer to edit it.
+  await httpClient.POST('/reviews', { body }).finally(invalidateReviews);
 }
 
 export async function updateReview(id: string, body: Schemas['ReviewContent']): Promise<void> {

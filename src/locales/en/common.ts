@@ -40,6 +40,7 @@ export const common: Translation<typeof source> = {
   },
   validation: {
     required: 'This is required',
+    chooseOne: 'Choose one',
     invalid: 'Check what you entered',
     tooShort: 'Enter at least {{count}} characters',
     tooLong: 'Enter at most {{count}} characters',

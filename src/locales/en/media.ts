@@ -6,6 +6,7 @@ export const media: Translation<typeof source> = {
   photo: 'Photo {{number}}',
   addPhoto: 'Add photo',
   viewPhoto: 'View photo {{number}}',
+  remove: 'Remove',
   removePhoto: 'Remove photo {{number}}',
   sources: { library: 'Choose from library', camera: 'Take a photo' },
   allowSource: { library: 'Allow photos in Settings', camera: 'Allow the camera in Settings' },

@@ -9,6 +9,7 @@ export const oneLiners: Translation<typeof source> = {
   loadFailed: "Couldn't load the one-liners",
   anonymous: 'Anonymous',
   own: 'Yours',
+  today: 'today',
   deleteTitle: 'Delete this one-liner?',
   label: 'Your tip',
   placeholder: 'For example: the terrace is quiet on weekday mornings',

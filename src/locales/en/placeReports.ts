@@ -56,4 +56,8 @@ export const placeReports: Translation<typeof source> = {
     phone: 'The phone number is wrong',
     parking: 'The parking is wrong',
   },
+  apiErrors: {
+    place_already_confirmed:
+      'Your first attempt was saved and has been confirmed. To change it, report an error on its page.',
+  },
 };

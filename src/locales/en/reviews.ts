@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const reviews: Translation<typeof source> = {
   title: 'Reviews',
-  titleWithCount: 'Reviews {{total}}',
+  titleWithCount: 'Reviews ({{total}})',
   write: 'Write review',
   writeFirst: 'Be the first to review',
   edit: 'Edit review',
@@ -36,7 +36,6 @@ export const reviews: Translation<typeof source> = {
     storyTitle: 'Tell other guardians',
     ratingPrompt: 'Tap a star',
     chooseRating: 'Choose a rating',
-    chooseOne: 'Choose one',
     ratings: {
       '1': 'Disappointing',
       '2': 'Not great',

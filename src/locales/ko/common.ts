@@ -35,6 +35,7 @@ export const common = {
   },
   validation: {
     required: '꼭 입력해 주세요',
+    chooseOne: '하나를 골라 주세요',
     invalid: '입력한 내용을 확인해 주세요',
     tooShort: '{{count}}자 이상 입력해 주세요',
     tooLong: '{{count}}자까지 입력할 수 있어요',

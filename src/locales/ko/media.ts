@@ -3,6 +3,7 @@ export const media = {
   photo: '사진 {{number}}',
   addPhoto: '사진 추가',
   viewPhoto: '사진 {{number}} 크게 보기',
+  remove: '빼기',
   removePhoto: '사진 {{number}} 빼기',
   sources: { library: '앨범에서 고르기', camera: '사진 찍기' },
   allowSource: { library: '설정에서 사진 접근 허용하기', camera: '설정에서 카메라 허용하기' },

@@ -6,6 +6,7 @@ export const oneLiners = {
   loadFailed: '한 줄 팁을 불러오지 못했어요',
   anonymous: '익명',
   own: '내가 남긴 팁',
+  today: '오늘',
   deleteTitle: '한 줄 팁을 삭제할까요?',
   label: '한 줄 팁',
   placeholder: '예: 평일 오전엔 테라스가 한산해요',

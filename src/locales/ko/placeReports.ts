@@ -51,4 +51,8 @@ export const placeReports = {
     phone: '전화번호가 달라요',
     parking: '주차 정보가 달라요',
   },
+  apiErrors: {
+    place_already_confirmed:
+      '처음 보낸 내용이 이미 등록되어 확인까지 받았어요. 장소 화면의 틀린 정보 신고로 고쳐 주세요.',
+  },
 };

@@ -33,7 +33,6 @@ export const reviews = {
     storyTitle: '다른 보호자에게 들려주세요',
     ratingPrompt: '별을 눌러 주세요',
     chooseRating: '별점을 골라 주세요',
-    chooseOne: '하나를 골라 주세요',
     ratings: {
       '1': '아쉬웠어요',
       '2': '그저 그랬어요',

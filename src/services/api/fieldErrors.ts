@@ -22,7 +22,7 @@ function translateIssue({ type, ctx = {} }: ValidationIssue): string {
 }
 
 /**
- * Shows each issue of a 422 on the top-level field of `form` that has the same name.
+ * Shows each issue of a 422 on the top-level field of `form` that its `loc` names first.
  * Returns false when no field matched, in which case the caller shows `getErrorMessage(error)`.
  */
 export function setFieldErrors<Values extends FieldValues>(
@@ -31,10 +31,13 @@ export function setFieldErrors<Values extends FieldValues>(
 ): boolean {
   if (!(error instanceof ApiError)) return false;
   const values = form.getValues();
-  // `loc` starts with the request part, such as "body".
-  const fieldIssues = error.issues.filter(({ loc }) => get(values, String(loc[1])) !== undefined);
-  for (const issue of fieldIssues) {
-    form.setError(issue.loc[1] as Path<Values>, { type: 'server', message: translateIssue(issue) });
+  let hasFieldError = false;
+  for (const issue of error.issues) {
+    // `loc` starts with the request part, such as "body".
+    const name = issue.loc.slice(1).find((key) => get(values, String(key)) !== undefined);
+    if (name === undefined) continue;
+    form.setError(name as Path<Values>, { type: 'server', message: translateIssue(issue) });
+    hasFieldError = true;
   }
-  return fieldIssues.length > 0;
+  return hasFieldError;
 }

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/common';
 import { pressControl } from '@tests/contributions';
-import { fakeApi } from '@tests/fakeApi';
+import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { createFakePhotos } from '@tests/fakePhotos';
 import { renderComponent } from '@tests/renderScreen';
 
@@ -96,6 +96,17 @@ test('retries a photo that was picked offline', async () => {
   await pressControl('Save');
 
   expect(onSubmit).toHaveBeenCalledWith(['/media/new.jpg']);
+});
+
+test('offers to remove a file that the server cannot read', async () => {
+  fakeApi.on('post', '/media', () => createValidationResponse('file', 'invalid_image'));
+  await renderComponent(<PhotoForm storedUrls={['/media/a']} />);
+  await addPhoto();
+
+  await pressControl('Remove');
+  await pressControl('Save');
+
+  expect(onSubmit).toHaveBeenCalledWith(['/media/a']);
 });
 
 test('removes a photo', async () => {

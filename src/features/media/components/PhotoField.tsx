@@ -6,7 +6,7 @@ import { Banner } from '@/components/common';
 import { Field, type FieldProps } from '@/components/form';
 import { spacing } from '@/constants';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
-import { getErrorMessage } from '@/services/api/errors';
+import { ApiError, getErrorMessage } from '@/services/api/errors';
 
 import { getPhotoUrls, isUploading, MAX_PHOTO_COUNT, type FormPhoto } from '../formPhotos';
 import { PHOTO_SOURCES, usePhotoPicker } from '../hooks/usePhotoPicker';
@@ -47,12 +47,17 @@ export function PhotoField({
     setPhotos(latestPhotos.current.map((photo) => (photo.uri === newPhoto.uri ? newPhoto : photo)));
   }
 
+  function removePhoto(uri: string): void {
+    setPhotos(latestPhotos.current.filter((photo) => photo.uri !== uri));
+  }
+
   async function startUpload(uri: string): Promise<void> {
     replacePhoto({ uri });
     try {
       replacePhoto({ uri, url: await uploadPhoto(photoService, uri, purpose) });
     } catch (error) {
-      replacePhoto({ uri, uploadError: getErrorMessage(error) });
+      const isTransient = error instanceof ApiError && error.isTransient;
+      replacePhoto({ uri, uploadError: { message: getErrorMessage(error), isTransient } });
     }
   }
 
@@ -62,8 +67,12 @@ export function PhotoField({
     await Promise.all(uris.map(startUpload));
   }
 
-  const failedPhotos = value.filter((photo) => photo.uploadError);
-  const uploadError = failedPhotos[0]?.uploadError;
+  function retryUploads(): Promise<unknown> {
+    const retryablePhotos = value.filter((photo) => photo.uploadError?.isTransient);
+    return Promise.all(retryablePhotos.map(({ uri }) => startUpload(uri)));
+  }
+
+  const failedPhoto = value.find((photo) => photo.uploadError);
   const isDisabled = deniedSources.length === PHOTO_SOURCES.length;
   const deniedSource = isDisabled ? 'all' : deniedSources[0];
   const progress = value.some(isUploading)
@@ -78,7 +87,7 @@ export function PhotoField({
             key={photo.uri}
             photo={photo}
             number={index + 1}
-            onRemove={() => setPhotos(value.filter(({ uri }) => uri !== photo.uri))}
+            onRemove={() => removePhoto(photo.uri)}
           />
         ))}
         {value.length < maxCount && (
@@ -92,15 +101,16 @@ export function PhotoField({
           <EmptySlot key={index} />
         ))}
       </View>
-      {uploadError && (
+      {failedPhoto?.uploadError && (
         <Banner
           tone="danger"
           title={t('media.uploadFailed')}
-          message={uploadError}
-          action={{
-            label: t('common.retry'),
-            onPress: () => Promise.all(failedPhotos.map(({ uri }) => startUpload(uri))),
-          }}
+          message={failedPhoto.uploadError.message}
+          action={
+            failedPhoto.uploadError.isTransient
+              ? { label: t('common.retry'), onPress: retryUploads }
+              : { label: t('media.remove'), onPress: () => removePhoto(failedPhoto.uri) }
+          }
         />
       )}
       {deniedSource && (

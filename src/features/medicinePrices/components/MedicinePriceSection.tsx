@@ -27,7 +27,7 @@ type GroupRowProps = { group: PriceGroup; hasDivider: boolean; onPress: () => vo
 function GroupRow({ group, hasDivider, onPress }: GroupRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Touchable onPress={() => onPress()} style={[styles.row, hasDivider && styles.divided]}>
+    <Touchable onPress={onPress} style={[styles.row, hasDivider && styles.divided]}>
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <Text variant="button" style={styles.medicine}>
@@ -40,8 +40,8 @@ function GroupRow({ group, hasDivider, onPress }: GroupRowProps): ReactElement {
         <Text variant="caption" color="textSecondary">
           {joinMetadata(
             formatWeightBand(group.weightBand),
-            t('medicinePrices.median', { price: formatWon(group.median) }),
             t('medicinePrices.priceCount', { count: group.n }),
+            t('medicinePrices.median', { price: formatWon(group.median) }),
           )}
         </Text>
       </View>

@@ -8,7 +8,7 @@ import { colors, radii, spacing } from '@/constants';
 import { ContentMenu } from '@/features/moderation/components/ContentMenu';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { joinMetadata } from '@/utils/joinMetadata';
-import { formatRelativeTime } from '@/utils/seoulTime';
+import { formatDate, getSeoulDay } from '@/utils/seoulTime';
 
 import { deleteOneLiner, type OneLiner } from '../queries';
 
@@ -16,6 +16,7 @@ export function OneLinerBubble({ oneLiner }: { oneLiner: OneLiner }): ReactEleme
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
   const confirmDeletion = useConfirmedDeletion();
+  const isPostedToday = getSeoulDay(oneLiner.createdAt) === getSeoulDay(currentTime);
   return (
     <View testID="one-liner" style={[styles.bubble, oneLiner.isAuthor && styles.own]}>
       <View style={styles.texts}>
@@ -25,7 +26,7 @@ export function OneLinerBubble({ oneLiner }: { oneLiner: OneLiner }): ReactEleme
         <Text variant="caption" color="textSecondary">
           {joinMetadata(
             t(oneLiner.isAuthor ? 'oneLiners.own' : 'oneLiners.anonymous'),
-            formatRelativeTime(oneLiner.createdAt, currentTime),
+            isPostedToday ? t('oneLiners.today') : formatDate(oneLiner.createdAt),
           )}
         </Text>
       </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Text } from '@/components/common';
 import { FormChoiceField, FormTextField } from '@/components/form';
 import { categoryIcons } from '@/constants';
 import { PointField } from '@/features/map/components/PointField';
@@ -114,6 +115,16 @@ export function ParkingField(): ReactElement {
 }
 
 export function HoursField(): ReactElement {
-  const { field } = useController<PlaceFormValues, 'hours'>({ name: 'hours' });
-  return <HoursEditor value={field.value} onChange={field.onChange} />;
+  const { field, fieldState } = useController<PlaceFormValues, 'hours'>({ name: 'hours' });
+  return (
+    <>
+      <HoursEditor value={field.value} onChange={field.onChange} />
+      {/* The editor shows the problems that the app detects beside their schedules. */}
+      {fieldState.error?.type === 'server' && (
+        <Text role="alert" variant="caption" color="danger">
+          {fieldState.error.message}
+        </Text>
+      )}
+    </>
+  );
 }

@@ -1,4 +1,6 @@
-import { isEqual, xorWith } from 'lodash';
+import isEqual from 'lodash/isEqual';
+import upperFirst from 'lodash/upperFirst';
+import xorWith from 'lodash/xorWith';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +31,7 @@ export function ClosureRulesField({ value, onChange }: ClosureRulesFieldProps): 
       <Chip
         key={label}
         role="checkbox"
-        label={label}
+        label={upperFirst(label)}
         isSelected={value.some((selectedRule) => isEqual(selectedRule, rule))}
         onPress={() => onChange(xorWith(value, [rule], isEqual))}
       />

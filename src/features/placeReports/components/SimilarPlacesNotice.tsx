@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,17 +24,20 @@ export function SimilarPlacesNotice(): ReactElement | null {
     name: ['name', 'lat', 'lon'],
   });
   const name = useDebouncedValue(typedName, TYPING_DELAY_MS);
+  const isValidName = placeFormSchema.shape.name.safeParse(name).success;
   const { data } = api.useQuery(
     'get',
     '/similar-places',
     { params: { query: { name, lat, lon } } },
     {
-      enabled: placeFormSchema.shape.name.safeParse(name).success,
+      enabled: isValidName,
+      // The form below the notice would otherwise jump at each pause in typing.
+      placeholderData: keepPreviousData,
       gcTime: 0,
       meta: { persistLimit: 0 },
     },
   );
-  if (!data?.items.length) return null;
+  if (!isValidName || !data?.items.length) return null;
   return (
     <Card tone="cream" style={styles.card}>
       <Text role="alert" variant="label" color="onCream">

@@ -42,6 +42,19 @@ test('shows the error of an invalid value', async () => {
   expect(await screen.findByText('This is required')).toBeOnTheScreen();
 });
 
+test("the server's error stays on its field until the value changes", async () => {
+  const issue = { type: 'invalid_phone', loc: ['body', 'proposal', 'phone', 'phone'] };
+  fakeApi.on('post', '/error-reports', () => Response.json({ detail: [issue] }, { status: 422 }));
+  await renderReport('phone');
+  await enterText('Phone', '12');
+  await pressControl('Send report');
+  await screen.findByText(/7 to 15 digits/);
+
+  await enterText('Phone', '02-123-4567');
+
+  expect(screen.queryByText(/7 to 15 digits/)).toBeNull();
+});
+
 test.each(['closed', 'no_dogs'] as const)('a %s report needs no value', async (field) => {
   await renderReport(field);
 

@@ -40,8 +40,9 @@ export function ErrorReportScreen({
 }: StaticScreenProps<{ placeId: string; field: ReportedField }>): ReactElement {
   const { t } = useTranslation();
   const placeQuery = usePlaceQuery(route.params.placeId);
-  if (placeQuery.data)
+  if (placeQuery.data) {
     return <ErrorReportForm place={placeQuery.data} field={route.params.field} />;
+  }
   return (
     <ScrollScreen title={t('placeReports.errorReport.title')}>
       <QueryBoundary query={placeQuery} errorTitle={t('places.loadFailed')}>
@@ -67,9 +68,10 @@ function ErrorReportForm({ place, field }: ErrorReportFormProps): ReactElement {
     compute: (values) => proposesChange(field, currentValues, values),
   });
   const submission = useFormSubmission(form, {
-    save: (values, id) =>
+    // It needs no client id: a report replaces the user's pending one on the same field.
+    save: (values) =>
       httpClient.POST('/error-reports', {
-        body: { id, placeId: place.id, proposal: buildProposal(field, values), note: values.note },
+        body: { placeId: place.id, proposal: buildProposal(field, values), note: values.note },
       }),
     successMessage: t('placeReports.errorReport.sent'),
     onSaved: () => navigation.goBack(),

@@ -9,22 +9,23 @@ import { z } from 'zod';
 import { Banner, RatingStars, Text } from '@/components/common';
 import { FormCard, FormChoiceField, FormTextField, useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
+import { DOG_SIZES } from '@/features/dogs/dogFormSchema';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import { createPhotosSchema, getPhotoUrls, toFormPhotos } from '@/features/media/formPhotos';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
 import { i18n } from '@/locales/i18n';
+import { requiredChoice } from '@/utils/requiredChoice';
 import { createTextSchema } from '@/utils/textSchema';
 
-import { createReview, dogSizes, spaces, updateReview, type Review } from '../queries';
+import { createReview, spaces, updateReview, type Review } from '../queries';
 
 const MIN_TEXT_LENGTH = 10;
 const MAX_TEXT_LENGTH = 1000;
 const RATINGS = [1, 2, 3, 4, 5] as const;
 
-const requiredChoice = { error: () => i18n.t('reviews.form.chooseOne') };
 const reviewSchema = z.object({
   rating: z.literal(RATINGS, { error: () => i18n.t('reviews.form.chooseRating') }),
-  dogSize: z.enum(dogSizes, requiredChoice),
+  dogSize: z.enum(DOG_SIZES, requiredChoice),
   space: z.enum(spaces, requiredChoice),
   leashRequired: z.boolean(requiredChoice),
   text: createTextSchema(MIN_TEXT_LENGTH, MAX_TEXT_LENGTH),
@@ -103,7 +104,7 @@ export function ReviewForm({
           name="dogSize"
           label={t('reviews.form.dogSize')}
           hint={t('reviews.form.dogSizeHint')}
-          options={dogSizes.map((value) => ({ value, label: t(`reviews.dogSizes.${value}`) }))}
+          options={DOG_SIZES.map((value) => ({ value, label: t(`reviews.dogSizes.${value}`) }))}
         />
         <FormChoiceField
           control={control}

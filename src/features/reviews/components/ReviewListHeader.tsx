@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, Icon, Text } from '@/components/common';
 import { ActionSheet } from '@/components/modal';
 import { spacing } from '@/constants';
+import { DOG_SIZES } from '@/features/dogs/dogFormSchema';
 import type { PlaceDetail } from '@/features/places/types';
 
-import { dogSizes, spaces, type ReviewFilters } from '../queries';
+import { spaces, type ReviewFilters } from '../queries';
 
 type FilterChipProps<Value> = {
   title: string;
@@ -82,7 +83,7 @@ export function ReviewListHeader({
         <View style={styles.filters}>
           <FilterChip
             title={t('reviews.filters.dogSize')}
-            values={dogSizes}
+            values={DOG_SIZES}
             formatValue={(dogSize) => t(`reviews.dogSizes.${dogSize}`)}
             value={filters.dogSize}
             onChange={(dogSize) => onChangeFilters({ ...filters, dogSize })}
