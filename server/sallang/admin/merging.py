@@ -16,7 +16,7 @@ from sallang.media.service import release_media
 from sallang.medicine_prices.models import MedicinePrice, MedicinePriceSummary
 from sallang.medicine_prices.summaries import refresh_price_summaries
 from sallang.one_liners.models import OneLiner
-from sallang.owners.claims import remove_owner
+from sallang.owners.claims import assign_owner, remove_owner
 from sallang.owners.models import ClaimStatus, OwnerClaim, PlaceViewCount
 from sallang.place_reports.error_reports import refresh_suspect_mark
 from sallang.place_reports.models import ErrorReport, ErrorReportStatus, PlaceConfirmation
@@ -166,16 +166,28 @@ def lock_places(
     return places[duplicate_id], places[survivor_id]
 
 
+def swap_external_ids(session: Session, duplicate: Place, survivor: Place, column: str) -> None:
+    duplicate_value, survivor_value = getattr(duplicate, column), getattr(survivor, column)
+    # The column is unique, so each value is released before it is assigned.
+    setattr(duplicate, column, None)
+    session.flush()
+    setattr(survivor, column, duplicate_value)
+    session.flush()
+    setattr(duplicate, column, survivor_value)
+
+
 def move_external_ids(session: Session, duplicate: Place, survivor: Place) -> None:
     """An id that stays on the duplicate keeps the import from creating that place again."""
-    for column in ("public_external_id", "official_external_id"):
-        if (external_id := getattr(duplicate, column)) and not getattr(survivor, column):
-            setattr(duplicate, column, None)
-            session.flush()
-            setattr(survivor, column, external_id)
-    if duplicate.source is PlaceSource.OFFICIAL and duplicate.official_external_id is None:
+    if survivor.public_external_id is None:
+        swap_external_ids(session, duplicate, survivor, "public_external_id")
+    if duplicate.source is PlaceSource.OFFICIAL and survivor.source is not PlaceSource.OFFICIAL:
+        # The survivor can hold the id of a row that has left the official list.
+        swap_external_ids(session, duplicate, survivor, "official_external_id")
         survivor.source, survivor.source_date = duplicate.source, duplicate.source_date
+        survivor.left_official_list_at = None
         duplicate.source = PlaceSource.PUBLIC
+    elif survivor.official_external_id is None:
+        swap_external_ids(session, duplicate, survivor, "official_external_id")
 
 
 def merge_places(context: DecisionContext, duplicate_id: uuid.UUID, survivor_id: uuid.UUID) -> None:
@@ -188,13 +200,14 @@ def merge_places(context: DecisionContext, duplicate_id: uuid.UUID, survivor_id:
 
     count_confirmations = select(func.count()).where(PlaceConfirmation.place_id == survivor_id)
     survivor.confirmation_count = session.scalars(count_confirmations).one()
-    survivor.verified_owner_id = survivor.verified_owner_id or duplicate.verified_owner_id
+    if owner_id := survivor.verified_owner_id or duplicate.verified_owner_id:
+        assign_owner(session, survivor, owner_id)
     if survivor.status is PlaceStatus.PENDING and duplicate.status is PlaceStatus.ACTIVE:
         survivor.status = PlaceStatus.ACTIVE
     refresh_suspect_mark(session, survivor, context.current_time)
 
     recipient_ids = [duplicate.created_by, duplicate.verified_owner_id]
-    remove_owner(duplicate)
+    remove_owner(session, duplicate)
     duplicate.status = PlaceStatus.REJECTED
     duplicate.suspect_since = duplicate.left_public_data_at = None
     context.record_decision(

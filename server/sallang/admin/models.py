@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from sallang.accounts.models import User
 from sallang.core.models import Base, Entity
 from sallang.moderation.models import ContentType
+from sallang.places.enums import PlaceStatus
 from sallang.places.models import Place
 
 
@@ -72,6 +73,7 @@ class AuditEntry(Entity):
     user: Mapped[User | None] = relationship(lazy="joined")
 
 
+LISTED_STATUSES = (PlaceStatus.PENDING, PlaceStatus.ACTIVE)
 # Literal SQL, because a prepared statement can use a partial index only through literals.
 IS_PENDING_PLACE = text("places.status = 'pending'")
 

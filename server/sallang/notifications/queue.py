@@ -5,6 +5,7 @@ from collections.abc import Collection
 from datetime import datetime
 
 from sqlalchemy import (
+    ColumnElement,
     Insert,
     Select,
     Text,
@@ -14,6 +15,7 @@ from sqlalchemy import (
     exists,
     func,
     select,
+    update,
 )
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
@@ -85,3 +87,8 @@ def notify_users(
 def delete_notifications(session: Session, *subject_ids: uuid.UUID) -> None:
     """Withdraw the notifications about deleted subjects, so that none counts as unread."""
     session.execute(delete(Notification).where(Notification.subject_id.in_(subject_ids)))
+
+
+def mark_notifications_read(session: Session, *conditions: ColumnElement[bool]) -> None:
+    """Stop counting the notifications whose subjects have left the inbox and can return."""
+    session.execute(update(Notification).where(*conditions).values(is_read=True))

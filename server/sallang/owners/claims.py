@@ -3,13 +3,14 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.idempotency import insert_once, overwrite_row
 from sallang.media.models import MediaPurpose
 from sallang.media.service import attach_media, release_media
+from sallang.notifications.queue import delete_notifications
 from sallang.owners.models import ClaimStatus, OwnerClaim
 from sallang.owners.schemas import ClaimEvidence, ClaimRequest, ShopRegistration
 from sallang.place_reports.registration import register_place
@@ -18,6 +19,8 @@ from sallang.places.enums import PlaceSource
 from sallang.places.models import Place
 from sallang.places.precedence import release_owner_fields
 from sallang.places.service import get_listed_place
+from sallang.reviews.aggregates import refresh_review_aggregates
+from sallang.reviews.models import Review
 
 MAX_CLAIM_COUNT = 50
 
@@ -98,9 +101,19 @@ def lock_claim(session: Session, claim_id: uuid.UUID) -> tuple[OwnerClaim, Place
     return claim, place
 
 
-def remove_owner(place: Place) -> None:
+def assign_owner(session: Session, place: Place, owner_id: uuid.UUID) -> None:
+    """An owner cannot review their shop, so this hides the reviews that they wrote before."""
+    place.verified_owner_id = owner_id
+    own_reviews = update(Review).filter_by(place_id=place.id, author_id=owner_id)
+    session.execute(own_reviews.values(is_hidden=True))
+    refresh_review_aggregates(session, place.id)
+
+
+def remove_owner(session: Session, place: Place) -> None:
+    """This also withdraws the notifications of the shop's weekly reports."""
     place.verified_owner_id = None
     release_owner_fields(place)
+    delete_notifications(session, place.id)
 
 
 def delete_claim(session: Session, claim_id: uuid.UUID, user_id: uuid.UUID) -> None:
@@ -109,6 +122,6 @@ def delete_claim(session: Session, claim_id: uuid.UUID, user_id: uuid.UUID) -> N
     if claim.user_id != user_id:
         raise NotFoundError("not_found", f"You have no claim with the id {claim_id}.")
     if claim.status is ClaimStatus.APPROVED:
-        remove_owner(place)
+        remove_owner(session, place)
     release_media(session, [claim.document_url])
     session.delete(claim)

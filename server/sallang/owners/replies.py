@@ -8,8 +8,8 @@ from sqlalchemy.orm import Session
 
 from sallang.core.pagination import Page, PageRequest
 from sallang.moderation.visibility import is_published
-from sallang.notifications.models import NotificationKind
-from sallang.notifications.queue import notify_users
+from sallang.notifications.models import Notification, NotificationKind
+from sallang.notifications.queue import mark_notifications_read, notify_users
 from sallang.owners.shops import require_owner
 from sallang.reviews.listing import (
     SELECT_VISIBLE_REVIEWS,
@@ -57,6 +57,12 @@ def save_reply(
         notify_users(session, [review.author_id], kind, review.id, current_time, actor_id=owner_id)
 
 
-def delete_reply(session: Session, review_id: uuid.UUID, owner_id: uuid.UUID) -> None:
-    review = lock_shop_review(session, review_id, owner_id)
+def clear_reply(session: Session, review: Review) -> None:
+    """The notification is kept, so that a later reply does not notify the author again."""
     review.owner_reply = review.owner_replied_at = None
+    is_reply = Notification.kind == NotificationKind.OWNER_REPLY
+    mark_notifications_read(session, Notification.subject_id == review.id, is_reply)
+
+
+def delete_reply(session: Session, review_id: uuid.UUID, owner_id: uuid.UUID) -> None:
+    clear_reply(session, lock_shop_review(session, review_id, owner_id))

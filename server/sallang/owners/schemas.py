@@ -29,7 +29,7 @@ class ShopRegistration(PlaceRegistration, ClaimEvidence):
 
 class ShopUpdate(PlaceDescription):
     admits_dogs: bool = Field(
-        default=True, description="False replaces `admissionPolicy` with a refusal of every size."
+        default=True, description="False refuses every dog size and clears `petPolicy`."
     )
 
 

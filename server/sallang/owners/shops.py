@@ -87,7 +87,7 @@ def update_shop(
 
     values = dict(update)
     if not values.pop("admits_dogs"):
-        values["admission_policy"] = NO_DOGS_POLICY
+        values |= {"admission_policy": NO_DOGS_POLICY, "pet_policy": None}
     values["address"] = update.address or require_region(session, update).address
     if (update.lat, update.lon) != (place.lat, place.lon):
         values["location_precision"] = LocationPrecision.EXACT

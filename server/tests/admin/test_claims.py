@@ -86,6 +86,16 @@ def test_the_decision_deletes_the_document(
     assert list(settings.media_directory.rglob("*.jpg")) == []
 
 
+def test_rejecting_a_place_rejects_its_claim(moderator, client, session):
+    place = create_place(session, status=PlaceStatus.PENDING)
+    file_claim(client, place)
+
+    moderator.make_decision(f"places/{place.id}/reject", reason="가정집이에요")
+
+    [shop] = list_shops(client)
+    assert (shop["claim"]["status"], shop["claim"]["reason"]) == ("rejected", "가정집이에요")
+
+
 def test_approval_activates_a_pending_place(moderator, client, session):
     place = create_place(session, status=PlaceStatus.PENDING)
 

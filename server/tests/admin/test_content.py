@@ -7,7 +7,7 @@ from tests.factories.contributions import get_detail, post_one_liner, post_revie
 from tests.factories.dogs import create_dog
 from tests.factories.lost_reports import file_report, post_sighting
 from tests.factories.notifications import get_inbox
-from tests.factories.owners import list_shops, set_owner
+from tests.factories.owners import file_claim, list_shops, set_owner
 
 
 @pytest.fixture
@@ -29,6 +29,10 @@ def hide_content(moderator, other_client):
         moderator.make_decision(f"content/{content_type}/{content['id']}/hide")
 
     return flag_and_hide
+
+
+def get_unread_count(client):
+    return client.get("/notifications/unread-count").json()["unreadCount"]
 
 
 def count_review_appearances(owner_client, place):
@@ -69,6 +73,31 @@ def test_suspension_withholds_a_review_until_reinstatement(
 
     moderator.make_decision(f"users/{client.user.id}/reinstate")
     assert count_review_appearances(owner_client, place) == {1}
+
+
+def test_a_suspended_users_review_is_not_unread(moderator, client, owner_client, review):
+    assert get_unread_count(owner_client) == 1
+
+    moderator.make_decision(f"users/{client.user.id}/suspend")
+
+    assert get_unread_count(owner_client) == 0
+
+
+def test_a_suspended_users_comment_is_not_unread(moderator, client, other_client, session):
+    feed.create_comment(client, feed.create_post(other_client, feed.get_region_code(session)))
+    assert get_unread_count(other_client) == 1
+
+    moderator.make_decision(f"users/{client.user.id}/suspend")
+
+    assert get_unread_count(other_client) == 0
+
+
+def test_an_owners_review_cannot_be_restored(hide_content, moderator, client, place):
+    review = post_review(client, place).json()
+    hide_content("review", review)
+    moderator.make_decision(f"claims/{file_claim(client, place)['id']}/approve")
+
+    assert moderator.submit_form(f"content/review/{review['id']}/restore").status_code == 409
 
 
 def test_a_hidden_post_leaves_the_feed(hide_content, client, other_client, session):

@@ -7,7 +7,7 @@ from sallang.admin.merging import MOVERS
 from sallang.imports.kcisa.importer import import_public_facilities
 from sallang.imports.runs import ImportRunner
 from sallang.metadata import load_metadata
-from sallang.places.enums import Category
+from sallang.places.enums import Category, PlaceSource
 from sallang.visits.models import Visit
 from tests.factories import contributions
 from tests.factories.contributions import get_detail, post_price, post_review
@@ -104,6 +104,33 @@ def test_the_owner_follows_the_merge(merge_places, client, session, duplicate, s
     [shop] = list_shops(client)
     assert (shop["place"]["id"], shop["claim"]["status"]) == (str(survivor.id), "approved")
     assert shop["place"]["isOwnerVerified"]
+
+
+def test_the_owners_review_of_the_duplicate_stays_out_of_the_rating(
+    merge_places, client, other_client, session, duplicate, survivor
+):
+    post_review(client, duplicate, rating=5).raise_for_status()
+    set_owner(session, survivor, client.user)
+
+    merge_places()
+
+    assert get_detail(other_client, survivor)["reviewCount"] == 0
+
+
+def test_a_delisted_survivor_takes_the_duplicates_official_row(moderator, session):
+    duplicate = create_place(session, source=PlaceSource.OFFICIAL, official_external_id="new")
+    survivor = create_place(
+        session,
+        source=PlaceSource.PUBLIC,
+        official_external_id="old",
+        left_official_list_at=CREATION_TIME,
+    )
+
+    moderator.make_decision(f"places/{duplicate.id}/merge/{survivor.id}")
+
+    session.refresh(survivor)
+    assert (survivor.source, survivor.official_external_id) == (PlaceSource.OFFICIAL, "new")
+    assert survivor.left_official_list_at is None
 
 
 def test_places_with_different_owners_are_not_merged(

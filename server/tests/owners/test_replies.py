@@ -67,3 +67,11 @@ def test_the_author_is_notified_of_a_reply_once(owner_client, client, review):
     put_reply(owner_client, review, "고친 답글")
 
     assert [item["body"] for item in get_inbox(client)] == ["고친 답글"]
+
+
+def test_a_deleted_reply_is_not_unread(owner_client, client, review):
+    owner_client.put(f"/reviews/{review['id']}/reply", json={"text": "고맙습니다"})
+
+    owner_client.delete(f"/reviews/{review['id']}/reply").raise_for_status()
+
+    assert client.get("/notifications/unread-count").json()["unreadCount"] == 0

@@ -45,6 +45,12 @@ def test_a_shop_that_no_longer_admits_dogs_refuses_every_size(owner_client, plac
     assert [detail[size] for size in ("allowsSmall", "allowsMedium", "allowsLarge")] == [False] * 3
 
 
+def test_a_shop_that_no_longer_admits_dogs_drops_its_policy_text(owner_client, place):
+    detail = put_shop(owner_client, place, admitsDogs=False, petPolicy="소형견 환영").json()
+
+    assert detail["petPolicy"] is None
+
+
 def test_a_point_outside_korea_is_refused(owner_client, place):
     response = put_shop(owner_client, place, **OUTSIDE_KOREA.model_dump())
 

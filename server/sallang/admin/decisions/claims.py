@@ -2,19 +2,16 @@
 
 import uuid
 
-from sqlalchemy import update
+from sqlalchemy import select
 
 from sallang.admin.audit import DecisionContext, create_already_decided_error
-from sallang.admin.decisions.places import LISTED_STATUSES
-from sallang.admin.models import AuditAction
+from sallang.admin.models import LISTED_STATUSES, AuditAction
 from sallang.core.errors import ConflictError
 from sallang.media.service import release_media
-from sallang.owners.claims import lock_claim, remove_owner
+from sallang.owners.claims import assign_owner, lock_claim, remove_owner
 from sallang.owners.models import ClaimStatus, OwnerClaim
 from sallang.places.enums import PlaceStatus
 from sallang.places.models import Place
-from sallang.reviews.aggregates import refresh_review_aggregates
-from sallang.reviews.models import Review
 
 ACTIONS_BY_STATUS = {
     ClaimStatus.APPROVED: AuditAction.APPROVE_CLAIM,
@@ -55,11 +52,8 @@ def approve_claim(context: DecisionContext, claim_id: uuid.UUID) -> None:
         raise ConflictError("has_owner", f"The place {place.id} has a verified owner.")
     if place.status not in LISTED_STATUSES:
         raise ConflictError("place_not_listed", f"The place {place.id} is {place.status}.")
-    place.verified_owner_id = claim.user_id
     place.status = PlaceStatus.ACTIVE
-    own_reviews = update(Review).filter_by(place_id=place.id, author_id=claim.user_id)
-    context.session.execute(own_reviews.values(is_hidden=True))
-    refresh_review_aggregates(context.session, place.id)
+    assign_owner(context.session, place, claim.user_id)
     decide_claim(context, claim, ClaimStatus.APPROVED)
 
 
@@ -68,7 +62,13 @@ def reject_claim(context: DecisionContext, claim_id: uuid.UUID, reason: str) -> 
     decide_claim(context, claim, ClaimStatus.REJECTED, reason)
 
 
+def reject_pending_claims(context: DecisionContext, locked_place: Place, reason: str) -> None:
+    statement = select(OwnerClaim).filter_by(place_id=locked_place.id, status=ClaimStatus.PENDING)
+    for claim in context.session.scalars(statement).all():
+        decide_claim(context, claim, ClaimStatus.REJECTED, reason)
+
+
 def revoke_owner(context: DecisionContext, claim_id: uuid.UUID, reason: str) -> None:
     claim, place = lock_claim_with_status(context, claim_id, ClaimStatus.APPROVED)
-    remove_owner(place)
+    remove_owner(context.session, place)
     decide_claim(context, claim, ClaimStatus.REVOKED, reason)

@@ -7,11 +7,12 @@ from sqlalchemy import select, update
 from sallang.admin.audit import DecisionContext, create_already_decided_error
 from sallang.admin.content_items import get_named_author_id, get_place_id
 from sallang.admin.models import AuditAction
-from sallang.core.errors import NotFoundError
+from sallang.core.errors import ConflictError, NotFoundError
 from sallang.feed.models import Comment
 from sallang.moderation.content import CONTENT_MODELS
 from sallang.moderation.models import ContentType, Flag, FlaggableContent, FlagStatus
 from sallang.notifications.queue import delete_notifications
+from sallang.owners.replies import clear_reply
 from sallang.places.models import Place
 from sallang.reviews.aggregates import refresh_review_aggregates
 from sallang.reviews.models import Review
@@ -57,6 +58,12 @@ def set_hidden(context: DecisionContext, content: FlaggableContent, *, is_hidden
         refresh_review_aggregates(context.session, content.place_id)
 
 
+def is_owner_review(context: DecisionContext, content: FlaggableContent) -> bool:
+    if not isinstance(content, Review) or content.author_id is None:
+        return False
+    return context.session.get_one(Place, content.place_id).verified_owner_id == content.author_id
+
+
 def hide_content(
     context: DecisionContext, content_type: ContentType, content_id: uuid.UUID, reason: str
 ) -> None:
@@ -74,6 +81,8 @@ def restore_content(
     content = lock_content(context, content_type, content_id)
     if not content.is_hidden:
         raise create_already_decided_error(content_id)
+    if is_owner_review(context, content):
+        raise ConflictError("owner_review", f"The author of {content_id} owns the reviewed place.")
     set_hidden(context, content, is_hidden=False)
     flags = update(Flag).filter_by(content_id=content_id)
     context.session.execute(flags.values(status=FlagStatus.DISMISSED))
@@ -94,7 +103,7 @@ def remove_reply(context: DecisionContext, review_id: uuid.UUID, reason: str) ->
     if review is None or review.owner_reply is None:
         raise create_already_decided_error(review_id)
     settle_flags(context, review_id, FlagStatus.UPHELD)
-    review.owner_reply = review.owner_replied_at = None
+    clear_reply(context.session, review)
     owner_id = context.session.get_one(Place, review.place_id).verified_owner_id
     context.record_decision(
         AuditAction.REMOVE_REPLY,

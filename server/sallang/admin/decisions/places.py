@@ -5,15 +5,14 @@ import uuid
 from sqlalchemy import select, update
 
 from sallang.admin.audit import DecisionContext, create_already_decided_error
-from sallang.admin.models import AuditAction
+from sallang.admin.decisions.claims import reject_pending_claims
+from sallang.admin.models import LISTED_STATUSES, AuditAction
 from sallang.admin.queues import Queue
 from sallang.place_reports import error_reports
 from sallang.place_reports.models import ErrorReport, ErrorReportStatus
 from sallang.place_reports.proposals import ReportedField
 from sallang.places.enums import PlaceStatus
 from sallang.places.models import Place
-
-LISTED_STATUSES = (PlaceStatus.PENDING, PlaceStatus.ACTIVE)
 
 
 def lock_place(
@@ -47,29 +46,31 @@ def settle_reports(
     return list(context.session.scalars(statement))
 
 
-def approve_place(context: DecisionContext, place_id: uuid.UUID) -> None:
-    place = lock_place(context, place_id, (PlaceStatus.PENDING,))
-    place.status = PlaceStatus.ACTIVE
+def record_submission_decision(
+    context: DecisionContext, action: AuditAction, place: Place, reason: str | None = None
+) -> None:
+    """Record the decision on a pending place, which concerns the user who registered it."""
     context.record_decision(
-        AuditAction.APPROVE_PLACE,
-        place.id,
-        place_id=place.id,
-        user_id=place.created_by,
-        recipient_ids=[place.created_by],
-    )
-
-
-def reject_place(context: DecisionContext, place_id: uuid.UUID, reason: str) -> None:
-    place = lock_place(context, place_id, (PlaceStatus.PENDING,))
-    place.status = PlaceStatus.REJECTED
-    context.record_decision(
-        AuditAction.REJECT_PLACE,
+        action,
         place.id,
         place_id=place.id,
         user_id=place.created_by,
         reason=reason,
         recipient_ids=[place.created_by],
     )
+
+
+def approve_place(context: DecisionContext, place_id: uuid.UUID) -> None:
+    place = lock_place(context, place_id, (PlaceStatus.PENDING,))
+    place.status = PlaceStatus.ACTIVE
+    record_submission_decision(context, AuditAction.APPROVE_PLACE, place)
+
+
+def reject_place(context: DecisionContext, place_id: uuid.UUID, reason: str) -> None:
+    place = lock_place(context, place_id, (PlaceStatus.PENDING,))
+    place.status = PlaceStatus.REJECTED
+    record_submission_decision(context, AuditAction.REJECT_PLACE, place, reason)
+    reject_pending_claims(context, place, reason)
 
 
 def keep_place(context: DecisionContext, place_id: uuid.UUID, queue: Queue) -> None:

@@ -3,11 +3,14 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import select
+from sqlalchemy import select, union_all
 
 from sallang.accounts.models import User
 from sallang.admin.audit import DecisionContext, create_already_decided_error
 from sallang.admin.models import AuditAction
+from sallang.moderation.content import CONTENT_MODELS
+from sallang.notifications.models import Notification
+from sallang.notifications.queue import mark_notifications_read
 from sallang.reviews.aggregates import refresh_review_aggregates
 from sallang.reviews.models import Review
 
@@ -28,6 +31,10 @@ def set_suspension(
 
 def suspend_user(context: DecisionContext, user_id: uuid.UUID, reason: str) -> None:
     set_suspension(context, user_id, context.current_time)
+    content_ids = union_all(
+        *(select(model.id).filter_by(author_id=user_id) for model in CONTENT_MODELS.values())
+    )
+    mark_notifications_read(context.session, Notification.subject_id.in_(content_ids))
     context.record_decision(
         AuditAction.SUSPEND_USER, user_id, user_id=user_id, reason=reason, recipient_ids=[user_id]
     )

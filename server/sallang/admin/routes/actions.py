@@ -56,7 +56,7 @@ def approve_place(place_id: uuid.UUID, context: Decision, return_path: ReturnPat
     return create_redirect(return_path, AuditAction.APPROVE_PLACE)
 
 
-@router.post("/places/{place_id}/reject")
+@router.post("/places/{place_id}/reject", dependencies=[Depends(delete_released_files)])
 def reject_place(
     place_id: uuid.UUID, context: Decision, reason: Reason, return_path: ReturnPath
 ) -> Response:

@@ -5,6 +5,7 @@
   "has_owner": t("인증된 사장님이 이미 있어요. 먼저 그 인증을 해제해 주세요.", "The place already has another verified owner. Revoke them first."),
   "place_not_listed": t("폐업했거나 반려된 장소예요.", "The place is closed or rejected."),
   "field_set_by_owner": t("사장님이 직접 입력한 정보라 바꿀 수 없어요.", "The owner set this field, so a report can't change it."),
+  "owner_review": t("이 장소의 사장님이 쓴 후기라 복구할 수 없어요.", "The review's author now owns the place, so it stays hidden."),
   "invalid_merge": t("서로 다른 두 장소를 골라 주세요.", "Choose two different places."),
   "invalid_reason": t("사유를 1~%d자로 적어 주세요.", "Give a reason of 1 to %d characters.") % max_reason_length,
   "invalid_csrf_token": t("오래된 페이지예요. 다시 열고 시도해 주세요.", "The page was out of date. Open it again and retry."),
