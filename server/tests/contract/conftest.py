@@ -65,11 +65,12 @@ def discard_changes(connection):
 
     @contextmanager
     def open_savepoint():
-        savepoint = connection.begin_nested()
+        connection.exec_driver_sql("SAVEPOINT discarded")
         try:
             yield
         finally:
-            savepoint.rollback()
+            # `begin_nested` does not release after a rollback, so each use would keep a lock.
+            connection.exec_driver_sql("ROLLBACK TO discarded; RELEASE discarded")
 
     return open_savepoint
 

@@ -15,3 +15,13 @@ def test_example_succeeds(dataset, operation):
     response = send_example(dataset, operation)
 
     assert response.is_success, response.text
+
+
+def test_discarded_requests_leave_no_locks(shared_dataset, discard_changes, connection):
+    lock_counts = []
+    for _ in range(3):
+        with discard_changes():
+            send_example(shared_dataset, "POST /posts")
+        lock_counts.append(connection.scalar(COUNT_LOCKS))
+
+    assert len(set(lock_counts)) == 1
