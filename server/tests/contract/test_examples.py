@@ -1,9 +1,12 @@
 """The other contract tests rest on the examples, so a new route must add a valid one."""
 
 import pytest
+from sqlalchemy import text
 
 from tests.contract.example_requests import OPERATIONS, send_example
 from tests.contract.examples import EXAMPLES
+
+COUNT_LOCKS = text("SELECT count(*) FROM pg_locks WHERE pid = pg_backend_pid()")
 
 
 def test_every_operation_has_an_example():
