@@ -1,8 +1,9 @@
 """Insertion of new places with COPY. A flush would build and parse a megabyte of SQL per batch."""
 
 from collections.abc import Sequence
-from typing import Any
+from typing import Any, cast
 
+import psycopg
 from sqlalchemy import Column, ColumnDefault, inspect
 from sqlalchemy.orm import Session
 
@@ -37,6 +38,7 @@ def insert_places(session: Session, places: Sequence[Place]) -> None:
         _convert_values(session, column, _list_values(places, name))
         for name, column in _COLUMNS.items()
     ]
-    with session.connection().connection.cursor() as cursor, cursor.copy(_COPY_SQL) as copy:
+    connection = cast(psycopg.Connection[Any], session.connection().connection.driver_connection)
+    with connection.cursor() as cursor, cursor.copy(_COPY_SQL) as copy:
         for row in zip(*value_lists, strict=True):
             copy.write_row(row)
