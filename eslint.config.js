@@ -8,6 +8,7 @@ function restrictImports(files, higherLayers) {
   const patterns = [
     { regex: '(^|/)dev(/|$)|^@tests/', message: 'src/ must not import dev/ or tests/.' },
     { regex: '^(react-native-web|react-dom|leaflet)', message: 'Browser code belongs in dev/.' },
+    { regex: '^lodash$', message: 'Import lodash/<name>: Metro would bundle all of lodash.' },
     ...higherLayers.map((layer) => ({
       regex: `^(@/|(\\.\\./)+)${layer}(/|$)`,
       message: `src/${layer} is a higher layer than this file.`,
