@@ -40,7 +40,9 @@ def remove_member(
 def set_owner(session: Session, dog_id: uuid.UUID, new_owner_id: uuid.UUID) -> None:
     """Make the member `new_owner_id` the owner, and the previous owner a carer."""
     update_members = update(CareMember).where(CareMember.dog_id == dog_id)
-    session.execute(update_members.values(role=CareRole.CARER))
+    # A second update of the new owner's row would lock their `users` row, and could deadlock
+    # with the deletion of their account.
+    session.execute(update_members.filter_by(role=CareRole.OWNER).values(role=CareRole.CARER))
     session.execute(
         update_members.where(CareMember.user_id == new_owner_id).values(role=CareRole.OWNER)
     )

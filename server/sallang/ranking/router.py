@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from sallang.accounts.authentication import CurrentUser
 from sallang.core.clock import CurrentTime
@@ -10,12 +10,13 @@ from sallang.ranking.schemas import Ranking
 router = APIRouter(tags=["ranking"])
 
 
-@router.get("/ranking")
+@router.get("/ranking", response_model=Ranking)
 def get_ranking(
     user: CurrentUser,
     session: DatabaseSession,
     current_time: CurrentTime,
     board: Board = Board.FOOTPRINTS,
-) -> Ranking:
+) -> Response:
     """Return the top 50 of one board, and the user's own rank."""
-    return leaderboard.get_ranking(session, board, user.id, current_time)
+    body = leaderboard.get_ranking_json(session, board, user.id, current_time)
+    return Response(body, media_type="application/json")

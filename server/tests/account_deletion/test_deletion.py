@@ -3,6 +3,8 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select, text
 
+from sallang.account_deletion.service import delete_account
+from sallang.accounts.models import User
 from sallang.dogs.models import Dog
 from sallang.media.storage import get_file_path
 from sallang.metadata import load_metadata
@@ -153,3 +155,17 @@ def test_concurrent_deletion_of_a_whole_team_deletes_the_dog(session, client, ot
     run_concurrently([lambda: client.delete("/me"), lambda: other_client.delete("/me")])
 
     assert session.scalars(select(Dog.id)).all() == []
+
+
+@pytest.mark.commits
+def test_deletion_does_not_wait_for_a_lock_on_the_next_owner(
+    session, context, client, other_client
+):
+    create_dog(session, client.user, carers=[other_client.user])
+    session.execute(select(User.id).filter_by(id=other_client.user.id).with_for_update())
+
+    with context.database.begin_transaction() as deletion_session:
+        deletion_session.execute(text("SET LOCAL lock_timeout = '5s'"))
+        delete_account(deletion_session, client.user.id)
+
+    assert list_roles(other_client) == [("코코", "owner")]
