@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { App } from '@/App';
+import { registerSessionCleanup } from '@/features/auth/sessionCleanup';
 import { registerWidgetTasks } from '@/features/liveStatus/backgroundTasks';
 import type { DeviceServices } from '@/services/device/deviceServices';
 
@@ -25,5 +26,6 @@ function DevApp(): ReactElement {
   );
 }
 
+registerSessionCleanup(services);
 registerWidgetTasks(services);
 registerRootComponent(DevApp);

@@ -42,6 +42,10 @@ export function createFakeDeviceServices(): DeviceServices {
     photos: createFakePhotos(),
     SafeAreaProvider,
     secureStorage: createFakeSecureStorage(),
-    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
+      deleteDownloads: jest.fn(async () => {}),
+    },
   };
 }

@@ -26,4 +26,6 @@ export const browserSharing: SharingService = {
     image.style.cssText = 'max-width:100%;max-height:70vh';
     return showShareSheet(image);
   },
+  // `shareFile` shows the image from its address, so there is no download.
+  async deleteDownloads() {},
 };

@@ -1,7 +1,6 @@
-import { Image } from 'expo-image';
-
 import { getSessionQueue } from '@/features/careQueue/sessionQueue';
 import { getResponseData, httpClient, type Schemas } from '@/services/api/client';
+import { queryClient } from '@/services/api/queryClient';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import type { SecureStorage } from '@/services/device/secureStorage';
 import { endSession, startSession } from '@/services/session/sessionStore';
@@ -12,6 +11,8 @@ import { cacheProfile } from './queries';
 export async function signInWithToken(token: string): Promise<void> {
   const headers = { Authorization: `Bearer ${token}` };
   const profile = await getResponseData(httpClient.GET('/me', { headers }));
+  // A response to the previous account's request can be cached after its session has ended.
+  queryClient.removeQueries();
   cacheProfile(profile);
   await startSession({ token, userId: profile.id });
 }
@@ -31,11 +32,10 @@ export async function recoverAccount(
   return getResponseData(httpClient.POST('/auth/recovery', { body }));
 }
 
-/** Deletes the secret, the token and everything cached for the account from this phone. */
-async function deleteLocalAccount({ secureStorage, notifications }: DeviceServices): Promise<void> {
+/** Deletes the secret and ends the session, which deletes the account's cached data. */
+async function deleteLocalAccount({ secureStorage }: DeviceServices): Promise<void> {
   await secureStorage.deleteItem(DEVICE_SECRET_KEY);
   await endSession();
-  await Promise.all([notifications.dismissAll(), Image.clearMemoryCache(), Image.clearDiskCache()]);
 }
 
 /** Unsent log entries stay, under the account's id, until it is recovered on this phone. */

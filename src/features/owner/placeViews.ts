@@ -22,3 +22,7 @@ export async function reportPlaceView(placeId: string, currentTime: Date): Promi
   const placeIds = [...(await readViewedPlaceIds(day)), placeId];
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ [day]: placeIds }));
 }
+
+export async function deletePlaceViews(): Promise<void> {
+  await AsyncStorage.removeItem(STORAGE_KEY);
+}

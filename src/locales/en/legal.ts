@@ -29,7 +29,7 @@ export const legal: Translation<typeof source> = {
       },
       ranking: {
         heading: 'Ranking events',
-        body: 'Visits and invitations count only during an event, and the ranking is fixed when it ends. Record only visits that happened, and refer only real people.',
+        body: 'Visits and invitations count only during an event, and scores are fixed when it ends. A deleted account leaves the ranking, even after the end. Record only visits that happened, and refer only real people.',
       },
       moderation: {
         heading: 'Reports and suspension',
@@ -52,7 +52,7 @@ export const legal: Translation<typeof source> = {
       },
       location: {
         heading: 'Location',
-        body: 'The location used to browse the map or search is never stored, and the places you view are only counted, not linked to you. These locations are linked to your account: the neighbourhood you choose (rounded to about 500 m), walk pins, the places you visit, save, review, confirm or register, the neighbourhood of each post, and the points of lost-dog reports and sightings. Forecasts are stored by 5 km cell, without your account, and your forecast area is kept on your phone for the widgets. While the live status is on, its cell is linked to your account for up to 8 hours after the last update.',
+        body: 'The location used to browse the map or search is never stored on our server, and the places you view are only counted, not linked to you. These locations are linked to your account: the neighbourhood you choose (rounded to about 500 m), walk pins, the places you visit, save, review, confirm or register, the neighbourhood of each post, and the points of lost-dog reports and sightings. Forecasts are stored by 5 km cell, without your account, and your forecast area is kept on your phone for the widgets. While the live status is on, its cell is linked to your account for up to 8 hours after the last update.',
       },
       visibility: {
         heading: 'Who sees what',
@@ -65,6 +65,10 @@ export const legal: Translation<typeof source> = {
       photos: {
         heading: 'Photos',
         body: 'We remove metadata, including where a photo was taken, before storing it. A photo that you pick for a photo card is never uploaded.',
+      },
+      phone: {
+        heading: 'On your phone',
+        body: 'So that the app works offline, your phone keeps recent searches, the screens, photos and map areas you viewed, and unsent log entries. Signing out deletes them, except the map images and the unsent entries, which only your account can open. Deleting your account deletes those entries too.',
       },
       thirdParties: {
         heading: 'Other services',

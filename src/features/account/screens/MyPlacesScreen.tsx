@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PagedList, StateMessage } from '@/components/common';
+import { StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { PlaceRow } from '@/features/places/components/PlaceRow';
+import { PagedPlaceList } from '@/features/places/components/PagedPlaceList';
 import { api, cursorPagination } from '@/services/api/client';
 
 export function MyPlacesScreen(): ReactElement {
@@ -13,15 +13,8 @@ export function MyPlacesScreen(): ReactElement {
   const placesQuery = api.useInfiniteQuery('get', '/me/places', {}, cursorPagination);
   return (
     <Screen title={t('account.places.title')}>
-      <PagedList
+      <PagedPlaceList
         query={placesQuery}
-        itemGap={0}
-        renderItem={(place) => (
-          <PlaceRow
-            place={place}
-            onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-          />
-        )}
         emptyState={
           <StateMessage
             title={t('account.places.empty')}

@@ -6,7 +6,6 @@ import { useQueueItems } from '@/features/careQueue/useCareQueue';
 import { useDogsQuery } from '@/features/dogs/queries';
 import { useNotificationPermission } from '@/features/notifications/hooks/useNotificationPermission';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
-import { getSession } from '@/services/session/sessionStore';
 
 import { getMedicationsQueryOptions } from '../queries';
 import { syncReminders } from '../reminders';
@@ -14,7 +13,7 @@ import { syncReminders } from '../reminders';
 // Applies on every screen. The Log screen polls more often.
 const POLL_INTERVAL_MS = 60_000;
 
-/** Keeps the local reminders equal to the team's open slots, and cancels them on sign-out. */
+/** Keeps the local reminders equal to the team's open slots. */
 export function useMedicationReminders(): void {
   const { notifications } = useDeviceServices();
   const { language } = useTranslation().i18n;
@@ -29,11 +28,4 @@ export function useMedicationReminders(): void {
   useEffect(() => {
     if (medications) void syncReminders(notifications);
   }, [notifications, language, permission, dogs, medications, queuedDosesKey]);
-
-  useEffect(
-    () => () => {
-      if (!getSession()) void notifications.replaceReminders([]);
-    },
-    [notifications],
-  );
 }

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { clamp } from 'lodash';
+import clamp from 'lodash/clamp';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

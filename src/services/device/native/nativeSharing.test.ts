@@ -3,6 +3,8 @@ import { Share } from 'react-native';
 
 import { nativeSharing } from './nativeSharing';
 
+const mockFileUris = new Set<string>();
+
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => {
   class File {
@@ -10,7 +12,14 @@ jest.mock('expo-file-system', () => {
     constructor(...segments: string[]) {
       this.uri = segments.join('/');
     }
+    get exists(): boolean {
+      return mockFileUris.has(this.uri);
+    }
+    delete(): void {
+      if (!mockFileUris.delete(this.uri)) throw new Error(`${this.uri} does not exist.`);
+    }
     static async downloadFileAsync(_url: string, destination: File): Promise<File> {
+      mockFileUris.add(destination.uri);
       return destination;
     }
   }
@@ -36,4 +45,14 @@ test.each([
     UTI: 'public.png',
     dialogTitle: 'Card',
   });
+});
+
+test('deletes a downloaded flyer', async () => {
+  mockFileUris.clear();
+  const uri = 'https://api.sallang.test/flyer.jpg';
+  await nativeSharing.shareFile({ uri, mimeType: 'image/jpeg', title: 'Flyer' });
+
+  await nativeSharing.deleteDownloads();
+
+  expect([...mockFileUris]).toEqual([]);
 });

@@ -25,4 +25,10 @@ export const nativeSharing: SharingService = {
     const localUri = /^https?:/.test(uri) ? await downloadToCache(uri, fileName) : uri;
     await Sharing.shareAsync(localUri, { mimeType, UTI, dialogTitle: title });
   },
+  async deleteDownloads() {
+    for (const { fileName } of Object.values(FILE_TYPES)) {
+      const file = new File(Paths.cache, fileName);
+      if (file.exists) file.delete();
+    }
+  },
 };
