@@ -62,6 +62,14 @@ def test_a_restored_review_counts_again(hide_content, moderator, client, place, 
     moderator.make_decision(f"content/review/{review['id']}/restore")
 
     assert get_detail(client, place)["reviewCount"] == 1
+
+
+def test_a_restored_review_leaves_the_hidden_content(hide_content, moderator, review):
+    hide_content("review", review)
+    assert review["text"] in moderator.read_page("hidden-content")
+
+    moderator.make_decision(f"content/review/{review['id']}/restore")
+
     assert review["text"] not in moderator.read_page("hidden-content")
 
 

@@ -25,13 +25,23 @@ def test_an_approved_place_is_active(moderator, client, pending_place):
     moderator.make_decision(f"places/{pending_place.id}/approve")
 
     assert get_detail(client, pending_place)["status"] == "active"
+
+
+def test_an_approval_links_the_reporter_to_the_place(moderator, client, pending_place):
+    moderator.make_decision(f"places/{pending_place.id}/approve")
+
     assert get_inbox(client)[0]["path"] == f"places/{pending_place.id}"
 
 
-def test_a_rejected_place_leaves_the_app(moderator, client, other_client, pending_place):
-    moderator.make_decision(f"places/{pending_place.id}/reject", reason="가정집이에요")
+def test_a_rejected_place_leaves_the_app(moderator, other_client, pending_place):
+    moderator.make_decision(f"places/{pending_place.id}/reject")
 
     assert other_client.get(f"/places/{pending_place.id}").status_code == 404
+
+
+def test_the_reporter_learns_why_a_place_was_rejected(moderator, client, pending_place):
+    moderator.make_decision(f"places/{pending_place.id}/reject", reason="가정집이에요")
+
     assert "가정집이에요" in get_inbox(client)[0]["body"]
 
 
