@@ -1,24 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormProvider, useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner, ListRow } from '@/components/common';
 import { FormCard, useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
-import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import { AdmissionFields } from '@/features/placeForm/components/AdmissionFields';
-import {
-  AddressField,
-  CategoryField,
-  HoursField,
-  LocationField,
-  NameField,
-  ParkingField,
-  PhoneField,
-} from '@/features/placeForm/components/fields';
+import { BasicsCard, DetailCards } from '@/features/placeForm/components/PlaceFormCards';
 import {
   placeFormSchema,
   toPlaceDescription,
@@ -47,8 +38,10 @@ export function ShopForm({ place }: { place: PlaceDetail }): ReactElement {
     defaultValues: toShopFormValues(place),
     mode: 'onTouched',
   });
-  const { control } = form;
-  const { field: refusal } = useController({ control, name: 'refusesDogs' });
+  const { field: refusal } = useController({ control: form.control, name: 'refusesDogs' });
+  const { errors } = useFormState({ control: form.control });
+  // An invalid field blocks saving, so the refusal does not hide it.
+  const hasAdmissionError = Boolean(errors.weightLimitKg ?? errors.petPolicy);
   const submission = useFormSubmission(form, {
     save: (values) =>
       updateShop(place.id, { ...toPlaceDescription(values), admitsDogs: !values.refusesDogs }),
@@ -67,22 +60,10 @@ export function ShopForm({ place }: { place: PlaceDetail }): ReactElement {
             description={t('owner.edit.refusesDogsDescription')}
             toggle={{ isOn: refusal.value, onChange: refusal.onChange }}
           />
-          {!refusal.value && <AdmissionFields />}
+          {(!refusal.value || hasAdmissionError) && <AdmissionFields />}
         </FormCard>
-        <FormCard title={t('placeForm.cards.hours')}>
-          <HoursField />
-        </FormCard>
-        <FormCard title={t('placeForm.cards.more')}>
-          <ParkingField />
-          <PhoneField />
-          <FormPhotoField control={control} name="photos" label={t('media.photos')} isOptional />
-        </FormCard>
-        <FormCard title={t('placeForm.cards.basics')}>
-          <NameField />
-          <CategoryField />
-          <LocationField />
-          <AddressField />
-        </FormCard>
+        <DetailCards />
+        <BasicsCard />
       </FormProvider>
     </FormScreen>
   );

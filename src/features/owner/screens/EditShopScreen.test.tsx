@@ -51,6 +51,16 @@ test('one switch stops admitting dogs', async () => {
   expect(await saveForm()).toMatchObject({ admitsDogs: false });
 });
 
+test('the switch does not hide an invalid weight limit that blocks saving', async () => {
+  await renderEditor();
+  await enterText('Weight limit', '999');
+  await setRefusal(true);
+
+  await pressControl('Save');
+
+  expect(await screen.findByDisplayValue('999')).toBeOnTheScreen();
+});
+
 test('admitting dogs again drops the refusals', async () => {
   await renderEditor({ admissionPolicy: NO_DOGS_POLICY });
 

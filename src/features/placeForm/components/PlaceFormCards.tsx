@@ -17,22 +17,27 @@ import {
   PhoneField,
 } from './fields';
 
-/** Every field of the place form in the enclosing `FormProvider`. `nameNotice` follows the name. */
-export function PlaceFormCards({ nameNotice }: { nameNotice?: ReactNode }): ReactElement {
+type BasicsCardProps = { nameNotice?: ReactNode };
+
+/** `nameNotice` follows the name. */
+export function BasicsCard({ nameNotice }: BasicsCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormCard title={t('placeForm.cards.basics')}>
+      <NameField />
+      {nameNotice}
+      <CategoryField />
+      <LocationField />
+      <AddressField />
+    </FormCard>
+  );
+}
+
+export function DetailCards(): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<PlaceFormValues>();
   return (
     <>
-      <FormCard title={t('placeForm.cards.basics')}>
-        <NameField />
-        {nameNotice}
-        <CategoryField />
-        <LocationField />
-        <AddressField />
-      </FormCard>
-      <FormCard title={t('placeForm.cards.admission')} description={t('placeForm.onlyKnownFacts')}>
-        <AdmissionFields />
-      </FormCard>
       <FormCard title={t('placeForm.cards.hours')}>
         <HoursField />
       </FormCard>
@@ -41,6 +46,20 @@ export function PlaceFormCards({ nameNotice }: { nameNotice?: ReactNode }): Reac
         <PhoneField />
         <FormPhotoField control={control} name="photos" label={t('media.photos')} isOptional />
       </FormCard>
+    </>
+  );
+}
+
+/** Every field of the place form in the enclosing `FormProvider`. */
+export function PlaceFormCards({ nameNotice }: BasicsCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <BasicsCard nameNotice={nameNotice} />
+      <FormCard title={t('placeForm.cards.admission')} description={t('placeForm.onlyKnownFacts')}>
+        <AdmissionFields />
+      </FormCard>
+      <DetailCards />
     </>
   );
 }
