@@ -40,7 +40,9 @@ test('needs a document', async () => {
 });
 
 test('an expired upload is reported on the document, and the note stays', async () => {
-  fakeApi.on('post', '/owner-claims', createValidationResponse('documentUrl', 'invalid_photo'));
+  fakeApi.on('post', '/owner-claims', () =>
+    createValidationResponse('documentUrl', 'invalid_photo'),
+  );
   await renderScreen(ClaimShopScreen, { params });
   await addDocument();
   await enterText('Note to the moderator', 'I am the owner');

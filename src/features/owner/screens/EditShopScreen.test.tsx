@@ -72,7 +72,7 @@ test('admitting dogs again drops the refusals', async () => {
 
 test('a refused save keeps the form and what was typed', async () => {
   const { isClosed } = await renderEditor();
-  fakeApi.on('put', '/shops/{place_id}', createValidationResponse('phone', 'invalid_phone'));
+  fakeApi.on('put', '/shops/{place_id}', () => createValidationResponse('phone', 'invalid_phone'));
   await enterText('Phone', '12');
 
   await saveForm();
