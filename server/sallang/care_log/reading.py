@@ -4,28 +4,18 @@ import uuid
 from datetime import date, timedelta
 from typing import Any
 
-from sqlalchemy import (
-    CompoundSelect,
-    Uuid,
-    bindparam,
-    column,
-    exists,
-    literal,
-    null,
-    or_,
-    select,
-    true,
-    tuple_,
-    union_all,
-)
+from sqlalchemy import Select, Uuid, bindparam, exists, func, select, true, tuple_
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.care_log.models import COUNTER_TYPES, LogEntry
-from sallang.care_log.schemas import EntryOccurrence, EntryResponse, LogDay
+from sallang.care_log.schemas import LogDay
 from sallang.core.clock import get_start_of_day
+from sallang.core.json_rows import aggregate_rows
 from sallang.core.pagination import PageRequest, create_page
-from sallang.dogs.membership import has_membership, require_member
+from sallang.core.sql_parameters import inline_integer
+from sallang.dogs.membership import IS_REQUESTED_DOG, has_membership, require_member
 from sallang.dogs.models import CareMember
 
 # Large enough that a household's day is one request.
@@ -33,14 +23,8 @@ DAY_PAGE_SIZE = 500
 PREVIOUS_ENTRY_LOOKBACK = timedelta(days=7)
 
 
-def build_day_statement() -> CompoundSelect[*tuple[Any, ...]]:
-    """Select a page of the day's entries, and the previous entries as rows with a null `id`."""
-    dog_id = bindparam("dog_id", type_=Uuid)
-    is_selected_dog = (
-        CareMember.user_id == bindparam("user_id"),
-        or_(CareMember.dog_id == dog_id, dog_id.is_(None)),
-    )
-    day_entries = (
+def select_day_entries() -> Select[*tuple[Any, ...]]:
+    return (
         select(
             LogEntry.id,
             LogEntry.dog_id,
@@ -53,7 +37,7 @@ def build_day_statement() -> CompoundSelect[*tuple[Any, ...]]:
         )
         .join(CareMember, CareMember.dog_id == LogEntry.dog_id)
         .where(
-            *is_selected_dog,
+            IS_REQUESTED_DOG,
             LogEntry.occurred_at >= bindparam("day_start"),
             LogEntry.occurred_at < bindparam("day_end"),
             tuple_(LogEntry.occurred_at, LogEntry.id)
@@ -63,11 +47,13 @@ def build_day_statement() -> CompoundSelect[*tuple[Any, ...]]:
             ),
         )
         .order_by(LogEntry.occurred_at.desc(), LogEntry.id.desc())
-        .limit(DAY_PAGE_SIZE + 1)
+        .limit(inline_integer(DAY_PAGE_SIZE + 1))
     )
-    counters = union_all(
-        *(select(literal(value, LogEntry.type.type).label("type")) for value in COUNTER_TYPES)
-    ).subquery("counters")
+
+
+def select_previous_entries() -> Select[*tuple[Any, ...]]:
+    counter_types = array([counter_type.value for counter_type in COUNTER_TYPES])
+    counters = func.unnest(counter_types).table_valued("type").render_derived("counters")
     previous_entry = (
         select(LogEntry.occurred_at)
         .where(
@@ -77,28 +63,19 @@ def build_day_statement() -> CompoundSelect[*tuple[Any, ...]]:
             LogEntry.occurred_at < bindparam("day_start"),
         )
         .order_by(LogEntry.occurred_at.desc())
-        .limit(1)
+        .limit(inline_integer(1))
         .lateral("previous_entry")
     )
-    previous_entries = (
-        select(
-            null(),
-            CareMember.dog_id,
-            counters.c.type,
-            previous_entry.c.occurred_at,
-            *(null() for _ in range(4)),
-        )
+    return (
+        select(CareMember.dog_id, counters.c.type, previous_entry.c.occurred_at)
         .select_from(CareMember)
         .join(counters, true())
         .join(previous_entry, true())
-        .where(*is_selected_dog)
-    )
-    return union_all(day_entries, previous_entries).order_by(
-        column("occurred_at").desc(), column("id").desc()
+        .where(IS_REQUESTED_DOG)
     )
 
 
-SELECT_DAY = build_day_statement()
+SELECT_DAY = select(aggregate_rows(select_day_entries()), aggregate_rows(select_previous_entries()))
 SELECT_IS_PHOTO_READABLE = select(
     exists().where(
         LogEntry.photo_url == bindparam("url"),
@@ -127,18 +104,13 @@ def get_log_day(
         "last_time": last_time,
         "last_id": last_id,
     }
-    rows = session.connection().execute(SELECT_DAY, parameters).all()
-    if not rows and dog_id is not None:
+    entries, previous_entries = session.connection().execute(SELECT_DAY, parameters).one()
+    if not entries and dog_id is not None:
         require_member(session, dog_id, user_id)
-    entries = [EntryResponse.model_validate(row._asdict()) for row in rows if row.id]
-    page = create_page(entries, page_request, lambda entry: (entry.occurred_at, entry.id))
-    return LogDay(
-        items=page.items,
-        next_cursor=page.next_cursor,
-        previous_entries=[
-            EntryOccurrence.model_validate(row._asdict()) for row in rows if row.id is None
-        ],
-    )
+    log = LogDay(items=entries, previous_entries=previous_entries, next_cursor=None)
+    page = create_page(log.items, page_request, lambda entry: (entry.occurred_at, entry.id))
+    log.items, log.next_cursor = page.items, page.next_cursor
+    return log
 
 
 def can_read_log_photo(session: Session, url: str, user_id: uuid.UUID) -> bool:

@@ -36,8 +36,7 @@ def create_log_entry(
     body: EntryCreation, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
 ) -> EntryResponse:
     """Add an entry. A repeated `id` returns the stored entry and adds nothing."""
-    entry, _ = service.create_entry(session, user, body, current_time)
-    return entry
+    return service.create_entry(session, user, body, current_time)
 
 
 @router.put("/log/{entry_id}")

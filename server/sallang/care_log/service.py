@@ -46,8 +46,7 @@ def validate_fields(entry_type: EntryType, fields: EntryFields, current_time: da
 
 def create_entry(
     session: Session, user: AuthenticatedUser, creation: EntryCreation, current_time: datetime
-) -> tuple[EntryResponse, bool]:
-    """Return the entry, and whether this call created it."""
+) -> EntryResponse:
     validate_fields(creation.type, creation, current_time)
     if (creation.type is EntryType.PHOTO) != (creation.photo_url is not None):
         message = "photoUrl must be set for an entry of type photo, and for no other."
@@ -58,7 +57,7 @@ def create_entry(
         attach_media(
             session, user.id, [creation.photo_url], purpose=MediaPurpose.LOG_PHOTO, field="photoUrl"
         )
-        return EntryResponse.model_validate(values | {"author_nickname": user.nickname}), True
+        return EntryResponse.model_validate(values | {"author_nickname": user.nickname})
 
     require_member(session, creation.dog_id, user.id)
     stored_entry = session.get(LogEntry, creation.id)
@@ -67,7 +66,7 @@ def create_entry(
         creation.dog_id,
     ):
         raise ConflictError("conflict", f"id {creation.id} belongs to another entry.")
-    return to_response(stored_entry, user), False
+    return to_response(stored_entry, user)
 
 
 def find_own_entry(session: Session, entry_id: uuid.UUID, user_id: uuid.UUID) -> LogEntry | None:
@@ -95,11 +94,9 @@ def update_entry(
     return to_response(entry, user)
 
 
-def delete_entry(session: Session, user_id: uuid.UUID, entry_id: uuid.UUID) -> uuid.UUID | None:
-    """Return the id of the entry's dog, or None if no entry has `entry_id`."""
+def delete_entry(session: Session, user_id: uuid.UUID, entry_id: uuid.UUID) -> None:
     entry = find_own_entry(session, entry_id, user_id)
     if entry is None:
-        return None
+        return
     release_media(session, [entry.photo_url])
     session.delete(entry)
-    return entry.dog_id

@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import Exists, SQLColumnExpression, bindparam, exists, select
+from sqlalchemy import Exists, SQLColumnExpression, Uuid, and_, bindparam, exists, or_, select
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import ForbiddenError, NotFoundError
@@ -10,6 +10,12 @@ from sallang.dogs.models import CareMember, CareRole, Dog
 
 SELECT_ROLE = select(CareMember.role).where(
     CareMember.dog_id == bindparam("dog_id"), CareMember.user_id == bindparam("user_id")
+)
+DOG_ID_FILTER = bindparam("dog_id", type_=Uuid)
+# Matches the membership of `user_id` in the team of `dog_id`, or in every team if that is None.
+IS_REQUESTED_DOG = and_(
+    CareMember.user_id == bindparam("user_id"),
+    or_(CareMember.dog_id == DOG_ID_FILTER, DOG_ID_FILTER.is_(None)),
 )
 
 

@@ -3,36 +3,59 @@
 import uuid
 from datetime import datetime, timedelta
 
+from sqlalchemy import bindparam
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.accounts.authentication import AuthenticatedUser
 from sallang.care_log.client_time import reject_future_time
 from sallang.core.clock import get_start_of_day, to_seoul_date
 from sallang.core.errors import ConflictError, FieldError, ForbiddenError
-from sallang.core.idempotency import insert_once
+from sallang.core.json_rows import aggregate_rows
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
-from sallang.medications.models import Dose, Medication
+from sallang.medications.models import Dose
 from sallang.medications.schedule import assign_doses, list_scheduled_times
 from sallang.medications.schemas import DoseCreation, DoseResponse, MedicationResponse
-from sallang.medications.service import SELECT_DOSES, get_medication, list_doses_in_range
+from sallang.medications.service import SELECT_DOSES, SELECT_DOSES_IN_RANGE, get_medication
+
+# Returns the doses that the range had before the insert, or no row if the `id` is already stored.
+INSERT_DOSE = (
+    insert(Dose)
+    .on_conflict_do_nothing()
+    .returning(
+        aggregate_rows(
+            SELECT_DOSES_IN_RANGE.where(Dose.medication_id == bindparam("range_medication_id"))
+        )
+    )
+)
 
 
-def require_empty_slot(session: Session, medication: Medication, creation: DoseCreation) -> None:
-    """Raise unless `scheduled_at` is a slot with no dose, or `creation` is already stored."""
-    day = to_seoul_date(creation.scheduled_at)
-    day_start = get_start_of_day(day)
-    doses = list_doses_in_range(session, [medication.id], day_start, day_start + timedelta(days=1))
-    if any(dose.id == creation.id for dose in doses):
-        return
-    scheduled_times = list_scheduled_times(MedicationResponse.model_validate(medication), day, day)
-    slot_doses = assign_doses(scheduled_times, doses).get(creation.scheduled_at)
+def require_empty_slot(
+    medication: MedicationResponse, scheduled_at: datetime, doses: list[DoseResponse]
+) -> None:
+    """Raise unless `scheduled_at` is a slot that none of its day's `doses` fills."""
+    day = to_seoul_date(scheduled_at)
+    scheduled_times = list_scheduled_times(medication, day, day)
+    slot_doses = assign_doses(scheduled_times, doses).get(scheduled_at)
     if slot_doses is None:
-        message = f"The medication has no slot at {creation.scheduled_at}."
+        message = f"The medication has no slot at {scheduled_at}."
         raise FieldError("scheduledAt", "slot_not_scheduled", message)
     if slot_doses:
         first_dose = slot_doses[0]
         message = f"{first_dose.giver_nickname} gave this slot's dose at {first_dose.given_at}."
         raise ConflictError("dose_already_given", message)
+
+
+def get_repeated_dose(session: Session, user_id: uuid.UUID, creation: DoseCreation) -> DoseResponse:
+    statement = SELECT_DOSES.where(
+        Dose.id == creation.id,
+        Dose.medication_id == creation.medication_id,
+        Dose.given_by == user_id,
+    )
+    row = session.execute(statement).first()
+    if row is None:
+        raise ConflictError("conflict", f"id {creation.id} belongs to another dose.")
+    return DoseResponse.model_validate(row)
 
 
 def give_dose(
@@ -41,12 +64,22 @@ def give_dose(
     reject_future_time(creation.given_at, current_time)
     # The row lock makes the second of two simultaneous requests see the first one's dose.
     medication = get_medication(session, creation.medication_id, user.id, lock=True)
-    if not creation.allows_duplicate:
-        require_empty_slot(session, medication, creation)
     values = creation.model_dump(by_alias=False, exclude={"allows_duplicate"})
     values |= {"given_by": user.id, "created_at": current_time}
-    dose, _ = insert_once(session, Dose, values, owner_column="given_by")
-    return DoseResponse.model_validate(vars(dose) | {"giver_nickname": user.nickname})
+    day_start = get_start_of_day(to_seoul_date(creation.scheduled_at))
+    day_range = {
+        "range_medication_id": medication.id,
+        "range_start": day_start,
+        "range_end": day_start + timedelta(days=1),
+    }
+    earlier_doses = session.connection().scalar(INSERT_DOSE, values | day_range)
+    if earlier_doses is None:
+        return get_repeated_dose(session, user.id, creation)
+    if not creation.allows_duplicate:
+        # An error rolls the insert back.
+        doses = [DoseResponse.model_validate(dose) for dose in earlier_doses]
+        require_empty_slot(medication, creation.scheduled_at, doses)
+    return DoseResponse.model_validate(values | {"giver_nickname": user.nickname})
 
 
 def delete_dose(session: Session, user_id: uuid.UUID, dose_id: uuid.UUID) -> None:

@@ -99,11 +99,12 @@ def build_slots(
     range_end = get_slot_range(day)[1]
     scheduled_times = list_scheduled_times(medication, day - MAX_OVERDUE_DURATION, day + LOOKAHEAD)
     next_times = dict(pairwise(scheduled_times))
-    has_slot_in_range = any(day_start <= value < range_end for value in scheduled_times)
+    next_day_start = day_start + timedelta(days=1)
+    has_upcoming_slot = any(next_day_start <= value < range_end for value in scheduled_times)
 
     slots = []
     for scheduled_at, slot_doses in sorted(assign_doses(scheduled_times, doses).items()):
         due_until = get_due_until(scheduled_at, next_times.get(scheduled_at))
-        if due_until > day_start and (scheduled_at < range_end or not has_slot_in_range):
+        if due_until > day_start and (scheduled_at < range_end or not has_upcoming_slot):
             slots.append(Slot(scheduled_at=scheduled_at, due_until=due_until, doses=slot_doses))
     return slots

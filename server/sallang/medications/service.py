@@ -1,18 +1,18 @@
 """Medication schedules, which any member of the care team can change."""
 
 import uuid
-from collections import defaultdict
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import Uuid, bindparam, func, or_, select
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.clock import to_seoul_date
 from sallang.core.errors import ConflictError, FieldError, NotFoundError
 from sallang.core.idempotency import upsert_once
-from sallang.dogs.membership import has_membership, require_member
+from sallang.core.json_rows import aggregate_rows
+from sallang.dogs.membership import IS_REQUESTED_DOG, has_membership, require_member
 from sallang.dogs.models import CareMember
 from sallang.medications.models import Dose, Medication
 from sallang.medications.schedule import build_slots, get_slot_range
@@ -26,72 +26,67 @@ from sallang.medications.schemas import (
 
 MAX_MEDICATIONS_PER_DOG = 30
 
-DOG_ID_FILTER = bindparam("dog_id", type_=Uuid)
+SELECT_DOSES = select(
+    Dose.id,
+    Dose.medication_id,
+    Dose.scheduled_at,
+    Dose.given_at,
+    Dose.given_by,
+    select(User.nickname).where(User.id == Dose.given_by).label("giver_nickname"),
+)
+SELECT_DOSES_IN_RANGE = SELECT_DOSES.where(
+    Dose.scheduled_at >= bindparam("range_start"), Dose.scheduled_at < bindparam("range_end")
+).order_by(Dose.given_at, Dose.id)
 SELECT_MEDICATIONS = (
-    select(Medication.__table__)
-    .join(CareMember, CareMember.dog_id == Medication.dog_id)
-    .where(
-        CareMember.user_id == bindparam("user_id"),
-        or_(Medication.dog_id == DOG_ID_FILTER, DOG_ID_FILTER.is_(None)),
+    select(
+        Medication.__table__,
+        aggregate_rows(
+            SELECT_DOSES_IN_RANGE.where(Dose.medication_id == Medication.id).correlate(Medication)
+        ).label("doses"),
     )
+    .join(CareMember, CareMember.dog_id == Medication.dog_id)
+    .where(IS_REQUESTED_DOG)
     .order_by(Medication.created_at, Medication.id)
 )
-SELECT_MEDICATION = select(Medication).where(
+SELECT_MEDICATION = select(Medication.__table__).where(
     Medication.id == bindparam("medication_id"),
     has_membership(Medication.dog_id, bindparam("user_id")),
 )
 LOCK_MEDICATION = SELECT_MEDICATION.with_for_update(of=Medication)
-SELECT_DOSES = select(
-    Dose.__table__, select(User.nickname).where(User.id == Dose.given_by).label("giver_nickname")
-)
-SELECT_DOSES_IN_RANGE = SELECT_DOSES.where(
-    Dose.medication_id == func.any(bindparam("medication_ids")),
-    Dose.scheduled_at >= bindparam("range_start"),
-    Dose.scheduled_at < bindparam("range_end"),
-).order_by(Dose.given_at, Dose.id)
-
-
-def list_doses_in_range(
-    session: Session, medication_ids: list[uuid.UUID], range_start: datetime, range_end: datetime
-) -> list[DoseResponse]:
-    parameters = {
-        "medication_ids": medication_ids,
-        "range_start": range_start,
-        "range_end": range_end,
-    }
-    rows = session.connection().execute(SELECT_DOSES_IN_RANGE, parameters)
-    return [DoseResponse.model_validate(row._asdict()) for row in rows]
 
 
 def list_medications(
     session: Session, user_id: uuid.UUID, dog_id: uuid.UUID | None, day: date
 ) -> list[ScheduledMedication]:
     """Return the medications of `dog_id`, or of all the user's dogs when it is None."""
-    rows = session.connection().execute(SELECT_MEDICATIONS, {"user_id": user_id, "dog_id": dog_id})
-    medications = [ScheduledMedication(**row._asdict(), slots=[]) for row in rows]
-    if not medications:
-        if dog_id is not None:
-            require_member(session, dog_id, user_id)
-        return []
-
-    doses_by_medication = defaultdict(list)
-    medication_ids = [medication.id for medication in medications]
-    for dose in list_doses_in_range(session, medication_ids, *get_slot_range(day)):
-        doses_by_medication[dose.medication_id].append(dose)
-    for medication in medications:
-        medication.slots = build_slots(medication, doses_by_medication[medication.id], day)
+    range_start, range_end = get_slot_range(day)
+    parameters = {
+        "user_id": user_id,
+        "dog_id": dog_id,
+        "range_start": range_start,
+        "range_end": range_end,
+    }
+    medications = []
+    for row in session.connection().execute(SELECT_MEDICATIONS, parameters).mappings():
+        medication = ScheduledMedication(**row, slots=[])
+        doses = [DoseResponse.model_validate(dose) for dose in row["doses"]]
+        medication.slots = build_slots(medication, doses, day)
+        medications.append(medication)
+    if not medications and dog_id is not None:
+        require_member(session, dog_id, user_id)
     return medications
 
 
 def get_medication(
     session: Session, medication_id: uuid.UUID, user_id: uuid.UUID, *, lock: bool = False
-) -> Medication:
+) -> MedicationResponse:
     parameters = {"medication_id": medication_id, "user_id": user_id}
-    medication = session.scalar(LOCK_MEDICATION if lock else SELECT_MEDICATION, parameters)
-    if medication is None:
+    statement = LOCK_MEDICATION if lock else SELECT_MEDICATION
+    row = session.connection().execute(statement, parameters).first()
+    if row is None:
         message = f"None of the user's dogs has a medication with id {medication_id}."
         raise NotFoundError("medication_not_found", message)
-    return medication
+    return MedicationResponse.model_validate(row._asdict())
 
 
 def to_medication_columns(fields: MedicationFields, default_start_date: date) -> dict[str, Any]:
@@ -122,10 +117,11 @@ def update_medication(
     session: Session, user_id: uuid.UUID, medication_id: uuid.UUID, fields: MedicationFields
 ) -> MedicationResponse:
     medication = get_medication(session, medication_id, user_id, lock=True)
-    for column, value in to_medication_columns(fields, medication.start_date).items():
-        setattr(medication, column, value)
-    return MedicationResponse.model_validate(medication)
+    columns = to_medication_columns(fields, medication.start_date)
+    session.execute(update(Medication).where(Medication.id == medication_id).values(columns))
+    return medication.model_copy(update=columns)
 
 
 def delete_medication(session: Session, user_id: uuid.UUID, medication_id: uuid.UUID) -> None:
-    session.delete(get_medication(session, medication_id, user_id, lock=True))
+    get_medication(session, medication_id, user_id, lock=True)
+    session.execute(delete(Medication).where(Medication.id == medication_id))

@@ -18,18 +18,33 @@ from sallang.visits.models import Visit
 from sallang.visits.schemas import DogVisitSummary, VisitCreation, VisitResponse
 from sallang.visits.titles import find_new_title
 
-SELECT_PRECONDITIONS = select(
-    has_membership(bindparam("dog_id"), bindparam("user_id")),
-    exists().where(Place.id == bindparam("place_id"), IS_LISTED),
+VISIT_PARAMETERS = {
+    column.name: bindparam(column.name, type_=column.type) for column in Visit.__table__.columns
+}
+IS_MEMBER = has_membership(VISIT_PARAMETERS["dog_id"], VISIT_PARAMETERS["user_id"])
+IS_PLACE_LISTED = exists().where(Place.id == VISIT_PARAMETERS["place_id"], IS_LISTED)
+INSERTED_VISITS = (
+    insert(Visit)
+    .from_select(
+        list(VISIT_PARAMETERS), select(*VISIT_PARAMETERS.values()).where(IS_MEMBER, IS_PLACE_LISTED)
+    )
+    .on_conflict_do_nothing()
+    .returning(Visit.id)
+    .cte("inserted_visits")
+)
+# Checks the preconditions and inserts in one round trip.
+RECORD_VISIT = select(
+    IS_MEMBER,
+    IS_PLACE_LISTED,
+    select(INSERTED_VISITS).exists(),
     select(func.count())
     .where(
-        Visit.dog_id == bindparam("dog_id"),
-        Visit.place_id == bindparam("place_id"),
-        Visit.visit_date != bindparam("visit_date"),
+        Visit.dog_id == VISIT_PARAMETERS["dog_id"],
+        Visit.place_id == VISIT_PARAMETERS["place_id"],
+        Visit.visit_date != VISIT_PARAMETERS["visit_date"],
     )
     .scalar_subquery(),
 )
-INSERT_VISIT = insert(Visit).on_conflict_do_nothing().returning(Visit.id)
 SELECT_DOG_SUMMARIES = (
     select(
         Visit.dog_id,
@@ -45,19 +60,20 @@ SELECT_DOG_SUMMARIES = (
 def record_visit(
     session: Session, user_id: uuid.UUID, creation: VisitCreation, current_time: datetime
 ) -> VisitResponse:
-    connection = session.connection()
     values = {
+        "id": uuid.uuid4(),
         "place_id": creation.place_id,
         "dog_id": creation.dog_id,
         "user_id": user_id,
+        "visited_at": current_time,
         "visit_date": to_seoul_date(current_time),
     }
-    is_member, is_listed, other_day_count = connection.execute(SELECT_PRECONDITIONS, values).one()
+    row = session.connection().execute(RECORD_VISIT, values).one()
+    is_member, is_listed, is_counted, other_day_count = row
     if not is_member:
         raise create_dog_not_found_error(creation.dog_id)
     if not is_listed:
         raise NotFoundError("place_not_found", f"No listed place has id {creation.place_id}.")
-    is_counted = connection.scalar(INSERT_VISIT, values | {"visited_at": current_time}) is not None
     if is_counted:
         add_point(session, Board.FOOTPRINTS, user_id, current_time)
     visit_count = other_day_count + 1

@@ -60,6 +60,26 @@ def test_retry_is_not_a_second_dose(client, medication):
     assert get_givers_by_slot(client)["13 08:00"] == ["코코엄마"]
 
 
+def test_id_of_a_teammates_dose_is_a_conflict(client, other_client, medication):
+    dose_id = give_dose(other_client, medication).json()["id"]
+
+    assert get_error(give_dose(client, medication, id=dose_id)) == (409, "conflict")
+
+
+def test_another_medications_dose_does_not_fill_the_slot(client, session, dog, medication):
+    give_dose(client, create_medication(session, dog))
+
+    assert give_dose(client, medication).status_code == 201
+
+
+def test_each_medication_lists_only_its_own_doses(client, session, dog, medication):
+    create_medication(session, dog)
+    give_dose(client, medication)
+
+    items = client.get("/medications").json()["items"]
+    assert [item["id"] for item in items if item["slots"][0]["doses"]] == [str(medication.id)]
+
+
 @pytest.mark.commits
 def test_simultaneous_doses_give_one_dose_and_one_warning(client, other_client, medication):
     responses = run_concurrently(

@@ -57,6 +57,12 @@ def test_missed_monthly_slot_stays_due_for_a_week():
     assert list_slot_times(medication, date(2027, 1, 9)) == ["02-01 08:00"]
 
 
+def test_monthly_dosing_day_also_lists_the_next_one():
+    medication = build_schedule(interval_unit=IntervalUnit.MONTH)
+
+    assert list_slot_times(medication, date(2027, 2, 1)) == ["02-01 08:00", "03-01 08:00"]
+
+
 def test_paused_medication_has_no_slots():
     assert list_slot_times(build_schedule(is_active=False), date(2027, 1, 13)) == []
 
