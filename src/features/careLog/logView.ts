@@ -1,7 +1,7 @@
 /** The log as the user sees it: the server's entries with the queued changes applied. */
 import { maxBy } from 'lodash';
 
-import { applyEntryOperation } from '@/features/careQueue/applyOperations';
+import { applyEntryOperations } from '@/features/careQueue/applyOperations';
 import type { EntryOperation, QueueItem } from '@/features/careQueue/operations';
 import type { Dog } from '@/features/dogs/queries';
 import type { Schemas } from '@/services/api/client';
@@ -47,8 +47,7 @@ export function buildLogView(
   }
 
   const dogIds = new Set(dogs.map((dog) => dog.id));
-  const entries = operations
-    .reduce(applyEntryOperation, log?.items ?? [])
+  const entries = applyEntryOperations(log?.items ?? [], operations)
     .filter((entry) => dogIds.has(entry.dogId))
     .map((entry): TimelineEntry => ({ ...entry, syncState: syncStates.get(entry.id) ?? 'stored' }));
   const previousDay = shiftDay(day, -1);

@@ -9,19 +9,18 @@ type LogEntry = Schemas['EntryResponse'];
 type Medication = Schemas['ScheduledMedication'];
 
 /** Returns the entries newest first, in the server's order. */
-export function applyEntryOperation(
+export function applyEntryOperations(
   entries: readonly LogEntry[],
-  { kind, entry }: EntryOperation,
+  operations: readonly EntryOperation[],
 ): LogEntry[] {
-  const otherEntries = entries.filter(({ id }) => id !== entry.id);
-  if (kind === 'deleteEntry') return otherEntries;
-  // An edit never changes the photo, whose local file is deleted after the upload.
-  const { photoUrl } = entries.find(({ id }) => id === entry.id) ?? entry;
-  return orderBy(
-    [...otherEntries, { ...entry, photoUrl }],
-    [({ at }) => Date.parse(at), 'id'],
-    ['desc', 'desc'],
-  );
+  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  for (const { kind, entry } of operations) {
+    // An edit never changes the photo, whose local file is deleted after the upload.
+    const { photoUrl } = entriesById.get(entry.id) ?? entry;
+    if (kind === 'deleteEntry') entriesById.delete(entry.id);
+    else entriesById.set(entry.id, { ...entry, photoUrl });
+  }
+  return orderBy([...entriesById.values()], [({ at }) => Date.parse(at), 'id'], ['desc', 'desc']);
 }
 
 export function applyDoseOperation(

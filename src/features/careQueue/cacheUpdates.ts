@@ -3,7 +3,7 @@ import type { Schemas } from '@/services/api/client';
 import { invalidateRoutes, queryClient } from '@/services/api/queryClient';
 import { getSeoulDay } from '@/utils/seoulTime';
 
-import { applyDoseOperation, applyEntryOperation } from './applyOperations';
+import { applyDoseOperation, applyEntryOperations } from './applyOperations';
 import type { DoseOperation, EntryOperation } from './operations';
 
 const LOG_QUERIES = { queryKey: ['get', '/log'] };
@@ -15,10 +15,12 @@ export async function cacheEntryOperation(operation: EntryOperation): Promise<vo
   for (const [queryKey, log] of queryClient.getQueriesData<Schemas['LogDay']>(LOG_QUERIES)) {
     if (!log) continue;
     const [, , day] = queryKey;
-    const items = applyEntryOperation(log.items, operation).filter(
+    const items = applyEntryOperations(log.items, [operation]).filter(
       ({ id, at }) => id !== operation.entry.id || getSeoulDay(at) === day,
     );
-    queryClient.setQueryData(queryKey, { ...log, items });
+    // The time of the fetch stays: it decides which days are persisted, and the widgets show it.
+    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
+    queryClient.setQueryData(queryKey, { ...log, items }, { updatedAt });
   }
 }
 

@@ -3,6 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import { showErrorToast } from '@/components/modal';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
+import { ApiError } from '@/services/api/errors';
 import type { PhotoService } from '@/services/device/photos';
 
 import type { CareQueue } from './CareQueue';
@@ -12,11 +13,11 @@ import { getQueueItems, getSessionQueue, replayQueue, subscribeToQueue } from '.
 // Covers a server that is down while the phone is online.
 const RETRY_INTERVAL_MS = 10_000;
 
-/** Each action shows its own error, and resolves to whether the change is stored on the phone. */
+/** Each action resolves once the change is stored on the phone, and rejects if it cannot be. */
 type QueueActions = {
-  enqueue: (operation: Operation) => Promise<boolean>;
-  retry: (subjectId: string) => Promise<boolean>;
-  discard: (subjectId: string) => Promise<boolean>;
+  enqueue: (operation: Operation) => Promise<void>;
+  retry: (subjectId: string) => Promise<void>;
+  discard: (subjectId: string) => Promise<void>;
 };
 
 function startReplay(photos: PhotoService): void {
@@ -30,17 +31,11 @@ export function useQueueItems(): readonly QueueItem[] {
 export function useQueueActions(): QueueActions {
   const { photos } = useDeviceServices();
 
-  async function changeQueue(change: (queue: CareQueue) => Promise<void>): Promise<boolean> {
+  async function changeQueue(change: (queue: CareQueue) => Promise<void>): Promise<void> {
     const queue = getSessionQueue();
-    if (!queue) return false;
-    try {
-      await change(queue);
-    } catch (error) {
-      showErrorToast(error);
-      return false;
-    }
+    if (!queue) throw new ApiError('unauthorized', 401);
+    await change(queue);
     startReplay(photos);
-    return true;
   }
 
   return {

@@ -7,7 +7,7 @@ import type { QueueItem } from '@/features/careQueue/operations';
 import type { Dog } from '@/features/dogs/queries';
 import type { Schemas } from '@/services/api/client';
 
-import type { Medication } from './queries';
+import type { Dose, Medication } from './queries';
 
 export type MedicationSlot = Schemas['Slot'] & { medication: Medication; dog: Dog };
 
@@ -44,4 +44,21 @@ export function filterTodaySlots<Slot extends SlotTimes>(
     if (doses.length > 0) return doses.some((dose) => isOnDay(dose.at, today));
     return new Date(scheduledAt) < currentTime && currentTime < new Date(dueUntil);
   });
+}
+
+/** Returns the dose of an earlier slot that is still the current one, so that `slot` is early. */
+export function findRecentDose(
+  slots: readonly MedicationSlot[],
+  slot: MedicationSlot,
+  currentTime: Date,
+): Dose | undefined {
+  return slots
+    .filter(
+      ({ medication, scheduledAt, dueUntil }) =>
+        medication.id === slot.medication.id &&
+        new Date(scheduledAt) < new Date(slot.scheduledAt) &&
+        currentTime < new Date(dueUntil),
+    )
+    .flatMap(({ doses }) => doses)
+    .at(-1);
 }

@@ -26,6 +26,7 @@ export const medications: Translation<typeof source> = {
   doubleDose: 'This dose was given {{count}} times. Watch your dog and ask your vet.',
   duplicate: {
     title: 'This dose was already given',
+    earlyTitle: "The {{time}} dose isn't due yet",
     conflictTitle: '{{name}} was already given',
     message: 'Record it only if you really gave a second dose.',
     confirm: 'Record anyway',

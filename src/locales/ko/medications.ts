@@ -26,6 +26,7 @@ export const medications = {
   doubleDose: '같은 약을 {{count}}번 먹였어요. 상태를 살피고 동물병원에 문의해 주세요.',
   duplicate: {
     title: '이미 먹인 약이에요',
+    earlyTitle: '{{time}} 약은 아직 먹일 때가 아니에요',
     conflictTitle: '{{name, 은/는}} 이미 먹였어요',
     message: '정말 한 번 더 먹였을 때만 기록해 주세요.',
     confirm: '그래도 기록',

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { showToast } from '@/components/modal';
+import { showErrorToast, showToast } from '@/components/modal';
 import { spacing } from '@/constants';
 import { useQueueActions } from '@/features/careQueue/useCareQueue';
 import type { Dog } from '@/features/dogs/queries';
@@ -27,14 +27,14 @@ export function Counters({ view, dogs, day, isToday }: CountersProps): ReactElem
     void impactAsync(ImpactFeedbackStyle.Light);
     const at = new Date().toISOString();
     const entry = await createEntry({ dogId: dog.id, type, at, value: null, photoUrl: null });
-    if (!entry) return;
+    const undoEntry = () => enqueue({ kind: 'deleteEntry', entry }).catch(showErrorToast);
     showToast(t('careLog.logged', { name: dog.name, type: t(`careLog.types.${type}`) }), {
-      action: { label: t('careLog.undo'), onPress: () => enqueue({ kind: 'deleteEntry', entry }) },
+      action: { label: t('careLog.undo'), onPress: undoEntry },
     });
   }
 
   function addEntry(type: CounterType, dog: Dog): void {
-    if (isToday) void logNow(type, dog);
+    if (isToday) logNow(type, dog).catch(showErrorToast);
     else navigation.navigate('LogEntryEditor', { draft: { type, day, dogIds: [dog.id] } });
   }
 

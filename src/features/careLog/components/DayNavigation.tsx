@@ -11,10 +11,9 @@ import { formatMonthDay, getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
 
 import { shiftDay } from '../days';
 import { EARLIEST_ENTRY_DATE } from '../entryFormSchema';
+import type { LogDaySelection } from '../hooks/useLogDay';
 
-type DayNavigationProps = { day: string; today: string; onChange: (day: string) => void };
-
-export function CalendarButton({ day, today, onChange }: DayNavigationProps): ReactElement {
+export function CalendarButton({ day, today, onChange }: LogDaySelection): ReactElement {
   const { t } = useTranslation();
   const { DateTimePicker } = useDeviceServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -47,7 +46,7 @@ export function CalendarButton({ day, today, onChange }: DayNavigationProps): Re
 }
 
 /** Shown on a past day. Android's back button returns to today. */
-export function PastDayBar({ day, today, onChange }: DayNavigationProps): ReactElement {
+export function PastDayBar({ day, today, onChange }: LogDaySelection): ReactElement {
   const { t } = useTranslation();
   useAndroidBack(useIsFocused(), () => onChange(today));
   return (

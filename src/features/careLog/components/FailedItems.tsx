@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Card, Text } from '@/components/common';
-import { Sheet } from '@/components/modal';
+import { Sheet, showErrorToast } from '@/components/modal';
 import { spacing } from '@/constants';
 import { DOSE_CONFLICT_CODE, getSubjectId, type QueueItem } from '@/features/careQueue/operations';
 import { useQueueActions, useQueueItems } from '@/features/careQueue/useCareQueue';
@@ -71,13 +71,13 @@ function FailedItemCard({ item: { operation, failureCode } }: { item: QueueItem 
           label={t('careLog.failures.discard')}
           variant="secondary"
           size="small"
-          onPress={() => discard(id)}
+          onPress={() => discard(id).catch(showErrorToast)}
           style={styles.button}
         />
         <Button
           label={t('common.retry')}
           size="small"
-          onPress={() => retry(id)}
+          onPress={() => retry(id).catch(showErrorToast)}
           style={styles.button}
         />
       </View>

@@ -3,14 +3,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getQueueItems } from '@/features/careQueue/sessionQueue';
 import { buildDog, buildEntry, setSeoulTime, stubDogs, stubLog } from '@tests/careFixtures';
-import { PICKED_PHOTO_URI } from '@tests/fakePhotos';
+import { createFakePhotos, PICKED_PHOTO_URI } from '@tests/fakePhotos';
 import { renderScreen } from '@tests/renderScreen';
 
 import { LogEntryEditorScreen } from './LogEntryEditorScreen';
 
-function renderDraft(draft: object): ReturnType<typeof renderScreen> {
+function renderDraft(draft: object, photos = createFakePhotos()): ReturnType<typeof renderScreen> {
   const params = { draft: { type: 'walk', day: '2027-01-13', dogIds: ['koko'], ...draft } };
-  return renderScreen(LogEntryEditorScreen, { params });
+  return renderScreen(LogEntryEditorScreen, { params, services: { photos } });
 }
 
 function pressButton(name: string): void {
@@ -104,4 +104,55 @@ test('deletes an entry after confirmation', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
   await waitFor(() => expect(storedEntries.size).toBe(0));
+});
+
+test('deleting an edited entry closes without asking about the edit', async () => {
+  const entry = buildEntry();
+  stubLog([entry]);
+  const { isClosed } = await renderScreen(LogEntryEditorScreen, { params: { entry } });
+  fireEvent.changeText(screen.getByLabelText('Details'), 'Dark');
+
+  pressButton('Delete entry');
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+
+  await waitFor(() => expect(isClosed()).toBe(true));
+});
+
+test('asks before leaving an unsaved photo', async () => {
+  await renderDraft({ type: 'photo', photoUri: PICKED_PHOTO_URI });
+
+  pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
+test('two quick taps on Save add one entry', async () => {
+  const { isClosed } = await renderDraft({});
+  act(() => onlineManager.setOnline(false));
+
+  pressButton('Save');
+  pressButton('Save');
+
+  await waitFor(() => expect(isClosed()).toBe(true));
+  expect(getQueueItems()).toHaveLength(1);
+});
+
+test("a retry after the second dog's entry failed does not repeat the first", async () => {
+  const photos = createFakePhotos();
+  photos.persistPhoto
+    .mockResolvedValueOnce('file:///documents/first.jpg')
+    .mockRejectedValueOnce(new Error('Disk full'));
+  const draft = { type: 'photo', photoUri: PICKED_PHOTO_URI, dogIds: ['koko', 'ruby'] };
+  const { isClosed } = await renderDraft(draft, photos);
+  act(() => onlineManager.setOnline(false));
+  pressButton('Save');
+  await screen.findByText(/Something went wrong/);
+
+  pressButton('Save');
+
+  await waitFor(() => expect(isClosed()).toBe(true));
+  expect(getQueueItems()).toMatchObject([
+    { operation: { entry: { dogId: 'koko' } } },
+    { operation: { entry: { dogId: 'ruby' } } },
+  ]);
 });

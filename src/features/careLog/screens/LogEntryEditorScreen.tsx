@@ -1,19 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner, IconButton } from '@/components/common';
-import { useUnsavedChangesGuard } from '@/components/form';
+import { useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
-import { useConfirmDialog } from '@/components/modal';
+import { useConfirmedDeletion } from '@/components/modal';
 import { radii } from '@/constants';
 import { useQueueActions } from '@/features/careQueue/useCareQueue';
 import { Photo } from '@/features/media/components/Photo';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
-import { getErrorMessage } from '@/services/api/errors';
 import { formatTime, getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
 
 import { EntryFields } from '../components/EntryFields';
@@ -44,52 +43,56 @@ export function LogEntryEditorScreen({ route }: StaticScreenProps<EditorParams>)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { photos } = useDeviceServices();
-  const requestConfirmation = useConfirmDialog();
+  const confirmDeletion = useConfirmedDeletion();
   const { enqueue } = useQueueActions();
   const createEntry = useCreateEntry();
   const { draft, entry } = route.params;
   const photoUrl = draft?.photoUri ?? entry?.photoUrl;
-  const [submitError, setSubmitError] = useState<string>();
+  const [isDeleted, setIsDeleted] = useState(false);
   const form = useForm({
     resolver: zodResolver(entryFormSchema),
     defaultValues: getDefaultValues(route.params),
     mode: 'onTouched',
   });
-  const { disableGuard } = useUnsavedChangesGuard(form.formState.isDirty || !!draft?.photoUri);
 
-  function closeEditor(): void {
-    disableGuard();
-    navigation.goBack();
-  }
-
-  async function saveEntries({ dogIds, type, value, at }: EntryFormValues): Promise<boolean> {
+  async function saveEntries({ dogIds, type, value, at }: EntryFormValues): Promise<void> {
     const fields = { value: value || null, at: at.toISOString() };
     if (entry) return enqueue({ kind: 'updateEntry', entry: { ...entry, ...fields } });
-    for (const dogId of dogIds) {
-      // Each entry has its own copy, which is deleted after its upload.
-      const photoCopy = draft?.photoUri ? await photos.persistPhoto(draft.photoUri) : null;
-      if (!(await createEntry({ ...fields, dogId, type, photoUrl: photoCopy }))) return false;
+    for (const [index, dogId] of dogIds.entries()) {
+      try {
+        // Each entry has its own copy, which is deleted after its upload.
+        const photoCopy = draft?.photoUri ? await photos.persistPhoto(draft.photoUri) : null;
+        await createEntry({ ...fields, dogId, type, photoUrl: photoCopy });
+      } catch (error) {
+        // A retry must skip the dogs whose entry is already queued.
+        form.setValue('dogIds', dogIds.slice(index));
+        throw error;
+      }
     }
-    return true;
   }
 
-  const submitEntry = form.handleSubmit(async (values) => {
-    try {
-      if (await saveEntries(values)) closeEditor();
-    } catch (error) {
-      setSubmitError(getErrorMessage(error));
-    }
+  const submission = useFormSubmission(form, {
+    save: saveEntries,
+    hasUnsavedInput: draft?.photoUri !== undefined,
+    onSaved: () => navigation.goBack(),
   });
 
-  async function deleteEntry(storedEntry: LogEntry): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function deleteEntry(storedEntry: LogEntry): Promise<void> {
+    return confirmDeletion({
       title: t('careLog.form.deleteTitle'),
       message: t('careLog.form.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      async deleteItem() {
+        await enqueue({ kind: 'deleteEntry', entry: storedEntry });
+        form.reset();
+        setIsDeleted(true);
+      },
     });
-    if (isConfirmed && (await enqueue({ kind: 'deleteEntry', entry: storedEntry }))) closeEditor();
   }
+
+  // Runs after the reset has rendered, so that the unsaved-changes guard does not ask.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   return (
     <FormScreen
@@ -108,9 +111,7 @@ export function LogEntryEditorScreen({ route }: StaticScreenProps<EditorParams>)
         )
       }
       submitLabel={t('common.save')}
-      onSubmit={submitEntry}
-      isSubmitting={form.formState.isSubmitting}
-      submitError={submitError}
+      {...submission}
     >
       {photoUrl ? (
         <>

@@ -1,7 +1,11 @@
-import { onlineManager } from '@tanstack/react-query';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate, onlineManager, QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { AppState } from 'react-native';
 
+import { dogsQueryOptions } from '@/features/dogs/queries';
+import { persistOptions } from '@/services/api/persistOptions';
 import {
   buildDog,
   buildEntry,
@@ -15,6 +19,7 @@ import { PICKED_PHOTO_URI } from '@tests/fakePhotos';
 import { renderScreen } from '@tests/renderScreen';
 import { installBackButton } from '@tests/androidBack';
 
+import { getLogQueryOptions } from '../queries';
 import { LogScreen } from './LogScreen';
 
 jest.mock('expo-haptics');
@@ -162,6 +167,38 @@ test("Android's back button returns from a past day to today", async () => {
   pressBackButton();
 
   expect(await screen.findByText("Today's Log")).toBeOnTheScreen();
+});
+
+test('leaving the app returns from a past day to today', async () => {
+  await renderScreen(LogScreen);
+  await openYesterday();
+
+  act(() => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      listener('background');
+    }
+  });
+
+  expect(await screen.findByText("Today's Log")).toBeOnTheScreen();
+});
+
+test('a warm start draws the cached log before any response', async () => {
+  const previousClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  await previousClient.fetchQuery(dogsQueryOptions);
+  stubLog([buildEntry({ type: 'note', value: 'Itchy ear' })]);
+  await previousClient.fetchQuery(getLogQueryOptions('2027-01-13'));
+  const cache = {
+    buster: persistOptions.buster ?? '',
+    timestamp: Date.now(),
+    clientState: dehydrate(previousClient),
+  };
+  await AsyncStorage.setItem('queryCache', JSON.stringify(cache));
+  setSeoulTime('15:00');
+  globalThis.fetch = () => new Promise(() => {});
+
+  await renderScreen(LogScreen);
+
+  expect(await screen.findByText('Itchy ear')).toBeOnTheScreen();
 });
 
 test('a picked photo opens the editor', async () => {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary, SectionHeader } from '@/components/common';
@@ -11,9 +11,7 @@ import { LiveStatusButton } from '@/features/liveStatus/components/LiveStatusBut
 import { DoseConflicts } from '@/features/medications/components/DoseConflicts';
 import { MedicationCard } from '@/features/medications/components/MedicationCard';
 import { WalkAdviceCard } from '@/features/weather/components/WalkAdviceCard';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { queryClient } from '@/services/api/queryClient';
-import { getSeoulDay } from '@/utils/seoulTime';
 
 import { Counters } from '../components/Counters';
 import { CalendarButton, PastDayBar } from '../components/DayNavigation';
@@ -22,6 +20,7 @@ import { FailedItems } from '../components/FailedItems';
 import { LogSkeleton } from '../components/LogSkeleton';
 import { LogTitle } from '../components/LogTitle';
 import { Timeline } from '../components/Timeline';
+import { useLogDay } from '../hooks/useLogDay';
 import { useLogView } from '../hooks/useLogView';
 
 // Picks up a teammate's edit of a dog, and the user's own removal from a team.
@@ -31,16 +30,10 @@ export function LogScreen(): ReactElement {
   const { t } = useTranslation();
   const dogsQuery = useDogsQuery(useIsFocused() && DOGS_POLL_INTERVAL_MS);
   const { logDogs: dogs } = useDogSelection();
-  const today = getSeoulDay(useCurrentTime());
-  const [pastDay, setPastDay] = useState<string | null>(null);
-  const day = pastDay ?? today;
+  const dayProps = useLogDay();
+  const { day, today } = dayProps;
   const isToday = day === today;
   const { view, logQuery } = useLogView(day, dogs);
-  const dayProps = {
-    day,
-    today,
-    onChange: (value: string) => setPastDay(value < today ? value : null),
-  };
 
   return (
     <ScrollScreen

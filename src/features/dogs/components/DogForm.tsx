@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -48,7 +47,6 @@ export function DogForm({
 }: DogFormProps): ReactElement {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
-  const [newDogId] = useState(randomUUID);
   const form = useForm<DogFormValues, unknown, Schemas['DogFields']>({
     resolver: zodResolver(dogFormSchema),
     defaultValues: getDogFormDefaults(dog),
@@ -63,12 +61,13 @@ export function DogForm({
   }, [setValue, sizeOfWeight]);
 
   const submission = useFormSubmission(form, {
-    save: (body) =>
+    save: (body, creationId) =>
       getResponseData(
         dog
           ? httpClient.PUT('/dogs/{dog_id}', { params: { path: { dog_id: dog.id } }, body })
-          : httpClient.POST('/dogs', { body: { ...body, id: newDogId } }),
+          : httpClient.POST('/dogs', { body: { ...body, id: creationId } }),
       ),
+    isLongForm: true,
     onSaved(savedDog) {
       cacheDog(savedDog);
       onSaved();

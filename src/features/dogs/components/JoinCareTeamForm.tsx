@@ -41,6 +41,7 @@ export function JoinCareTeamForm({
   }
 
   function submitCode(): void {
+    if (acceptMutation.isPending) return;
     const code = parseInviteCode(codeText);
     if (code) acceptMutation.mutate({ body: { code } });
     else setCodeError(t('dogs.join.malformedCode', { count: INVITE_CODE_LENGTH }));

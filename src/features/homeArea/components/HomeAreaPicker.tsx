@@ -30,12 +30,24 @@ export function HomeAreaPicker({ onSaved }: { onSaved: () => void }): ReactEleme
       cacheProfile(profile);
       // The feed, nearby lost dogs and the forecast all depend on the home area.
       void queryClient.invalidateQueries({ queryKey: ['get'] });
-      if (!profile.homeArea) return;
-      void requestPermission();
-      onSaved();
     },
     onError: showErrorToast,
+    // Requests run in the order of the taps.
+    scope: { id: 'homeArea' },
   });
+
+  function saveArea({ lat, lon }: Coordinate): void {
+    // A callback passed to `mutate` runs only for the last call, so two taps complete once.
+    saveMutation.mutate(
+      { lat, lon },
+      {
+        onSuccess() {
+          void requestPermission();
+          onSaved();
+        },
+      },
+    );
+  }
 
   const locateMutation = useMutation({
     async mutationFn() {
@@ -43,13 +55,13 @@ export function HomeAreaPicker({ onSaved }: { onSaved: () => void }): ReactEleme
       if (!coordinate) return showToast(t('homeArea.locationUnavailable'), { isError: true });
       // Rejects a position outside Korea, which would give a home area with no neighbourhood.
       await httpClient.GET('/regions/reverse', { params: { query: coordinate } });
-      saveMutation.mutate(coordinate);
+      saveArea(coordinate);
     },
     onError: showErrorToast,
   });
 
   return (
-    <RegionSearch onSelect={({ lat, lon }) => saveMutation.mutate({ lat, lon })}>
+    <RegionSearch onSelect={saveArea}>
       {isDenied ? (
         <Banner
           icon="lock-closed"

@@ -3,8 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation, SEONGSU } from '@tests/fakeDeviceServices';
 import { buildProfile } from '@tests/profile';
-import { renderScreen } from '@tests/renderScreen';
+import { renderComponent, renderScreen } from '@tests/renderScreen';
 
+import { HomeAreaStep } from '../components/HomeAreaStep';
 import type { Region } from '../regionNames';
 import { HomeAreaScreen } from './HomeAreaScreen';
 
@@ -40,6 +41,19 @@ test('saves the centre of a searched neighbourhood', async () => {
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(listSavedBodies()).toEqual([{ homeArea: CENTER }]);
+});
+
+test('two taps on a neighbourhood complete one onboarding step', async () => {
+  const onComplete = jest.fn();
+  await renderComponent(<HomeAreaStep progress={<></>} onComplete={onComplete} />);
+  fireEvent.changeText(screen.getByLabelText('Find a neighbourhood'), '성수');
+  const row = await screen.findByText('Seongsu-dong 1-ga');
+
+  fireEvent.press(row);
+  fireEvent.press(row);
+
+  await waitFor(() => expect(listSavedBodies()).toHaveLength(2));
+  await waitFor(() => expect(onComplete).toHaveBeenCalledTimes(1));
 });
 
 test('saves the current location', async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Icon, Text } from '@/components/common';
-import { showToast } from '@/components/modal';
+import { showErrorToast, showToast } from '@/components/modal';
 import { spacing } from '@/constants';
 import { DOSE_CONFLICT_CODE, type DoseOperation } from '@/features/careQueue/operations';
 import { useQueueActions, useQueueItems } from '@/features/careQueue/useCareQueue';
@@ -63,13 +63,13 @@ function DoseConflictCard({ operation }: { operation: DoseOperation }): ReactEle
           label={t('medications.duplicate.confirm')}
           variant="secondary"
           size="small"
-          onPress={() => retry(dose.id)}
+          onPress={() => retry(dose.id).catch(showErrorToast)}
           style={styles.flexible}
         />
         <Button
           label={t('medications.duplicate.discard')}
           size="small"
-          onPress={() => discard(dose.id)}
+          onPress={() => discard(dose.id).catch(showErrorToast)}
           style={styles.flexible}
         />
       </View>

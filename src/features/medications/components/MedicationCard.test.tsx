@@ -56,6 +56,15 @@ async function giveSecondDose(): Promise<void> {
   );
 }
 
+/** A teammate has given the 08:00 dose, and the 20:00 dose is open. */
+function stubTwiceDailyMedication(): void {
+  const slots = [
+    buildSlot({ dueUntil: '2027-01-13T14:00:00+09:00', doses: [buildDose()] }),
+    buildSlot({ scheduledAt: '2027-01-13T20:00:00+09:00', dueUntil: '2027-01-14T02:00:00+09:00' }),
+  ];
+  stubMedications([buildMedication({ slots })]);
+}
+
 beforeEach(() => {
   setSeoulTime('08:10');
   stubDoses([]);
@@ -97,6 +106,26 @@ test('a second dose names the first and needs confirmation', async () => {
   expect(listSentDoses()).toEqual([]);
   await pressButton('Record anyway');
   await waitFor(() => expect(listSentDoses()).toMatchObject([{ allowsDuplicate: true }]));
+});
+
+test("the evening dose needs confirmation just after the morning's", async () => {
+  stubTwiceDailyMedication();
+  await renderCard();
+
+  await pressButton('Give Supplement · Koko, 20:00');
+
+  expect(await screen.findByText("The 20:00 dose isn't due yet")).toBeOnTheScreen();
+  expect(listSentDoses()).toEqual([]);
+});
+
+test('the evening dose takes one tap an hour early', async () => {
+  setSeoulTime('19:00');
+  stubTwiceDailyMedication();
+  await renderCard();
+
+  await pressButton('Give Supplement · Koko, 20:00');
+
+  await waitFor(() => expect(listSentDoses()).toHaveLength(1));
 });
 
 test('a refused dose can be skipped', async () => {

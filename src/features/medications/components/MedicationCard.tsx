@@ -14,7 +14,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { formatTimeOnDay } from '../medicationFormat';
 import { getMedicationsQueryOptions, type Medication } from '../queries';
-import { filterTodaySlots, getSlotKey, listSlots } from '../slots';
+import { filterTodaySlots, findRecentDose, getSlotKey, listSlots } from '../slots';
 import { SlotRow } from './SlotRow';
 
 type MedicationCardProps = { dogs: Dog[]; day: string; isToday: boolean };
@@ -82,6 +82,7 @@ export function MedicationCard({ dogs, day, isToday }: MedicationCardProps): Rea
           day={day}
           isToday={isToday}
           isOverdue={new Date(slot.scheduledAt) < currentTime}
+          recentDose={findRecentDose(allSlots, slot, currentTime)}
         />
       ))}
       <Button

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -30,7 +29,6 @@ export function MedicationForm({ dogId, medication }: MedicationFormProps): Reac
   const navigation = useNavigation();
   const { dogs } = useDogSelection();
   const { requestPermission } = useNotificationPermission();
-  const [newMedicationId] = useState(randomUUID);
   const form = useForm({
     resolver: zodResolver(medicationFormSchema),
     defaultValues: getMedicationFormDefaults(dogId, medication),
@@ -41,7 +39,7 @@ export function MedicationForm({ dogId, medication }: MedicationFormProps): Reac
   const { field: activeField } = useController({ control, name: 'active' });
 
   const submission = useFormSubmission(form, {
-    async save(values) {
+    async save(values, creationId) {
       const body = toMedicationFields(values);
       await (medication
         ? httpClient.PUT('/medications/{medication_id}', {
@@ -49,10 +47,11 @@ export function MedicationForm({ dogId, medication }: MedicationFormProps): Reac
             body,
           })
         : httpClient.POST('/medications', {
-            body: { ...body, id: newMedicationId, dogId: values.dogId },
+            body: { ...body, id: creationId, dogId: values.dogId },
           }));
       await invalidateRoutes('/medications');
     },
+    isLongForm: true,
     onSaved() {
       navigation.goBack();
       void requestPermission();

@@ -13,17 +13,24 @@ import { joinMetadata } from '@/utils/joinMetadata';
 
 import { useDoseActions } from '../hooks/useDoseActions';
 import { describeDose, formatInterval, formatTimeOnDay } from '../medicationFormat';
+import type { Dose } from '../queries';
 import type { MedicationSlot } from '../slots';
 
-type SlotRowProps = { slot: MedicationSlot; day: string; isToday: boolean; isOverdue: boolean };
+type SlotRowProps = {
+  slot: MedicationSlot;
+  day: string;
+  isToday: boolean;
+  isOverdue: boolean;
+  recentDose: Dose | undefined;
+};
 
-export function SlotRow({ slot, day, isToday, isOverdue }: SlotRowProps): ReactElement {
+export function SlotRow({ slot, day, isToday, isOverdue, recentDose }: SlotRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useProfile();
   const isOnline = useIsOnline();
   const queueItems = useQueueItems();
-  const { giveDose, undoDose } = useDoseActions();
+  const { giveDose, undoDose } = useDoseActions(slot, { isBackdated: !isToday, recentDose });
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const { medication, dog, doses } = slot;
   const title = joinMetadata(medication.name, dog.name);
@@ -42,7 +49,7 @@ export function SlotRow({ slot, day, isToday, isOverdue }: SlotRowProps): ReactE
     {
       icon: 'add-circle-outline',
       label: t('medications.giveAgain'),
-      onPress: () => giveDose(slot, !isToday),
+      onPress: giveDose,
     },
   ];
   if (ownDose) {
@@ -50,7 +57,7 @@ export function SlotRow({ slot, day, isToday, isOverdue }: SlotRowProps): ReactE
       icon: 'arrow-undo-outline',
       label: t('medications.undo'),
       isDestructive: true,
-      onPress: () => undoDose(slot, ownDose),
+      onPress: () => undoDose(ownDose),
     });
   }
 
@@ -83,7 +90,7 @@ export function SlotRow({ slot, day, isToday, isOverdue }: SlotRowProps): ReactE
             label={t('medications.give')}
             accessibilityLabel={t('medications.giveLabel', { title, time })}
             size="small"
-            onPress={() => giveDose(slot, !isToday)}
+            onPress={giveDose}
           />
         ) : (
           <IconButton

@@ -3,10 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
-import { useConfirmDialog } from '@/components/modal';
+import { showErrorToast, useConfirmDialog } from '@/components/modal';
 import { useQueueActions } from '@/features/careQueue/useCareQueue';
 import { useProfile } from '@/providers/ProfileProvider';
-import { getSeoulDay } from '@/utils/seoulTime';
+import { formatTime, getSeoulDay } from '@/utils/seoulTime';
 
 import { describeDose } from '../medicationFormat';
 import type { Dose } from '../queries';
@@ -14,49 +14,66 @@ import type { MedicationSlot } from '../slots';
 
 const GUARD_DURATION_MS = 15_000;
 
-type DoseActions = {
-  /** Asks first if the slot has a dose. `isBackdated` records it at the scheduled time. */
-  giveDose: (slot: MedicationSlot, isBackdated: boolean) => Promise<void>;
-  undoDose: (slot: MedicationSlot, dose: Dose) => Promise<void>;
+type DoseOptions = {
+  /** Records the dose at the scheduled time. */
+  isBackdated: boolean;
+  /** See `findRecentDose`. */
+  recentDose: Dose | undefined;
 };
 
-export function useDoseActions(): DoseActions {
+type DoseActions = {
+  /** Asks first if the slot has a dose, or if there is a `recentDose`. */
+  giveDose: () => Promise<void>;
+  undoDose: (dose: Dose) => Promise<void>;
+};
+
+export function useDoseActions(
+  slot: MedicationSlot,
+  { isBackdated, recentDose }: DoseOptions,
+): DoseActions {
   const { t } = useTranslation();
   const profile = useProfile();
   const requestConfirmation = useConfirmDialog();
   const { enqueue } = useQueueActions();
+  const { medication, scheduledAt } = slot;
+  const [firstDose] = slot.doses;
 
-  function confirmSecondDose(firstDose: Dose): Promise<boolean> {
+  function confirmDoseAfter(earlierDose: Dose): Promise<boolean> {
+    const description = describeDose(earlierDose, getSeoulDay(new Date()));
     return requestConfirmation({
-      title: t('medications.duplicate.title'),
-      message: `${describeDose(firstDose, getSeoulDay(new Date()))}\n${t('medications.duplicate.message')}`,
+      title: firstDose
+        ? t('medications.duplicate.title')
+        : t('medications.duplicate.earlyTitle', { time: formatTime(scheduledAt) }),
+      message: `${description}\n${t('medications.duplicate.message')}`,
       confirmLabel: t('medications.duplicate.confirm'),
       isDestructive: true,
     });
   }
 
-  async function giveDose(slot: MedicationSlot, isBackdated: boolean): Promise<void> {
-    const [firstDose] = slot.doses;
-    if (firstDose && !(await confirmSecondDose(firstDose))) return;
+  async function giveDose(): Promise<void> {
+    const earlierDose = firstDose ?? recentDose;
+    if (earlierDose && !(await confirmDoseAfter(earlierDose))) return;
     void impactAsync(ImpactFeedbackStyle.Light);
     const isGuarded = !firstDose && onlineManager.isOnline();
     await enqueue({
       kind: 'giveDose',
-      medicationName: slot.medication.name,
+      medicationName: medication.name,
       guardedUntil: isGuarded ? Date.now() + GUARD_DURATION_MS : undefined,
       dose: {
         id: randomUUID(),
-        medicationId: slot.medication.id,
-        scheduledAt: slot.scheduledAt,
-        at: isBackdated ? slot.scheduledAt : new Date().toISOString(),
+        medicationId: medication.id,
+        scheduledAt,
+        at: isBackdated ? scheduledAt : new Date().toISOString(),
         givenBy: profile.id,
         giverNickname: profile.nickname,
       },
-    });
+    }).catch(showErrorToast);
   }
 
-  async function undoDose(slot: MedicationSlot, dose: Dose): Promise<void> {
-    await enqueue({ kind: 'deleteDose', dose, medicationName: slot.medication.name });
+  function undoDose(dose: Dose): Promise<void> {
+    return enqueue({ kind: 'deleteDose', dose, medicationName: medication.name }).catch(
+      showErrorToast,
+    );
   }
 
   return { giveDose, undoDose };

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow, PagedList, SectionHeader, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { showErrorToast, useConfirmDialog } from '@/components/modal';
+import { useConfirmedDeletion } from '@/components/modal';
 import { spacing } from '@/constants';
 import { api, cursorPagination, httpClient } from '@/services/api/client';
 import { invalidateRoutes } from '@/services/api/queryClient';
@@ -30,7 +30,7 @@ export function MedicationDetailScreen({ route }: DetailProps): ReactElement {
 function MedicationDetail({ medication }: { medication: Medication }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmDialog();
+  const confirmDeletion = useConfirmedDeletion();
   const params = { path: { medication_id: medication.id } };
   const historyQuery = api.useInfiniteQuery(
     'get',
@@ -43,21 +43,16 @@ function MedicationDetail({ medication }: { medication: Medication }): ReactElem
     'scheduledAt',
   );
 
-  async function deleteMedication(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function deleteMedication(): Promise<void> {
+    return confirmDeletion({
       title: t('medications.delete.title', { name: medication.name }),
       message: t('medications.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
+      async deleteItem() {
+        await httpClient.DELETE('/medications/{medication_id}', { params });
+        navigation.goBack();
+        await invalidateRoutes('/medications');
+      },
     });
-    if (!isConfirmed) return;
-    try {
-      await httpClient.DELETE('/medications/{medication_id}', { params });
-      navigation.goBack();
-      await invalidateRoutes('/medications');
-    } catch (error) {
-      showErrorToast(error);
-    }
   }
 
   function renderDose(dose: Dose): ReactElement {
