@@ -1,5 +1,5 @@
 /** The log as the user sees it: the server's entries with the queued changes applied. */
-import { maxBy } from 'lodash';
+import maxBy from 'lodash/maxBy';
 
 import { applyEntryOperations } from '@/features/careQueue/applyOperations';
 import type { EntryOperation, QueueItem } from '@/features/careQueue/operations';

@@ -1,5 +1,6 @@
 /** Applies an operation to server data: to show it while it is queued, and once it is stored. */
-import { orderBy, sortBy } from 'lodash';
+import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
 
 import type { Schemas } from '@/services/api/client';
 

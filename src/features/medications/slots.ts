@@ -1,5 +1,5 @@
 /** The server's slots with the queued doses applied. */
-import { sortBy } from 'lodash';
+import sortBy from 'lodash/sortBy';
 
 import { isOnDay } from '@/features/careLog/days';
 import { applyDoseOperation } from '@/features/careQueue/applyOperations';
