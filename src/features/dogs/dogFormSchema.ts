@@ -58,7 +58,7 @@ export function getDogFormDefaults(dog: Dog | undefined): DefaultValues<DogFormV
     size: dog?.size,
     weightKg: String(dog?.weightKg ?? ''),
     breed: dog?.breed ?? '',
-    birthday: dog?.birthday ? new Date(parseSeoulDay(dog.birthday)) : null,
+    birthday: dog?.birthday ? parseSeoulDay(dog.birthday) : null,
     photoUrl: toFormPhotos([dog?.photoUrl]),
   };
 }

@@ -55,8 +55,8 @@ export function getMedicationFormDefaults(
     times: medication?.times ?? [],
     repeat: intervalUnit === 'day' && intervalCount === 1 ? 'daily' : intervalUnit,
     intervalCount: String(intervalCount),
-    startDate: startDate ? new Date(parseSeoulDay(startDate)) : new Date(),
-    endDate: endDate ? new Date(parseSeoulDay(endDate)) : null,
+    startDate: startDate ? parseSeoulDay(startDate) : new Date(),
+    endDate: endDate ? parseSeoulDay(endDate) : null,
     active: medication?.active ?? true,
   };
 }

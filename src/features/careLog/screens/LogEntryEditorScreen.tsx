@@ -8,7 +8,7 @@ import { StyleSheet } from 'react-native';
 import { Banner, IconButton } from '@/components/common';
 import { useFormSubmission } from '@/components/form';
 import { FormScreen } from '@/components/layout';
-import { useConfirmedDeletion } from '@/components/modal';
+import { useConfirmedDeletion } from '@/components/modal/useConfirmedDeletion';
 import { radii } from '@/constants';
 import { useQueueActions } from '@/features/careQueue/useCareQueue';
 import { Photo } from '@/features/media/components/Photo';
@@ -33,8 +33,7 @@ function getDefaultValues({ draft, entry }: EditorParams): EntryFormValues {
     };
   }
   const now = new Date();
-  const at =
-    draft.day === getSeoulDay(now) ? now : new Date(parseSeoulDay(draft.day, formatTime(now)));
+  const at = draft.day === getSeoulDay(now) ? now : parseSeoulDay(draft.day, formatTime(now));
   return { dogIds: draft.dogIds, type: draft.type, value: '', at };
 }
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, ListRow, PagedList, SectionHeader, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { useConfirmedDeletion } from '@/components/modal';
+import { useConfirmedDeletion } from '@/components/modal/useConfirmedDeletion';
 import { spacing } from '@/constants';
 import { api, cursorPagination, httpClient } from '@/services/api/client';
 import { invalidateRoutes } from '@/services/api/queryClient';
