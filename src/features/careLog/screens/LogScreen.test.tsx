@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, onlineManager, QueryClient } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { dogsQueryOptions } from '@/features/dogs/queries';
 import { persistOptions } from '@/services/api/persistOptions';
@@ -38,6 +38,16 @@ async function openYesterday(): Promise<void> {
   await pressButton('See a past day');
   fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2027-01-12T09:00+09:00'));
   await screen.findByText('Tue, Jan 12');
+}
+
+/** Returns the function that reports a state to the subscribed listeners. */
+function installAppState(): (state: AppStateStatus) => void {
+  const listeners = new Set<(state: AppStateStatus) => void>();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return (state) => listeners.forEach((listener) => listener(state));
 }
 
 beforeEach(() => {
@@ -170,14 +180,12 @@ test("Android's back button returns from a past day to today", async () => {
 });
 
 test('leaving the app returns from a past day to today', async () => {
+  const setAppState = installAppState();
   await renderScreen(LogScreen);
   await openYesterday();
 
-  act(() => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-      listener('background');
-    }
-  });
+  act(() => setAppState('background'));
+  act(() => setAppState('active'));
 
   expect(await screen.findByText("Today's Log")).toBeOnTheScreen();
 });
