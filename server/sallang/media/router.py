@@ -28,7 +28,7 @@ MAX_FILE_BYTES = 15 * 1024 * 1024
 MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024
 UPLOAD_LIMIT = RateLimit("media_upload", 120, timedelta(hours=1))
 # Converting an image at the pixel limit takes up to 500 MB.
-UPLOAD_SEMAPHORE = asyncio.Semaphore(2)
+UPLOAD_SEMAPHORE = asyncio.Semaphore(1)
 
 FileName = Annotated[str, Path(pattern=f"^{FILE_NAME_PATTERN}$")]
 
