@@ -10,8 +10,11 @@ from sqlalchemy.orm import Session
 from sallang.accounts.models import User
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.feed.models import Comment
 from sallang.moderation.models import Block
 from sallang.moderation.schemas import BlockResponse
+from sallang.notifications.models import Notification
+from sallang.notifications.queue import mark_notifications_read
 
 
 def block_user(
@@ -25,6 +28,11 @@ def block_user(
         insert(Block)
         .values(blocker_id=blocker_id, blocked_user_id=user_id, created_at=current_time)
         .on_conflict_do_nothing()
+    )
+    mark_notifications_read(
+        session,
+        Notification.recipient_id == blocker_id,
+        Notification.subject_id.in_(select(Comment.id).where(Comment.author_id == user_id)),
     )
 
 

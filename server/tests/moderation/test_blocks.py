@@ -55,6 +55,14 @@ def test_blocked_commenter_causes_no_notification(client, blocked_client, region
     assert get_inbox(client) == []
 
 
+def test_block_clears_the_unread_count_of_earlier_comments(client, other_client, region_code):
+    create_comment(other_client, create_post(client, region_code))
+
+    client.put(f"/me/blocks/{other_client.user.id}")
+
+    assert client.get("/notifications/unread-count").json()["unreadCount"] == 0
+
+
 def test_unblocking_shows_the_posts_again(client, blocked_client, region_code):
     post = create_post(blocked_client, region_code)
 
