@@ -10,6 +10,7 @@ from typing import Annotated, Any
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session
 
 from sallang.accounts.models import Credential, User
 from sallang.accounts.tokens import read_credential_id
@@ -34,18 +35,23 @@ SELECT_AUTHENTICATED_USER = (
 )
 
 
-def authenticate_user(
-    authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())],
-    session: DatabaseSession,
-    request: Request,
-) -> AuthenticatedUser:
-    context: AppContext = request.app.state.context
-    credential_id = read_credential_id(authorization.credentials, context.settings.secret_key)
+BearerAuthorization = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+def load_authenticated_user(session: Session, credential_id: uuid.UUID) -> AuthenticatedUser:
     parameters = {"credential_id": credential_id}
     row = session.connection().execute(SELECT_AUTHENTICATED_USER, parameters).first()
     if row is None:
         raise UnauthorizedError("The bearer token has been revoked.")
     return AuthenticatedUser(*row)
+
+
+def authenticate_user(
+    authorization: BearerAuthorization, session: DatabaseSession, request: Request
+) -> AuthenticatedUser:
+    context: AppContext = request.app.state.context
+    credential_id = read_credential_id(authorization.credentials, context.settings.secret_key)
+    return load_authenticated_user(session, credential_id)
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_user)]

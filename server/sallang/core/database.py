@@ -31,6 +31,7 @@ def create_database_engine(database_url: str, *, is_read_only: bool = False) -> 
         pool_size=MAX_CONCURRENT_REQUEST_SESSIONS,
         max_overflow=MAX_BACKGROUND_CONNECTIONS,
         pool_use_lifo=True,
+        skip_autocommit_rollback=True,
         hide_parameters=True,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,

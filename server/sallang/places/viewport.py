@@ -24,8 +24,8 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.orm import Session
 
+from sallang.accounts.guarded_reader import GuardedReader
 from sallang.core.sql_parameters import (
     build_membership_condition,
     build_range_condition,
@@ -150,7 +150,7 @@ def _build_cluster(group: Sequence[Any], square_size: float, view: BoundingBox) 
     )
 
 
-def get_viewport(session: Session, query: MapQuery, current_time: datetime) -> Viewport:
+def get_viewport(reader: GuardedReader, query: MapQuery, current_time: datetime) -> Viewport:
     square_size = get_square_size(query.bbox)
     is_wide = square_size >= CELL_SIZE_DEGREES
     inner_cells, edge_cells = partition_cells(query.bbox)
@@ -168,7 +168,7 @@ def get_viewport(session: Session, query: MapQuery, current_time: datetime) -> V
         is_wide=is_wide, has_categories=bool(query.category), is_open_now=query.open_now
     )
     viewport = Viewport(places=[], clusters=[])
-    for row in session.connection().execute(statement, parameters).all():
+    for row in reader.fetch_rows(statement, parameters):
         if row.id is None:
             group = row[len(SUMMARY_COLUMNS) :]
             viewport.clusters.append(_build_cluster(group, square_size, query.bbox))

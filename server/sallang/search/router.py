@@ -1,24 +1,24 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
-from sallang.accounts.authentication import CurrentUser
+from sallang.accounts.guarded_reader import AuthenticatedReader
 from sallang.core.clock import CurrentTime
-from sallang.core.database import DatabaseSession
 from sallang.core.geography import Coordinate, Latitude, Longitude
+from sallang.core.responses import create_json_response
 from sallang.search import service
 from sallang.search.schemas import SearchResults, SearchText
 
 router = APIRouter(tags=["search"])
 
 
-@router.get("/search")
+@router.get("/search", response_model=SearchResults)
 def search_places(
     query: SearchText,
-    _user: CurrentUser,
-    session: DatabaseSession,
+    reader: AuthenticatedReader,
     current_time: CurrentTime,
     lat: Latitude | None = None,
     lon: Longitude | None = None,
-) -> SearchResults:
+) -> Response:
     """Return at most 10 places. Without `lat` and `lon`, distance is from central Seoul."""
     origin = None if lat is None or lon is None else Coordinate(lat=lat, lon=lon)
-    return SearchResults(items=service.search_places(session, query, origin, current_time))
+    places = service.search_places(reader, query, origin, current_time)
+    return create_json_response(SearchResults(items=places))

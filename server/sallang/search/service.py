@@ -7,6 +7,7 @@ from typing import Any
 
 from sqlalchemy.orm import Session
 
+from sallang.accounts.guarded_reader import GuardedReader
 from sallang.core.geography import Coordinate
 from sallang.places.distance import get_origin_parameters
 from sallang.places.schemas import PlaceSummary
@@ -45,7 +46,7 @@ def _resolve_origin(session: Session, words: list[str], origin: Coordinate) -> C
 
 
 def _select_ranked_rows(
-    session: Session,
+    reader: GuardedReader,
     query: str,
     words: list[str],
     tokens: list[str],
@@ -62,7 +63,7 @@ def _select_ranked_rows(
         "neighborhood_query": tsquery.build_area_query(words, [Field.NEIGHBORHOOD]),
         "district_query": tsquery.build_area_query(words, [Field.DISTRICT]),
     }
-    return session.connection().execute(SELECT_RANKED_PLACES, parameters).all()
+    return reader.fetch_rows(SELECT_RANKED_PLACES, parameters)
 
 
 def _is_unspecific(word: str) -> bool:
@@ -75,32 +76,35 @@ def _can_forgive_typo(words: list[str]) -> bool:
     return len(words) <= MAX_WORDS_FOR_TYPO and 1 < longest_length <= MAX_WORD_LENGTH_FOR_TYPO
 
 
-def _select_rows(session: Session, tokens: list[str], origin: Coordinate) -> Rows:
+def _select_rows(reader: GuardedReader, tokens: list[str], origin: Coordinate) -> Rows:
     words = [word for token in tokens for word in split_words(token)]
     required_words = tsquery.list_required_words(words)
     if len(required_words) == 1 and required_words[0] in CATEGORIES_BY_WORD:
         statement = SELECT_NEAREST_BY_CATEGORY[CATEGORIES_BY_WORD[required_words[0]]]
-        return session.connection().execute(statement, get_origin_parameters(origin)).all()
+        return reader.fetch_rows(statement, get_origin_parameters(origin))
 
     query = tsquery.build_exact_query(words)
     if len(words) == 1 and _is_unspecific(words[0]):
         parameters = get_origin_parameters(origin) | {"query": query}
-        rows: Rows = session.connection().execute(SELECT_SURROUNDING_MATCHES, parameters).all()
+        rows: Rows = reader.fetch_rows(SELECT_SURROUNDING_MATCHES, parameters)
         if len(rows) == MAX_RESULTS:
             return rows
 
-    origin = _resolve_origin(session, words, origin)
-    rows = _select_ranked_rows(session, query, words, tokens, tsquery.build_name_query, origin)
+    origin = _resolve_origin(reader.session, words, origin)
+    rows = _select_ranked_rows(reader, query, words, tokens, tsquery.build_name_query, origin)
     if rows or not _can_forgive_typo(words):
         return rows
     query = tsquery.build_typo_query(words)
-    return _select_ranked_rows(session, query, words, words, tsquery.build_typo_name_query, origin)
+    return _select_ranked_rows(reader, query, words, words, tsquery.build_typo_name_query, origin)
 
 
 def search_places(
-    session: Session, text: str, origin: Coordinate | None, current_time: datetime
+    reader: GuardedReader, text: str, origin: Coordinate | None, current_time: datetime
 ) -> list[PlaceSummary]:
     """Rank by match quality, then by distance from `origin`, then by id."""
     tokens = split_tokens(text)
-    rows = _select_rows(session, tokens, origin or SEOUL_CITY_HALL) if tokens else []
+    if not tokens:
+        reader.require_credential()
+        return []
+    rows = _select_rows(reader, tokens, origin or SEOUL_CITY_HALL)
     return [build_summary(row, current_time) for row in rows]

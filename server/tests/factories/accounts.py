@@ -4,6 +4,7 @@ from datetime import UTC, datetime
 from fastapi.testclient import TestClient
 
 from sallang.accounts.credentials import add_credential
+from sallang.accounts.guarded_reader import GuardedReader
 from sallang.accounts.models import User
 from sallang.accounts.service import set_home_area, set_nickname
 from sallang.accounts.tokens import issue_token
@@ -17,6 +18,11 @@ def create_user(session, nickname=None, home_area=None, **columns):
     session.flush()
     set_home_area(session, user, home_area)
     return set_nickname(session, user.id, nickname or secrets.token_hex(6))
+
+
+def create_reader(session):
+    credential = add_credential(session, create_user(session), secrets.token_hex(32), CREATION_TIME)
+    return GuardedReader(session, credential.id)
 
 
 class UserClient(TestClient):

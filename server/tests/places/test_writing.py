@@ -9,6 +9,7 @@ from sallang.places.precedence import Authority, apply_changes, release_owner_fi
 from sallang.places.writing import rederive_all_places, update_place
 from sallang.regions.models import Station
 from sallang.search.service import search_places
+from tests.factories.accounts import create_reader
 from tests.factories.places import (
     BUSAN_JUNG_GU,
     CREATION_TIME,
@@ -24,7 +25,7 @@ ASCENDING_AUTHORITIES = [Authority.IMPORT, Authority.ERROR_REPORT, Authority.OWN
 
 
 def count_results(session, query):
-    return len(search_places(session, query, None, CREATION_TIME))
+    return len(search_places(create_reader(session), query, None, CREATION_TIME))
 
 
 @pytest.mark.parametrize(("first_rank", "second_rank"), list(product(range(3), repeat=2)))

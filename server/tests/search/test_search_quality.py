@@ -12,6 +12,7 @@ from sallang.places.enums import Category
 from sallang.places.models import Place
 from sallang.search.service import search_places
 from sallang.search.text import is_syllable, normalize_search_text
+from tests.factories.accounts import create_reader
 
 SAMPLE_SIZE = 150
 MIN_SYLLABLE_COUNT = 5
@@ -71,9 +72,10 @@ def sample_unique_places(session, random):
 
 def measure_top_3_shares(session, random, current_time):
     places = sample_unique_places(session, random)
+    reader = create_reader(session)
 
     def is_in_top_3(place, query):
-        results = search_places(session, query, None, current_time)
+        results = search_places(reader, query, None, current_time)
         return place.id in [result.id for result in results[:3]]
 
     return {
