@@ -19,6 +19,12 @@ class ApiModel(BaseModel):
     )
 
 
+class ListItemModel(ApiModel):
+    """For an item of long responses. It keeps an enum as its value, which serialises faster."""
+
+    model_config = ConfigDict(use_enum_values=True)
+
+
 # Bounded, so that date arithmetic and time zone conversion cannot overflow.
 RequestDate = Annotated[date, Field(ge=date(1990, 1, 1), lt=date(2100, 1, 1))]
 RequestTime = Annotated[

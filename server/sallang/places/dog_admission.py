@@ -4,7 +4,7 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from sallang.core.schemas import ApiModel
+from sallang.core.schemas import ApiModel, ListItemModel
 from sallang.places.admission import SIZE_CONDITIONS, DogSize, EffectiveAdmission, WeightLimit
 from sallang.places.enums import PlaceStatus
 
@@ -27,7 +27,7 @@ class AdmissionReason(StrEnum):
     NOT_LISTED = "not_listed"
 
 
-class SizeAdmission(ApiModel):
+class SizeAdmission(ListItemModel):
     status: AdmissionStatus
     reason: AdmissionReason
     max_weight_kg: float | None = Field(

@@ -6,8 +6,8 @@ from typing import Any
 
 from pydantic import Field
 from sqlalchemy import Double, Integer, Select, bindparam, select, tuple_
-from sqlalchemy.orm import Session
 
+from sallang.accounts.guarded_reader import GuardedReader
 from sallang.core.geography import Coordinate, Latitude, Longitude
 from sallang.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Page
 from sallang.core.sql_parameters import bind_opaque_parameter, build_membership_condition
@@ -63,7 +63,7 @@ def _get_origin(query: NearestQuery) -> Coordinate:
 
 
 def list_nearest_places(
-    session: Session, query: NearestQuery, current_time: datetime
+    reader: GuardedReader, query: NearestQuery, current_time: datetime
 ) -> Page[PlaceSummary]:
     last_distance, last_number = (query.cursor or _FIRST_PAGE_CURSOR).split("_")
     inner_cells, edge_cells = partition_cells(query.bbox)
@@ -76,7 +76,7 @@ def list_nearest_places(
         row_limit=query.limit + 1,
     )
     statement = _build_statement(has_categories=bool(query.category), is_open_now=query.open_now)
-    rows = session.connection().execute(statement, parameters).all()
+    rows = reader.fetch_rows(statement, parameters)
     page_rows = rows[: query.limit]
     next_cursor = None
     if len(rows) > query.limit:

@@ -29,12 +29,11 @@ def get_map_view(
 @router.get("/places/nearest", response_model=Page[PlaceSummary])
 def list_map_view(
     query: Annotated[NearestQuery, Query()],
-    _user: CurrentUser,
-    session: DatabaseSession,
+    reader: AuthenticatedReader,
     current_time: CurrentTime,
 ) -> Response:
     """List the matches of a map view, or of a cluster's `bbox`, nearest first."""
-    return create_json_response(list_nearest_places(session, query, current_time))
+    return create_json_response(list_nearest_places(reader, query, current_time))
 
 
 @router.get("/places/{place_id}", response_model=PlaceDetail)

@@ -4,7 +4,7 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from sallang.core.schemas import ApiModel
+from sallang.core.schemas import ApiModel, ListItemModel
 from sallang.medicine_prices.schemas import MedicinePriceGroup
 from sallang.places.admission import AdmissionPolicy, Condition, WeightLimit
 from sallang.places.business_status import BusinessStatus, StatusChange
@@ -19,7 +19,7 @@ class SourceBadge(StrEnum):
     REPORT = "report"
 
 
-class PlaceSummary(ApiModel):
+class PlaceSummary(ListItemModel):
     """What a marker, a popup and a list row show. A null condition is unknown."""
 
     id: uuid.UUID

@@ -12,6 +12,7 @@ KOREA_BBOX = "124,33,132,39"
         f"/places?bbox={KOREA_BBOX}",
         f"/places?bbox={KOREA_BBOX}&openNow=true",
         "/places?bbox=0,0,1,1",
+        f"/places/nearest?bbox={KOREA_BBOX}",
         "/search?q=마루",
         "/search?q=마로카페",
         "/search?q=카페",
