@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { createI18n, type Language } from '@/locales/createI18n';
 
 import { setBrowserClock } from './browserClock';
+import { enlargeText } from './largeText';
 import { callDevRoute, createUser, type TestUser } from './users';
 
 type Fixtures = {
@@ -15,11 +16,17 @@ type Fixtures = {
   setClock: (isoTime: string) => Promise<void>;
   /** The app's text in the project's language. */
   t: TFunction;
-  /** Writes screenshots/<language>-<width>/<name>.png. */
+  /** Writes screenshots/<language>-<width>/<name>.png, and at 320 pt a copy with 130% text. */
   capture: (name: string, targetPage?: Page) => Promise<void>;
 };
 
 const ANIMATION_DURATION_MS = 600;
+const LARGE_TEXT_VIEWPORT_WIDTH = 320;
+
+async function saveScreenshot(page: Page, path: string): Promise<void> {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.screenshot({ path, style: '[data-testid="demo-logins"] { display: none }' });
+}
 
 // Playwright passes a callback that is conventionally named `use`, which ESLint takes for a hook.
 export const test = baseTest.extend<Fixtures>({
@@ -50,12 +57,13 @@ export const test = baseTest.extend<Fixtures>({
   t: async ({ locale }, provide) => provide(createI18n(locale as Language).t),
 
   capture: async ({ page, locale, viewport }, provide) => {
+    const outputDirectory = `screenshots/${locale}-${viewport?.width}`;
     await provide(async (name, targetPage = page) => {
-      await targetPage.waitForTimeout(ANIMATION_DURATION_MS);
-      await targetPage.screenshot({
-        path: `screenshots/${locale}-${viewport?.width}/${name}.png`,
-        style: '[data-testid="demo-logins"] { display: none }',
-      });
+      await saveScreenshot(targetPage, `${outputDirectory}/${name}.png`);
+      if (viewport?.width !== LARGE_TEXT_VIEWPORT_WIDTH) return;
+      const styleElement = await enlargeText(targetPage);
+      await saveScreenshot(targetPage, `${outputDirectory}-large-text/${name}.png`);
+      await styleElement.evaluate((element) => element.remove());
     });
   },
 });
