@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import { fontAssets } from '@/constants';
 import { AppNavigator } from '@/navigation/AppNavigator';
-import { AppProviders } from '@/providers/AppProviders';
+import { RootProviders } from '@/providers/RootProviders';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { restoreAppState } from '@/services/restoreAppState';
 
@@ -27,9 +27,9 @@ export function App({ services }: { services: DeviceServices }): ReactElement | 
 
   if (!isReady) return null;
   return (
-    <AppProviders services={services}>
+    <RootProviders services={services}>
       <StatusBar style="dark" />
       <AppNavigator />
-    </AppProviders>
+    </RootProviders>
   );
 }

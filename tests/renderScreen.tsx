@@ -6,7 +6,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { ProfileBoundary } from '@/features/auth/components/ProfileBoundary';
 import { cacheProfile } from '@/features/auth/queries';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
-import { AppProviders } from '@/providers/AppProviders';
+import { RootProviders } from '@/providers/RootProviders';
 import type { Profile } from '@/providers/ProfileProvider';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { restoreSession, startSession } from '@/services/session/sessionStore';
@@ -47,7 +47,7 @@ export async function renderScreen(
   const navigate = jest.fn();
   const navigationRef = createNavigationContainerRef();
   await renderAsync(
-    <AppProviders services={services}>
+    <RootProviders services={services}>
       <ProfileBoundary>
         <NavigationRoot
           ref={navigationRef}
@@ -65,7 +65,7 @@ export async function renderScreen(
           </Stack.Navigator>
         </NavigationRoot>
       </ProfileBoundary>
-    </AppProviders>,
+    </RootProviders>,
   );
   return {
     services,

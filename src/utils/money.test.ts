@@ -1,6 +1,6 @@
 import { i18n } from '@/locales/i18n';
 
-import { formatWon } from './money';
+import { formatKrw } from './money';
 
 test.each([
   ['ko', '18,000원'],
@@ -8,5 +8,5 @@ test.each([
 ])('formats whole won in %s', async (language, expected) => {
   await i18n.changeLanguage(language);
 
-  expect(formatWon(17_999.5)).toBe(expected);
+  expect(formatKrw(17_999.5)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { Button, Chip, IconButton, ListRow, RatingStars, SegmentedControl } from '.';
+import { Button, Chip, IconButton, ListRow, RatingStars, SegmentedTabs } from '.';
 
 const onPress = jest.fn();
 beforeEach(() => onPress.mockClear());
@@ -31,7 +31,7 @@ test('a segmented control marks its value and reports another', () => {
     { value: 'day', label: 'Day' },
     { value: 'week', label: 'Week' },
   ];
-  render(<SegmentedControl options={options} value="day" onChange={onPress} />);
+  render(<SegmentedTabs options={options} value="day" onChange={onPress} />);
 
   fireEvent.press(screen.getByRole('tab', { name: 'Week', selected: false }));
 

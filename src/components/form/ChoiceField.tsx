@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Chip, ChipRow, type IconName } from '@/components/common';
+import { Chip, ChipList, type IconName } from '@/components/common';
 import type { ColorName } from '@/constants';
 
 import { Field, type FieldProps } from './Field';
@@ -29,7 +29,7 @@ export function ChoiceField<Value>({
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label}>
-        <ChipRow isWrapping>
+        <ChipList isWrapping>
           {options.map((option) => (
             <Chip
               key={String(option.value)}
@@ -41,7 +41,7 @@ export function ChoiceField<Value>({
               onPress={() => onChange(option.value)}
             />
           ))}
-        </ChipRow>
+        </ChipList>
       </View>
     </Field>
   );

@@ -6,7 +6,7 @@ import type { DateTimePickerProps } from '@/services/device/dateTimePicker';
 import { formatDate, formatTime } from '@/utils/seoulTime';
 
 import type { FieldProps } from './Field';
-import { PickerField } from './PickerField';
+import { SelectField } from './SelectField';
 
 type DateTimeFieldProps = FieldProps &
   Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> & {
@@ -40,7 +40,7 @@ export function DateTimeField({
 
   return (
     <>
-      <PickerField
+      <SelectField
         {...fieldProps}
         icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
         value={value ? formatValue(value) : undefined}

@@ -5,7 +5,7 @@ export * from './FormCard';
 export * from './FormChoiceField';
 export * from './FormDateField';
 export * from './FormTextField';
-export * from './PickerField';
+export * from './SelectField';
 export * from './TextField';
 export * from './useUnsavedChangesGuard';
 export * from './useFormSubmission';

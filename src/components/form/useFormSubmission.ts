@@ -23,7 +23,7 @@ type SubmissionOptions<Output, Result> = {
   onSaved?: (result: Result) => void;
 };
 
-/** The submit props of `FormScreen`. */
+/** The submit props of `FormLayout`. */
 type FormSubmission = { onSubmit: () => void; isSubmitting: boolean; submitError?: string };
 
 /** Saves a valid form, shows a failure on its field or as `submitError`, and guards unsaved edits. */

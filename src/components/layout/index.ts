@@ -1,4 +1,4 @@
-export * from './FormScreen';
+export * from './FormLayout';
 export * from './Header';
 export * from './Screen';
 export * from './ScrollScreen';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { i18n } from '@/locales/i18n';
-import { formatWon } from '@/utils/money';
+import { formatKrw } from '@/utils/money';
 import { requiredChoice } from '@/utils/requiredChoice';
 import { createTextSchema } from '@/utils/textSchema';
 import { parseWholeNumber } from '@/utils/wholeNumber';
@@ -19,7 +19,7 @@ export function parseQuantity(text: string): number | null {
 
 function describePriceRange(): string {
   const { min, max } = PRICE_RANGE;
-  return i18n.t('medicinePrices.form.priceRange', { min: formatWon(min), max: formatWon(max) });
+  return i18n.t('medicinePrices.form.priceRange', { min: formatKrw(min), max: formatKrw(max) });
 }
 
 const invalidQuantity = {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '@/components/common';
+import { SegmentedTabs } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { spacing } from '@/constants';
 import { ReferralList } from '@/features/referrals/components/ReferralList';
@@ -17,7 +17,7 @@ export function SentInvitationsScreen(): ReactElement {
   return (
     <Screen title={t('account.invitations.title')}>
       <View style={styles.tabs}>
-        <SegmentedControl
+        <SegmentedTabs
           options={KINDS.map((value) => ({ value, label: t(`account.invitations.${value}`) }))}
           value={kind}
           onChange={setKind}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import type { HeaderProps } from '@/components/layout/Header';
 import { parseReferralCode } from '@/features/referrals/referralCodes';
 import { i18n } from '@/locales/i18n';
@@ -68,7 +68,7 @@ export function NicknameForm({
   }, [form, linkedCode]);
 
   return (
-    <FormScreen {...screenProps} {...submission}>
+    <FormLayout {...screenProps} {...submission}>
       <StepIntroduction
         icon="paw"
         title={t('auth.nickname.title')}
@@ -101,6 +101,6 @@ export function NicknameForm({
           onSubmitEditing={submission.onSubmit}
         />
       )}
-    </FormScreen>
+    </FormLayout>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import type { HeaderProps } from '@/components/layout/Header';
 import { api } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errors';
@@ -38,7 +38,7 @@ export function RecoveryCodeForm({
 
   if (!issueCode.data) {
     return (
-      <FormScreen
+      <FormLayout
         {...headerProps}
         submitLabel={t('auth.recoveryCode.issue')}
         onSubmit={() => issueCode.mutate({})}
@@ -52,11 +52,11 @@ export function RecoveryCodeForm({
           description={t('auth.recoveryCode.description')}
         />
         {replacesCode && <Banner message={t('auth.recoveryCode.replacementNotice')} />}
-      </FormScreen>
+      </FormLayout>
     );
   }
   return (
-    <FormScreen
+    <FormLayout
       {...headerProps}
       submitLabel={confirmLabel}
       onSubmit={onConfirm}
@@ -69,6 +69,6 @@ export function RecoveryCodeForm({
         description={t('auth.recoveryCode.issuedDescription')}
       />
       <RecoveryCodeCard recoveryCode={issueCode.data.recoveryCode} />
-    </FormScreen>
+    </FormLayout>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import type { Schemas } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errors';
@@ -37,7 +37,7 @@ export function AccountRecoveryScreen(): ReactElement {
 
   if (recovery.data) return <RecoveredAccount {...recovery.data} />;
   return (
-    <FormScreen
+    <FormLayout
       title={t('auth.recovery.title')}
       submitLabel={t('auth.recovery.submit')}
       onSubmit={submitCode}
@@ -61,7 +61,7 @@ export function AccountRecoveryScreen(): ReactElement {
         returnKeyType="done"
         onSubmitEditing={submitCode}
       />
-    </FormScreen>
+    </FormLayout>
   );
 }
 
@@ -71,7 +71,7 @@ function RecoveredAccount({ token, recoveryCode }: Schemas['RecoveryResponse']):
   // The new code is shown only once, so the back button and gesture must not discard it.
   usePreventRemove(true, () => {});
   return (
-    <FormScreen
+    <FormLayout
       title={t('auth.recovery.title')}
       hasBackButton={false}
       submitLabel={t('auth.recoveryCode.confirm')}
@@ -85,6 +85,6 @@ function RecoveredAccount({ token, recoveryCode }: Schemas['RecoveryResponse']):
         description={t('auth.recovery.successDescription')}
       />
       <RecoveryCodeCard recoveryCode={recoveryCode} />
-    </FormScreen>
+    </FormLayout>
   );
 }

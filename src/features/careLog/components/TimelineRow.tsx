@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Icon, IconDisc, Text, Touchable } from '@/components/common';
 import { spacing } from '@/constants';
 import { Photo } from '@/features/media/components/Photo';
-import { PhotoViewer } from '@/features/media/components/PhotoViewer';
+import { PhotoPager } from '@/features/media/components/PhotoPager';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/providers/ProfileProvider';
 import { formatTime } from '@/utils/seoulTime';
@@ -75,7 +75,7 @@ export function TimelineRow({ entry, dogName }: TimelineRowProps): ReactElement 
         </Touchable>
       ) : null}
       {isViewerOpen && entry.photoUrl ? (
-        <PhotoViewer
+        <PhotoPager
           urls={[entry.photoUrl]}
           initialIndex={0}
           onClose={() => setIsViewerOpen(false)}

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 
 import { Banner, IconButton } from '@/components/common';
 import { useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { useConfirmedDeletion } from '@/components/modal/useConfirmedDeletion';
 import { radii } from '@/constants';
 import { useQueueActions } from '@/features/careQueue/useCareQueue';
@@ -94,7 +94,7 @@ export function LogEntryEditorScreen({ route }: StaticScreenProps<EditorParams>)
   }, [isDeleted, navigation]);
 
   return (
-    <FormScreen
+    <FormLayout
       title={
         entry
           ? t('careLog.form.editTitle', { type: t(`careLog.types.${entry.type}`) })
@@ -124,7 +124,7 @@ export function LogEntryEditorScreen({ route }: StaticScreenProps<EditorParams>)
         </>
       ) : null}
       <EntryFields control={form.control} isNew={!entry} />
-    </FormScreen>
+    </FormLayout>
   );
 }
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary, SectionHeader } from '@/components/common';
+import { QueryBoundary, SectionHeading } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { NoDogsMessage } from '@/features/dogs/components/NoDogsMessage';
 import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
@@ -58,7 +58,7 @@ export function LogScreen(): ReactElement {
               {isToday && <WalkAdviceCard />}
               <DoseConflicts />
               <MedicationCard dogs={dogs} day={day} isToday={isToday} />
-              <SectionHeader
+              <SectionHeading
                 title={t(isToday ? 'careLog.timeline.today' : 'careLog.timeline.past')}
                 trailing={isToday && <LiveStatusButton />}
               />

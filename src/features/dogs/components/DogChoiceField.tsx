@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 
-import { Chip, ChipRow } from '@/components/common';
+import { Chip, ChipList } from '@/components/common';
 import { Field } from '@/components/form';
 
 import type { Dog } from '../queries';
@@ -25,7 +25,7 @@ export function DogChoiceField({
 }: DogChoiceFieldProps): ReactElement {
   return (
     <Field {...fieldProps}>
-      <ChipRow isWrapping>
+      <ChipList isWrapping>
         {dogs.map((dog) => (
           <Chip
             key={dog.id}
@@ -36,7 +36,7 @@ export function DogChoiceField({
             onPress={() => onChange(isMultiple ? xor(value, [dog.id]) : [dog.id])}
           />
         ))}
-      </ChipRow>
+      </ChipList>
     </Field>
   );
 }

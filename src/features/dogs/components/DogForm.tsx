@@ -10,7 +10,7 @@ import {
   FormTextField,
   useFormSubmission,
 } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import type { HeaderProps } from '@/components/layout/Header';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -75,7 +75,7 @@ export function DogForm({
   });
 
   return (
-    <FormScreen {...screenProps} submitLabel={t('common.save')} {...submission}>
+    <FormLayout {...screenProps} submitLabel={t('common.save')} {...submission}>
       {introduction}
       <FormCard>
         <FormTextField
@@ -133,6 +133,6 @@ export function DogForm({
           isOptional
         />
       </FormCard>
-    </FormScreen>
+    </FormLayout>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import type { HeaderProps } from '@/components/layout/Header';
 import { showToast } from '@/components/modal';
 import { StepIntroduction } from '@/features/auth/components/StepIntroduction';
@@ -48,7 +48,7 @@ export function JoinCareTeamForm({
   }
 
   return (
-    <FormScreen
+    <FormLayout
       {...screenProps}
       submitLabel={t('dogs.join.submit')}
       onSubmit={submitCode}
@@ -71,6 +71,6 @@ export function JoinCareTeamForm({
         returnKeyType="join"
         onSubmitEditing={submitCode}
       />
-    </FormScreen>
+    </FormLayout>
   );
 }

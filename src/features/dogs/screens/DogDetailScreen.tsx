@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Divider, ListRow, SectionHeader, Text } from '@/components/common';
+import { Button, Divider, ListRow, SectionHeading, Text } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { spacing } from '@/constants';
 import { ReportLostDogRow } from '@/features/lostDogs/components/ReportLostDogRow';
@@ -47,7 +47,7 @@ export function DogDetailScreen({ route }: StaticScreenProps<{ dogId: string }>)
           </View>
           <ReportLostDogRow dogId={dog.id} />
           <View>
-            <SectionHeader title={t('dogs.team.title')} />
+            <SectionHeading title={t('dogs.team.title')} />
             <Text variant="bodySmall" color="textSecondary">
               {t(`dogs.team.description.${dog.role}`)}
             </Text>

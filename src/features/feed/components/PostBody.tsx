@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Divider, ListRow, SectionHeader, Text } from '@/components/common';
+import { Avatar, Divider, ListRow, SectionHeading, Text } from '@/components/common';
 import { spacing } from '@/constants';
 import { PhotoStrip } from '@/features/media/components/PhotoStrip';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -26,7 +26,7 @@ export function PostBody({ post }: { post: Post }): ReactElement {
       <Text selectable>{post.text}</Text>
       <PhotoStrip urls={post.photoUrls} thumbnailSize={160} />
       <Divider />
-      <SectionHeader title={t('feed.commentCount', { count: post.commentCount })} />
+      <SectionHeading title={t('feed.commentCount', { count: post.commentCount })} />
     </View>
   );
 }

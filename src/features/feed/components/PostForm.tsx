@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
 import { FormCard, FormChoiceField, FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import type { Schemas } from '@/services/api/client';
 
@@ -33,7 +33,7 @@ export function PostForm<Result>({
   const submission = useFormSubmission(form, { save, onSaved });
   const category = useWatch({ control: form.control, name: 'category' });
   return (
-    <FormScreen {...screenProps} {...submission}>
+    <FormLayout {...screenProps} {...submission}>
       <FormCard title={areaName} description={t('feed.editor.audience')}>
         <FormChoiceField
           control={form.control}
@@ -75,6 +75,6 @@ export function PostForm<Result>({
           isOptional
         />
       </FormCard>
-    </FormScreen>
+    </FormLayout>
   );
 }

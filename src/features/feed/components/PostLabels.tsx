@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Text } from '@/components/common';
 import { spacing } from '@/constants';
-import { formatWon } from '@/utils/money';
+import { formatKrw } from '@/utils/money';
 
 import { categoryTones } from '../categories';
 import type { Post } from '../queries';
@@ -22,7 +22,7 @@ export function PostLabels({ post }: { post: Post }): ReactElement {
           color={post.isSold ? 'textSecondary' : 'text'}
           style={[styles.price, post.isSold && styles.soldPrice]}
         >
-          {post.priceKrw === 0 ? t('feed.giveaway') : formatWon(post.priceKrw)}
+          {post.priceKrw === 0 ? t('feed.giveaway') : formatKrw(post.priceKrw)}
         </Text>
       )}
     </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Chip,
-  ChipRow,
+  ChipList,
   FloatingButton,
   PagedList,
   SkeletonList,
@@ -61,7 +61,7 @@ export function FeedScreen(): ReactElement {
       <HomeAreaBanner />
       <NotificationPermissionBanner />
       <View style={styles.categories}>
-        <ChipRow>
+        <ChipList>
           {[undefined, ...POST_CATEGORIES].map((option) => (
             <Chip
               key={option ?? 'all'}
@@ -71,7 +71,7 @@ export function FeedScreen(): ReactElement {
               onPress={() => setCategory(option)}
             />
           ))}
-        </ChipRow>
+        </ChipList>
       </View>
     </View>
   );

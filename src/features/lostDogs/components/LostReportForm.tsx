@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
 import { FormCard, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { DogChoiceField } from '@/features/dogs/components/DogChoiceField';
 import type { Dog } from '@/features/dogs/queries';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
@@ -77,7 +77,7 @@ export function LostReportForm({
   }
 
   return (
-    <FormScreen
+    <FormLayout
       title={t('lostDogs.reportAction')}
       submitLabel={t(openReport ? 'lostDogs.viewOpenReport' : 'lostDogs.form.preview')}
       onSubmit={
@@ -128,6 +128,6 @@ export function LostReportForm({
           onClose={() => setDraft(null)}
         />
       )}
-    </FormScreen>
+    </FormLayout>
   );
 }

@@ -7,7 +7,7 @@ import {
   IconButton,
   IconDisc,
   QueryBoundary,
-  SectionHeader,
+  SectionHeading,
   Text,
 } from '@/components/common';
 import { spacing } from '@/constants';
@@ -75,7 +75,7 @@ export function SightingSection({ report }: { report: LostReport }): ReactElemen
   const sightings = query.data?.pages.flatMap((page) => page.items) ?? [];
   return (
     <View style={styles.section}>
-      <SectionHeader title={t('lostDogs.sightings.title')} />
+      <SectionHeading title={t('lostDogs.sightings.title')} />
       <ReportMap report={report} sightings={sightings} />
       <QueryBoundary isCompact query={query} errorTitle={t('lostDogs.sightings.errorTitle')}>
         {() =>

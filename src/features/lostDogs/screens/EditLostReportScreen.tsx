@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 
 import { LostReportBoundary } from '../components/LostReportBoundary';
 import { ReportTextFields } from '../components/ReportTextFields';
@@ -26,9 +26,9 @@ function ReportTextsForm({ report }: { report: LostReport }): ReactElement {
     onSaved: () => navigation.goBack(),
   });
   return (
-    <FormScreen title={t('lostDogs.form.editTitle')} submitLabel={t('common.save')} {...submission}>
+    <FormLayout title={t('lostDogs.form.editTitle')} submitLabel={t('common.save')} {...submission}>
       <ReportTextFields control={form.control} />
-    </FormScreen>
+    </FormLayout>
   );
 }
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
 import { FormCard, FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { LostDogHeading } from '../components/LostDogHeading';
@@ -35,7 +35,7 @@ function SightingForm({ report }: { report: LostReport }): ReactElement {
   });
 
   return (
-    <FormScreen
+    <FormLayout
       title={t('lostDogs.sightings.formTitle')}
       submitLabel={t('lostDogs.sightings.submit')}
       {...submission}
@@ -61,7 +61,7 @@ function SightingForm({ report }: { report: LostReport }): ReactElement {
         />
       </FormCard>
       <Banner message={t('lostDogs.sightings.formNotice', { name: report.dog.name })} />
-    </FormScreen>
+    </FormLayout>
   );
 }
 

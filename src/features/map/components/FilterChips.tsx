@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/common';
+import { Chip, ChipList } from '@/components/common';
 import { ActionSheet } from '@/components/modal';
 import { categoryIcons, spacing } from '@/constants';
 import { placeCategories } from '@/features/places/types';
@@ -22,7 +22,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
   const { openNow, dogSize, indoor } = filters;
   return (
     <>
-      <ChipRow>
+      <ChipList>
         {placeCategories.map((category) => (
           <Chip
             key={category}
@@ -35,7 +35,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
             onPress={() => updateFilters({ category: xor(filters.category, [category]).sort() })}
           />
         ))}
-      </ChipRow>
+      </ChipList>
       <View style={styles.toggles}>
         <Chip
           isFloating

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Banner, Chip, ChipRow, PagedList, StateMessage } from '@/components/common';
+import { Banner, Chip, ChipList, PagedList, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { PlaceRow } from '@/features/places/components/PlaceRow';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -46,7 +46,7 @@ export function PlaceListScreen({
         />
       )}
       {coordinate && (
-        <ChipRow isWrapping>
+        <ChipList isWrapping>
           <Chip
             role="radio"
             label={t('map.sortNearby')}
@@ -59,7 +59,7 @@ export function PlaceListScreen({
             isSelected={!isSortedByNearby}
             onPress={() => setIsSortedByNearby(false)}
           />
-        </ChipRow>
+        </ChipList>
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { Touchable } from '@/components/common';
 import { spacing } from '@/constants';
 
 import { Photo } from './Photo';
-import { PhotoViewer } from './PhotoViewer';
+import { PhotoPager } from './PhotoPager';
 
 type PhotoStripProps = { urls: readonly string[]; thumbnailSize?: number };
 
@@ -34,7 +34,7 @@ export function PhotoStrip({ urls, thumbnailSize = 88 }: PhotoStripProps): React
         ))}
       </ScrollView>
       {viewedIndex !== null && (
-        <PhotoViewer urls={urls} initialIndex={viewedIndex} onClose={() => setViewedIndex(null)} />
+        <PhotoPager urls={urls} initialIndex={viewedIndex} onClose={() => setViewedIndex(null)} />
       )}
     </>
   );

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/common';
 import { FormCard, FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { DogChoiceField } from '@/features/dogs/components/DogChoiceField';
 import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { useNotificationPermission } from '@/features/notifications/hooks/useNotificationPermission';
@@ -59,7 +59,7 @@ export function MedicationForm({ dogId, medication }: MedicationFormProps): Reac
   });
 
   return (
-    <FormScreen
+    <FormLayout
       title={t(medication ? 'medications.edit' : 'medications.add')}
       submitLabel={t('common.save')}
       {...submission}
@@ -97,6 +97,6 @@ export function MedicationForm({ dogId, medication }: MedicationFormProps): Reac
           toggle={{ isOn: activeField.value, onChange: activeField.onChange }}
         />
       )}
-    </FormScreen>
+    </FormLayout>
   );
 }

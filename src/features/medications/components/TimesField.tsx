@@ -5,7 +5,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/common';
+import { Chip, ChipList } from '@/components/common';
 import { Field } from '@/components/form';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { formatTime, getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
@@ -35,7 +35,7 @@ export function TimesField({ control }: { control: Control<MedicationFormValues>
       hint={times.length > 0 ? t('medications.form.timesHint') : undefined}
       error={fieldState.error?.message}
     >
-      <ChipRow isWrapping>
+      <ChipList isWrapping>
         {times.map((time) => (
           <Chip
             key={time}
@@ -48,7 +48,7 @@ export function TimesField({ control }: { control: Control<MedicationFormValues>
         {times.length < MAX_TIMES_PER_DAY && (
           <Chip label={t('medications.form.addTime')} icon="add" onPress={openPicker} />
         )}
-      </ChipRow>
+      </ChipList>
       {pickerValue && (
         <DateTimePicker
           title={t('medications.form.addTime')}

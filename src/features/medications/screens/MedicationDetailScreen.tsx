@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, ListRow, PagedList, SectionHeader, StateMessage } from '@/components/common';
+import { IconButton, ListRow, PagedList, SectionHeading, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { useConfirmedDeletion } from '@/components/modal/useConfirmedDeletion';
 import { spacing } from '@/constants';
@@ -94,7 +94,7 @@ function MedicationDetail({ medication }: { medication: Medication }): ReactElem
         header={
           <View style={styles.header}>
             <MedicationSummary medication={medication} />
-            <SectionHeader title={t('medications.history.title')} />
+            <SectionHeading title={t('medications.history.title')} />
           </View>
         }
       />

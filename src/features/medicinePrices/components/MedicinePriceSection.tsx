@@ -7,7 +7,7 @@ import {
   Button,
   Card,
   Icon,
-  SectionHeader,
+  SectionHeading,
   StateMessage,
   Text,
   Touchable,
@@ -15,7 +15,7 @@ import {
 import { colors, spacing } from '@/constants';
 import { isListedPlace, type PlaceDetail } from '@/features/places/types';
 import { joinMetadata } from '@/utils/joinMetadata';
-import { formatWon } from '@/utils/money';
+import { formatKrw } from '@/utils/money';
 
 import { formatWeightBand } from '../priceFormat';
 import type { PriceGroup } from '../queries';
@@ -34,14 +34,14 @@ function GroupRow({ group, hasDivider, onPress }: GroupRowProps): ReactElement {
             {group.medicine}
           </Text>
           <Text variant="button" color="primary">
-            {t('medicinePrices.perUnit', { price: formatWon(group.medianUnitPrice) })}
+            {t('medicinePrices.perUnit', { price: formatKrw(group.medianUnitPrice) })}
           </Text>
         </View>
         <Text variant="caption" color="textSecondary">
           {joinMetadata(
             formatWeightBand(group.weightBand),
             t('medicinePrices.priceCount', { count: group.n }),
-            t('medicinePrices.median', { price: formatWon(group.median) }),
+            t('medicinePrices.median', { price: formatKrw(group.median) }),
           )}
         </Text>
       </View>
@@ -65,7 +65,7 @@ export function MedicinePriceSection({ place }: { place: PlaceDetail }): ReactEl
   };
   return (
     <View style={styles.section}>
-      <SectionHeader
+      <SectionHeading
         title={t('medicinePrices.title')}
         action={isListedPlace(place) ? addAction : undefined}
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipRow } from '@/components/common';
+import { Chip, ChipList } from '@/components/common';
 import { usePlaceQuery } from '@/features/places/queries';
 import { useDebouncedValue } from '@/features/search/hooks/useDebouncedValue';
 
@@ -27,7 +27,7 @@ export function MedicineSuggestions({
   if (names.length === 0 || names.includes(text)) return null;
   return (
     <View role="group" aria-label={t('medicinePrices.form.suggestions')}>
-      <ChipRow isWrapping>
+      <ChipList isWrapping>
         {names.slice(0, MAX_SUGGESTION_COUNT).map((name) => (
           <Chip
             key={name}
@@ -37,7 +37,7 @@ export function MedicineSuggestions({
             onPress={() => onSelect(name)}
           />
         ))}
-      </ChipRow>
+      </ChipList>
     </View>
   );
 }

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, Card, QueryBoundary, SectionHeader, Text, Touchable } from '@/components/common';
+import { Badge, Card, QueryBoundary, SectionHeading, Text, Touchable } from '@/components/common';
 import { colors, radii, spacing } from '@/constants';
 import type { PlaceDetail } from '@/features/places/types';
 import type { Schemas } from '@/services/api/client';
 import { formatDistance } from '@/utils/distance';
 import { joinMetadata } from '@/utils/joinMetadata';
-import { formatWon } from '@/utils/money';
+import { formatKrw } from '@/utils/money';
 
 import { useComparisonQuery, type PriceGroup } from '../queries';
 
@@ -48,7 +48,7 @@ function PharmacyBars({
                   <Badge label={t('medicinePrices.comparison.lowest')} tone="success" />
                 )}
               </View>
-              <Text variant="button">{formatWon(medianUnitPrice)}</Text>
+              <Text variant="button">{formatKrw(medianUnitPrice)}</Text>
             </View>
             <View style={styles.track}>
               <View
@@ -88,7 +88,7 @@ export function PriceComparison({ place, group }: PriceComparisonProps): ReactEl
   };
   return (
     <View>
-      <SectionHeader title={t('medicinePrices.comparison.title')} />
+      <SectionHeading title={t('medicinePrices.comparison.title')} />
       <QueryBoundary query={comparisonQuery} isCompact>
         {({ items, radiusMeters }) =>
           items.length > 0 ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow } from '@/components/common';
 import { useConfirmedDeletion } from '@/components/modal/useConfirmedDeletion';
 import { joinMetadata } from '@/utils/joinMetadata';
-import { formatWon } from '@/utils/money';
+import { formatKrw } from '@/utils/money';
 import { formatDate } from '@/utils/seoulTime';
 
 import { deletePrice, type MedicinePrice } from '../queries';
@@ -13,7 +13,7 @@ export function PriceRow({ price }: { price: MedicinePrice }): ReactElement {
   const { t } = useTranslation();
   const confirmDeletion = useConfirmedDeletion();
   const title = t('medicinePrices.pack', {
-    price: formatWon(price.priceKrw),
+    price: formatKrw(price.priceKrw),
     count: price.quantity,
   });
   const deleteButton = (
@@ -37,7 +37,7 @@ export function PriceRow({ price }: { price: MedicinePrice }): ReactElement {
       tone={price.isAuthor ? 'cream' : 'primary'}
       title={title}
       description={joinMetadata(
-        t('medicinePrices.perUnit', { price: formatWon(price.priceKrw / price.quantity) }),
+        t('medicinePrices.perUnit', { price: formatKrw(price.priceKrw / price.quantity) }),
         t(`medicinePrices.prescription.${price.prescription ? 'needed' : 'notNeeded'}`),
         formatDate(price.createdAt),
       )}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Text } from '@/components/common';
 import { spacing } from '@/constants';
 import { joinMetadata } from '@/utils/joinMetadata';
-import { formatWon } from '@/utils/money';
+import { formatKrw } from '@/utils/money';
 
 import { formatPrescription, formatWeightBand } from '../priceFormat';
 import type { PriceGroup } from '../queries';
@@ -18,10 +18,10 @@ export function PriceSummaryCard({ group }: { group: PriceGroup }): ReactElement
         {joinMetadata(formatWeightBand(group.weightBand), formatPrescription(group))}
       </Text>
       <Text variant="title" color="primary">
-        {t('medicinePrices.perUnit', { price: formatWon(group.medianUnitPrice) })}
+        {t('medicinePrices.perUnit', { price: formatKrw(group.medianUnitPrice) })}
       </Text>
       <Text variant="bodySmall" color="textSecondary">
-        {t('medicinePrices.summary', { count: group.n, price: formatWon(group.median) })}
+        {t('medicinePrices.summary', { count: group.n, price: formatKrw(group.median) })}
       </Text>
     </Card>
   );

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
 import { FormCard, FormChoiceField, FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
-import { formatWon } from '@/utils/money';
+import { formatKrw } from '@/utils/money';
 import { parseWholeNumber } from '@/utils/wholeNumber';
 
 import { MedicineSuggestions } from '../components/MedicineSuggestions';
@@ -42,7 +42,7 @@ export function MedicinePriceEditorScreen({
   const price = parseWholeNumber(priceText);
   const quantity = parseQuantity(quantityText);
   return (
-    <FormScreen title={t('medicinePrices.add')} submitLabel={t('common.save')} {...submission}>
+    <FormLayout title={t('medicinePrices.add')} submitLabel={t('common.save')} {...submission}>
       <PlaceLine placeId={placeId} />
       <FormCard title={t('medicinePrices.form.medicineTitle')}>
         <FormTextField
@@ -94,13 +94,13 @@ export function MedicinePriceEditorScreen({
           suffix={t('medicinePrices.form.currency')}
           hint={
             price && quantity
-              ? t('medicinePrices.perUnit', { price: formatWon(price / quantity) })
+              ? t('medicinePrices.perUnit', { price: formatKrw(price / quantity) })
               : undefined
           }
           keyboardType="number-pad"
         />
       </FormCard>
       <Banner tone="primary" message={t('medicinePrices.form.notice')} />
-    </FormScreen>
+    </FormLayout>
   );
 }

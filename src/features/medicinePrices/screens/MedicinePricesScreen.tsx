@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, PagedList, SectionHeader, StateMessage } from '@/components/common';
+import { IconButton, PagedList, SectionHeading, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { spacing } from '@/constants';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
@@ -47,7 +47,7 @@ export function MedicinePricesScreen({ route }: StaticScreenProps<PriceGroupKey>
               <PlaceLine placeId={placeId} />
               <PriceSummaryCard group={group} />
               <PriceComparison place={place} group={group} />
-              <SectionHeader title={t('medicinePrices.individualTitle')} />
+              <SectionHeading title={t('medicinePrices.individualTitle')} />
             </View>
           )
         }

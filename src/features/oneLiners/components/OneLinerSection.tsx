@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, QueryBoundary, SectionHeader, Text } from '@/components/common';
+import { Button, QueryBoundary, SectionHeading, Text } from '@/components/common';
 import { spacing } from '@/constants';
 import { isListedPlace, type PlaceDetail } from '@/features/places/types';
 
@@ -20,7 +20,7 @@ export function OneLinerSection({ place }: { place: PlaceDetail }): ReactElement
   };
   return (
     <View style={styles.section}>
-      <SectionHeader
+      <SectionHeading
         title={t('oneLiners.title')}
         action={isListedPlace(place) ? writeAction : undefined}
       />

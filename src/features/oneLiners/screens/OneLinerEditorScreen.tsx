@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { Banner } from '@/components/common';
 import { FormCard, FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
 import { createTextSchema } from '@/utils/textSchema';
 
@@ -29,7 +29,7 @@ export function OneLinerEditorScreen({
     onSaved: () => navigation.goBack(),
   });
   return (
-    <FormScreen title={t('oneLiners.write')} submitLabel={t('oneLiners.post')} {...submission}>
+    <FormLayout title={t('oneLiners.write')} submitLabel={t('oneLiners.post')} {...submission}>
       <PlaceLine placeId={placeId} />
       <FormCard>
         <FormTextField
@@ -45,6 +45,6 @@ export function OneLinerEditorScreen({
         />
       </FormCard>
       <Banner tone="primary" icon="eye-off" message={t('oneLiners.anonymityNotice')} />
-    </FormScreen>
+    </FormLayout>
   );
 }

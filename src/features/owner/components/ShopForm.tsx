@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { Banner, ListRow } from '@/components/common';
 import { FormCard, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { AdmissionFields } from '@/features/placeForm/components/AdmissionFields';
 import { BasicsCard, DetailCards } from '@/features/placeForm/components/PlaceFormCards';
 import {
@@ -51,7 +51,7 @@ export function ShopForm({ place }: { place: PlaceDetail }): ReactElement {
   });
 
   return (
-    <FormScreen title={t('owner.edit.title')} submitLabel={t('common.save')} {...submission}>
+    <FormLayout title={t('owner.edit.title')} submitLabel={t('common.save')} {...submission}>
       <Banner tone="primary" icon="check-decagram" message={t('owner.edit.introduction')} />
       <FormProvider {...form}>
         <FormCard title={t('placeForm.cards.admission')}>
@@ -65,6 +65,6 @@ export function ShopForm({ place }: { place: PlaceDetail }): ReactElement {
         <DetailCards />
         <BasicsCard />
       </FormProvider>
-    </FormScreen>
+    </FormLayout>
   );
 }

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import {
   Card,
   QueryBoundary,
-  SectionHeader,
-  SegmentedControl,
+  SectionHeading,
+  SegmentedTabs,
   Skeleton,
   SkeletonGroup,
   Text,
@@ -80,8 +80,8 @@ export function WeeklyReportSection({
   return (
     <View style={styles.section}>
       <View>
-        <SectionHeader title={t('owner.report.title')} />
-        <SegmentedControl
+        <SectionHeading title={t('owner.report.title')} />
+        <SegmentedTabs
           options={reportPeriods.map((value) => ({
             value,
             label: t(`owner.report.periods.${value}`),

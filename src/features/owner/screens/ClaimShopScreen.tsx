@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
 import { useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
 import { usePlaceQuery } from '@/features/places/queries';
 
@@ -30,18 +30,18 @@ export function ClaimShopScreen({ route }: StaticScreenProps<{ placeId: string }
 
   if (claim?.status === 'pending' || claim?.status === 'approved') {
     return (
-      <FormScreen
+      <FormLayout
         title={t('owner.claim.title')}
         submitLabel={t('owner.claim.showStatus')}
         onSubmit={openDashboard}
       >
         <PlaceLine placeId={placeId} />
         <Banner message={t('owner.apiErrors.claim_exists')} />
-      </FormScreen>
+      </FormLayout>
     );
   }
   return (
-    <FormScreen title={t('owner.claim.title')} submitLabel={t('owner.claim.send')} {...submission}>
+    <FormLayout title={t('owner.claim.title')} submitLabel={t('owner.claim.send')} {...submission}>
       <PlaceLine placeId={placeId} />
       {claim?.reason ? (
         <Banner tone="danger" title={t('owner.status.reason')} message={claim.reason} />
@@ -51,6 +51,6 @@ export function ClaimShopScreen({ route }: StaticScreenProps<{ placeId: string }
       <FormProvider {...form}>
         <ClaimFields />
       </FormProvider>
-    </FormScreen>
+    </FormLayout>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
 import { useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { PlaceFormCards } from '@/features/placeForm/components/PlaceFormCards';
 import {
   placeFormSchema,
@@ -48,7 +48,7 @@ export function RegisterShopScreen({ route }: StaticScreenProps<Coordinate>): Re
     onSaved: (placeId) => navigation.dispatch(StackActions.replace('Shop', { placeId })),
   });
   return (
-    <FormScreen
+    <FormLayout
       title={t('owner.register.title')}
       submitLabel={t('owner.register.send')}
       {...submission}
@@ -58,6 +58,6 @@ export function RegisterShopScreen({ route }: StaticScreenProps<Coordinate>): Re
         <ClaimFields />
         <NewPlaceCards />
       </FormProvider>
-    </FormScreen>
+    </FormLayout>
   );
 }

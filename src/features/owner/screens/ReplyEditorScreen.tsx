@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormCard, FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { ReviewCard } from '@/features/reviews/components/ReviewCard';
 import type { Review } from '@/features/reviews/queries';
 import { createTextSchema } from '@/utils/textSchema';
@@ -30,7 +30,7 @@ export function ReplyEditorScreen({ route }: StaticScreenProps<{ review: Review 
     onSaved: () => navigation.goBack(),
   });
   return (
-    <FormScreen
+    <FormLayout
       title={t(review.ownerReply === null ? 'owner.reply.write' : 'owner.reply.edit')}
       submitLabel={t('owner.reply.post')}
       {...submission}
@@ -48,6 +48,6 @@ export function ReplyEditorScreen({ route }: StaticScreenProps<{ review: Review 
           multiline
         />
       </FormCard>
-    </FormScreen>
+    </FormLayout>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PagedList, SegmentedControl, StateMessage } from '@/components/common';
+import { PagedList, SegmentedTabs, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { spacing } from '@/constants';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
@@ -23,7 +23,7 @@ export function ShopReviewsScreen({ route }: StaticScreenProps<{ placeId: string
     <Screen title={t('owner.reviews.title')}>
       <View style={styles.header}>
         <PlaceLine placeId={placeId} />
-        <SegmentedControl
+        <SegmentedTabs
           options={FILTERS.map((value) => ({ value, label: t(`owner.reviews.filters.${value}`) }))}
           value={filter}
           onChange={setFilter}

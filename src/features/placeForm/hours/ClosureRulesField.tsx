@@ -4,8 +4,8 @@ import xorWith from 'lodash/xorWith';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Chip, ChipRow } from '@/components/common';
-import { Field, PickerField } from '@/components/form';
+import { Button, Chip, ChipList } from '@/components/common';
+import { Field, SelectField } from '@/components/form';
 import { Sheet } from '@/components/modal';
 import { formatClosureRule } from '@/features/places/hoursFormat';
 
@@ -40,7 +40,7 @@ export function ClosureRulesField({ value, onChange }: ClosureRulesFieldProps): 
 
   return (
     <>
-      <PickerField
+      <SelectField
         label={t('placeForm.hours.closures')}
         value={value.map(formatClosureRule).join('\n')}
         placeholder={t('placeForm.hours.noClosures')}
@@ -55,18 +55,18 @@ export function ClosureRulesField({ value, onChange }: ClosureRulesFieldProps): 
           <WeekdayToggles role="radio" selectedDays={[weekday]} onPress={setWeekday} />
         </Field>
         <Field label={t('placeForm.hours.closureWeeks')}>
-          <ChipRow isWrapping>
+          <ChipList isWrapping>
             {WEEKS.map((week) =>
               renderRuleChip({ kind: 'monthly', weekday, week }, t(`places.hours.weeks.${week}`)),
             )}
-          </ChipRow>
+          </ChipList>
         </Field>
         <Field label={t('placeForm.hours.closureHolidays')}>
-          <ChipRow isWrapping>
+          <ChipList isWrapping>
             {HOLIDAYS.map((holiday) =>
               renderRuleChip({ kind: 'holiday', holiday }, t(`places.hours.holidays.${holiday}`)),
             )}
-          </ChipRow>
+          </ChipList>
         </Field>
         <Button label={t('common.done')} onPress={() => setIsSheetOpen(false)} />
       </Sheet>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, Text } from '@/components/common';
+import { Chip, ChipList, Text } from '@/components/common';
 import { DateTimeField } from '@/components/form';
 import { spacing } from '@/constants';
 import { formatTime, parseSeoulDay } from '@/utils/seoulTime';
@@ -60,7 +60,7 @@ export function DayHoursEditor({ value, onChange }: DayHoursEditorProps): ReactE
           {t(`placeForm.hours.problems.${problem}`)}
         </Text>
       )}
-      <ChipRow isWrapping>
+      <ChipList isWrapping>
         <Chip
           role="checkbox"
           label={t('placeForm.hours.hasBreak')}
@@ -74,7 +74,7 @@ export function DayHoursEditor({ value, onChange }: DayHoursEditorProps): ReactE
           isSelected={isAllDay(value)}
           onPress={() => onChange(isAllDay(value) ? DEFAULT_DAY_HOURS : ALL_DAY_HOURS)}
         />
-      </ChipRow>
+      </ChipList>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, QueryBoundary } from '@/components/common';
 import { FormCard, FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen, ScrollScreen } from '@/components/layout';
+import { FormLayout, ScrollScreen } from '@/components/layout';
 import { AdmissionFields } from '@/features/placeForm/components/AdmissionFields';
 import * as fields from '@/features/placeForm/components/fields';
 import { MAX_FREE_TEXT_LENGTH, toPlaceFormValues } from '@/features/placeForm/placeFormValues';
@@ -79,7 +79,7 @@ function ErrorReportForm({ place, field }: ErrorReportFormProps): ReactElement {
 
   const Editor = EDITORS[field];
   return (
-    <FormScreen
+    <FormLayout
       title={t('placeReports.errorReport.title')}
       submitLabel={t('placeReports.errorReport.send')}
       isSubmitDisabled={!hasChange}
@@ -104,6 +104,6 @@ function ErrorReportForm({ place, field }: ErrorReportFormProps): ReactElement {
         />
       </FormCard>
       <Banner tone="primary" message={t('placeReports.errorReport.process')} />
-    </FormScreen>
+    </FormLayout>
   );
 }

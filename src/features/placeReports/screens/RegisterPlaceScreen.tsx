@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
 import { useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { PlaceFormCards } from '@/features/placeForm/components/PlaceFormCards';
 import {
   placeFormSchema,
@@ -46,7 +46,7 @@ export function RegisterPlaceScreen({
   });
 
   return (
-    <FormScreen
+    <FormLayout
       title={t('placeReports.register.title')}
       submitLabel={t('common.save')}
       {...submission}
@@ -59,6 +59,6 @@ export function RegisterPlaceScreen({
       <FormProvider {...form}>
         <PlaceFormCards nameNotice={<SimilarPlacesNotice />} />
       </FormProvider>
-    </FormScreen>
+    </FormLayout>
   );
 }

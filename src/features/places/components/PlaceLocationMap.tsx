@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SectionHeader } from '@/components/common';
+import { SectionHeading } from '@/components/common';
 import { MapPreview } from '@/features/map/components/MapPreview';
 import { createPlaceMarker } from '@/features/map/markers';
 
@@ -15,7 +15,7 @@ export function PlaceLocationMap({ place }: { place: PlaceDetail }): ReactElemen
   const marker = createPlaceMarker(place, place.locationPrecision === 'exact');
   return (
     <View>
-      <SectionHeader title={t('places.location')} />
+      <SectionHeading title={t('places.location')} />
       <MapPreview center={place} markers={[marker]} accessibilityLabel={t('places.location')} />
     </View>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import {
   IconButton,
   QueryBoundary,
-  SegmentedControl,
+  SegmentedTabs,
   Skeleton,
   SkeletonGroup,
   StateMessage,
@@ -78,7 +78,7 @@ export function RankingScreen(): ReactElement {
             {event && <EventCard event={event} currentTime={currentTime} />}
             {hasScores ? (
               <>
-                <SegmentedControl
+                <SegmentedTabs
                   options={boards.map((value) => ({
                     value,
                     label: t(`ranking.boards.${value}.name`),

@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import { Banner, RatingStars, Text } from '@/components/common';
 import { FormCard, FormChoiceField, FormTextField, useFormSubmission } from '@/components/form';
-import { FormScreen } from '@/components/layout';
+import { FormLayout } from '@/components/layout';
 import { DOG_SIZES } from '@/features/dogs/dogFormSchema';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import { createPhotosSchema, getPhotoUrls, toFormPhotos } from '@/features/media/formPhotos';
@@ -84,7 +84,7 @@ export function ReviewForm({
 
   const { control } = form;
   return (
-    <FormScreen
+    <FormLayout
       title={t(review ? 'reviews.edit' : 'reviews.write')}
       submitLabel={t(review ? 'common.save' : 'reviews.form.post')}
       {...submission}
@@ -134,7 +134,7 @@ export function ReviewForm({
         />
         <FormPhotoField control={control} name="photos" label={t('media.photos')} isOptional />
       </FormCard>
-    </FormScreen>
+    </FormLayout>
   );
 }
 

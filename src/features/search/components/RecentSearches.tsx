@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Icon,
   IconButton,
-  SectionHeader,
+  SectionHeading,
   StateMessage,
   Text,
   Touchable,
@@ -24,7 +24,7 @@ export function RecentSearches({ onSelect }: { onSelect: (text: string) => void 
   }
   return (
     <View>
-      <SectionHeader
+      <SectionHeading
         title={t('search.recent')}
         action={{ label: t('search.clearRecent'), onPress: clearSearches }}
       />

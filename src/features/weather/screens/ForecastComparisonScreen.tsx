@@ -6,7 +6,7 @@ import {
   Card,
   Icon,
   QueryBoundary,
-  SectionHeader,
+  SectionHeading,
   Skeleton,
   SkeletonGroup,
   Text,
@@ -66,7 +66,7 @@ function Comparison({ forecast, areaName, onRetry }: ComparisonProps): ReactElem
         {agreement && <Text variant="bodySmall">{agreement.sentence}</Text>}
         <TemperatureChart sources={availableSources} hours={hours} />
       </Card>
-      <SectionHeader title={t('weather.comparison.tableTitle')} />
+      <SectionHeading title={t('weather.comparison.tableTitle')} />
       <ForecastTable sources={forecast.sources} hours={hours} />
       <Attribution />
     </>

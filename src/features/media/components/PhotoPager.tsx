@@ -10,10 +10,10 @@ import { colors, sizes, spacing } from '@/constants';
 
 import { ZoomablePhoto } from './ZoomablePhoto';
 
-type PhotoViewerProps = { urls: readonly string[]; initialIndex?: number; onClose: () => void };
+type PhotoPagerProps = { urls: readonly string[]; initialIndex?: number; onClose: () => void };
 
 /** A full-screen pager, open while it is mounted. Android's back button closes it. */
-export function PhotoViewer({ urls, initialIndex = 0, onClose }: PhotoViewerProps): ReactElement {
+export function PhotoPager({ urls, initialIndex = 0, onClose }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();

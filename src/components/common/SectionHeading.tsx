@@ -7,9 +7,9 @@ import { Button } from './Button';
 import type { LabeledAction } from './LabeledAction';
 import { Text } from './Text';
 
-type SectionHeaderProps = { title: string; action?: LabeledAction; trailing?: ReactNode };
+type SectionHeadingProps = { title: string; action?: LabeledAction; trailing?: ReactNode };
 
-export function SectionHeader({ title, action, trailing }: SectionHeaderProps): ReactElement {
+export function SectionHeading({ title, action, trailing }: SectionHeadingProps): ReactElement {
   return (
     <View style={styles.header}>
       <Text role="heading" variant="cardTitle" style={styles.title}>

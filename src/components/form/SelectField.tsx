@@ -6,7 +6,7 @@ import { colors, radii, sizes, spacing } from '@/constants';
 
 import { Field, type FieldProps } from './Field';
 
-type PickerFieldProps = FieldProps & {
+type SelectFieldProps = FieldProps & {
   /** The formatted current value. */
   value: string | undefined;
   placeholder?: string;
@@ -15,13 +15,13 @@ type PickerFieldProps = FieldProps & {
 };
 
 /** A field whose value is chosen elsewhere: in a date picker, a sheet or another screen. */
-export function PickerField({
+export function SelectField({
   value,
   placeholder,
   icon = 'chevron-down',
   onPress,
   ...fieldProps
-}: PickerFieldProps): ReactElement {
+}: SelectFieldProps): ReactElement {
   const displayedText = value || placeholder;
   return (
     <Field {...fieldProps}>

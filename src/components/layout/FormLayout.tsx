@@ -8,7 +8,7 @@ import { colors, spacing } from '@/constants';
 
 import { Screen, type ScreenProps } from './Screen';
 
-type FormScreenProps = Omit<ScreenProps, 'footer' | 'isTabRoot' | 'avoidsKeyboard'> & {
+type FormLayoutProps = Omit<ScreenProps, 'footer' | 'isTabRoot' | 'avoidsKeyboard'> & {
   submitLabel: string;
   onSubmit: () => void;
   isSubmitting?: boolean;
@@ -20,7 +20,7 @@ type FormScreenProps = Omit<ScreenProps, 'footer' | 'isTabRoot' | 'avoidsKeyboar
 };
 
 /** Scrolls the focused field into view and pins the submit button above the keyboard. */
-export function FormScreen({
+export function FormLayout({
   children,
   submitLabel,
   onSubmit,
@@ -29,7 +29,7 @@ export function FormScreen({
   submitError,
   secondaryAction,
   ...screenProps
-}: FormScreenProps): ReactElement {
+}: FormLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (

@@ -6,17 +6,17 @@ import { colors, radii, spacing } from '@/constants';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type SegmentedControlProps<Value extends string> = {
+type SegmentedTabsProps<Value extends string> = {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
 };
 
-export function SegmentedControl<Value extends string>({
+export function SegmentedTabs<Value extends string>({
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: SegmentedTabsProps<Value>): ReactElement {
   return (
     <View role="tablist" style={styles.track}>
       {options.map((option) => {

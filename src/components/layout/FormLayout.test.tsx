@@ -8,7 +8,7 @@ import { useUnsavedChangesGuard } from '@/components/form';
 import { installBackButton } from '@tests/androidBack';
 import { renderScreen } from '@tests/renderScreen';
 
-import { FormScreen } from '.';
+import { FormLayout } from '.';
 
 const insets = { top: 59, bottom: 34, left: 0, right: 0 };
 
@@ -23,9 +23,9 @@ function EditedFormScreen(): ReactElement {
 
   return (
     <SafeAreaInsetsContext value={insets}>
-      <FormScreen title="Edit" submitLabel="Save" onSubmit={saveForm}>
+      <FormLayout title="Edit" submitLabel="Save" onSubmit={saveForm}>
         {null}
-      </FormScreen>
+      </FormLayout>
     </SafeAreaInsetsContext>
   );
 }

@@ -7,7 +7,7 @@ import type { DeviceServices } from '@/services/device/deviceServices';
 import { DeviceServicesProvider } from './DeviceServicesProvider';
 import { QueryProvider } from './QueryProvider';
 
-export function AppProviders({
+export function RootProviders({
   services,
   children,
 }: PropsWithChildren<{ services: DeviceServices }>): ReactElement {

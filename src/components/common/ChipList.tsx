@@ -3,13 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants';
 
-type ChipRowProps = {
+type ChipListProps = {
   children: ReactNode;
   /** Wraps inside the parent's padding. By default the row scrolls and has its own gutter. */
   isWrapping?: boolean;
 };
 
-export function ChipRow({ children, isWrapping = false }: ChipRowProps): ReactElement {
+export function ChipList({ children, isWrapping = false }: ChipListProps): ReactElement {
   if (isWrapping) return <View style={styles.wrapping}>{children}</View>;
   return (
     <ScrollView
