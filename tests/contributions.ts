@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import type { PlaceDetail } from '@/features/places/types';
 import type { Review } from '@/features/reviews/queries';
 
@@ -34,15 +32,4 @@ export function servePlace(overrides: Partial<PlaceDetail> = {}): PlaceDetail {
   const place = buildPlaceDetail(overrides);
   fakeApi.on('get', '/places/{place_id}', place);
   return place;
-}
-
-/** Presses the last matching control, which is the topmost when a dialog repeats a label. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  const controls = await screen.findAllByRole(role, { name });
-  await act(async () => void fireEvent.press(controls.at(-1)!));
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => void fireEvent.changeText(input, text));
 }

@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Shop, WeeklyReport } from '@/features/owner/queries';
 
-import { pressControl } from './contributions';
 import { fakeApi } from './fakeApi';
 import { buildPlaceSummary } from './places';
+import { pressControl } from './userActions';
 
 export const DOCUMENT_URL = '/media/private/document.jpg';
 

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressControl, servePlace } from '@tests/contributions';
+import { servePlace } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderComponent, renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { MedicinePriceSection } from './components/MedicinePriceSection';
 import type { MedicinePrice, PriceGroup } from './queries';

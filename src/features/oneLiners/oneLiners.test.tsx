@@ -1,9 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressControl, servePlace } from '@tests/contributions';
+import { servePlace } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderComponent, renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { OneLinerSection } from './components/OneLinerSection';
 import { OneLinerEditorScreen } from './screens/OneLinerEditorScreen';

@@ -2,11 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MapScreen } from '@/features/map/screens/MapScreen';
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { SEONGSU } from '@tests/fakeDeviceServices';
 import { buildPlaceSummary } from '@tests/places';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import type { WalkPin } from './queries';
 

@@ -5,10 +5,10 @@ import { DEVICE_SECRET_KEY } from '@/features/auth/deviceSecret';
 import { getSessionQueue } from '@/features/careQueue/sessionQueue';
 import { getSession } from '@/services/session/sessionStore';
 import { buildDog, buildEntry, stubDogs } from '@tests/careFixtures';
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeSecureStorage } from '@tests/fakeDeviceServices';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 

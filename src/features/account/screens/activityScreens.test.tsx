@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildReview, pressControl } from '@tests/contributions';
+import { buildReview } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPlaceSummary } from '@tests/places';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { MyPlacesScreen } from './MyPlacesScreen';
 import { MyReviewsScreen } from './MyReviewsScreen';

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressControl } from '@tests/contributions';
 import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { buildProfile } from '@tests/profile';
 import { renderComponent } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { NicknameStep } from './NicknameStep';
 

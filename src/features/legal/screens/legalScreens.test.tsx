@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { AttributionScreen } from './AttributionScreen';
 import { ContactScreen } from './ContactScreen';

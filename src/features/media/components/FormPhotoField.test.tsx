@@ -6,10 +6,10 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button } from '@/components/common';
-import { pressControl } from '@tests/contributions';
 import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { createFakePhotos } from '@tests/fakePhotos';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { createPhotosSchema, getPhotoUrls, toFormPhotos } from '../formPhotos';
 import { FormPhotoField } from './FormPhotoField';

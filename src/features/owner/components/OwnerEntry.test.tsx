@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@tests/contributions';
 import { buildPlaceDetail } from '@tests/places';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { OwnerEntry } from './OwnerEntry';
 

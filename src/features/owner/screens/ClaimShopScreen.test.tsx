@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, pressControl, servePlace } from '@tests/contributions';
+import { servePlace } from '@tests/contributions';
 import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { createFakePhotos } from '@tests/fakePhotos';
 import { addDocument, buildShop, DOCUMENT_URL, serveShops } from '@tests/ownerFixtures';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { ClaimShopScreen } from './ClaimShopScreen';
 

@@ -2,9 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { PlaceDetail } from '@/features/places/types';
 import type { Schemas } from '@/services/api/client';
-import { enterText, pressControl, servePlace } from '@tests/contributions';
+import { servePlace } from '@tests/contributions';
 import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { EditShopScreen } from './EditShopScreen';
 

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Schemas } from '@/services/api/client';
-import { enterText, pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { SEONGSU } from '@tests/fakeDeviceServices';
 import { addDocument, buildShop, DOCUMENT_URL } from '@tests/ownerFixtures';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { RegisterShopScreen } from './RegisterShopScreen';
 

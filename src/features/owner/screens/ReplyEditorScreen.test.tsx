@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildReview, enterText, pressControl } from '@tests/contributions';
+import { buildReview } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { ReplyEditorScreen } from './ReplyEditorScreen';
 

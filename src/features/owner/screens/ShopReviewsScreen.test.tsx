@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Review } from '@/features/reviews/queries';
-import { buildReview, pressControl } from '@tests/contributions';
+import { buildReview } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { ShopReviewsScreen } from './ShopReviewsScreen';
 

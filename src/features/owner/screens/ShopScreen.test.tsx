@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { installBackButton } from '@tests/androidBack';
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { buildShop, buildWeeklyReport, serveShops } from '@tests/ownerFixtures';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import type { Shop } from '../queries';
 import { ShopScreen } from './ShopScreen';

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { i18n } from '@/locales/i18n';
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { buildShop, serveShops } from '@tests/ownerFixtures';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { ShopsScreen } from './ShopsScreen';
 

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakePhotos, PICKED_PHOTO_URI } from '@tests/fakePhotos';
 import { buildPhotoCard } from '@tests/photoCards';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import type { PhotoCard } from '../titles';
 import { PhotoCardScreen } from './PhotoCardScreen';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPhotoCard } from '@tests/photoCards';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { PhotoCardsScreen } from './PhotoCardsScreen';
 

@@ -2,10 +2,10 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
 import { PlaceAdmissionCard } from '@/features/places/components/PlaceAdmission';
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPlaceDetail } from '@tests/places';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { PendingPlaceCard } from './PendingPlaceCard';
 import { PlaceAccuracyCard } from './PlaceAccuracyCard';

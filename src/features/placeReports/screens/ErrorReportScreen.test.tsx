@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { PlaceDetail } from '@/features/places/types';
-import { enterText, pressControl, servePlace } from '@tests/contributions';
+import { servePlace } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import type { Proposal, ReportedField } from '../proposals';
 import { ErrorReportScreen } from './ErrorReportScreen';

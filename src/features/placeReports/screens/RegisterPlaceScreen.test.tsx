@@ -5,11 +5,11 @@ import { weekdays } from '@/features/places/hoursFormat';
 import type { Schemas } from '@/services/api/client';
 import { parseSeoulDay } from '@/utils/seoulTime';
 import { installBackButton } from '@tests/androidBack';
-import { enterText, pressControl } from '@tests/contributions';
 import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { SEONGSU } from '@tests/fakeDeviceServices';
 import { buildPlaceDetail, buildPlaceSummary } from '@tests/places';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { RegisterPlaceScreen } from './RegisterPlaceScreen';
 

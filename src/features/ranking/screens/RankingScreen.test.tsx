@@ -1,9 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { setSeoulTime } from '@tests/careFixtures';
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import type { Ranking } from '../queries';
 import { RankingScreen } from './RankingScreen';

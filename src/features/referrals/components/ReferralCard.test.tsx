@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 
-import { pressControl } from '@tests/contributions';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { ReferralCard } from './ReferralCard';
 

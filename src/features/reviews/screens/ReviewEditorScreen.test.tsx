@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildReview, enterText, pressControl, servePlace } from '@tests/contributions';
+import { buildReview, servePlace } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { ReviewEditorScreen } from './ReviewEditorScreen';
 

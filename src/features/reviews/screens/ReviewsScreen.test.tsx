@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildReview, pressControl, servePlace } from '@tests/contributions';
+import { buildReview, servePlace } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import type { Review } from '../queries';
 import { ReviewsScreen } from './ReviewsScreen';

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import type { Title } from '@/features/photoCards/titles';
 import { installBackButton } from '@tests/androidBack';
 import { buildDog, stubDogs } from '@tests/careFixtures';
-import { pressControl } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPlaceSummary } from '@tests/places';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { VisitActionButton } from './VisitActionButton';
 
