@@ -13,6 +13,7 @@ from sallang.accounts.models import Language
 from sallang.context import AppContext, Context
 from sallang.core.database import DatabaseSession
 from sallang.core.rate_limits import RateLimit, limit_per_address
+from sallang.core.routing import BlockingRoute
 from sallang.media.service import delete_unused_media
 from sallang.web.rendering import render_page
 
@@ -21,7 +22,7 @@ WEB_DELETION_LIMIT = RateLimit("web_account_deletion", 10, timedelta(hours=1))
 
 FormOutcome = Literal["deleted", "invalid_code", "unconfirmed"]
 
-router = APIRouter(tags=["accounts"])
+router = APIRouter(tags=["accounts"], route_class=BlockingRoute)
 
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)

@@ -4,7 +4,9 @@ They read the context from the request, since FastAPI resolves each further depe
 """
 
 import uuid
+from collections.abc import Callable
 from dataclasses import dataclass
+from functools import partial
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
@@ -18,6 +20,7 @@ from sallang.context import AppContext
 from sallang.core.database import DatabaseSession
 from sallang.core.errors import ForbiddenError, UnauthorizedError
 from sallang.core.rate_limits import RateLimit, enforce_rate_limit
+from sallang.core.routing import DeferredArgument
 
 
 @dataclass(frozen=True)
@@ -46,31 +49,47 @@ def load_authenticated_user(session: Session, credential_id: uuid.UUID) -> Authe
     return AuthenticatedUser(*row)
 
 
-def authenticate_user(
-    authorization: BearerAuthorization, session: DatabaseSession, request: Request
-) -> AuthenticatedUser:
-    context: AppContext = request.app.state.context
-    credential_id = read_credential_id(authorization.credentials, context.settings.secret_key)
-    return load_authenticated_user(session, credential_id)
-
-
-CurrentUser = Annotated[AuthenticatedUser, Depends(authenticate_user)]
-
-
-async def reject_suspended_user(user: CurrentUser) -> AuthenticatedUser:
+def load_unsuspended_user(session: Session, credential_id: uuid.UUID) -> AuthenticatedUser:
+    user = load_authenticated_user(session, credential_id)
     if user.is_suspended:
         raise ForbiddenError("account_suspended", "A suspended account cannot publish content.")
     return user
 
 
+def verify_token(authorization: HTTPAuthorizationCredentials, request: Request) -> uuid.UUID:
+    """Return the id of the token's credential, which may have been revoked."""
+    context: AppContext = request.app.state.context
+    return read_credential_id(authorization.credentials, context.settings.secret_key)
+
+
+def authenticate_user(
+    authorization: BearerAuthorization, session: DatabaseSession, request: Request
+) -> AuthenticatedUser:
+    return load_authenticated_user(session, verify_token(authorization, request))
+
+
+def _defer_user(load_user: Callable[[Session, uuid.UUID], AuthenticatedUser]) -> Any:
+    async def create_argument(
+        authorization: BearerAuthorization, session: DatabaseSession, request: Request
+    ) -> DeferredArgument:
+        return DeferredArgument(partial(load_user, session, verify_token(authorization, request)))
+
+    return Depends(create_argument)
+
+
+# These two are parameters of a synchronous endpoint on a `BlockingRoute`.
+CurrentUser = Annotated[AuthenticatedUser, _defer_user(load_authenticated_user)]
 # For routes that publish to other users. A suspended user can still read and care for their dogs.
-UnsuspendedUser = Annotated[AuthenticatedUser, Depends(reject_suspended_user)]
+UnsuspendedUser = Annotated[AuthenticatedUser, _defer_user(load_unsuspended_user)]
 
 
 def limit_per_user(limit: RateLimit) -> Any:
-    """Return a route dependency that applies `limit` to each user."""
+    """Return a route dependency that applies `limit` to each user, failed requests included."""
 
-    def count_request(user: CurrentUser, session: DatabaseSession, request: Request) -> None:
+    def count_request(
+        authorization: BearerAuthorization, session: DatabaseSession, request: Request
+    ) -> None:
+        user = authenticate_user(authorization, session, request)
         context: AppContext = request.app.state.context
         current_time = context.services.clock.get_current_time()
         enforce_rate_limit(session, context.settings, limit, str(user.id), current_time)

@@ -1,7 +1,7 @@
 """Reads that check the token's revocation inside their own statement.
 
-`CurrentUser` costs a thread switch and a query, a fifth of a map request. The map and the search
-run on every pan and keystroke and need no user, so they take an `AuthenticatedReader` instead.
+`CurrentUser` costs a query. The map and the search run on every pan and keystroke and need no user,
+so they take an `AuthenticatedReader` instead.
 """
 
 import uuid
@@ -14,9 +14,12 @@ from fastapi import Depends, Request
 from sqlalchemy import Row, Select, bindparam, exists
 from sqlalchemy.orm import Session
 
-from sallang.accounts.authentication import BearerAuthorization, load_authenticated_user
+from sallang.accounts.authentication import (
+    BearerAuthorization,
+    load_authenticated_user,
+    verify_token,
+)
 from sallang.accounts.models import Credential
-from sallang.accounts.tokens import read_credential_id
 from sallang.core.database import DatabaseSession
 
 AnySelect = Select[*tuple[Any, ...]]
@@ -50,8 +53,7 @@ class GuardedReader:
 async def create_guarded_reader(
     authorization: BearerAuthorization, session: DatabaseSession, request: Request
 ) -> GuardedReader:
-    secret_key = request.app.state.context.settings.secret_key
-    return GuardedReader(session, read_credential_id(authorization.credentials, secret_key))
+    return GuardedReader(session, verify_token(authorization, request))
 
 
 AuthenticatedReader = Annotated[GuardedReader, Depends(create_guarded_reader)]

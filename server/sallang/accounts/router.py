@@ -27,12 +27,13 @@ from sallang.core.rate_limits import (
     get_client_network,
     limit_per_address,
 )
+from sallang.core.routing import BlockingRoute
 from sallang.referrals.service import apply_referral_code
 
 ACCOUNT_CREATION_LIMIT = RateLimit("account_creation", 20, timedelta(hours=1))
 ACCOUNT_RECOVERY_LIMIT = RateLimit("account_recovery", 10, timedelta(hours=1))
 
-router = APIRouter(tags=["accounts"])
+router = APIRouter(tags=["accounts"], route_class=BlockingRoute)
 
 
 @router.post("/auth/session")

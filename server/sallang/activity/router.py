@@ -6,9 +6,10 @@ from sallang.activity.schemas import OwnReview
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
+from sallang.core.routing import BlockingRoute
 from sallang.places.schemas import PlaceSummary
 
-router = APIRouter(tags=["activity"])
+router = APIRouter(tags=["activity"], route_class=BlockingRoute)
 
 
 @router.get("/me/places")

@@ -2,7 +2,7 @@ import uuid
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query
 
 from sallang.accounts.authentication import CurrentUser
 from sallang.care_log import reading, service
@@ -10,14 +10,14 @@ from sallang.care_log.schemas import EntryCreation, EntryFields, EntryResponse, 
 from sallang.core.clock import CurrentTime, to_seoul_date
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import CURSOR_PATTERN, PageRequest, decode_cursor
-from sallang.core.responses import create_json_response
+from sallang.core.routing import BlockingRoute
 from sallang.core.schemas import RequestDate
 from sallang.dogs.schemas import DogIdFilter
 
-router = APIRouter(tags=["care log"])
+router = APIRouter(tags=["care log"], route_class=BlockingRoute)
 
 
-@router.get("/log", response_model=LogDay)
+@router.get("/log")
 def get_log_day(
     user: CurrentUser,
     session: DatabaseSession,
@@ -25,11 +25,11 @@ def get_log_day(
     dog_id: DogIdFilter = None,
     day: Annotated[RequestDate | None, Query(alias="date")] = None,
     cursor: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
-) -> Response:
+) -> LogDay:
     """Read a day in Asia/Seoul. The defaults are today, and all the user's dogs."""
     page_request = PageRequest(reading.DAY_PAGE_SIZE, decode_cursor(cursor) if cursor else None)
     day = day or to_seoul_date(current_time)
-    return create_json_response(reading.get_log_day(session, user.id, dog_id, day, page_request))
+    return reading.get_log_day(session, user.id, dog_id, day, page_request)
 
 
 @router.post("/log", status_code=HTTPStatus.CREATED)

@@ -9,6 +9,7 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
 from sallang.core.rate_limits import RateLimit, limit_per_address
+from sallang.core.routing import BlockingRoute
 from sallang.dogs import care_team, invites, service
 from sallang.dogs.schemas import (
     DogCreation,
@@ -27,7 +28,7 @@ INVITE_GUESS_USER_LIMIT = RateLimit("invite_guess_per_user", 10, timedelta(hours
 INVITE_GUESS_ADDRESS_LIMIT = RateLimit("invite_guess_per_address", 60, timedelta(hours=1))
 
 
-router = APIRouter(tags=["dogs"])
+router = APIRouter(tags=["dogs"], route_class=BlockingRoute)
 
 
 @router.get("/dogs")

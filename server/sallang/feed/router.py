@@ -3,7 +3,7 @@ from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query
 
 from sallang.accounts.authentication import CurrentUser, UnsuspendedUser
 from sallang.context import Context
@@ -11,7 +11,7 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
 from sallang.core.rate_limits import RateLimit, consume_rate_limit
-from sallang.core.responses import create_json_response
+from sallang.core.routing import BlockingRoute
 from sallang.feed import comments, post_queries, posts
 from sallang.feed.models import PostCategory
 from sallang.feed.schemas import (
@@ -29,10 +29,10 @@ from sallang.feed.schemas import (
 POST_LIMIT = RateLimit("post_creation", 10, timedelta(hours=1))
 COMMENT_LIMIT = RateLimit("comment_creation", 60, timedelta(hours=1))
 
-router = APIRouter(tags=["feed"])
+router = APIRouter(tags=["feed"], route_class=BlockingRoute)
 
 
-@router.get("/posts", response_model=Page[PostResponse])
+@router.get("/posts")
 def list_posts(
     user: CurrentUser,
     session: DatabaseSession,
@@ -40,12 +40,11 @@ def list_posts(
     region_code: Annotated[RegionCode | None, Query(alias="regionCode")] = None,
     scope: FeedScope = FeedScope.NEARBY,
     category: PostCategory | None = None,
-) -> Response:
+) -> Page[PostResponse]:
     """List posts, newest first. Without `regionCode`, the list covers the whole country."""
-    page = post_queries.list_feed_posts(
+    return post_queries.list_feed_posts(
         session, user.id, page_request, region_code=region_code, scope=scope, category=category
     )
-    return create_json_response(page)
 
 
 @router.get("/me/posts")

@@ -5,10 +5,11 @@ from fastapi import APIRouter
 from sallang.accounts.authentication import CurrentUser
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
+from sallang.core.routing import BlockingRoute
 from sallang.live_status import service
 from sallang.live_status.schemas import LiveStatusRegistration
 
-router = APIRouter(tags=["live status"])
+router = APIRouter(tags=["live status"], route_class=BlockingRoute)
 
 
 @router.put("/me/live-status", status_code=HTTPStatus.NO_CONTENT)

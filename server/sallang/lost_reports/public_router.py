@@ -10,6 +10,7 @@ from sallang.accounts.models import Language
 from sallang.context import Context
 from sallang.core.database import DatabaseSession
 from sallang.core.errors import ServiceUnavailableError
+from sallang.core.routing import BlockingRoute
 from sallang.lost_reports.flyer import FlyerContent, draw_flyer
 from sallang.lost_reports.models import LostReportStatus
 from sallang.lost_reports.page_texts import PAGE_TEXTS
@@ -20,7 +21,9 @@ from sallang.web.rendering import PRIVATE_HEADERS, render_page
 
 FLYER_FONT_NOT_CONFIGURED = "Flyers need FLYER_FONT_FILE, the path of a bold Korean font."
 
-router = APIRouter(prefix="/lost/{public_token}", include_in_schema=False)
+router = APIRouter(
+    prefix="/lost/{public_token}", include_in_schema=False, route_class=BlockingRoute
+)
 
 
 @router.get("")

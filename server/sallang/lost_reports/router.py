@@ -10,6 +10,7 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
 from sallang.core.rate_limits import RateLimit, consume_rate_limit
+from sallang.core.routing import BlockingRoute
 from sallang.lost_reports import queries, service, sightings
 from sallang.lost_reports.models import LostReportStatus
 from sallang.lost_reports.schemas import (
@@ -23,7 +24,7 @@ from sallang.lost_reports.schemas import (
 
 SIGHTING_LIMIT = RateLimit("sightings", 20, timedelta(hours=1))
 
-router = APIRouter(prefix="/lost-reports", tags=["lost reports"])
+router = APIRouter(prefix="/lost-reports", tags=["lost reports"], route_class=BlockingRoute)
 
 
 @router.post("", status_code=HTTPStatus.CREATED)

@@ -12,6 +12,7 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.errors import PayloadTooLargeError
 from sallang.core.rate_limits import RateLimit
+from sallang.core.routing import BlockingRoute
 from sallang.media.access import can_read_media
 from sallang.media.images import convert_upload
 from sallang.media.models import MediaPurpose, MediaSize
@@ -32,7 +33,7 @@ UPLOAD_SEMAPHORE = asyncio.Semaphore(1)
 
 FileName = Annotated[str, Path(pattern=f"^{FILE_NAME_PATTERN}$")]
 
-router = APIRouter(tags=["media"])
+router = APIRouter(tags=["media"], route_class=BlockingRoute)
 
 
 async def hold_upload_slot() -> AsyncIterator[None]:

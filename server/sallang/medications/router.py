@@ -8,6 +8,7 @@ from sallang.accounts.authentication import CurrentUser
 from sallang.core.clock import CurrentTime, to_seoul_date
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
+from sallang.core.routing import BlockingRoute
 from sallang.core.schemas import RequestDate
 from sallang.dogs.schemas import DogIdFilter
 from sallang.medications import doses, service
@@ -20,7 +21,7 @@ from sallang.medications.schemas import (
     ScheduledMedication,
 )
 
-router = APIRouter(tags=["medications"])
+router = APIRouter(tags=["medications"], route_class=BlockingRoute)
 
 
 @router.get("/medications")

@@ -10,6 +10,7 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
 from sallang.core.rate_limits import RateLimit
+from sallang.core.routing import BlockingRoute
 from sallang.core.text import limit_text
 from sallang.medicine_prices import service
 from sallang.medicine_prices.comparison import compare_nearby_prices
@@ -28,7 +29,7 @@ MEDICINE_PRICE_LIMIT = RateLimit("medicine_price", 60, timedelta(hours=1))
 
 WeightBandQuery = Annotated[WeightBand, Query(alias="weightBand")]
 
-router = APIRouter(tags=["medicine prices"])
+router = APIRouter(tags=["medicine prices"], route_class=BlockingRoute)
 
 
 @router.post(

@@ -9,12 +9,13 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
 from sallang.core.rate_limits import RateLimit
+from sallang.core.routing import BlockingRoute
 from sallang.moderation import blocks, flags
 from sallang.moderation.schemas import BlockResponse, FlagRequest, FlagResponse
 
 FLAG_LIMIT = RateLimit("flag_creation", 30, timedelta(hours=1))
 
-router = APIRouter(tags=["moderation"])
+router = APIRouter(tags=["moderation"], route_class=BlockingRoute)
 
 
 @router.post("/flags", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(FLAG_LIMIT)])

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from sallang.accounts.authentication import CurrentUser
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
+from sallang.core.routing import BlockingRoute
 from sallang.notifications import service
 from sallang.notifications.models import NotificationGroup
 from sallang.notifications.schemas import (
@@ -15,7 +16,7 @@ from sallang.notifications.schemas import (
     UnreadCount,
 )
 
-router = APIRouter(tags=["notifications"])
+router = APIRouter(tags=["notifications"], route_class=BlockingRoute)
 
 
 @router.put("/me/push-token", status_code=HTTPStatus.NO_CONTENT)

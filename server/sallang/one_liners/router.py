@@ -9,12 +9,13 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
 from sallang.core.rate_limits import RateLimit
+from sallang.core.routing import BlockingRoute
 from sallang.one_liners import service
 from sallang.one_liners.schemas import OneLinerRequest, OneLinerResponse
 
 ONE_LINER_LIMIT = RateLimit("one_liner", 30, timedelta(hours=1))
 
-router = APIRouter(tags=["one-liners"])
+router = APIRouter(tags=["one-liners"], route_class=BlockingRoute)
 
 
 @router.get("/places/{place_id}/oneliners")

@@ -10,6 +10,7 @@ from sallang.core.clock import CurrentTime, to_seoul_date
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
 from sallang.core.rate_limits import RateLimit
+from sallang.core.routing import BlockingRoute
 from sallang.core.schemas import RequestDate
 from sallang.owners import claims, replies, shops, weekly_report
 from sallang.owners.schemas import (
@@ -28,7 +29,7 @@ from sallang.reviews.schemas import ReviewResponse
 CLAIM_LIMIT = RateLimit("owner_claim", 20, timedelta(hours=1))
 VIEW_LIMIT = RateLimit("place_view", 300, timedelta(days=1))
 
-router = APIRouter(tags=["owners"])
+router = APIRouter(tags=["owners"], route_class=BlockingRoute)
 
 
 @router.post(

@@ -5,10 +5,11 @@ from fastapi import APIRouter
 from sallang.accounts.authentication import CurrentUser
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
+from sallang.core.routing import BlockingRoute
 from sallang.photo_cards import service
 from sallang.photo_cards.schemas import PhotoCard
 
-router = APIRouter(tags=["photo cards"])
+router = APIRouter(tags=["photo cards"], route_class=BlockingRoute)
 
 
 @router.get("/photo-cards")

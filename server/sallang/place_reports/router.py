@@ -9,6 +9,7 @@ from sallang.accounts.authentication import CurrentUser, UnsuspendedUser, limit_
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.rate_limits import RateLimit
+from sallang.core.routing import BlockingRoute
 from sallang.place_reports import confirmations, error_reports, registration
 from sallang.place_reports.schemas import (
     ConfirmationResponse,
@@ -25,7 +26,7 @@ REGISTRATION_LIMIT = RateLimit("place_registration", 20, timedelta(hours=1))
 CONFIRMATION_LIMIT = RateLimit("place_confirmation", 60, timedelta(hours=1))
 ERROR_REPORT_LIMIT = RateLimit("error_report", 30, timedelta(hours=1))
 
-router = APIRouter(tags=["place reports"])
+router = APIRouter(tags=["place reports"], route_class=BlockingRoute)
 
 
 @router.post(

@@ -3,11 +3,12 @@ from fastapi import APIRouter, Response
 from sallang.accounts.authentication import CurrentUser
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
+from sallang.core.routing import BlockingRoute
 from sallang.ranking import leaderboard
 from sallang.ranking.models import Board
 from sallang.ranking.schemas import Ranking
 
-router = APIRouter(tags=["ranking"])
+router = APIRouter(tags=["ranking"], route_class=BlockingRoute)
 
 
 @router.get("/ranking", response_model=Ranking)

@@ -3,10 +3,11 @@ from fastapi import APIRouter
 from sallang.accounts.authentication import CurrentUser
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
+from sallang.core.routing import BlockingRoute
 from sallang.referrals import service
 from sallang.referrals.schemas import ReferralResponse
 
-router = APIRouter(tags=["referrals"])
+router = APIRouter(tags=["referrals"], route_class=BlockingRoute)
 
 
 @router.get("/me/referrals")

@@ -10,6 +10,7 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
 from sallang.core.rate_limits import RateLimit
+from sallang.core.routing import BlockingRoute
 from sallang.places.admission import DogSize
 from sallang.reviews import service
 from sallang.reviews.listing import list_place_reviews, read_review
@@ -18,7 +19,7 @@ from sallang.reviews.schemas import ReviewContent, ReviewRequest, ReviewResponse
 
 REVIEW_LIMIT = RateLimit("review", 30, timedelta(hours=1))
 
-router = APIRouter(tags=["reviews"])
+router = APIRouter(tags=["reviews"], route_class=BlockingRoute)
 
 
 @router.get("/places/{place_id}/reviews")

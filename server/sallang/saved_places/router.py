@@ -7,10 +7,11 @@ from sallang.accounts.authentication import CurrentUser
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
+from sallang.core.routing import BlockingRoute
 from sallang.places.schemas import PlaceSummary
 from sallang.saved_places import service
 
-router = APIRouter(tags=["saved places"])
+router = APIRouter(tags=["saved places"], route_class=BlockingRoute)
 
 
 @router.get("/me/saved-places")

@@ -7,6 +7,7 @@ from fastapi import APIRouter, Path, Response
 
 from sallang.context import AppContext, Context
 from sallang.core.errors import NotFoundError
+from sallang.core.routing import BlockingRoute
 from sallang.tiles.bundle import read_bundle_metadata, read_tile
 from sallang.tiles.schemas import TileBundle
 
@@ -16,7 +17,7 @@ MEDIA_TYPES_BY_FORMAT = {"png": "image/png", "jpg": "image/jpeg", "webp": "image
 
 TileIndex = Annotated[int, Path(ge=0, lt=2**MAX_ZOOM)]
 
-router = APIRouter(tags=["tiles"])
+router = APIRouter(tags=["tiles"], route_class=BlockingRoute)
 
 
 def get_bundle_path(context: AppContext) -> pathlib.Path:

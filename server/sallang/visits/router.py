@@ -7,10 +7,11 @@ from sallang.accounts.authentication import CurrentUser
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page
+from sallang.core.routing import BlockingRoute
 from sallang.visits import service
 from sallang.visits.schemas import DogVisitSummary, VisitCreation, VisitResponse
 
-router = APIRouter(tags=["visits"])
+router = APIRouter(tags=["visits"], route_class=BlockingRoute)
 
 
 @router.post("/visits", status_code=HTTPStatus.CREATED)

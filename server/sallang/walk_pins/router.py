@@ -7,10 +7,11 @@ from sallang.accounts.authentication import CurrentUser
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
+from sallang.core.routing import BlockingRoute
 from sallang.walk_pins import service
 from sallang.walk_pins.schemas import WalkPinRequest, WalkPinResponse
 
-router = APIRouter(tags=["walk pins"])
+router = APIRouter(tags=["walk pins"], route_class=BlockingRoute)
 
 
 @router.get("/walk-pins")
