@@ -33,8 +33,8 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
     return { status: 'unknown', title: i18n.t('places.admission.unconfirmed'), reason };
   }
   if (sizeConditions.every((condition) => place[condition] === false)) {
-    const title = i18n.t('placeReports.noDogs.title');
-    return { status: 'not_allowed', title, reason: i18n.t('placeReports.noDogs.reason') };
+    const title = i18n.t('places.admission.noDogs');
+    return { status: 'not_allowed', title, reason: i18n.t('places.admission.noDogsReason') };
   }
   if (!dog) {
     const admitsEveryDog = Object.values(place.admission).every(
@@ -47,27 +47,27 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
   const { name, weightKg } = dog;
   const { status, reason: cause } = findAdmission(place, dog);
   if (status === 'allowed') {
-    return { status, title: i18n.t('dogs.admission.allowed', { name }), reason };
+    return { status, title: i18n.t('places.admission.allowed', { name }), reason };
   }
   if (status === 'not_allowed') {
     const size = i18n.t(`common.dogSizes.${dog.size}`);
     const refusal =
       cause === 'weight_limit'
-        ? i18n.t(weightKg ? 'dogs.admission.overWeight' : 'dogs.admission.overSize', {
+        ? i18n.t(weightKg ? 'places.admission.overWeight' : 'places.admission.overSize', {
             weightKg,
             size,
           })
-        : i18n.t('dogs.admission.sizeRefused', { size });
-    const title = i18n.t('dogs.admission.notAllowed', { name });
+        : i18n.t('places.admission.sizeRefused', { size });
+    const title = i18n.t('places.admission.notAllowed', { name });
     return { status, title, reason: joinMetadata(refusal, reason) };
   }
   if (cause === 'weight_limit') {
-    const title = i18n.t('dogs.admission.needsWeight', { name });
+    const title = i18n.t('places.admission.needsWeight', { name });
     return { status, title, reason, needsWeight: true };
   }
   return {
     status,
-    title: i18n.t('dogs.admission.sizeUnknown'),
+    title: i18n.t('places.admission.sizeUnknown'),
     reason: formatKnownConditions(place),
   };
 }

@@ -98,17 +98,6 @@ export const dogs: Translation<typeof source> = {
     submit: 'Join',
     joined: "You joined {{name}}'s care team",
   },
-  admission: {
-    allowed: '{{name}} can go in with you',
-    notAllowed: "{{name}} can't go in",
-    needsWeight: "It depends on {{name}}'s weight",
-    sizeUnknown: 'Admits dogs, size limit unknown',
-    overWeight: '{{weightKg}} kg is outside the limit',
-    overSize: '{{size}}: over the weight limit',
-    sizeRefused: '{{size}}: not admitted',
-    addWeight: 'Add the weight',
-    addDog: 'Add your dog to check',
-  },
   apiErrors: {
     already_member: "You're already in this care team",
     birthday_in_future: "A birthday can't be after today",

@@ -43,7 +43,6 @@ export const placeReports: Translation<typeof source> = {
       no_dogs: 'It is in business, but dogs are turned away',
     },
   },
-  noDogs: { title: 'Does not admit dogs', reason: 'No size is allowed' },
   fields: {
     closed: 'It has closed down',
     no_dogs: 'It no longer admits dogs',

@@ -92,17 +92,6 @@ export const dogs = {
     submit: '참여하기',
     joined: '{{name}}의 돌봄 팀에 참여했어요',
   },
-  admission: {
-    allowed: '{{name, 과/와}} 같이 들어갈 수 있어요',
-    notAllowed: '{{name, 은/는}} 들어갈 수 없어요',
-    needsWeight: '{{name}}의 몸무게에 따라 달라요',
-    sizeUnknown: '동반 가능하지만 크기 제한은 몰라요',
-    overWeight: '{{weightKg}}kg은 제한에 걸려요',
-    overSize: '{{size}}은 몸무게 제한에 걸려요',
-    sizeRefused: '{{size}} 불가',
-    addWeight: '몸무게 입력하기',
-    addDog: '강아지 등록하고 확인하기',
-  },
   apiErrors: {
     already_member: '이미 이 돌봄 팀에 참여하고 있어요',
     birthday_in_future: '생일은 오늘까지만 고를 수 있어요',

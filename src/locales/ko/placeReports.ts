@@ -38,7 +38,6 @@ export const placeReports = {
       no_dogs: '영업은 하지만 강아지는 들어갈 수 없어요',
     },
   },
-  noDogs: { title: '지금은 강아지를 받지 않아요', reason: '모든 크기 입장 불가' },
   fields: {
     closed: '폐업했어요',
     no_dogs: '이제 강아지를 받지 않아요',

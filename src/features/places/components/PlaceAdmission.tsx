@@ -51,7 +51,7 @@ export function PlaceAdmissionCard({
         ) : null}
         {(needsWeight || (hasNoDogs && place.status === 'active')) && (
           <Button
-            label={t(needsWeight ? 'dogs.admission.addWeight' : 'dogs.admission.addDog')}
+            label={t(needsWeight ? 'places.admission.addWeight' : 'places.admission.addDog')}
             variant="text"
             size="small"
             onPress={() => navigation.navigate('DogEditor', { dogId: selectedDog?.id })}
