@@ -35,6 +35,7 @@ export function createFakeDeviceServices(): DeviceServices {
     connectivity: { subscribe: () => () => {} },
     // Pick a value with fireEvent(screen.getByTestId('date-time-picker'), 'confirm', date).
     DateTimePicker: (props) => <View testID="date-time-picker" {...props} />,
+    deleteMapTiles: jest.fn(async () => {}),
     liveStatus: createFakeLiveStatus(),
     location: createFakeLocation(),
     MapView: FakeMapView,

@@ -14,6 +14,8 @@ import { LeafletMapView } from './LeafletMapView';
 export const browserServices: DeviceServices = {
   connectivity: browserConnectivity,
   DateTimePicker: BrowserDateTimePicker,
+  // The browser's map saves no tiles.
+  deleteMapTiles: async () => {},
   liveStatus: browserLiveStatus,
   location: browserLocation,
   MapView: LeafletMapView,

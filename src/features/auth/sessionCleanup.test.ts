@@ -64,6 +64,12 @@ describe.each([
     expect(services.sharing.deleteDownloads).toHaveBeenCalled();
   });
 
+  test('deletes the saved map tiles', async () => {
+    await triggerSessionEnd(services);
+
+    expect(services.deleteMapTiles).toHaveBeenCalled();
+  });
+
   test('deletes the list of viewed places', async () => {
     await AsyncStorage.setItem('placeViews', '{"2027-01-13":["maru"]}');
 

@@ -4,7 +4,11 @@ import { deletePlaceViews } from '@/features/owner/placeViews';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { getSession, subscribeToSession } from '@/services/session/sessionStore';
 
-async function deleteSessionData({ notifications, sharing }: DeviceServices): Promise<void> {
+async function deleteSessionData({
+  deleteMapTiles,
+  notifications,
+  sharing,
+}: DeviceServices): Promise<void> {
   await Promise.all([
     notifications.replaceReminders([]),
     notifications.dismissAll(),
@@ -12,6 +16,7 @@ async function deleteSessionData({ notifications, sharing }: DeviceServices): Pr
     Image.clearDiskCache(),
     sharing.deleteDownloads(),
     deletePlaceViews(),
+    deleteMapTiles(),
   ]);
 }
 

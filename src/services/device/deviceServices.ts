@@ -14,6 +14,8 @@ import type { SharingService } from './sharing';
 export type DeviceServices = {
   connectivity: ConnectivityService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Deletes the saved map tiles, which reveal the areas viewed. */
+  deleteMapTiles: () => Promise<void>;
   liveStatus: LiveStatusService;
   location: LocationService;
   MapView: ComponentType<MapViewProps>;

@@ -1,4 +1,3 @@
-import { Directory, Paths } from 'expo-file-system';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 import MapView, { UrlTile, type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
@@ -15,7 +14,7 @@ import {
 
 import type { MapViewProps } from './mapView';
 import { NativeMarker } from './NativeMarker';
-import { TileCache } from './tileCache';
+import { tileCache } from './tileCache';
 import {
   listTilePaths,
   MAXIMUM_TILE_ZOOM,
@@ -25,7 +24,6 @@ import {
 } from './tiles';
 
 const CAMERA_ANIMATION_MS = 350;
-const tileCache = new TileCache(new Directory(Paths.cache, 'tiles'), 40 * 1024 * 1024);
 
 function toRegion(camera: Camera, size: Size): Region {
   const { minLon, minLat, maxLon, maxLat } = getVisibleBounds(camera, size);

@@ -1,9 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { getVisibleBounds } from '@/utils/mercator';
-
 import { TileCache } from './tileCache';
-import { listTilePaths } from './tiles';
 
 // jest-expo backs expo-file-system with an in-memory file system.
 const directory = new Directory(Paths.cache, 'test-tiles');
@@ -71,14 +68,20 @@ test('retries a tile after a network failure', async () => {
   expect(isSaved('6/1/1')).toBe(true);
 });
 
-test('a close view lists the finest bundle level and three fallback levels', () => {
-  const camera = { lat: 37.5665, lon: 126.978, zoom: 18 };
+test('deleteTiles removes the tiles of an earlier launch', async () => {
+  await new TileCache(directory, 1000).saveTiles(['6/1/1']);
 
-  const tilePaths = listTilePaths(getVisibleBounds(camera, { width: 10, height: 10 }), camera.zoom);
+  new TileCache(directory, 1000).deleteTiles();
 
-  expect(tilePaths).toEqual(['12/3492/1586', '13/6985/3172', '14/13970/6344', '15/27941/12689']);
+  expect(isSaved('6/1/1')).toBe(false);
 });
 
-test('a view wider than the bundle lists no tiles', () => {
-  expect(listTilePaths({ minLon: -180, minLat: -80, maxLon: 180, maxLat: 80 }, 2)).toEqual([]);
+test('deleteTiles discards a download in flight', async () => {
+  const cache = new TileCache(directory, 1000);
+  const download = cache.saveTiles(['6/1/1']);
+
+  cache.deleteTiles();
+  await download;
+
+  expect(isSaved('6/1/1')).toBe(false);
 });

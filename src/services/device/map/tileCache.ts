@@ -1,10 +1,11 @@
-import { Directory, File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 
 import { TILE_URL_TEMPLATE } from './tiles';
 
 const DOWNLOAD_TIMEOUT_MS = 15_000;
+const MAXIMUM_CACHE_BYTES = 40 * 1024 * 1024;
 
 /** Map tiles on disk, as `z/x/y` files. Past `maximumBytes`, the least recently viewed go first. */
 export class TileCache {
@@ -12,6 +13,8 @@ export class TileCache {
   private sizesByUri: Map<string, number> | undefined;
   /** Tiles that are downloading, or that the server's bundle does not contain. */
   private readonly skippedPaths = new Set<string>();
+  /** Incremented by `deleteTiles`. */
+  private generation = 0;
 
   constructor(
     readonly directory: Directory,
@@ -24,6 +27,14 @@ export class TileCache {
     this.evictTiles();
   }
 
+  /** Deletes every tile, and discards the downloads in flight. */
+  deleteTiles(): void {
+    this.generation += 1;
+    this.sizesByUri = undefined;
+    this.skippedPaths.clear();
+    if (this.directory.exists) this.directory.delete();
+  }
+
   private async saveTile(tilePath: string): Promise<void> {
     if (this.skippedPaths.has(tilePath)) return;
     const index = this.getIndex();
@@ -34,6 +45,7 @@ export class TileCache {
   }
 
   private async downloadTile(tilePath: string, file: File): Promise<void> {
+    const { generation } = this;
     let isAbsentFromBundle = false;
     this.skippedPaths.add(tilePath);
     try {
@@ -42,6 +54,7 @@ export class TileCache {
       isAbsentFromBundle = response.status === 404;
       if (response.status !== 200) return;
       const bytes = new Uint8Array(await response.arrayBuffer());
+      if (generation !== this.generation) return;
       file.parentDirectory.create({ intermediates: true, idempotent: true });
       file.write(bytes);
     } finally {
@@ -72,6 +85,8 @@ export class TileCache {
     return this.sizesByUri;
   }
 }
+
+export const tileCache = new TileCache(new Directory(Paths.cache, 'tiles'), MAXIMUM_CACHE_BYTES);
 
 function listFiles(directory: Directory): File[] {
   if (!directory.exists) return [];
