@@ -6,8 +6,12 @@ const createProject = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/tests'],
   testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@tests/(.*)$': '<rootDir>/tests/$1' },
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/mockNativeModules.ts'],
-  setupFilesAfterEnv: ['<rootDir>/tests/resetState.ts'],
+  setupFiles: [
+    '@testing-library/react-native/dont-cleanup-after-each',
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/tests/mockNativeModules.ts',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/tests/configureLibraries.ts', '<rootDir>/tests/resetState.ts'],
 });
 
 module.exports = {

@@ -15,6 +15,8 @@ jest.mock('expo-crypto', () => ({
   randomUUID: () => require('node:crypto').randomUUID(),
   getRandomBytesAsync: async (byteCount: number) => require('node:crypto').randomBytes(byteCount),
 }));
+// <App> loads the icon fonts before any screen mounts.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   getLinkingURL: jest.fn(() => null),
