@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing, tones, type Tone } from '@/constants';
+import { colors, radii, spacing, tones, type Tone } from '@/constants';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon, type IconName } from './Icon';
 import type { LabeledAction } from './LabeledAction';
@@ -26,18 +27,21 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { background, foreground } = tones[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      <Icon name={icon} size={18} color={foreground} />
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
-        {title ? (
-          <Text variant="button" color={foreground}>
-            {title}
+      <View accessible role="alert" style={styles.content}>
+        <Icon name={icon} size={18} color={foreground} />
+        <View style={styles.texts}>
+          {title ? (
+            <Text variant="button" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="label" weight="medium" color={foreground}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="label" weight="medium" color={foreground}>
-          {message}
-        </Text>
+        </View>
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
@@ -53,13 +57,24 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     gap: spacing.sm,
-    minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.md,
+    padding: spacing.md,
     borderRadius: radii.input,
   },
-  texts: { flex: 1, gap: 2, paddingVertical: spacing.md },
-  action: { justifyContent: 'center', maxWidth: '35%' },
+  // The action moves below the message when it would leave less than `flexBasis` for it.
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    gap: spacing.sm,
+  },
+  texts: { flex: 1, gap: 2 },
+  // The 44 pt target extends into the banner's padding.
+  action: { justifyContent: 'center', marginVertical: -spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
 });

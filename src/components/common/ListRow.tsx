@@ -37,20 +37,22 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconDisc icon={icon} tone={tone} />)}
       <View style={styles.texts}>
-        <Text variant="button" color={tone === 'danger' ? 'danger' : 'text'}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text variant="button" color={tone === 'danger' ? 'danger' : 'text'} style={styles.text}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="bodySmall" color="textSecondary" style={styles.text}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {toggle && (
         <Switch
           accessible
@@ -83,5 +85,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%' },
+  // The value moves below the title when both do not fit on one line.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  text: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, sizes, spacing } from '@/constants';
 
@@ -47,6 +48,7 @@ export function PagedList<Item extends { id: string }>({
     if (query.hasNextPage && query.fetchStatus === 'idle') void query.fetchNextPage();
   }
 
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Item>>(null);
   const targetIndex = items.findIndex((item) => item.id === scrollTargetId);
   const isTargetLoaded = targetIndex >= 0;
@@ -54,7 +56,11 @@ export function PagedList<Item extends { id: string }>({
     if (scrollTargetId && !isTargetLoaded && !query.isFetchNextPageError) loadNextPage();
   });
   const scrollToTarget = useEffectEvent(() =>
-    listRef.current?.scrollToIndex({ index: targetIndex, viewPosition: 0.5, animated: true }),
+    listRef.current?.scrollToIndex({
+      index: targetIndex,
+      viewPosition: 0.5,
+      animated: !isMotionReduced,
+    }),
   );
   useEffect(() => {
     if (isTargetLoaded) void scrollToTarget();

@@ -24,9 +24,10 @@ export function SectionHeading({ title, action, trailing }: SectionHeadingProps)
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -34,6 +34,7 @@ export function SegmentedTabs<Value extends string>({
               weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'primary' : 'textSecondary'}
               align="center"
+              maxFontSizeMultiplier={1.3}
             >
               {option.label}
             </Text>

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.lg,
   },
-  fullSize: { flexGrow: 1, paddingVertical: spacing.xxl * 2 },
+  fullSize: { flexGrow: 1, paddingVertical: spacing.xxl },
   illustration: { marginBottom: spacing.md },
   stateIcon: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/common';
 import { spacing } from '@/constants';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export type FieldProps = { label: string; hint?: string; error?: string; isOptional?: boolean };
 
@@ -20,6 +21,7 @@ export function Field({
 }: FieldLayoutProps): ReactElement {
   const { t } = useTranslation();
   const message = error || hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -37,7 +39,7 @@ export function Field({
         <View style={styles.messageRow}>
           <Text
             role={error ? 'alert' : undefined}
-            aria-live="polite"
+            aria-live={error ? undefined : 'polite'}
             variant="caption"
             color={error ? 'danger' : 'textSecondary'}
             style={styles.message}

@@ -41,6 +41,7 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, error ? styles.invalid : null]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           value={value}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.primary}

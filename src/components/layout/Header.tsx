@@ -23,7 +23,14 @@ export function Header({
 }: HeaderProps): ReactElement {
   const titleElement =
     typeof title === 'string' ? (
-      <Text role="heading" variant="header" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text
+        role="heading"
+        variant="header"
+        align={isTabRoot ? 'left' : 'center'}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Text>
     ) : (

@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   },
   scroll: { flexGrow: 0 },
   texts: { gap: spacing.sm, paddingTop: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  // Labels that do not fit side by side stack, with the confirm button on top.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '48%', paddingHorizontal: spacing.sm },
 });

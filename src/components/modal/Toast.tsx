@@ -5,6 +5,7 @@ import FlashMessage, {
   showMessage,
   type MessageOptions,
 } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text, Touchable, type LabeledAction } from '@/components/common';
@@ -28,8 +29,15 @@ export function showErrorToast(error: unknown): void {
 }
 
 export function ToastHost(): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
-    <FlashMessage position="top" autoHide={false} accessible={false} MessageComponent={Toast} />
+    <FlashMessage
+      position="top"
+      animated={!isMotionReduced}
+      autoHide={false}
+      accessible={false}
+      MessageComponent={Toast}
+    />
   );
 }
 
