@@ -1,12 +1,9 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/api/queryClient';
 
 configure({ asyncUtilTimeout: 15_000 });
-
-// React Query updates components from a timer, which no test can wrap in act().
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 // Garbage collection timers outlive a test, and must not keep Jest running.
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
