@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createContext,
   use,
@@ -10,6 +9,7 @@ import {
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog, type ConfirmationOptions } from './ConfirmDialog';
+import { SheetProvider } from './SheetProvider';
 import { ToastHost } from './Toast';
 
 type RequestConfirmation = (options: ConfirmationOptions) => Promise<boolean>;
@@ -36,7 +36,7 @@ export function ModalProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
       {request && <ConfirmDialog {...request.options} onResult={resolveRequest} />}
       <ToastHost />
     </ConfirmationContext>
@@ -46,6 +46,6 @@ export function ModalProvider({ children }: { children: ReactNode }): ReactEleme
 /** Returns a function that opens the dialog and resolves to true if the user confirms. */
 export function useConfirmDialog(): RequestConfirmation {
   const requestConfirmation = use(ConfirmationContext);
-  if (!requestConfirmation) throw new Error('useConfirmDialog requires a ModalProvider ancestor');
+  if (!requestConfirmation) throw new Error('useConfirmDialog requires a ModalProvider ancestor.');
   return requestConfirmation;
 }

@@ -3,8 +3,10 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -12,7 +14,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Text } from '@/components/common';
 import { colors, radii, spacing } from '@/constants';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+import { useSheetRegistration } from './SheetProvider';
 import { useAndroidBack } from './useAndroidBack';
 
 export type SheetProps = {
@@ -35,8 +39,13 @@ function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isVisibl
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = use(NavigationContext);
+  useSheetRegistration();
+  useAnnouncement(title);
   useAndroidBack(true, onClose);
   useEffect(() => modalRef.current?.present(), []);
+  // A link or a notification can open another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   function handleDismiss(): void {
     // Unmounting also dismisses the modal, after its exit animation; the ref is null by then.
@@ -51,8 +60,8 @@ function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isVisibl
       topInset={insets.top + spacing.xl}
       onDismiss={handleDismiss}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -83,6 +92,15 @@ function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isVisibl
   );
 }
 
+// The library's own background and handle are screen-reader stops with English labels.
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={styles.handle} />;
+}
+
 function Backdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
   return (
     <BottomSheetBackdrop
@@ -97,8 +115,20 @@ function Backdrop(backdropProps: BottomSheetBackdropProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.sheet, backgroundColor: colors.page },
-  handle: { width: 44, height: 5, backgroundColor: colors.controlBorder },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    marginVertical: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.controlBorder,
+  },
   backdrop: { backgroundColor: colors.backdrop },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },

@@ -3,3 +3,4 @@ export * from './ModalProvider';
 export * from './Sheet';
 export { showErrorToast, showToast } from './Toast';
 export * from './useAndroidBack';
+export * from './useConfirmedDeletion';

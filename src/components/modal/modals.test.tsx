@@ -1,12 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
 
 import { Button } from '@/components/common';
 import { installBackButton } from '@tests/androidBack';
 import { renderComponent } from '@tests/renderScreen';
 
 import { ActionSheet, showToast, useConfirmDialog } from '.';
+
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
 
 const onAction = jest.fn();
 
@@ -60,6 +67,31 @@ test("Android's back button closes a sheet and not the screen", async () => {
   expect(isClosed()).toBe(false);
 });
 
+test('a screen reader cannot reach the screen behind a sheet', async () => {
+  await renderComponent(<MenuButton />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'More' }));
+
+  expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
+});
+
+test('a screen reader reaches the screen again after its sheet closes', async () => {
+  await renderComponent(<MenuButton />);
+  fireEvent.press(screen.getByRole('button', { name: 'More' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByRole('button', { name: 'More' })).toBeOnTheScreen();
+});
+
+test('a sheet announces its title', async () => {
+  await renderComponent(<MenuButton />);
+
+  fireEvent.press(screen.getByRole('button', { name: 'More' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Post');
+});
+
 test('confirming the dialog resolves to true', async () => {
   await renderComponent(<DeleteButton />);
 
@@ -76,6 +108,20 @@ test("Android's back button cancels the dialog", async () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   await waitFor(() => expect(onAction).toHaveBeenCalledWith(false));
+});
+
+test('a toast is announced', async () => {
+  await renderComponent(<DeleteButton />);
+
+  act(() => showToast('Recorded'));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Recorded');
+});
+
+test('toasts do not slide when motion is reduced', async () => {
+  await renderComponent(<DeleteButton />);
+
+  expect(screen.UNSAFE_getByType(FlashMessage).props.animated).toBe(false);
 });
 
 test("a toast's action runs when pressed", async () => {

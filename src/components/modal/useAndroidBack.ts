@@ -3,11 +3,11 @@ import { BackHandler } from 'react-native';
 
 /** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const notifyBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
+      notifyBack();
       return true;
     });
     return () => subscription.remove();
