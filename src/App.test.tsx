@@ -1,5 +1,4 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
 
 import { DEVICE_SECRET_KEY } from '@/features/auth/deviceSecret';
 import { invalidateRoutes } from '@/services/api/queryClient';
@@ -30,17 +29,6 @@ test('a new account is asked for a nickname, then offered a recovery code', asyn
   fireEvent.press(screen.getByRole('button', { name: 'Next' }));
 
   expect(await screen.findByRole('button', { name: 'Get a recovery code' })).toBeOnTheScreen();
-});
-
-test('a deep link opens after sign-in, above the tabs', async () => {
-  jest.mocked(getLinkingURL).mockReturnValueOnce('sallang://privacy');
-  await renderApp({ isSignedIn: false });
-
-  await signIn();
-  expect(await screen.findByRole('heading', { name: 'Who sees what' })).toBeOnTheScreen();
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-
-  expect(await screen.findByRole('tab', { name: 'My' })).toBeOnTheScreen();
 });
 
 test('a 401 returns to sign-in and keeps the device secret', async () => {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getDeviceLanguage, i18n, languages, type Language } from './i18n';
 
-export type LanguagePreference = Language | 'device';
+type LanguagePreference = Language | 'device';
 
 const PREFERENCE_KEY = 'languagePreference';
 

@@ -1,6 +1,7 @@
 import { addEventListener, getLinkingURL } from 'expo-linking';
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { RenderErrorBoundary } from '@/components/layout';
 import { ProfileBoundary } from '@/features/auth/components/ProfileBoundary';
 import { useSession } from '@/hooks/useSession';
 
@@ -17,10 +18,16 @@ export function AppNavigator(): ReactElement {
     return () => subscription.remove();
   }, []);
 
+  function clearPendingUrl(): void {
+    setPendingUrl(null);
+  }
+
   if (!session) return <AuthNavigator />;
   return (
-    <ProfileBoundary key={session.userId}>
-      <SignedInNavigator initialUrl={pendingUrl} onUrlHandled={() => setPendingUrl(null)} />
-    </ProfileBoundary>
+    <RenderErrorBoundary key={session.userId} onReset={clearPendingUrl}>
+      <ProfileBoundary>
+        <SignedInNavigator initialUrl={pendingUrl} onUrlHandled={clearPendingUrl} />
+      </ProfileBoundary>
+    </RenderErrorBoundary>
   );
 }

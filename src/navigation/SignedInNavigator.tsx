@@ -1,9 +1,14 @@
-import { createPathConfigForStaticNavigation } from '@react-navigation/native';
+import {
+  createPathConfigForStaticNavigation,
+  getActionFromState,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
 import { OnboardingScreen } from '@/features/auth/onboarding/OnboardingScreen';
 import { useProfile } from '@/providers/ProfileProvider';
+import { resolveLinkAction } from '@/utils/linkAction';
 
 import { NavigationRoot } from './NavigationRoot';
 import { rootStack } from './rootStack';
@@ -17,6 +22,7 @@ const linkingConfig = {
   screens: createPathConfigForStaticNavigation(rootStack) ?? {},
 } as const;
 
+type LinkAction = ReturnType<typeof getActionFromState>;
 type SignedInNavigatorProps = { initialUrl: string | null; onUrlHandled: () => void };
 
 export function SignedInNavigator({
@@ -25,6 +31,13 @@ export function SignedInNavigator({
 }: SignedInNavigatorProps): ReactElement {
   const profile = useProfile();
   const [isOnboarding, setIsOnboarding] = useState(profile.nickname === null);
+  const navigationRef = useNavigationContainerRef();
+
+  function getLinkAction(...args: Parameters<typeof getActionFromState>): LinkAction {
+    const action = getActionFromState(...args);
+    const focusedRoute = navigationRef.getRootState()?.routes.at(-1);
+    return action && (resolveLinkAction(action, focusedRoute) as LinkAction);
+  }
 
   if (isOnboarding) {
     return (
@@ -42,7 +55,13 @@ export function SignedInNavigator({
   return (
     <NavigationRoot
       key="main"
-      linking={{ prefixes: ['sallang://'], config: linkingConfig, getInitialURL: () => initialUrl }}
+      ref={navigationRef}
+      linking={{
+        prefixes: ['sallang://'],
+        config: linkingConfig,
+        getInitialURL: () => initialUrl,
+        getActionFromState: getLinkAction,
+      }}
       onStateChange={onUrlHandled}
     >
       <RootStack />

@@ -7,6 +7,7 @@ import { Banner, Button } from '@/components/common';
 import { colors, spacing } from '@/constants';
 
 import { Screen, type ScreenProps } from './Screen';
+import { scrollContentStyle } from './scrollContentStyle';
 
 type FormLayoutProps = Omit<ScreenProps, 'footer' | 'isTabRoot' | 'avoidsKeyboard'> & {
   submitLabel: string;
@@ -37,7 +38,7 @@ export function FormLayout({
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={scrollContentStyle}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -61,13 +62,6 @@ export function FormLayout({
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
-  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,

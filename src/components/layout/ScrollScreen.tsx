@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 
 import { usePullToRefresh } from '@/components/common';
-import { colors, spacing } from '@/constants';
+import { colors } from '@/constants';
 
 import { Screen, type ScreenProps } from './Screen';
+import { scrollContentStyle } from './scrollContentStyle';
 
 type ScrollScreenProps = ScreenProps & { onRefresh?: () => Promise<unknown> };
 
@@ -19,7 +20,7 @@ export function ScrollScreen({
     <Screen {...screenProps}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={scrollContentStyle}
         refreshControl={
           onRefresh && (
             <RefreshControl
@@ -35,13 +36,3 @@ export function ScrollScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xl,
-  },
-});

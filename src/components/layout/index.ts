@@ -1,4 +1,5 @@
 export * from './FormLayout';
 export * from './Header';
+export * from './RenderErrorBoundary';
 export * from './Screen';
 export * from './ScrollScreen';

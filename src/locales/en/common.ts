@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 
 export const common: Translation<typeof source> = {
   appName: 'Sallang',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

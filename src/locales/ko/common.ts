@@ -1,6 +1,5 @@
 export const common = {
   appName: '살랑',
-  add: '추가',
   back: '뒤로',
   cancel: '취소',
   close: '닫기',

@@ -1,6 +1,6 @@
 import { i18n } from '@/locales/i18n';
 
-import { ApiError, getErrorMessage } from './errors';
+import { ApiError, getErrorMessage, parseErrorResponse } from './errors';
 
 test.each([
   ["a feature's code", new ApiError('nickname_taken', 409), 'That nickname is taken'],
@@ -17,6 +17,14 @@ test.each([
   ['any other exception', new TypeError('undefined'), 'Something went wrong. Please try again.'],
 ])('translates %s', (_description, error, expectedMessage) => {
   expect(getErrorMessage(error)).toBe(expectedMessage);
+});
+
+test('reads an invalid path parameter as a missing object', async () => {
+  const detail = [{ type: 'uuid_parsing', loc: ['path', 'place_id'] }];
+
+  const error = await parseErrorResponse(Response.json({ detail }, { status: 422 }));
+
+  expect(error).toMatchObject({ code: 'not_found', status: 404 });
 });
 
 test("uses the app's language", async () => {

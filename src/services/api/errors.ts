@@ -39,8 +39,11 @@ export class ApiError extends Error {
 export async function parseErrorResponse(response: Response): Promise<ApiError> {
   // A proxy in front of the server may answer with HTML.
   const body: ErrorBody | null = await response.json().catch(() => null);
+  const issues = Array.isArray(body?.detail) ? body.detail : [];
+  // A path parameter is invalid when a link was cut short, so it names no object.
+  if (issues.some(({ loc }) => loc[0] === 'path')) return new ApiError('not_found', 404);
   const code = body?.code ?? CODES_BY_STATUS[response.status] ?? 'unknown';
-  return new ApiError(code, response.status, Array.isArray(body?.detail) ? body.detail : []);
+  return new ApiError(code, response.status, issues);
 }
 
 export function hasErrorCode(error: unknown, code: string): boolean {
