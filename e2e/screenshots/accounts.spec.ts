@@ -45,6 +45,7 @@ test('onboarding', async ({ page, t, capture }) => {
 
   await issueButton.click();
   await expect(page.getByTestId('recovery-code')).toBeVisible();
+  await page.getByRole('button', { name: t('common.copy') }).click();
   await capture('onboarding-recovery-code');
 });
 
@@ -73,6 +74,10 @@ test('my tab', async ({ page, t, capture }) => {
   await capture('my-language');
 
   await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('button', { name: t('auth.recoveryCode.title') }).click();
+  await capture('recovery-code');
+
+  await page.getByRole('button', { name: t('common.back') }).click();
   await page.getByRole('button', { name: t('auth.signOut.title') }).click();
   await capture('sign-out');
 });

@@ -8,7 +8,7 @@ const FONT_SCALE = 1.3;
  */
 export async function enlargeText(page: Page): Promise<ElementHandle<Element>> {
   return page.evaluateHandle((fontScale) => {
-    const rules = [...document.querySelectorAll('body *')]
+    const rules = Array.from(document.querySelectorAll('body *'))
       .filter((element) => getComputedStyle(element).fontFamily.includes('NotoSansKR'))
       .map((element, index) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
