@@ -15,7 +15,7 @@ type RequestBody<Operation> = Operation extends { requestBody?: JsonContent<infe
   ? Body
   : unknown;
 
-export type RecordedRequest<Body = unknown> = {
+type RecordedRequest<Body = unknown> = {
   body: Body;
   headers: Headers;
   pathParams: Record<string, string>;

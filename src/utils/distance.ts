@@ -1,10 +1,10 @@
-type Point = { lat: number; lon: number };
+import type { Coordinate } from './mercator';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Great-circle distance by the haversine formula. */
-export function getDistanceMeters(origin: Point, destination: Point): number {
+export function getDistanceMeters(origin: Coordinate, destination: Coordinate): number {
   const halfLatDelta = ((destination.lat - origin.lat) * RADIANS_PER_DEGREE) / 2;
   const halfLonDelta = ((destination.lon - origin.lon) * RADIANS_PER_DEGREE) / 2;
   const haversine =

@@ -1,6 +1,6 @@
 /** Each pair is the form after a final consonant, then the form after a vowel. */
 export const particlePairs = ['이/가', '은/는', '을/를', '과/와', '으로/로'] as const;
-export type ParticlePair = (typeof particlePairs)[number];
+type ParticlePair = (typeof particlePairs)[number];
 
 const FIRST_SYLLABLE = 0xac00;
 const LAST_SYLLABLE = 0xd7a3;

@@ -15,6 +15,7 @@ type IconButtonProps = {
   /** Draws a white disc with a shadow, for use over a map or a photo. */
   isFloating?: boolean;
   isDisabled?: boolean;
+  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -26,11 +27,13 @@ export function IconButton({
   size = 24,
   isFloating = false,
   isDisabled = false,
+  isSelected,
   style,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
+      aria-selected={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, isFloating && styles.floating, isDisabled && styles.disabled, style]}

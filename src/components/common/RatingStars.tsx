@@ -20,7 +20,7 @@ export function RatingStars({ rating, size, onChange }: RatingStarsProps): React
 
   if (onChange) {
     return (
-      <View style={styles.row} aria-label={t('components.rating', { rating })}>
+      <View style={styles.row}>
         {starValues.map((value) => (
           <IconButton
             key={value}
@@ -28,6 +28,7 @@ export function RatingStars({ rating, size, onChange }: RatingStarsProps): React
             label={t('components.rating', { rating: value })}
             color={value <= rating ? 'star' : 'placeholder'}
             size={size ?? 32}
+            isSelected={value === rating}
             onPress={() => onChange(value)}
           />
         ))}

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
-import { Button, Chip, IconButton, ListRow, RatingStars, SegmentedTabs } from '.';
+import { Banner, Button, Chip, IconButton, ListRow, RatingStars, SegmentedTabs } from '.';
 
 const onPress = jest.fn();
 beforeEach(() => onPress.mockClear());
@@ -26,7 +27,7 @@ test('a busy button keeps its label and ignores presses', () => {
   expect(onPress).not.toHaveBeenCalled();
 });
 
-test('a segmented control marks its value and reports another', () => {
+test('segmented tabs report the pressed value', () => {
   const options = [
     { value: 'day', label: 'Day' },
     { value: 'week', label: 'Week' },
@@ -52,4 +53,16 @@ test('rating stars report the pressed value', () => {
   fireEvent.press(screen.getByRole('button', { name: '4 out of 5 stars' }));
 
   expect(onPress).toHaveBeenCalledWith(4);
+});
+
+test('rating stars mark the current value as selected', () => {
+  render(<RatingStars rating={3} onChange={onPress} />);
+
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('3 out of 5 stars');
+});
+
+test('an error banner is announced', () => {
+  render(<Banner tone="danger" message="Saving failed" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saving failed');
 });

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { FormTextField, TextField } from '.';
 
@@ -28,4 +29,10 @@ test('replaces the hint with the error', () => {
   render(<TextField label="Name" value="" hint="As on the sign" error="This is required" />);
 
   expect(screen.getByRole('alert')).toHaveTextContent('This is required');
+});
+
+test('announces an error with the label of its field', () => {
+  render(<TextField label="Weight" value="" error="Enter a number" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Weight: Enter a number');
 });

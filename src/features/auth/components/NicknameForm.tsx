@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormTextField, useFormSubmission } from '@/components/form';
-import { FormLayout } from '@/components/layout';
-import type { HeaderProps } from '@/components/layout/Header';
+import { FormLayout, type HeaderProps } from '@/components/layout';
 import { parseReferralCode } from '@/features/referrals/referralCodes';
 import { i18n } from '@/locales/i18n';
 import { useProfile } from '@/providers/ProfileProvider';
@@ -17,9 +16,9 @@ import { createTextSchema } from '@/utils/textSchema';
 import { cacheProfile } from '../queries';
 import { StepIntroduction } from './StepIntroduction';
 
-const MAX_NICKNAME_LENGTH = 12;
+const NICKNAME_CHARACTER_LIMIT = 12;
 const nicknameSchema = z.object({
-  nickname: createTextSchema(2, MAX_NICKNAME_LENGTH),
+  nickname: createTextSchema(2, NICKNAME_CHARACTER_LIMIT),
   referralCode: z
     .string()
     .trim()
@@ -80,7 +79,7 @@ export function NicknameForm({
         label={t('auth.nickname.label')}
         placeholder={t('auth.nickname.placeholder')}
         hint={t('auth.nickname.hint')}
-        characterLimit={MAX_NICKNAME_LENGTH}
+        characterLimit={NICKNAME_CHARACTER_LIMIT}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"

@@ -2,8 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/common';
-import { FormLayout } from '@/components/layout';
-import type { HeaderProps } from '@/components/layout/Header';
+import { FormLayout, type HeaderProps } from '@/components/layout';
 import { api } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errors';
 

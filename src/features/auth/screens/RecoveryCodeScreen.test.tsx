@@ -7,7 +7,6 @@ import { renderScreen } from '@tests/renderScreen';
 import { RecoveryCodeScreen } from './RecoveryCodeScreen';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-jest.mock('@/components/modal/Toast', () => ({ showToast: jest.fn(), ToastHost: () => null }));
 
 const recoveryCode = 'AAAA-BBBB-CCCC-DDDD-EEEE-FFFF-GGGG';
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation, SEONGSU } from '@tests/fakeDeviceServices';
@@ -54,6 +55,14 @@ test('two taps on a neighbourhood complete one onboarding step', async () => {
 
   await waitFor(() => expect(listSavedBodies()).toHaveLength(2));
   await waitFor(() => expect(onComplete).toHaveBeenCalledTimes(1));
+});
+
+test('the onboarding step makes room for results while the keyboard is open', async () => {
+  jest.mocked(useKeyboardState).mockReturnValueOnce(true);
+
+  await renderComponent(<HomeAreaStep progress={<></>} onComplete={jest.fn()} />);
+
+  expect(screen.queryByText('Where do you walk?')).toBeNull();
 });
 
 test('saves the current location', async () => {
