@@ -1,5 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withStringsXml, type ConfigPlugin } from 'expo/config-plugins';
 
+import englishStrings from './assets/locales/en.json';
+import koreanStrings from './assets/locales/ko.json';
 import widgets from './src/services/device/liveStatus/widgetDefinitions.json';
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.sallang';
@@ -7,6 +10,26 @@ const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.sallang';
 const WIDGET_UPDATE_PERIOD_MS = 30 * 60 * 1000;
 const WIDGET_ICON_FONT_PATH =
   './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+
+/** The Android string resources that the widget picker shows. */
+function buildWidgetStrings(language: 'ko' | 'en'): Record<string, string> {
+  return Object.fromEntries(
+    widgets.flatMap(({ name, label, description }) => [
+      [`${name}_label`, label[language]],
+      [`${name}_description`, description[language]],
+    ]),
+  );
+}
+
+/** Android requires a default value for each translated string resource. */
+const withDefaultWidgetStrings: ConfigPlugin = (baseConfig) =>
+  withStringsXml(baseConfig, (modConfig) => {
+    const items = Object.entries(buildWidgetStrings('ko')).map(([name, value]) =>
+      AndroidConfig.Resources.buildResourceItem({ name, value }),
+    );
+    modConfig.modResults = AndroidConfig.Strings.setStringItem(items, modConfig.modResults);
+    return modConfig;
+  });
 
 const config: ExpoConfig = {
   name: 'Sallang',
@@ -17,7 +40,10 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  locales: { ko: './assets/locales/ko.json', en: './assets/locales/en.json' },
+  locales: {
+    ko: { ...koreanStrings, android: { ...koreanStrings.android, ...buildWidgetStrings('ko') } },
+    en: { ...englishStrings, android: { ...englishStrings.android, ...buildWidgetStrings('en') } },
+  },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -84,8 +110,9 @@ const config: ExpoConfig = {
         enablePushNotifications: true,
         widgets: widgets.map(({ name, label, description, isWide }) => ({
           name,
-          displayName: label,
-          description,
+          // The plugin gives the iOS extension no resources, so its picker text has one language.
+          displayName: label.ko,
+          description: description.ko,
           ios: { supportedFamilies: [isWide ? 'systemMedium' : 'systemSmall'] },
         })),
       },
@@ -94,10 +121,10 @@ const config: ExpoConfig = {
       'react-native-android-widget',
       {
         fonts: [WIDGET_ICON_FONT_PATH],
-        widgets: widgets.map(({ name, label, description, isWide }) => ({
+        widgets: widgets.map(({ name, isWide }) => ({
           name,
-          label,
-          description,
+          label: `@string/${name}_label`,
+          description: `@string/${name}_description`,
           minWidth: isWide ? '250dp' : '110dp',
           minHeight: '110dp',
           targetCellWidth: isWide ? 4 : 2,
@@ -111,4 +138,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withDefaultWidgetStrings(config);

@@ -110,6 +110,14 @@ function checkAndroidProject() {
       `android/app/src/main/res/xml/widgetprovider_${name.toLowerCase()}.xml`,
       'android:updatePeriodMillis="1800000"',
     );
+    assert(manifest.includes(`android:label="@string/${name}_label"`), `${name} has no label.`);
+    for (const directory of ['values', 'values-b+ko', 'values-b+en']) {
+      assertIncludes(
+        `android/app/src/main/res/${directory}/strings.xml`,
+        `name="${name}_label"`,
+        `name="${name}_description"`,
+      );
+    }
   }
   assert(
     manifest.includes('android:scheme="sallang"'),
