@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/constants';
 
@@ -23,6 +23,8 @@ type StateMessageProps = {
   isCompact?: boolean;
 };
 
+const SHORT_WINDOW_HEIGHT = 700;
+
 const stateIcons: Record<Exclude<StateKind, 'empty'>, IconName> = {
   error: 'alert',
   offline: 'cloud-offline',
@@ -37,21 +39,26 @@ export function StateMessage({
   isCompact = false,
 }: StateMessageProps): ReactElement {
   const { t } = useTranslation();
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const hasSmallMascot = isCompact || isWindowShort;
   const settingsAction = {
     label: t('common.openSettings'),
     onPress: () => void Linking.openSettings(),
   };
   const visibleAction = action ?? (kind === 'permission' ? settingsAction : undefined);
   return (
-    <View aria-live="polite" style={[styles.container, !isCompact && styles.fullSize]}>
+    <View
+      aria-live="polite"
+      style={[styles.container, !isCompact && styles.fullSize, !hasSmallMascot && styles.spacious]}
+    >
       <View style={styles.illustration}>
-        <Avatar size={isCompact ? 56 : 104} coat={kind === 'empty' ? 'tan' : 'gray'} />
+        <Avatar size={hasSmallMascot ? 64 : 104} coat={kind === 'empty' ? 'tan' : 'gray'} />
         {kind !== 'empty' && (
           <View style={styles.stateIcon}>
             <IconDisc
               icon={stateIcons[kind]}
               tone={kind === 'error' ? 'danger' : 'cream'}
-              size={isCompact ? 24 : 36}
+              size={hasSmallMascot ? 26 : 36}
             />
           </View>
         )}
@@ -83,7 +90,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     padding: spacing.lg,
   },
-  fullSize: { flexGrow: 1, paddingVertical: spacing.xxl },
+  fullSize: { flexGrow: 1 },
+  spacious: { paddingVertical: spacing.xxl * 2 },
   illustration: { marginBottom: spacing.md },
   stateIcon: { position: 'absolute', right: -spacing.xs, bottom: -spacing.xs },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
