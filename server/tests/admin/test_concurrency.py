@@ -1,17 +1,25 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
-from sallang.admin.models import AuditEntry
+from sallang.admin.audit import DecisionContext
+from sallang.admin.merging import lock_places, merge_places
+from sallang.admin.models import AuditEntry, Moderator
 from sallang.places.enums import PlaceStatus
 from tests.factories.admin import ModeratorClient, flag_content
-from tests.factories.contributions import post_error_report, post_review
+from tests.factories.contributions import post_error_report, post_one_liner, post_review
 from tests.factories.owners import file_claim
 from tests.factories.places import CREATION_TIME, create_place
 from tests.support import run_concurrently
 
 pytestmark = pytest.mark.commits
+
+HAS_BLOCKED_TRANSACTION = text(
+    "SELECT bool_or(pg_backend_pid() = ANY(pg_blocking_pids(pid))) FROM pg_locks WHERE NOT granted"
+)
 
 
 @pytest.fixture
@@ -27,13 +35,13 @@ def assert_one_decision(app, session, moderator):
     return submit_together
 
 
-def test_a_claim(assert_one_decision, client, place):
+def test_a_claim_is_decided_once(assert_one_decision, client, place):
     path = f"claims/{file_claim(client, place)['id']}"
 
     assert_one_decision(f"{path}/approve", f"{path}/reject")
 
 
-def test_a_pending_place(assert_one_decision, session):
+def test_a_pending_place_is_decided_once(assert_one_decision, session):
     path = f"places/{create_place(session, status=PlaceStatus.PENDING).id}"
 
     assert_one_decision(f"{path}/approve", f"{path}/reject")
@@ -43,19 +51,19 @@ def test_a_pending_place(assert_one_decision, session):
     ("queue", "column"),
     [("suspect-places", "suspect_since"), ("delisted-places", "left_official_list_at")],
 )
-def test_a_queued_place(assert_one_decision, session, queue, column):
+def test_a_queued_place_is_decided_once(assert_one_decision, session, queue, column):
     path = f"places/{create_place(session, **{column: CREATION_TIME}).id}"
 
     assert_one_decision(f"{path}/keep?queue={queue}", f"{path}/close?queue={queue}")
 
 
-def test_an_error_report(assert_one_decision, client, place):
+def test_an_error_report_is_decided_once(assert_one_decision, client, place):
     path = f"error-reports/{post_error_report(client, place, {'field': 'no_dogs'}).json()['id']}"
 
     assert_one_decision(f"{path}/accept", f"{path}/reject")
 
 
-def test_flagged_content(assert_one_decision, client, other_client, place):
+def test_flagged_content_is_decided_once(assert_one_decision, client, other_client, place):
     review = post_review(client, place).json()
     flag_content(other_client, "review", review)
     path = f"content/review/{review['id']}"
@@ -63,13 +71,37 @@ def test_flagged_content(assert_one_decision, client, other_client, place):
     assert_one_decision(f"{path}/hide", f"{path}/dismiss")
 
 
-def test_a_suspension(assert_one_decision, client):
+def test_a_user_is_suspended_once(assert_one_decision, client):
     assert_one_decision(*[f"users/{client.user.id}/suspend"] * 2)
 
 
-def test_merges_in_opposite_directions(assert_one_decision, session, place):
+def test_one_of_two_opposite_merges_succeeds(assert_one_decision, session, place):
     first_id, second_id = place.id, create_place(session).id
 
     assert_one_decision(
         f"places/{first_id}/merge/{second_id}", f"places/{second_id}/merge/{first_id}"
     )
+
+
+@pytest.mark.parametrize(
+    ("content_type", "post_content"), [("review", post_review), ("one_liner", post_one_liner)]
+)
+def test_hiding_content_during_its_places_merge_does_not_deadlock(
+    session, moderator, client, other_client, place, content_type, post_content
+):
+    content = post_content(client, place).json()
+    flag_content(other_client, content_type, content)
+    survivor = create_place(session)
+    context = DecisionContext(session, session.scalar(select(Moderator.id)), CREATION_TIME)
+
+    with ThreadPoolExecutor(1) as executor:
+        lock_places(session, place.id, survivor.id)
+        hiding = executor.submit(
+            moderator.submit_form, f"content/{content_type}/{content['id']}/hide"
+        )
+        while not (session.scalar(HAS_BLOCKED_TRANSACTION) or hiding.done()):
+            time.sleep(0.01)
+        merge_places(context, place.id, survivor.id)
+        session.commit()
+
+    assert hiding.result().status_code == 303
