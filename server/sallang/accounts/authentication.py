@@ -41,11 +41,15 @@ SELECT_AUTHENTICATED_USER = (
 BearerAuthorization = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
 
 
+def create_revoked_token_error() -> UnauthorizedError:
+    return UnauthorizedError("The bearer token has been revoked.")
+
+
 def load_authenticated_user(session: Session, credential_id: uuid.UUID) -> AuthenticatedUser:
     parameters = {"credential_id": credential_id}
     row = session.connection().execute(SELECT_AUTHENTICATED_USER, parameters).first()
     if row is None:
-        raise UnauthorizedError("The bearer token has been revoked.")
+        raise create_revoked_token_error()
     return AuthenticatedUser(*row)
 
 

@@ -11,11 +11,12 @@ from functools import lru_cache
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import Row, Select, bindparam, exists
+from sqlalchemy import Row, Select, bindparam, select, true
 from sqlalchemy.orm import Session
 
 from sallang.accounts.authentication import (
     BearerAuthorization,
+    create_revoked_token_error,
     load_authenticated_user,
     verify_token,
 )
@@ -27,7 +28,16 @@ AnySelect = Select[*tuple[Any, ...]]
 
 @lru_cache(maxsize=64)
 def add_credential_guard(statement: AnySelect) -> AnySelect:
-    return statement.where(exists().where(Credential.id == bindparam("credential_id")))
+    """The result has no row for a revoked credential, and a row of nulls for an empty match.
+
+    A join without a condition runs as a nested loop, which keeps the order of `statement`.
+    """
+    rows = statement.add_columns(true().label("is_present")).subquery("guarded")
+    return (
+        select(rows)
+        .outerjoin_from(Credential, rows, true())
+        .where(Credential.id == bindparam("credential_id"))
+    )
 
 
 @dataclass(frozen=True)
@@ -41,13 +51,13 @@ class GuardedReader:
     def fetch_rows(
         self, statement: AnySelect, parameters: Mapping[str, Any]
     ) -> Sequence[Row[*tuple[Any, ...]]]:
-        """Run `statement`, or raise a 401. A false WHERE clause must leave it without rows."""
+        """Run `statement`, or raise a 401. Each row has one more column than `statement`."""
         guarded_parameters = {**parameters, "credential_id": self.credential_id}
         connection = self.session.connection()
         rows = connection.execute(add_credential_guard(statement), guarded_parameters).all()
         if not rows:
-            self.require_credential()
-        return rows
+            raise create_revoked_token_error()
+        return rows if rows[0].is_present else []
 
 
 async def create_guarded_reader(

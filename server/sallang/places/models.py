@@ -146,6 +146,7 @@ class Place(Entity):
             )
             for name, condition in IS_LISTED_BY_CATEGORY.items()
         ),
+        Index("ix_places_province_location", "region1", "location", postgresql_using="gist"),
         # Every search scans the pending list, so it has the minimum size of 64 kB.
         Index(
             "ix_places_search_vector",

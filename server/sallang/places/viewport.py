@@ -170,7 +170,7 @@ def get_viewport(reader: GuardedReader, query: MapQuery, current_time: datetime)
     viewport = Viewport(places=[], clusters=[])
     for row in reader.fetch_rows(statement, parameters):
         if row.id is None:
-            group = row[len(SUMMARY_COLUMNS) :]
+            group = (row.place_count, row.lat_sum, row.lon_sum)
             viewport.clusters.append(_build_cluster(group, square_size, query.bbox))
         else:
             viewport.places.append(build_summary(row, current_time))

@@ -1,5 +1,7 @@
 """The short and former names of provinces, which the boundary data lacks."""
 
+from collections import Counter
+
 _MERGED_JEONNAM_GWANGJU = "전남광주통합특별시"
 _FORMER_GWANGJU_DISTRICT_CODES = ("12210", "12240", "12270", "12300", "12330")
 
@@ -23,6 +25,12 @@ _ALIASES_BY_PROVINCE = {
     "경상남도": ("경남", "경상도", "Gyeongnam"),
     "제주특별자치도": ("제주", "제주도", "Jeju-do"),
 }
+
+_NAME_COUNTS = Counter(
+    name for province, aliases in _ALIASES_BY_PROVINCE.items() for name in (province, *aliases)
+)
+# Omits 충청도, which is two provinces, and 광주, which is also a city in 경기도.
+UNAMBIGUOUS_PROVINCE_NAMES = [name for name, count in _NAME_COUNTS.items() if count == 1]
 
 
 def get_province_aliases(province: str, region_code: str) -> tuple[str, ...]:

@@ -3,7 +3,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -11,7 +11,7 @@ from sallang.core.pagination import Page, PageRequest, create_page, paginate_sta
 from sallang.places.enums import PlaceStatus
 from sallang.places.models import Place
 from sallang.places.schemas import PlaceSummary
-from sallang.places.service import get_listed_place
+from sallang.places.service import require_listed_place
 from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
 from sallang.saved_places.models import SavedPlace
 
@@ -20,14 +20,14 @@ _INSERT_SAVED_PLACE = insert(SavedPlace).on_conflict_do_nothing()
 _SELECT_SAVED_PLACES = (
     select(*SUMMARY_COLUMNS, SavedPlace.created_at)
     .join_from(SavedPlace, Place)
-    .where(Place.status != PlaceStatus.REJECTED)
+    .where(SavedPlace.user_id == bindparam("user_id"), Place.status != PlaceStatus.REJECTED)
 )
 
 
 def add_saved_place(
     session: Session, user_id: uuid.UUID, place_id: uuid.UUID, current_time: datetime
 ) -> None:
-    get_listed_place(session, place_id)
+    require_listed_place(session, place_id)
     row = {"user_id": user_id, "place_id": place_id, "created_at": current_time}
     session.connection().execute(_INSERT_SAVED_PLACE, row)
 
@@ -40,12 +40,9 @@ def list_saved_places(
     session: Session, user_id: uuid.UUID, page_request: PageRequest, current_time: datetime
 ) -> Page[PlaceSummary]:
     statement = paginate_statement(
-        _SELECT_SAVED_PLACES.where(SavedPlace.user_id == user_id),
-        page_request,
-        SavedPlace.created_at,
-        SavedPlace.place_id,
+        _SELECT_SAVED_PLACES, page_request, SavedPlace.created_at, SavedPlace.place_id
     )
-    rows = session.connection().execute(statement).all()
+    rows = session.connection().execute(statement, {"user_id": user_id}).all()
     page = create_page(rows, page_request, lambda row: (row.created_at, row.id))
     items = [build_summary(row, current_time) for row in page.items]
     return Page[PlaceSummary](items=items, next_cursor=page.next_cursor)

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from datetime import datetime
+from functools import partial
 from math import dist
 from typing import Any
 
@@ -12,23 +13,22 @@ from sallang.core.geography import Coordinate
 from sallang.places.distance import get_origin_parameters
 from sallang.places.schemas import PlaceSummary
 from sallang.places.summaries import build_summary
+from sallang.regions.provinces import UNAMBIGUOUS_PROVINCE_NAMES
 from sallang.regions.stations import find_stations_by_name
-from sallang.search import tsquery
+from sallang.search import tsquery, typos
 from sallang.search.category_words import CATEGORIES_BY_WORD, GENERIC_WORDS, split_words
 from sallang.search.document import Field
 from sallang.search.statements import (
     MAX_RESULTS,
     SELECT_NEAREST_BY_CATEGORY,
     SELECT_RANKED_PLACES,
+    SELECT_RANKED_PLACES_OF_PROVINCE,
     SELECT_SURROUNDING_MATCHES,
 )
-from sallang.search.text import is_initial, split_tokens
+from sallang.search.text import is_initial, normalize_search_text, split_tokens
 
 SEOUL_CITY_HALL = Coordinate(lat=37.5665, lon=126.9780)
-
-# The size of a typo query grows with the square of these two.
-MAX_WORDS_FOR_TYPO = 6
-MAX_WORD_LENGTH_FOR_TYPO = 16
+_PROVINCE_WORDS = frozenset(map(normalize_search_text, UNAMBIGUOUS_PROVINCE_NAMES))
 
 Rows = Sequence[Sequence[Any]]
 
@@ -45,17 +45,10 @@ def _resolve_origin(session: Session, words: list[str], origin: Coordinate) -> C
     )
 
 
-def _select_ranked_rows(
-    reader: GuardedReader,
-    query: str,
-    words: list[str],
-    tokens: list[str],
-    build_name_query: Callable[[str], str],
-    origin: Coordinate,
-) -> Rows:
-    """`query` selects the places. The other arguments rank them."""
-    parameters = get_origin_parameters(origin) | {
-        "query": query,
+def _get_ranking_parameters(
+    words: list[str], tokens: list[str], build_name_query: Callable[[str], str], origin: Coordinate
+) -> dict[str, Any]:
+    return get_origin_parameters(origin) | {
         "name_query": tsquery.join_all(map(build_name_query, tokens)),
         "word_name_queries": [build_name_query(word) for word in words],
         "word_lengths": [len(word) for word in words],
@@ -63,7 +56,6 @@ def _select_ranked_rows(
         "neighborhood_query": tsquery.build_area_query(words, [Field.NEIGHBORHOOD]),
         "district_query": tsquery.build_area_query(words, [Field.DISTRICT]),
     }
-    return reader.fetch_rows(SELECT_RANKED_PLACES, parameters)
 
 
 def _is_unspecific(word: str) -> bool:
@@ -71,9 +63,29 @@ def _is_unspecific(word: str) -> bool:
     return len(word) == 1 or (len(word) == 2 and is_initial(word[0])) or word in GENERIC_WORDS
 
 
-def _can_forgive_typo(words: list[str]) -> bool:
-    longest_length = max(map(len, words))
-    return len(words) <= MAX_WORDS_FOR_TYPO and 1 < longest_length <= MAX_WORD_LENGTH_FOR_TYPO
+def _select_exact_rows(
+    reader: GuardedReader, words: list[str], tokens: list[str], origin: Coordinate
+) -> Rows:
+    query = tsquery.build_exact_query(words)
+    parameters = _get_ranking_parameters(words, tokens, tsquery.build_name_query, origin)
+    parameters["query"] = query
+    match tsquery.list_identifying_words(words):
+        case [word] if word in _PROVINCE_WORDS:
+            parameters["province_query"] = tsquery.build_area_query([word], [Field.DISTRICT])
+            parameters["specific_query"] = tsquery.join_all(
+                [query, tsquery.build_specific_query(word)]
+            )
+            return reader.fetch_rows(SELECT_RANKED_PLACES_OF_PROVINCE, parameters)
+    return reader.fetch_rows(SELECT_RANKED_PLACES, parameters)
+
+
+def _select_typo_rows(
+    reader: GuardedReader, words: list[str], tokens: list[str], origin: Coordinate
+) -> Rows:
+    build_name_query = partial(typos.build_typo_name_query, tokens=tokens)
+    parameters = _get_ranking_parameters(words, words, build_name_query, origin)
+    parameters["query"] = typos.build_typo_query(words, tokens)
+    return reader.fetch_rows(SELECT_RANKED_PLACES, parameters)
 
 
 def _select_rows(reader: GuardedReader, tokens: list[str], origin: Coordinate) -> Rows:
@@ -83,19 +95,17 @@ def _select_rows(reader: GuardedReader, tokens: list[str], origin: Coordinate) -
         statement = SELECT_NEAREST_BY_CATEGORY[CATEGORIES_BY_WORD[required_words[0]]]
         return reader.fetch_rows(statement, get_origin_parameters(origin))
 
-    query = tsquery.build_exact_query(words)
     if len(words) == 1 and _is_unspecific(words[0]):
-        parameters = get_origin_parameters(origin) | {"query": query}
+        parameters = get_origin_parameters(origin) | {"query": tsquery.build_exact_query(words)}
         rows: Rows = reader.fetch_rows(SELECT_SURROUNDING_MATCHES, parameters)
         if len(rows) == MAX_RESULTS:
             return rows
 
     origin = _resolve_origin(reader.session, words, origin)
-    rows = _select_ranked_rows(reader, query, words, tokens, tsquery.build_name_query, origin)
-    if rows or not _can_forgive_typo(words):
+    rows = _select_exact_rows(reader, words, tokens, origin)
+    if rows or not typos.can_forgive_typo(words):
         return rows
-    query = tsquery.build_typo_query(words)
-    return _select_ranked_rows(reader, query, words, words, tsquery.build_typo_name_query, origin)
+    return _select_typo_rows(reader, words, tokens, origin)
 
 
 def search_places(

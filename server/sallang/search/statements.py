@@ -8,11 +8,14 @@ from sqlalchemy import (
     Integer,
     Select,
     and_,
+    any_,
     bindparam,
     case,
     column,
+    false,
     func,
     select,
+    union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
@@ -21,7 +24,7 @@ from sallang.core.sql_parameters import bind_opaque_parameter, inline_integer
 from sallang.places.distance import SQUARED_DISTANCE
 from sallang.places.models import IS_LISTED, IS_LISTED_BY_CATEGORY, Place
 from sallang.places.summaries import SUMMARY_COLUMNS
-from sallang.regions.models import DISTRICT_CODE_LENGTH
+from sallang.regions.models import DISTRICT_CODE_LENGTH, Region
 from sallang.search.document import build_match_condition
 
 MAX_RESULTS = 10
@@ -72,39 +75,44 @@ _matched_region = case(
     ),
     (_match_parameter("district_query"), Place.region1),
 )
-_matches = (
-    select(
-        Place.id,
-        _quality_tier.label("tier"),
-        SQUARED_DISTANCE.label("distance"),
-        _matched_region.collate("C").label("region"),
-    )
-    .where(IS_LISTED, _match_parameter("query"))
-    .cte("matches")
-    # Computes the ranking columns once, and keeps the wide vectors out of the sorts.
-    .prefix_with("MATERIALIZED")
-)
-_rank_in_region = func.row_number().over(
-    partition_by=_matches.c.region, order_by=_matches.c["tier", "distance", "id"]
-)
-_is_first_of_region = and_(_matches.c.region.is_not(None), _rank_in_region == inline_integer(1))
-_results = (
-    select(_matches)
-    .order_by(
-        (_matches.c.tier == inline_integer(0)).desc(),
-        _is_first_of_region.desc(),
-        *_matches.c["tier", "distance", "id"],
-    )
-    .limit(_limit)
-    .subquery("results")
-)
 
-# The best match of each same-named region gets a row. The rows are then shown in rank order.
-SELECT_RANKED_PLACES = (
-    select(*SUMMARY_COLUMNS)
-    .join_from(_results, Place, Place.id == _results.c.id)
-    .order_by(*_results.c["tier", "distance", "id"])
-)
+
+def _select_ranked_places(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    """The best match of each same-named region gets a row. The rows are then put in rank order."""
+    matches = (
+        select(
+            Place.id,
+            _quality_tier.label("tier"),
+            SQUARED_DISTANCE.label("distance"),
+            _matched_region.collate("C").label("region"),
+        )
+        .where(IS_LISTED, *conditions)
+        .cte("matches")
+        # Computes the ranking columns once, and keeps the wide vectors out of the sorts.
+        .prefix_with("MATERIALIZED")
+    )
+    rank_in_region = func.row_number().over(
+        partition_by=matches.c.region, order_by=matches.c["tier", "distance", "id"]
+    )
+    is_first_of_region = and_(matches.c.region.is_not(None), rank_in_region == inline_integer(1))
+    results = (
+        select(matches)
+        .order_by(
+            (matches.c.tier == inline_integer(0)).desc(),
+            is_first_of_region.desc(),
+            *matches.c["tier", "distance", "id"],
+        )
+        .limit(_limit)
+        .subquery("results")
+    )
+    return (
+        select(*SUMMARY_COLUMNS)
+        .join_from(results, Place, Place.id == results.c.id)
+        .order_by(*results.c["tier", "distance", "id"])
+    )
+
+
+SELECT_RANKED_PLACES = _select_ranked_places(_match_parameter("query"))
 
 # Walks the spatial index outwards, where ranking would sort a whole category.
 _origin = select(
@@ -134,4 +142,26 @@ _surroundings = (
 )
 SELECT_SURROUNDING_MATCHES = _limit_to_nearest(
     select(_surroundings).where(_surroundings.c.is_match)
+)
+
+_province = (
+    select(Region.region1)
+    .where(build_match_condition(Region.search_vector, "province_query"))
+    .limit(inline_integer(1))
+    .scalar_subquery()
+)
+_nearest_in_province = (
+    select(Place.id)
+    # COALESCE keeps the planner off the text index, which would return the whole province.
+    .where(IS_LISTED, Place.region1 == _province, func.coalesce(_match_parameter("query"), false()))
+    .order_by(_distance)
+    .fetch(_limit, with_ties=True)
+)
+_candidate_ids = union_all(
+    _nearest_in_province.correlate(None),
+    select(Place.id).where(_match_parameter("specific_query")).correlate(None),
+)
+# The places that match only by lying in the province share a tier, so the nearest ones suffice.
+SELECT_RANKED_PLACES_OF_PROVINCE = _select_ranked_places(
+    Place.id == any_(func.array(_candidate_ids.scalar_subquery()))
 )

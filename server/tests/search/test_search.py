@@ -168,7 +168,29 @@ def test_province_narrows_a_same_named_region(client):
 
 
 @pytest.mark.usefixtures("jung_gu_cafes")
-@pytest.mark.parametrize("query", ["마루", "카페", "ㅁ"])
+@pytest.mark.parametrize("query", ["서울", "서울특별시", "서울 카페"])
+def test_province_lists_its_nearest_places(client, query):
+    labels = search_labels(client, query, SEONGSU)
+
+    assert labels == ["서울 성동구 성수동1가"] + ["서울 중구 태평로1가"] * 9
+
+
+@pytest.mark.usefixtures("jung_gu_cafes")
+def test_name_with_the_province_outranks_places_in_the_province(client, session):
+    create_place(session, BUSAN_JUNG_GU, name="서울깍두기")
+
+    assert search_names(client, "서울", SEONGSU)[0] == "서울깍두기"
+
+
+@pytest.mark.usefixtures("jung_gu_cafes")
+def test_province_with_a_category_skips_nearer_places_of_other_categories(client, session):
+    create_place(session, GANGNAM, name="한낮", category=Category.PARK)
+
+    assert search_names(client, "서울 공원", SEOUL_JUNG_GU) == ["한낮"]
+
+
+@pytest.mark.usefixtures("jung_gu_cafes")
+@pytest.mark.parametrize("query", ["마루", "카페", "ㅁ", "서울"])
 def test_ten_equal_matches_are_ordered_by_id(client, query):
     ids = [place["id"] for place in search_places(client, query)]
 
@@ -208,6 +230,21 @@ def test_two_typing_errors_are_not_forgiven(client, session, query):
     create_place(session, name="솔방울정원")
 
     assert search_names(client, query) == []
+
+
+@pytest.mark.parametrize("query", ["온두리약국", "온리약국", "누온리약국"])
+def test_any_edit_is_forgiven_before_a_category_word(client, session, query):
+    create_place(session, name="온누리약국", category=Category.PHARMACY)
+    create_place(session, name="한낮약국", category=Category.PHARMACY)
+
+    assert search_names(client, query) == ["온누리약국"]
+
+
+def test_whole_name_with_a_typo_outranks_a_nearer_longer_name(client, session):
+    create_place(session, SEONGSU, name="꽃피는온누리약국", category=Category.PHARMACY)
+    create_place(session, BUSAN_JUNG_GU, name="온누리약국", category=Category.PHARMACY)
+
+    assert search_names(client, "온두리약국", SEONGSU) == ["온누리약국", "꽃피는온누리약국"]
 
 
 def test_exact_match_suppresses_typo_matches(client, session):
