@@ -12,7 +12,7 @@ _NUMBER_SUFFIX_PATTERN = regex.compile(r"\s*\d.*")
 
 
 def _list_forms(name: str) -> frozenset[str]:
-    """Return the name and its words. Seongsu-dong1(il)-ga also gives seongsudong and seongsu."""
+    """Return the name and its words. Seongsu-dong 1-ga also gives seongsudong and seongsu."""
     forms = {normalize_search_text(name), *split_tokens(name)}
     if name.isascii():
         name_without_number = _NUMBER_SUFFIX_PATTERN.sub("", name)

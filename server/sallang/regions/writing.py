@@ -1,6 +1,7 @@
 """Replaces the regions or the stations. Afterwards, places need `rederive_all_places`."""
 
 import json
+import re
 from collections.abc import Sequence
 from dataclasses import asdict, dataclass, field
 from typing import Any
@@ -37,6 +38,8 @@ class StationRecord:
     aliases: list[str] = field(default_factory=list)
 
 
+# The source spells out how a number is read: Seongsu-dong1(il)-ga.
+_NUMBER_WITH_READING_PATTERN = re.compile(r"\s*(\d+)\([a-z]+\)")
 _POLYGON_TYPE = 3
 _valid_geometry = func.ST_MakeValid(func.ST_GeomFromGeoJSON(bindparam("geojson", type_=Text)))
 _insert_region = insert(Region).values(
@@ -53,6 +56,7 @@ _UPSERT_REGION = _insert_region.on_conflict_do_update(
 
 def _build_region_row(record: RegionRecord) -> dict[str, Any]:
     names = {name: value for name, value in vars(record).items() if name != "geometry"}
+    names["region3_en"] = _NUMBER_WITH_READING_PATTERN.sub(r" \1", record.region3_en)
     region = Region(**names)
     lexemes = [quote_lexeme(name, Field.DISTRICT) for name in list_district_names(region)]
     lexemes += [quote_lexeme(name, Field.NEIGHBORHOOD) for name in list_neighborhood_names(region)]

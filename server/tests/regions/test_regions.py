@@ -25,6 +25,12 @@ def test_reverse_geocoding_gives_three_levels(client):
     assert region["address"] == "서울특별시 성동구 성수동1가"
 
 
+def test_english_name_omits_the_reading_of_its_number(client):
+    region = client.get("/regions/reverse", params=dict(SEONGSU)).json()
+
+    assert region["region3En"] == "Seongsu-dong 1-ga"
+
+
 def test_sejong_has_no_second_level(client):
     region = client.get("/regions/reverse", params={"lat": 36.504, "lon": 127.265}).json()
 
