@@ -14,6 +14,7 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
     id: 'post-1',
     category: 'news',
     area: '성수동1가',
+    areaEn: 'Seongsu-dong 1-ga',
     text: '산책로가 공사 중이에요',
     photoUrls: [],
     priceKrw: null,

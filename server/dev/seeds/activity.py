@@ -18,9 +18,9 @@ def seed_activity(context: SeedContext) -> None:
     registration = PlaceRegistration(
         name="강변 잔디 쉼터", category=Category.PARK, lat=37.5365, lon=127.0505
     )
-    place = register_place(context.session, GUARDIAN.id, registration, created_at)
+    register_place(context.session, GUARDIAN.id, registration, created_at)
     review = ReviewRequest(
-        place_id=place.id,
+        place_id=registration.id,
         rating=4,
         dog_size=DogSize.SMALL,
         space=Space.OUTDOOR,

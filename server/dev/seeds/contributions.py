@@ -20,7 +20,7 @@ from sallang.one_liners.schemas import OneLinerRequest
 from sallang.one_liners.service import create_one_liner
 from sallang.place_reports.confirmations import confirm_place
 from sallang.places.admission import DogSize
-from sallang.reviews.models import Space
+from sallang.reviews.models import Review, Space
 from sallang.reviews.schemas import ReviewRequest
 from sallang.reviews.service import create_review
 from sallang.walk_pins.schemas import WalkPinRequest
@@ -73,8 +73,9 @@ def seed_reviews(context: SeedContext, place_id: uuid.UUID) -> None:
             photo_urls=list(filter(None, photo_urls)),
         )
         created_at = context.current_time - timedelta(days=2 + 3 * index)
-        review = create_review(context.session, author_id, request, created_at)
+        create_review(context.session, author_id, request, created_at)
         if owner_reply := OWNER_REPLIES.get((place_id, index)):
+            review = context.session.get_one(Review, request.id)
             review.owner_reply = owner_reply
             review.owner_replied_at = created_at + timedelta(days=1)
 

@@ -1,23 +1,22 @@
 """What posts and comments share: their author's columns, and the author's right to change them."""
 
 import uuid
-from typing import Any, TypeVar
 
-from sqlalchemy import Select, Uuid, bindparam, select
+from sqlalchemy import Uuid, bindparam, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.errors import ForbiddenError, NotFoundError
+from sallang.core.rows import AnyRow, AnySelect
 from sallang.feed.models import Comment, Post
-from sallang.moderation.visibility import is_visible_to
 
-ContentT = TypeVar("ContentT", Post, Comment)
+ContentModel = type[Post | Comment]
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid[uuid.UUID]())
 
 
-def select_visible_content(model: type[Post | Comment]) -> Select[*tuple[Any, ...]]:
-    """Select the `AuthoredResponse` columns of the rows that the `viewer_id` parameter may see."""
+def select_content(model: ContentModel) -> AnySelect:
+    """Select the `AuthoredResponse` fields, for the `viewer_id` parameter."""
     author_nickname = select(User.nickname).where(User.id == model.author_id).scalar_subquery()
     return select(
         model.id,
@@ -27,19 +26,25 @@ def select_visible_content(model: type[Post | Comment]) -> Select[*tuple[Any, ..
         model.text,
         model.created_at,
         model.edited_at,
-    ).where(is_visible_to(model, VIEWER_ID))
+    )
 
 
-def create_not_found_error(model: type[Post | Comment], content_id: uuid.UUID) -> NotFoundError:
-    return NotFoundError("not_found", f"{model.__name__} {content_id} does not exist.")
+def build_lock(model: ContentModel, statement: AnySelect) -> AnySelect:
+    """Narrow `statement`, which extends `select_content`, for `lock_own_content`."""
+    return statement.where(model.id == bindparam("content_id")).with_for_update(of=model)
+
+
+def create_not_found_error(content_id: uuid.UUID) -> NotFoundError:
+    return NotFoundError("not_found", f"No visible post or comment has the id {content_id}.")
 
 
 def lock_own_content(
-    session: Session, model: type[ContentT], content_id: uuid.UUID, user_id: uuid.UUID
-) -> ContentT:
-    content = session.get(model, content_id, with_for_update=True)
+    session: Session, lock_statement: AnySelect, content_id: uuid.UUID, user_id: uuid.UUID
+) -> AnyRow:
+    parameters = {"content_id": content_id, "viewer_id": user_id}
+    content = session.connection().execute(lock_statement, parameters).first()
     if content is None:
-        raise create_not_found_error(model, content_id)
-    if content.author_id != user_id:
-        raise ForbiddenError("forbidden", f"Only its author can change a {model.content_type}.")
+        raise create_not_found_error(content_id)
+    if not content.is_author:
+        raise ForbiddenError("forbidden", f"Only its author can change {content_id}.")
     return content

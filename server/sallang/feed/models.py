@@ -19,7 +19,13 @@ class Post(FlaggableContent):
     __tablename__ = "posts"
     __table_args__ = (
         CheckConstraint("(category = 'trade') = (price_krw IS NOT NULL)", "only_trades_have_price"),
-        Index(None, "region_code", "created_at", "id"),
+        Index(
+            None,
+            "region_code",
+            "created_at",
+            "id",
+            postgresql_include=["category", "author_id", "is_hidden"],
+        ),
         Index(None, "author_id", "created_at", "id"),
         Index(None, "created_at", "id"),
     )
@@ -39,7 +45,9 @@ class Post(FlaggableContent):
 
 class Comment(FlaggableContent):
     __tablename__ = "comments"
-    __table_args__ = (Index(None, "post_id", "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "post_id", "created_at", "id", postgresql_include=["author_id", "is_hidden"]),
+    )
     content_type = ContentType.COMMENT
 
     author_id: Mapped[uuid.UUID | None] = mapped_column(

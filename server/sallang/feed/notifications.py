@@ -7,20 +7,34 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
+from sallang.core.rows import AnyRow
 from sallang.core.text import shorten_text
 from sallang.feed.models import Comment, Post
 from sallang.moderation.visibility import is_visible_to
-from sallang.notifications.definition import NotificationContent, NotificationText
+from sallang.notifications.definition import (
+    EXCERPT_LENGTH,
+    NotificationContent,
+    NotificationDefinition,
+    NotificationText,
+    execute_for_subjects,
+    is_requested_subject,
+)
+from sallang.notifications.models import NotificationGroup
 
-EXCERPT_LENGTH = 60
+SELECT_COMMENTS = (
+    select(Comment.id, Comment.post_id, User.nickname, Comment.text)
+    .join(Post, Post.id == Comment.post_id)
+    .outerjoin(User, User.id == Comment.author_id)
+    .where(
+        is_requested_subject(Comment.id), ~Post.is_hidden, is_visible_to(Comment, Post.author_id)
+    )
+)
 
 
-def build_comment_content(
-    post_id: uuid.UUID, nickname: str | None, text: str
-) -> NotificationContent:
-    excerpt = shorten_text(text, EXCERPT_LENGTH)
+def build_comment_content(comment: AnyRow) -> NotificationContent:
+    nickname, excerpt = comment.nickname, shorten_text(comment.text, EXCERPT_LENGTH)
     return NotificationContent(
-        path=f"posts/{post_id}",
+        path=f"posts/{comment.post_id}?commentId={comment.id}",
         korean=NotificationText(f"{nickname or '이웃'} 님이 댓글을 남겼어요", excerpt),
         english=NotificationText(f"{nickname or 'A neighbour'} commented on your post", excerpt),
     )
@@ -29,11 +43,8 @@ def build_comment_content(
 def load_comment_contents(
     session: Session, comment_ids: Collection[uuid.UUID]
 ) -> dict[uuid.UUID, NotificationContent]:
-    rows = session.execute(
-        select(Comment.id, Comment.post_id, User.nickname, Comment.text)
-        .join(Post, Post.id == Comment.post_id)
-        .outerjoin(User, User.id == Comment.author_id)
-        .where(Comment.id.in_(comment_ids), ~Post.is_hidden)
-        .where(is_visible_to(Comment, Post.author_id))
-    )
-    return {row.id: build_comment_content(row.post_id, row.nickname, row.text) for row in rows}
+    comments = execute_for_subjects(session, SELECT_COMMENTS, comment_ids)
+    return {comment.id: build_comment_content(comment) for comment in comments}
+
+
+COMMENT = NotificationDefinition(NotificationGroup.COMMENTS, load_comment_contents)

@@ -3,22 +3,35 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.author import Author
 from sallang.core.errors import ConflictError, FieldError
 from sallang.core.idempotency import insert_once
 from sallang.core.models import get_column_values
-from sallang.feed.authorship import lock_own_content
+from sallang.core.rows import is_different, update_row
+from sallang.feed.authorship import build_lock, lock_own_content, select_content
 from sallang.feed.models import Comment, Post, PostCategory
-from sallang.feed.post_queries import get_post
+from sallang.feed.post_queries import AREA_EN, SELECT_VISIBLE_POSTS
 from sallang.feed.schemas import PostContent, PostRequest, PostResponse
 from sallang.media.service import attach_media, release_media
 from sallang.notifications.queue import delete_notifications
 from sallang.regions.models import Region
 
-SELECT_AREA = select(Region.region3).where(Region.code == bindparam("region_code"))
+SELECT_AREA = select(Region.region3, func.coalesce(AREA_EN, Region.region3)).where(
+    Region.code == bindparam("region_code")
+)
+# Its author can delete a hidden post, and cannot edit it.
+LOCK_POST = build_lock(Post, select_content(Post).add_columns(Post.photo_urls))
+LOCK_VISIBLE_POST = build_lock(Post, SELECT_VISIBLE_POSTS)
+SELECT_COMMENT_IDS = select(Comment.id).where(Comment.post_id == bindparam("post_id"))
+# The foreign key deletes the comments.
+DELETE_POST = (
+    delete(Post)
+    .where(Post.id == bindparam("post_id"))
+    .returning(func.array(SELECT_COMMENT_IDS.scalar_subquery()))
+)
 
 
 def require_trade_price(content: PostContent) -> None:
@@ -31,23 +44,21 @@ def create_post(
 ) -> PostResponse:
     """Store the post. A retry with the same `id` replaces its content."""
     require_trade_price(request)
-    area = session.connection().scalar(SELECT_AREA, {"region_code": request.region_code})
-    if area is None:
+    region = session.connection().execute(SELECT_AREA, {"region_code": request.region_code}).first()
+    if region is None:
         raise FieldError("regionCode", "not_found", "regionCode matches no neighbourhood.")
-    values = {
-        **request.model_dump(by_alias=False),
-        "author_id": author.id,
-        "area": area,
-        "created_at": current_time,
-    }
+    area, area_en = region
+    values = dict(request, author_id=author.id, area=area, created_at=current_time)
     post, is_created = insert_once(session, Post, values, owner_column="author_id")
     if not is_created:
-        if any(getattr(post, name) != values[name] for name in PostContent.model_fields):
-            update_post(session, post.id, author.id, request, current_time)
-        return get_post(session, post.id, author.id)
+        return update_post(session, post.id, author.id, request, current_time)
     attach_media(session, author.id, request.photo_urls)
     return PostResponse(
-        **get_column_values(post), author_nickname=author.nickname, is_author=True, comment_count=0
+        **get_column_values(post),
+        area_en=area_en,
+        author_nickname=author.nickname,
+        is_author=True,
+        comment_count=0,
     )
 
 
@@ -57,32 +68,31 @@ def update_post(
     user_id: uuid.UUID,
     content: PostContent,
     current_time: datetime,
-) -> None:
+) -> PostResponse:
     require_trade_price(content)
-    post = lock_own_content(session, Post, post_id, user_id)
-    attach_media(session, user_id, content.photo_urls, previous_urls=post.photo_urls)
-    post.category = content.category
-    post.text = content.text
-    post.photo_urls = content.photo_urls
-    post.price_krw = content.price_krw
-    post.is_sold = post.is_sold and content.category is PostCategory.TRADE
-    post.edited_at = current_time
-    session.flush()
+    post = lock_own_content(session, LOCK_VISIBLE_POST, post_id, user_id)
+    values = {name: getattr(content, name) for name in PostContent.model_fields}
+    if is_different(post, values):
+        attach_media(session, user_id, content.photo_urls, previous_urls=post.photo_urls)
+        values["is_sold"] = post.is_sold and content.category is PostCategory.TRADE
+        values["edited_at"] = current_time
+        update_row(session, Post, post_id, values)
+    return PostResponse.model_validate(post._asdict() | values)
 
 
-def set_sold_state(session: Session, post_id: uuid.UUID, user_id: uuid.UUID, is_sold: bool) -> None:
-    post = lock_own_content(session, Post, post_id, user_id)
+def set_sold_state(
+    session: Session, post_id: uuid.UUID, user_id: uuid.UUID, *, is_sold: bool
+) -> PostResponse:
+    post = lock_own_content(session, LOCK_VISIBLE_POST, post_id, user_id)
     if post.category is not PostCategory.TRADE:
         raise ConflictError("conflict", "Only a post with category trade has a sold state.")
-    post.is_sold = is_sold
-    session.flush()
+    values = {"is_sold": is_sold}
+    update_row(session, Post, post_id, values)
+    return PostResponse.model_validate(post._asdict() | values)
 
 
 def delete_post(session: Session, post_id: uuid.UUID, user_id: uuid.UUID) -> None:
-    post = lock_own_content(session, Post, post_id, user_id)
-    comment_ids = session.scalars(
-        delete(Comment).where(Comment.post_id == post_id).returning(Comment.id)
-    )
+    post = lock_own_content(session, LOCK_POST, post_id, user_id)
+    comment_ids = session.connection().execute(DELETE_POST, {"post_id": post_id}).scalar_one()
     delete_notifications(session, *comment_ids)
     release_media(session, post.photo_urls)
-    session.delete(post)

@@ -79,16 +79,14 @@ def update_post(
     session: DatabaseSession,
     current_time: CurrentTime,
 ) -> PostResponse:
-    posts.update_post(session, post_id, user.id, body, current_time)
-    return post_queries.get_post(session, post_id, user.id)
+    return posts.update_post(session, post_id, user.id, body, current_time)
 
 
 @router.put("/posts/{post_id}/sold-state")
 def set_sold_state(
     post_id: uuid.UUID, body: SoldStateRequest, user: UnsuspendedUser, session: DatabaseSession
 ) -> PostResponse:
-    posts.set_sold_state(session, post_id, user.id, body.is_sold)
-    return post_queries.get_post(session, post_id, user.id)
+    return posts.set_sold_state(session, post_id, user.id, is_sold=body.is_sold)
 
 
 @router.delete("/posts/{post_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -124,8 +122,7 @@ def update_comment(
     session: DatabaseSession,
     current_time: CurrentTime,
 ) -> CommentResponse:
-    comments.update_comment(session, comment_id, user.id, body, current_time)
-    return comments.get_comment(session, comment_id, user.id)
+    return comments.update_comment(session, comment_id, user.id, body, current_time)
 
 
 @router.delete("/comments/{comment_id}", status_code=HTTPStatus.NO_CONTENT)

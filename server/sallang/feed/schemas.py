@@ -61,6 +61,7 @@ class AuthoredResponse(ApiModel):
 class PostResponse(AuthoredResponse):
     category: PostCategory
     area: str
+    area_en: str = Field(description="Equal to `area` if there is no English name.")
     photo_urls: list[str]
     price_krw: int | None
     is_sold: bool

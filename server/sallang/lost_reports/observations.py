@@ -3,11 +3,10 @@
 from datetime import datetime, timedelta
 from typing import Any
 
-from sqlalchemy.orm import Session
-
 from sallang.core.errors import FieldError
 from sallang.core.geography import Coordinate
-from sallang.regions.service import require_region
+from sallang.regions.models import Region
+from sallang.regions.service import create_outside_korea_error
 
 MAX_CLOCK_SKEW = timedelta(minutes=5)
 
@@ -17,8 +16,12 @@ def require_past_time(observed_at: datetime, current_time: datetime, field: str)
         raise FieldError(field, "observed_in_future", f"{field} must not be in the future.")
 
 
-def get_location_columns(session: Session, coordinate: Coordinate, field: str) -> dict[str, Any]:
-    region = require_region(session, coordinate, field)
+def get_location_columns(
+    coordinate: Coordinate, region: Region | None, field: str
+) -> dict[str, Any]:
+    """Raises a 422 on `field` if `coordinate` has no `region`."""
+    if region is None:
+        raise create_outside_korea_error(field, field)
     english_label = ", ".join(filter(None, (region.region3_en, region.region2_en)))
     return {
         "lat": coordinate.lat,

@@ -1,14 +1,14 @@
 """Reads of lost reports, each limited to what its viewer may see."""
 
 import uuid
-from typing import Any
 
-from sqlalchemy import Row, Uuid, bindparam, or_, select, union
+from sqlalchemy import Uuid, bindparam, or_, select, union
 from sqlalchemy.orm import Session, aliased
 
 from sallang.accounts.models import User
 from sallang.core.errors import NotFoundError
 from sallang.core.geography import Coordinate, round_coordinate
+from sallang.core.rows import AnyRow
 from sallang.dogs.membership import has_membership
 from sallang.dogs.models import CareMember, Dog
 from sallang.lost_reports.models import (
@@ -69,9 +69,7 @@ def create_report_not_found_error() -> NotFoundError:
     return NotFoundError("lost_report_not_found", "The lost report is missing or not visible.")
 
 
-def build_response(
-    row: Row[*tuple[Any, ...]], viewer_id: uuid.UUID | None, public_url: str
-) -> LostReportResponse:
+def build_response(row: AnyRow, viewer_id: uuid.UUID | None, public_url: str) -> LostReportResponse:
     last_seen = Coordinate(lat=row.lat, lon=row.lon)
     if not row.is_care_team:
         last_seen = round_coordinate(last_seen, PUBLIC_POINT_STEP_DEGREES)

@@ -5,26 +5,43 @@ import secrets
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, Date, bindparam, case, or_, select, update
+from sqlalchemy import Date, Select, bindparam, case, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.core.clock import get_start_of_day, to_seoul_date
 from sallang.core.errors import ConflictError, RateLimitError
 from sallang.core.idempotency import insert_once
-from sallang.dogs.membership import has_membership, require_member
-from sallang.dogs.models import Dog
+from sallang.core.rows import update_row
+from sallang.dogs.membership import create_dog_not_found_error
+from sallang.dogs.models import CareMember, Dog
 from sallang.lost_reports.models import IS_OPEN, LostReport, LostReportQuota, LostReportStatus
 from sallang.lost_reports.observations import get_location_columns, require_past_time
-from sallang.lost_reports.queries import create_report_not_found_error
+from sallang.lost_reports.queries import IS_CARE_TEAM, VIEWER_ID, create_report_not_found_error
 from sallang.lost_reports.schemas import LostReportCreation, LostReportTexts
 from sallang.media.service import attach_media
+from sallang.regions.models import Region
+from sallang.regions.service import IS_REGION_OF_POINT
 
 REPORT_LIFETIME = timedelta(days=30)
 MAX_DAILY_REPORT_COUNT = 3
 PUBLIC_TOKEN_BYTES = 16
 
 ERASED_TEXTS = {"landmark": "", "description": "", "contact": ""}
+
+SELECT_ROLE_AND_REGION = (
+    select(CareMember.role, Region)
+    .outerjoin_from(CareMember, Region, IS_REGION_OF_POINT)
+    .where(CareMember.dog_id == bindparam("dog_id"), CareMember.user_id == bindparam("user_id"))
+)
+LOCK_REPORT = (
+    select(LostReport.status)
+    .where(LostReport.id == bindparam("report_id"))
+    .with_for_update(key_share=True)
+)
+LOCK_EDITABLE_REPORT = LOCK_REPORT.where(IS_CARE_TEAM)
+# A reporter who has left the care team must still be able to withdraw their contact.
+LOCK_ENDABLE_REPORT = LOCK_REPORT.where(or_(IS_CARE_TEAM, LostReport.author_id == VIEWER_ID))
 
 TODAY = bindparam("today", type_=Date)
 NEW_REPORT_COUNT = case((LostReportQuota.day == TODAY, LostReportQuota.report_count + 1), else_=1)
@@ -71,14 +88,17 @@ def create_report(
 
     A retry with the same `id` replaces the content of the open report, and alerts nobody again.
     """
-    require_member(session, creation.dog_id, user_id)
+    parameters = dict(creation.last_seen, dog_id=creation.dog_id, user_id=user_id)
+    membership = session.execute(SELECT_ROLE_AND_REGION, parameters).first()
+    if membership is None:
+        raise create_dog_not_found_error(creation.dog_id)
     require_past_time(creation.last_seen_at, current_time, "lastSeenAt")
     content = {
         "last_seen_at": creation.last_seen_at,
         "landmark": creation.landmark,
         "description": creation.description,
         "contact": creation.contact,
-        **get_location_columns(session, creation.last_seen, "lastSeen"),
+        **get_location_columns(creation.last_seen, membership.Region, "lastSeen"),
     }
     values = {
         **content,
@@ -107,14 +127,14 @@ def create_report(
 
 
 def lock_report(
-    session: Session, report_id: uuid.UUID, is_permitted: ColumnElement[bool]
+    session: Session,
+    lock_statement: Select[LostReportStatus],
+    report_id: uuid.UUID,
+    user_id: uuid.UUID,
 ) -> LostReportStatus:
-    """Lock a report that satisfies `is_permitted`, and return its status."""
-    status = session.scalar(
-        select(LostReport.status)
-        .where(LostReport.id == report_id, is_permitted)
-        .with_for_update(key_share=True)
-    )
+    """Return the status of the report, or raise a 404 if `lock_statement` refuses `user_id`."""
+    parameters = {"report_id": report_id, "viewer_id": user_id}
+    status = session.connection().scalar(lock_statement, parameters)
     if status is None:
         raise create_report_not_found_error()
     return status
@@ -123,21 +143,14 @@ def lock_report(
 def update_texts(
     session: Session, report_id: uuid.UUID, user_id: uuid.UUID, texts: LostReportTexts
 ) -> None:
-    is_care_team = has_membership(LostReport.dog_id, user_id)
-    if lock_report(session, report_id, is_care_team) is not LostReportStatus.OPEN:
+    if lock_report(session, LOCK_EDITABLE_REPORT, report_id, user_id) is not LostReportStatus.OPEN:
         raise create_report_ended_error()
-    session.execute(
-        update(LostReport).filter_by(id=report_id).values(texts.model_dump(by_alias=False))
-    )
+    update_row(session, LostReport, report_id, dict(texts))
 
 
 def end_report(
     session: Session, report_id: uuid.UUID, user_id: uuid.UUID, status: LostReportStatus
 ) -> None:
     """Set a final status. A closed report can still become found, and a found one stays found."""
-    # A reporter who has left the care team must still be able to withdraw their contact.
-    can_end = or_(has_membership(LostReport.dog_id, user_id), LostReport.author_id == user_id)
-    if lock_report(session, report_id, can_end) is not LostReportStatus.FOUND:
-        session.execute(
-            update(LostReport).filter_by(id=report_id).values(status=status, **ERASED_TEXTS)
-        )
+    if lock_report(session, LOCK_ENDABLE_REPORT, report_id, user_id) is not LostReportStatus.FOUND:
+        update_row(session, LostReport, report_id, ERASED_TEXTS | {"status": status})

@@ -1,10 +1,23 @@
 import enum
 import uuid
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sallang.core.models import Base, Entity
+from sallang.places.models import IS_ON_MAP, Place
+
+# Literal SQL, because a prepared statement can use a partial index only through literals.
+IS_PHARMACY_ON_MAP = text(f"{IS_ON_MAP} AND places.category = 'pharmacy'")
+
+# Holds every column that the price comparison reads from a nearby pharmacy.
+Index(
+    "ix_places_pharmacies",
+    Place.lat,
+    Place.lon,
+    postgresql_include=["id", "name", "location", "location_precision"],
+    postgresql_where=IS_PHARMACY_ON_MAP,
+)
 
 
 class WeightBand(enum.StrEnum):

@@ -17,7 +17,12 @@ SELECT_SUGGESTIONS = (
     .order_by(MATCH_POSITION, func.length(Medicine.key), Medicine.key)
     .limit(MAX_SUGGESTION_COUNT)
 )
-INSERT_MEDICINE = insert(Medicine).on_conflict_do_nothing()
+# A name that is already known keeps its first spelling.
+INSERT_MEDICINE = (
+    insert(Medicine)
+    .values(key=bindparam("medicine_key"), name=bindparam("medicine"))
+    .on_conflict_do_nothing()
+)
 
 
 def get_medicine_key(name: str) -> str:
@@ -26,10 +31,6 @@ def get_medicine_key(name: str) -> str:
     Hangul is decomposed, so that a syllable that is still being typed matches.
     """
     return "".join(unicodedata.normalize("NFKD", name).casefold().split())
-
-
-def record_medicine_name(session: Session, name: str) -> None:
-    session.connection().execute(INSERT_MEDICINE, {"key": get_medicine_key(name), "name": name})
 
 
 def suggest_medicine_names(session: Session, query: str) -> list[str]:

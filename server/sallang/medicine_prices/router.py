@@ -5,11 +5,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from sallang.accounts.authentication import CurrentUser, UnsuspendedUser, limit_per_user
+from sallang.accounts.authentication import CurrentUser, UnsuspendedUser
+from sallang.context import Context
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
-from sallang.core.rate_limits import RateLimit
+from sallang.core.rate_limits import RateLimit, consume_rate_limit
 from sallang.core.routing import BlockingRoute
 from sallang.core.text import limit_text
 from sallang.medicine_prices import service
@@ -32,18 +33,16 @@ WeightBandQuery = Annotated[WeightBand, Query(alias="weightBand")]
 router = APIRouter(tags=["medicine prices"], route_class=BlockingRoute)
 
 
-@router.post(
-    "/medicine-prices",
-    status_code=HTTPStatus.CREATED,
-    dependencies=[limit_per_user(MEDICINE_PRICE_LIMIT)],
-)
+@router.post("/medicine-prices", status_code=HTTPStatus.CREATED)
 def create_medicine_price(
     body: MedicinePriceRequest,
     user: UnsuspendedUser,
     session: DatabaseSession,
+    context: Context,
     current_time: CurrentTime,
 ) -> MedicinePriceResponse:
     """Record a price. It replaces the user's earlier one for that medicine, band and quantity."""
+    consume_rate_limit(session, context.settings, MEDICINE_PRICE_LIMIT, str(user.id), current_time)
     return service.create_price(session, user.id, body, current_time)
 
 

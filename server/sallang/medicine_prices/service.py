@@ -8,13 +8,15 @@ from sqlalchemy.orm import Session
 
 from sallang.core.errors import FieldError, NotFoundError
 from sallang.core.idempotency import insert_once, overwrite_row
-from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.models import get_column_values
+from sallang.core.pagination import Page, PageRequest
+from sallang.core.rows import read_page
 from sallang.medicine_prices.models import MedicinePrice, WeightBand
-from sallang.medicine_prices.names import get_medicine_key, record_medicine_name
+from sallang.medicine_prices.names import INSERT_MEDICINE, get_medicine_key
 from sallang.medicine_prices.schemas import MedicinePriceRequest, MedicinePriceResponse
 from sallang.medicine_prices.summaries import refresh_price_summaries
+from sallang.places.content_lock import build_place_lock, execute_under_place_lock
 from sallang.places.enums import Category
-from sallang.places.models import Place
 from sallang.places.service import require_listed_place
 
 IS_IN_GROUP = (
@@ -34,6 +36,19 @@ DELETE_REPLACED_PRICE = delete(MedicinePrice).where(
     MedicinePrice.quantity == bindparam("quantity"),
     MedicinePrice.id != bindparam("id"),
 )
+REPLACE_PRICE_AND_RECORD_NAME = DELETE_REPLACED_PRICE.add_cte(
+    INSERT_MEDICINE.cte("inserted_medicine")
+)
+LOCKED_PLACE = build_place_lock(MedicinePrice.place_id)
+DELETE_OWN_PRICE = (
+    delete(MedicinePrice)
+    .where(
+        MedicinePrice.id == bindparam("content_id"),
+        MedicinePrice.author_id == bindparam("author_id"),
+        MedicinePrice.place_id == LOCKED_PLACE.c.id,
+    )
+    .returning(MedicinePrice.place_id, MedicinePrice.medicine_key)
+)
 
 
 def list_prices(
@@ -44,17 +59,13 @@ def list_prices(
     viewer_id: uuid.UUID,
     page_request: PageRequest,
 ) -> Page[MedicinePriceResponse]:
-    rows = session.connection().execute(
-        paginate_statement(SELECT_PRICES, page_request, MedicinePrice.created_at, MedicinePrice.id),
-        {
-            "place_id": place_id,
-            "medicine_key": get_medicine_key(medicine),
-            "weight_band": weight_band,
-            "viewer_id": viewer_id,
-        },
-    )
-    prices = [MedicinePriceResponse.model_validate(row._asdict()) for row in rows]
-    return create_page(prices, page_request, lambda price: (price.created_at, price.id))
+    parameters = {
+        "place_id": place_id,
+        "medicine_key": get_medicine_key(medicine),
+        "weight_band": weight_band,
+        "viewer_id": viewer_id,
+    }
+    return read_page(session, SELECT_PRICES, parameters, page_request, MedicinePriceResponse)
 
 
 def create_price(
@@ -70,21 +81,19 @@ def create_price(
         "medicine_key": get_medicine_key(request.medicine),
         "created_at": current_time,
     }
-    session.connection().execute(DELETE_REPLACED_PRICE, values)
+    session.connection().execute(REPLACE_PRICE_AND_RECORD_NAME, values)
     price, is_created = insert_once(session, MedicinePrice, values, owner_column="author_id")
     if not is_created:
         previous_key = price.medicine_key
         overwrite_row(session, price, values)
         refresh_price_summaries(session, price.place_id, previous_key)
-    record_medicine_name(session, price.medicine)
     refresh_price_summaries(session, price.place_id, price.medicine_key)
-    return MedicinePriceResponse.model_validate(vars(price) | {"is_author": True})
+    return MedicinePriceResponse(**get_column_values(price), is_author=True)
 
 
 def delete_price(session: Session, price_id: uuid.UUID, author_id: uuid.UUID) -> None:
-    price = session.get(MedicinePrice, price_id)
-    if price is None or price.author_id != author_id:
+    parameters = {"content_id": price_id, "author_id": author_id}
+    price = execute_under_place_lock(session, DELETE_OWN_PRICE, parameters)
+    if price is None:
         raise NotFoundError("not_found", f"You have no medicine price with the id {price_id}.")
-    session.get_one(Place, price.place_id, with_for_update={"key_share": True})
-    session.execute(delete(MedicinePrice).where(MedicinePrice.id == price_id))
     refresh_price_summaries(session, price.place_id, price.medicine_key)

@@ -8,13 +8,13 @@ from concurrent.futures import Executor, ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import partial
-from typing import Any
 
-from sqlalchemy import ARRAY, Interval, Row, Uuid, any_, bindparam, delete, func, select, update
+from sqlalchemy import ARRAY, Interval, Uuid, any_, bindparam, delete, func, select, update
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import Credential, User
 from sallang.context import AppContext
+from sallang.core.rows import AnyRow
 from sallang.notifications.definition import NotificationText
 from sallang.notifications.models import MutedGroup, Notification, PushRegistration
 from sallang.notifications.registry import DEFINITIONS, load_contents
@@ -35,8 +35,6 @@ INITIAL_RETRY_DELAY = timedelta(seconds=2)
 MAX_RETRY_DOUBLINGS = 9
 MAX_PUSH_AGE = timedelta(days=30)
 RETENTION_PERIOD = timedelta(days=90)
-
-NotificationRow = Row[*tuple[Any, ...]]
 
 CLAIM_DUE_NOTIFICATIONS = (
     select(
@@ -76,7 +74,7 @@ class PushMessage:
 
 
 def create_messages(
-    session: Session, notifications: Sequence[NotificationRow], current_time: datetime
+    session: Session, notifications: Sequence[AnyRow], current_time: datetime
 ) -> list[PushMessage]:
     """Return a message for each phone of each recipient who should still get the push."""
     contents = load_contents(session, ((row.kind, row.subject_id) for row in notifications))

@@ -3,9 +3,11 @@
 import uuid
 from collections.abc import Collection
 from datetime import datetime
+from functools import cache
 
 from sqlalchemy import (
     ColumnElement,
+    Delete,
     Insert,
     Select,
     Text,
@@ -21,7 +23,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
+from sallang.core.models import Entity
+from sallang.core.sql_parameters import build_membership_condition
 from sallang.moderation.models import Block
+from sallang.notifications.definition import execute_for_subjects, is_requested_subject
 from sallang.notifications.models import Notification, NotificationKind
 
 
@@ -50,8 +55,10 @@ def build_insert(recipient_ids: Select[uuid.UUID]) -> Insert:
 
 
 INSERT_FOR_RECIPIENT_IDS = build_insert(
-    select(User.id).where(User.id.in_(bindparam("recipient_ids", expanding=True)))
+    select(User.id).where(build_membership_condition(User.id, "recipient_ids", Uuid()))
 )
+DELETE_FOR_SUBJECT_IDS = delete(Notification).where(is_requested_subject(Notification.subject_id))
+MARK_READ = update(Notification).values(is_read=True)
 
 
 def notify_users(
@@ -86,9 +93,22 @@ def notify_users(
 
 def delete_notifications(session: Session, *subject_ids: uuid.UUID) -> None:
     """Withdraw the notifications about deleted subjects, so that none counts as unread."""
-    session.execute(delete(Notification).where(Notification.subject_id.in_(subject_ids)))
+    if subject_ids:
+        execute_for_subjects(session, DELETE_FOR_SUBJECT_IDS, subject_ids)
+
+
+@cache
+def build_subject_delete(model: type[Entity]) -> Delete:
+    subject_id = bindparam("subject_id", type_=Uuid)
+    notifications = delete(Notification).where(Notification.subject_id == subject_id)
+    return delete(model).where(model.id == subject_id).add_cte(notifications.cte("withdrawn"))
+
+
+def delete_subject(session: Session, model: type[Entity], subject_id: uuid.UUID) -> None:
+    """Delete a row together with the notifications about it."""
+    session.connection().execute(build_subject_delete(model), {"subject_id": subject_id})
 
 
 def mark_notifications_read(session: Session, *conditions: ColumnElement[bool]) -> None:
     """Stop counting the notifications whose subjects have left the inbox and can return."""
-    session.execute(update(Notification).where(*conditions).values(is_read=True))
+    session.execute(MARK_READ.where(*conditions))

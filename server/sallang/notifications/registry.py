@@ -7,10 +7,10 @@ from collections.abc import Iterable
 from sqlalchemy.orm import Session
 
 from sallang.admin.notifications import MODERATOR_DECISION
-from sallang.feed.notifications import load_comment_contents
+from sallang.feed import notifications as feed
 from sallang.lost_reports import notifications as lost_reports
 from sallang.notifications.definition import NotificationContent, NotificationDefinition
-from sallang.notifications.models import NotificationGroup, NotificationKind
+from sallang.notifications.models import NotificationKind
 from sallang.owners import notifications as owners
 
 SubjectKey = tuple[NotificationKind, uuid.UUID]
@@ -24,9 +24,7 @@ DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {
     NotificationKind.NEW_REVIEW: owners.NEW_REVIEW,
     NotificationKind.OWNER_REPLY: owners.OWNER_REPLY,
     NotificationKind.WEEKLY_REPORT: owners.WEEKLY_REPORT,
-    NotificationKind.COMMENT: NotificationDefinition(
-        NotificationGroup.COMMENTS, load_comment_contents
-    ),
+    NotificationKind.COMMENT: feed.COMMENT,
 }
 
 

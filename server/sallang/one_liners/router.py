@@ -4,11 +4,12 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from sallang.accounts.authentication import CurrentUser, UnsuspendedUser, limit_per_user
+from sallang.accounts.authentication import CurrentUser, UnsuspendedUser
+from sallang.context import Context
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
-from sallang.core.rate_limits import RateLimit
+from sallang.core.rate_limits import RateLimit, consume_rate_limit
 from sallang.core.routing import BlockingRoute
 from sallang.one_liners import service
 from sallang.one_liners.schemas import OneLinerRequest, OneLinerResponse
@@ -25,15 +26,15 @@ def list_one_liners(
     return service.list_one_liners(session, place_id, user.id, page_request)
 
 
-@router.post(
-    "/oneliners", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(ONE_LINER_LIMIT)]
-)
+@router.post("/oneliners", status_code=HTTPStatus.CREATED)
 def create_one_liner(
     body: OneLinerRequest,
     user: UnsuspendedUser,
     session: DatabaseSession,
+    context: Context,
     current_time: CurrentTime,
 ) -> OneLinerResponse:
+    consume_rate_limit(session, context.settings, ONE_LINER_LIMIT, str(user.id), current_time)
     return service.create_one_liner(session, user.id, body, current_time)
 
 

@@ -7,7 +7,8 @@ from sqlalchemy.orm import Session
 from sallang.core.clock import get_start_of_day, to_seoul_date
 from sallang.core.errors import NotFoundError
 from sallang.core.idempotency import upsert_once
-from sallang.core.pagination import MICROSECOND, Page, PageRequest, create_page, paginate_statement
+from sallang.core.pagination import MICROSECOND, Page, PageRequest
+from sallang.core.rows import read_page
 from sallang.moderation.visibility import is_visible_to
 from sallang.one_liners.models import OneLiner
 from sallang.one_liners.schemas import OneLinerRequest, OneLinerResponse
@@ -23,17 +24,18 @@ SELECT_ONE_LINERS = select(
 SELECT_LATEST_TIME = select(func.max(OneLiner.created_at)).where(
     OneLiner.place_id == bindparam("place_id")
 )
+DELETE_OWN_ONE_LINER = (
+    delete(OneLiner)
+    .filter_by(id=bindparam("one_liner_id"), author_id=bindparam("author_id"))
+    .returning(OneLiner.id)
+)
 
 
 def list_one_liners(
     session: Session, place_id: uuid.UUID, viewer_id: uuid.UUID, page_request: PageRequest
 ) -> Page[OneLinerResponse]:
-    rows = session.connection().execute(
-        paginate_statement(SELECT_ONE_LINERS, page_request, OneLiner.created_at, OneLiner.id),
-        {"place_id": place_id, "viewer_id": viewer_id},
-    )
-    one_liners = [OneLinerResponse.model_validate(row._asdict()) for row in rows]
-    return create_page(one_liners, page_request, lambda item: (item.created_at, item.id))
+    parameters = {"place_id": place_id, "viewer_id": viewer_id}
+    return read_page(session, SELECT_ONE_LINERS, parameters, page_request, OneLinerResponse)
 
 
 def get_anonymous_time(session: Session, place_id: uuid.UUID, current_time: datetime) -> datetime:
@@ -59,6 +61,6 @@ def create_one_liner(
 
 
 def delete_one_liner(session: Session, one_liner_id: uuid.UUID, author_id: uuid.UUID) -> None:
-    statement = delete(OneLiner).where(OneLiner.id == one_liner_id, OneLiner.author_id == author_id)
-    if session.scalar(statement.returning(OneLiner.id)) is None:
+    parameters = {"one_liner_id": one_liner_id, "author_id": author_id}
+    if session.connection().scalar(DELETE_OWN_ONE_LINER, parameters) is None:
         raise NotFoundError("not_found", f"You have no one-liner with the id {one_liner_id}.")

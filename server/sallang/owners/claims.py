@@ -3,7 +3,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import ConflictError, NotFoundError
@@ -12,17 +12,25 @@ from sallang.media.models import MediaPurpose
 from sallang.media.service import attach_media, release_media
 from sallang.notifications.queue import delete_notifications
 from sallang.owners.models import ClaimStatus, OwnerClaim
-from sallang.owners.schemas import ClaimEvidence, ClaimRequest, ShopRegistration
+from sallang.owners.schemas import ClaimRequest, ShopRegistration
 from sallang.place_reports.registration import register_place
-from sallang.place_reports.schemas import PlaceRegistration
 from sallang.places.enums import PlaceSource
 from sallang.places.models import Place
 from sallang.places.precedence import release_owner_fields
-from sallang.places.service import get_listed_place
+from sallang.places.service import require_listed_place
 from sallang.reviews.aggregates import refresh_review_aggregates
 from sallang.reviews.models import Review
 
 MAX_CLAIM_COUNT = 50
+
+SELECT_OWN_CLAIMS = select(OwnerClaim).where(OwnerClaim.user_id == bindparam("user_id"))
+LOCK_CLAIMED_PLACE = (
+    select(Place)
+    .join(OwnerClaim)
+    .where(OwnerClaim.id == bindparam("claim_id"))
+    .with_for_update(of=Place, key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def attach_document(
@@ -42,12 +50,12 @@ def submit_claim(
     session: Session, user_id: uuid.UUID, request: ClaimRequest, current_time: datetime
 ) -> OwnerClaim:
     """File a claim, which replaces the user's rejected or revoked claim to the same place."""
-    get_listed_place(session, request.place_id, lock=True)
-    own_claims = select(OwnerClaim).where(OwnerClaim.user_id == user_id)
-    previous_claim = session.scalar(own_claims.where(OwnerClaim.place_id == request.place_id))
+    require_listed_place(session, request.place_id, lock=True)
+    own_claims = session.scalars(SELECT_OWN_CLAIMS, {"user_id": user_id})
+    claims_by_place_id = {claim.place_id: claim for claim in own_claims}
+    previous_claim = claims_by_place_id.get(request.place_id)
     if previous_claim is None:
-        claim_count = session.scalar(select(func.count()).select_from(own_claims.subquery())) or 0
-        if claim_count >= MAX_CLAIM_COUNT:
+        if len(claims_by_place_id) >= MAX_CLAIM_COUNT:
             raise ConflictError("too_many_claims", f"A user has at most {MAX_CLAIM_COUNT} claims.")
     elif previous_claim.id == request.id:
         # A retry after a lost response can carry an edited note or another document.
@@ -72,15 +80,10 @@ def register_shop(
     session: Session, user_id: uuid.UUID, registration: ShopRegistration, current_time: datetime
 ) -> OwnerClaim:
     """Create a pending place and its claim together."""
-    place_fields = {
-        name: value for name, value in registration if name not in ClaimEvidence.model_fields
-    }
-    place = register_place(
-        session, user_id, PlaceRegistration(**place_fields), current_time, PlaceSource.OWNER
-    )
+    register_place(session, user_id, registration, current_time, PlaceSource.OWNER)
     request = ClaimRequest(
-        id=place.id,
-        place_id=place.id,
+        id=registration.id,
+        place_id=registration.id,
         document_url=registration.document_url,
         note=registration.note,
     )
@@ -88,13 +91,7 @@ def register_shop(
 
 
 def lock_claim(session: Session, claim_id: uuid.UUID) -> tuple[OwnerClaim, Place]:
-    place = session.scalar(
-        select(Place)
-        .join(OwnerClaim)
-        .where(OwnerClaim.id == claim_id)
-        .with_for_update(of=Place, key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    place = session.scalar(LOCK_CLAIMED_PLACE, {"claim_id": claim_id})
     claim = session.get(OwnerClaim, claim_id, populate_existing=True)
     if place is None or claim is None or claim.place_id != place.id:
         raise NotFoundError("not_found", f"No claim has the id {claim_id}.")

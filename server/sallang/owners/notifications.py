@@ -9,29 +9,38 @@ from sqlalchemy.orm import Session
 from sallang.core.text import shorten_text
 from sallang.moderation.visibility import is_published
 from sallang.notifications.definition import (
+    EXCERPT_LENGTH,
     NotificationContent,
     NotificationDefinition,
     NotificationText,
+    execute_for_subjects,
+    is_requested_subject,
 )
 from sallang.notifications.models import NotificationGroup
 from sallang.places.models import Place
 from sallang.reviews.models import Review
 
-EXCERPT_LENGTH = 60
-
-SELECT_REVIEWS = select(Review, Place.name).join(Place).where(is_published(Review))
+SELECT_REVIEWS = (
+    select(Review.id, Review.place_id, Review.rating, Review.text, Review.owner_reply)
+    .add_columns(Place.name.label("place_name"))
+    .join_from(Review, Place)
+    .where(is_requested_subject(Review.id), is_published(Review))
+)
+SELECT_SHOPS = select(Place.id, Place.name).where(
+    is_requested_subject(Place.id), Place.verified_owner_id.is_not(None)
+)
 
 
 def load_review_contents(
     session: Session, review_ids: Collection[uuid.UUID]
 ) -> dict[uuid.UUID, NotificationContent]:
     contents = {}
-    for review, place_name in session.execute(SELECT_REVIEWS.where(Review.id.in_(review_ids))):
+    for review in execute_for_subjects(session, SELECT_REVIEWS, review_ids):
         body = f"★ {review.rating} · {shorten_text(review.text, EXCERPT_LENGTH)}"
         contents[review.id] = NotificationContent(
             path=f"shops/{review.place_id}/reviews",
-            korean=NotificationText(f"{place_name}에 새 후기가 올라왔어요", body),
-            english=NotificationText(f"New review of {place_name}", body),
+            korean=NotificationText(f"{review.place_name}에 새 후기가 올라왔어요", body),
+            english=NotificationText(f"New review of {review.place_name}", body),
         )
     return contents
 
@@ -40,13 +49,13 @@ def load_reply_contents(
     session: Session, review_ids: Collection[uuid.UUID]
 ) -> dict[uuid.UUID, NotificationContent]:
     contents = {}
-    for review, place_name in session.execute(SELECT_REVIEWS.where(Review.id.in_(review_ids))):
+    for review in execute_for_subjects(session, SELECT_REVIEWS, review_ids):
         if review.owner_reply:
             body = shorten_text(review.owner_reply, EXCERPT_LENGTH)
             contents[review.id] = NotificationContent(
                 path=f"places/{review.place_id}/reviews",
-                korean=NotificationText(f"{place_name} 사장님이 답글을 남겼어요", body),
-                english=NotificationText(f"{place_name} replied to your review", body),
+                korean=NotificationText(f"{review.place_name} 사장님이 답글을 남겼어요", body),
+                english=NotificationText(f"{review.place_name} replied to your review", body),
             )
     return contents
 
@@ -54,9 +63,6 @@ def load_reply_contents(
 def load_report_contents(
     session: Session, place_ids: Collection[uuid.UUID]
 ) -> dict[uuid.UUID, NotificationContent]:
-    statement = select(Place.id, Place.name).where(
-        Place.id.in_(place_ids), Place.verified_owner_id.is_not(None)
-    )
     return {
         place_id: NotificationContent(
             path=f"shops/{place_id}?period=lastWeek",
@@ -67,7 +73,7 @@ def load_report_contents(
                 f"Weekly report for {name}", "See last week's views, visits and reviews."
             ),
         )
-        for place_id, name in session.execute(statement)
+        for place_id, name in execute_for_subjects(session, SELECT_SHOPS, place_ids)
     }
 
 

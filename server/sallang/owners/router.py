@@ -5,11 +5,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from sallang.accounts.authentication import CurrentUser, UnsuspendedUser, limit_per_user
+from sallang.accounts.authentication import CurrentUser, UnsuspendedUser
+from sallang.context import Context
 from sallang.core.clock import CurrentTime, to_seoul_date
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
-from sallang.core.rate_limits import RateLimit
+from sallang.core.rate_limits import RateLimit, consume_rate_limit
 from sallang.core.routing import BlockingRoute
 from sallang.core.schemas import RequestDate
 from sallang.owners import claims, replies, shops, weekly_report
@@ -32,13 +33,16 @@ VIEW_LIMIT = RateLimit("place_view", 300, timedelta(days=1))
 router = APIRouter(tags=["owners"], route_class=BlockingRoute)
 
 
-@router.post(
-    "/owner-claims", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(CLAIM_LIMIT)]
-)
+@router.post("/owner-claims", status_code=HTTPStatus.CREATED)
 def submit_claim(
-    body: ClaimRequest, user: UnsuspendedUser, session: DatabaseSession, current_time: CurrentTime
+    body: ClaimRequest,
+    user: UnsuspendedUser,
+    session: DatabaseSession,
+    context: Context,
+    current_time: CurrentTime,
 ) -> ClaimResponse:
     """Claim a place. A pending or approved claim of the same user gives 409 `claim_exists`."""
+    consume_rate_limit(session, context.settings, CLAIM_LIMIT, str(user.id), current_time)
     return ClaimResponse.model_validate(claims.submit_claim(session, user.id, body, current_time))
 
 
@@ -48,14 +52,16 @@ def delete_claim(claim_id: uuid.UUID, user: CurrentUser, session: DatabaseSessio
     claims.delete_claim(session, claim_id, user.id)
 
 
-@router.post("/shops", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(CLAIM_LIMIT)])
+@router.post("/shops", status_code=HTTPStatus.CREATED)
 def register_shop(
     body: ShopRegistration,
     user: UnsuspendedUser,
     session: DatabaseSession,
+    context: Context,
     current_time: CurrentTime,
 ) -> ClaimResponse:
     """Register a pending place and claim it. If either fails, neither is stored."""
+    consume_rate_limit(session, context.settings, CLAIM_LIMIT, str(user.id), current_time)
     return ClaimResponse.model_validate(claims.register_shop(session, user.id, body, current_time))
 
 
@@ -76,7 +82,6 @@ def update_shop(
     current_time: CurrentTime,
 ) -> PlaceDetail:
     shops.update_shop(session, place_id, user.id, body, current_time)
-    session.flush()
     return get_place_detail(session, place_id, user.id, current_time)
 
 
@@ -119,18 +124,18 @@ def get_weekly_report(
     end_date: Annotated[RequestDate | None, Query(alias="endDate")] = None,
 ) -> WeeklyReport:
     """Report the 7 days up to `endDate`, which defaults to today."""
-    shops.require_owner(session, place_id, user.id)
     last_day = end_date or to_seoul_date(current_time)
-    return weekly_report.build_weekly_report(session, place_id, last_day)
+    return weekly_report.build_weekly_report(session, place_id, user.id, last_day)
 
 
-@router.post(
-    "/places/{place_id}/views",
-    status_code=HTTPStatus.NO_CONTENT,
-    dependencies=[limit_per_user(VIEW_LIMIT)],
-)
+@router.post("/places/{place_id}/views", status_code=HTTPStatus.NO_CONTENT)
 def count_place_view(
-    place_id: uuid.UUID, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
+    place_id: uuid.UUID,
+    user: CurrentUser,
+    session: DatabaseSession,
+    context: Context,
+    current_time: CurrentTime,
 ) -> None:
     """Count an anonymous detail view. The app sends one per place and day."""
+    consume_rate_limit(session, context.settings, VIEW_LIMIT, str(user.id), current_time)
     weekly_report.count_view(session, place_id, user.id, to_seoul_date(current_time))

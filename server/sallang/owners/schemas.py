@@ -13,6 +13,8 @@ from sallang.place_reports.fields import FreeText
 from sallang.place_reports.schemas import PlaceDescription, PlaceRegistration
 from sallang.places.schemas import PlaceSummary
 
+MAX_UNANSWERED_REVIEW_COUNT = 100
+
 
 class ClaimEvidence(ApiModel):
     document_url: PhotoUrl = Field(description="An upload with the purpose `claim_document`.")
@@ -45,7 +47,9 @@ class ClaimResponse(ApiModel):
 class Shop(ApiModel):
     place: PlaceSummary
     claim: ClaimResponse
-    unanswered_review_count: int
+    unanswered_review_count: int = Field(
+        description=f"Counted up to {MAX_UNANSWERED_REVIEW_COUNT}."
+    )
 
 
 class ReplyRequest(ApiModel):

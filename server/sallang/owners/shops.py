@@ -4,14 +4,15 @@ import uuid
 from datetime import datetime
 from typing import cast
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
-from sallang.core.errors import ForbiddenError
+from sallang.core.sql_parameters import inline_integer
 from sallang.media.service import attach_media
 from sallang.moderation.visibility import is_visible_to
 from sallang.owners.models import OwnerClaim
-from sallang.owners.schemas import ClaimResponse, Shop, ShopUpdate
+from sallang.owners.ownership import create_not_owner_error
+from sallang.owners.schemas import MAX_UNANSWERED_REVIEW_COUNT, ClaimResponse, Shop, ShopUpdate
 from sallang.place_reports.proposals import NO_DOGS_POLICY
 from sallang.places.enums import LocationPrecision
 from sallang.places.models import Place
@@ -22,12 +23,18 @@ from sallang.places.writing import update_place
 from sallang.regions.service import require_region
 from sallang.reviews.models import Review
 
-COUNT_UNANSWERED_REVIEWS = select(func.count()).where(
-    Review.place_id == Place.id,
-    Place.verified_owner_id == bindparam("user_id"),
-    Review.owner_reply.is_(None),
-    is_visible_to(Review, bindparam("user_id")),
+SELECT_UNANSWERED_REVIEWS = (
+    select(Review.id)
+    .where(
+        Review.place_id == Place.id,
+        Place.verified_owner_id == bindparam("user_id"),
+        Review.owner_reply.is_(None),
+        is_visible_to(Review, bindparam("user_id")),
+    )
+    .limit(inline_integer(MAX_UNANSWERED_REVIEW_COUNT))
+    .correlate(Place)
 )
+COUNT_UNANSWERED_REVIEWS = select(func.count()).select_from(SELECT_UNANSWERED_REVIEWS.subquery())
 SELECT_SHOPS = (
     select(
         *SUMMARY_COLUMNS,
@@ -41,11 +48,6 @@ SELECT_SHOPS = (
     .join_from(OwnerClaim, Place)
     .where(OwnerClaim.user_id == bindparam("user_id"))
     .order_by(OwnerClaim.created_at, OwnerClaim.id)
-)
-SELECT_IS_OWNER = select(
-    exists().where(
-        Place.id == bindparam("place_id"), Place.verified_owner_id == bindparam("user_id")
-    )
 )
 
 
@@ -67,12 +69,6 @@ def list_shops(session: Session, user_id: uuid.UUID, current_time: datetime) -> 
     ]
 
 
-def require_owner(session: Session, place_id: uuid.UUID, user_id: uuid.UUID) -> None:
-    parameters = {"place_id": place_id, "user_id": user_id}
-    if not session.connection().scalar(SELECT_IS_OWNER, parameters):
-        raise ForbiddenError("not_shop_owner", f"You are not the verified owner of {place_id}.")
-
-
 def update_shop(
     session: Session,
     place_id: uuid.UUID,
@@ -82,7 +78,8 @@ def update_shop(
 ) -> None:
     """Store the fields that differ with the owner's authority. Imports still maintain the rest."""
     place = get_listed_place(session, place_id, lock=True)
-    require_owner(session, place_id, user_id)
+    if place.verified_owner_id != user_id:
+        raise create_not_owner_error(place_id)
     attach_media(session, user_id, update.photo_urls, previous_urls=place.photo_urls)
 
     values = dict(update)
@@ -92,5 +89,6 @@ def update_shop(
     if (update.lat, update.lon) != (place.lat, place.lon):
         values["location_precision"] = LocationPrecision.EXACT
     changes = {field: value for field, value in values.items() if getattr(place, field) != value}
-    update_place(session, place, cast(PlaceChanges, changes), Authority.OWNER, current_time)
     place.last_confirmed_at = current_time
+    update_place(session, place, cast(PlaceChanges, changes), Authority.OWNER, current_time)
+    session.flush()

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 from sallang.core.clock import SEOUL_TIME_ZONE, get_start_of_day
 from sallang.moderation.visibility import is_published
 from sallang.owners.models import PlaceViewCount
+from sallang.owners.ownership import IS_OWNER, require_owner
 from sallang.owners.schemas import ActivityCounts, DailyActivity, WeeklyReport
 from sallang.places.models import Place
 from sallang.reviews.models import Review
@@ -34,22 +35,26 @@ INCREMENT_VIEW_COUNT = (
 )
 
 REVIEW_DAY = cast(func.timezone(SEOUL_TIME_ZONE.key, Review.created_at), Date).label("review_day")
-SELECT_DAILY_COUNTS = union_all(
+FIRST_DAY = bindparam("first_day", type_=Date)
+LAST_DAY = bindparam("last_day", type_=Date)
+DAILY_COUNTS = union_all(
     select(literal("view_count"), PlaceViewCount.day, PlaceViewCount.view_count).where(
         PlaceViewCount.place_id == bindparam("place_id"),
-        PlaceViewCount.day >= bindparam("first_day"),
+        PlaceViewCount.day.between(FIRST_DAY, LAST_DAY),
     ),
     select(literal("visit_count"), Visit.visit_date, func.count())
-    .where(Visit.place_id == bindparam("place_id"), Visit.visit_date >= bindparam("first_day"))
+    .where(Visit.place_id == bindparam("place_id"), Visit.visit_date.between(FIRST_DAY, LAST_DAY))
     .group_by(Visit.visit_date),
     select(literal("review_count"), REVIEW_DAY, func.count())
     .where(
         Review.place_id == bindparam("place_id"),
         Review.created_at >= bindparam("start_time"),
+        Review.created_at < bindparam("end_time"),
         is_published(Review),
     )
     .group_by("review_day"),
-)
+).subquery()
+SELECT_DAILY_COUNTS = select(DAILY_COUNTS).where(IS_OWNER)
 
 
 def count_view(session: Session, place_id: uuid.UUID, user_id: uuid.UUID, today: date) -> None:
@@ -64,14 +69,21 @@ def sum_activity(days: list[DailyActivity]) -> ActivityCounts:
     )
 
 
-def build_weekly_report(session: Session, place_id: uuid.UUID, end_date: date) -> WeeklyReport:
+def build_weekly_report(
+    session: Session, place_id: uuid.UUID, owner_id: uuid.UUID, end_date: date
+) -> WeeklyReport:
     days = [end_date - timedelta(days=offset) for offset in reversed(range(2 * DAYS_PER_WEEK))]
     parameters = {
         "place_id": place_id,
+        "viewer_id": owner_id,
         "first_day": days[0],
+        "last_day": end_date,
         "start_time": get_start_of_day(days[0]),
+        "end_time": get_start_of_day(end_date + timedelta(days=1)),
     }
-    rows = session.connection().execute(SELECT_DAILY_COUNTS, parameters)
+    rows = session.connection().execute(SELECT_DAILY_COUNTS, parameters).all()
+    if not rows:
+        require_owner(session, place_id, owner_id)
     counts = {(metric, day): count for metric, day, count in rows}
     activity = [
         DailyActivity(day=day, **{metric: counts.get((metric, day), 0) for metric in METRICS})

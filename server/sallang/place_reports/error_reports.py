@@ -21,13 +21,18 @@ from sallang.regions.service import require_region
 SUSPECT_REPORT_COUNT = 3
 SUSPECT_FIELDS = (ReportedField.CLOSED, ReportedField.NO_DOGS)
 
-IS_RETRY = exists().where(aliased(ErrorReport).id == bindparam("id"))
-DELETE_REPLACED_REPORT = delete(ErrorReport).where(
+IS_ON_SAME_FIELD = (
     IS_PENDING,
     ErrorReport.place_id == bindparam("place_id"),
     ErrorReport.field == bindparam("field"),
-    ErrorReport.reporter_id == bindparam("reporter_id"),
-    ~IS_RETRY,
+)
+IS_RETRY = exists().where(aliased(ErrorReport).id == bindparam("id"))
+DELETE_REPLACED_REPORT = delete(ErrorReport).where(
+    *IS_ON_SAME_FIELD, ErrorReport.reporter_id == bindparam("reporter_id"), ~IS_RETRY
+)
+# The count includes the report that the same statement deletes.
+REPLACE_AND_COUNT_REPORTS = (
+    select(func.count()).where(*IS_ON_SAME_FIELD).add_cte(DELETE_REPLACED_REPORT.cte("replaced"))
 )
 COUNT_SUSPECT_REPORTS = (
     select(func.count())
@@ -48,14 +53,10 @@ def is_pending_report(place_id: uuid.UUID, *fields: ReportedField) -> ColumnElem
     )
 
 
-def is_suspect_place(session: Session, place_id: uuid.UUID) -> bool:
-    """A place is suspect while three users' reports agree that dogs can no longer go there."""
-    report_counts = session.scalars(COUNT_SUSPECT_REPORTS, {"place_id": place_id})
-    return max(report_counts, default=0) >= SUSPECT_REPORT_COUNT
-
-
 def refresh_suspect_mark(session: Session, place: Place, current_time: datetime) -> None:
-    is_suspect = is_suspect_place(session, place.id)
+    """A place is suspect while three users' reports agree that dogs can no longer go there."""
+    report_counts = session.scalars(COUNT_SUSPECT_REPORTS, {"place_id": place.id})
+    is_suspect = max(report_counts, default=0) >= SUSPECT_REPORT_COUNT
     place.suspect_since = (place.suspect_since or current_time) if is_suspect else None
 
 
@@ -79,9 +80,9 @@ def create_error_report(
         "proposal_json": proposal.model_dump(mode="json"),
         "note": request.note,
     }
-    session.connection().execute(DELETE_REPLACED_REPORT, values)
+    previous_count = session.connection().execute(REPLACE_AND_COUNT_REPORTS, values).scalar_one()
     report, _ = insert_once(session, ErrorReport, values, owner_column="reporter_id")
-    if proposal.field in SUSPECT_FIELDS and is_suspect_place(session, report.place_id):
+    if proposal.field in SUSPECT_FIELDS and previous_count + 1 >= SUSPECT_REPORT_COUNT:
         refresh_suspect_mark(session, session.get_one(Place, report.place_id), current_time)
     return report
 

@@ -4,11 +4,12 @@ import uuid
 from datetime import datetime
 from typing import cast
 
-from sqlalchemy import Double, Text, bindparam, func, select
+from sqlalchemy import Double, func, select
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import ConflictError
 from sallang.core.geography import to_geography
+from sallang.core.sql_parameters import bind_opaque_parameter
 from sallang.imports.venues import is_similar_name
 from sallang.media.service import attach_media
 from sallang.place_reports.schemas import PlaceDescription, PlaceRegistration, SimilarPlaceQuery
@@ -17,22 +18,20 @@ from sallang.places.models import IS_ON_MAP, Place
 from sallang.places.precedence import Authority, PlaceChanges
 from sallang.places.schemas import PlaceSummary
 from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
-from sallang.places.writing import save_place, update_place
+from sallang.places.writing import insert_place_once, update_place
 from sallang.regions.service import require_region
 
 SIMILAR_PLACE_RADIUS_METERS = 100
 MAX_CANDIDATE_COUNT = 200
 MAX_SIMILAR_PLACE_COUNT = 3
 
-POINT = to_geography(bindparam("lat", type_=Double), bindparam("lon", type_=Double))
+POINT = to_geography(bind_opaque_parameter("lat", Double()), bind_opaque_parameter("lon", Double()))
 SELECT_CANDIDATES = (
     select(*SUMMARY_COLUMNS)
-    .where(IS_ON_MAP, func.ST_DWithin(Place.location, POINT, SIMILAR_PLACE_RADIUS_METERS))
-    .order_by(func.ST_Distance(Place.location, POINT))
+    .where(IS_ON_MAP, func.ST_DWithin(Place.location, POINT, SIMILAR_PLACE_RADIUS_METERS, False))
+    .order_by(func.ST_Distance(Place.location, POINT, False))
     .limit(MAX_CANDIDATE_COUNT)
 )
-LOCK_REGISTRATION = select(func.pg_advisory_xact_lock(func.hashtext(bindparam("key", type_=Text))))
-SELECT_PLACE_ID = select(Place.id).where(Place.id == bindparam("place_id"))
 
 
 def find_similar_places(
@@ -68,18 +67,12 @@ def register_place(
     registration: PlaceRegistration,
     current_time: datetime,
     source: PlaceSource = PlaceSource.REPORT,
-) -> Place:
+) -> None:
     """Create a pending place. A repeated `id` updates the stored place and adds nothing."""
-    # Simultaneous retries wait here, since there is no row to lock yet.
-    session.connection().execute(LOCK_REGISTRATION, {"key": str(registration.id)})
     description = cast(
         PlaceChanges, {name: getattr(registration, name) for name in PlaceDescription.model_fields}
     )
     description["address"] = registration.address or require_region(session, registration).address
-    if session.connection().scalar(SELECT_PLACE_ID, {"place_id": registration.id}):
-        place = session.get_one(Place, registration.id, with_for_update={"key_share": True})
-        update_unconfirmed_place(session, place, user_id, description, current_time)
-        return place
     place = Place(
         **description,
         id=registration.id,
@@ -87,6 +80,8 @@ def register_place(
         status=PlaceStatus.PENDING,
         created_by=user_id,
     )
-    attach_media(session, user_id, registration.photo_urls)
-    save_place(session, place, current_time)
-    return place
+    if insert_place_once(session, place, current_time):
+        attach_media(session, user_id, registration.photo_urls)
+    else:
+        stored_place = session.get_one(Place, registration.id, with_for_update={"key_share": True})
+        update_unconfirmed_place(session, stored_place, user_id, description, current_time)

@@ -1,5 +1,6 @@
 """The one write path of places, which keeps their derived columns consistent."""
 
+import uuid
 from collections.abc import Sequence
 from datetime import datetime
 from functools import lru_cache
@@ -8,22 +9,31 @@ from typing import Any
 from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.core.geography import Coordinate
-from sallang.places.admission import Conditions, get_admission_mask, resolve_admission
+from sallang.core.rows import update_row
+from sallang.places.admission import (
+    AdmissionPolicy,
+    Conditions,
+    get_admission_mask,
+    resolve_admission,
+)
 from sallang.places.enums import LocationPrecision
 from sallang.places.hours import ClosureRule, HolidayHours, WeeklyHours
 from sallang.places.models import Place
 from sallang.places.precedence import Authority, PlaceChanges, apply_changes
 from sallang.places.timetable import compile_timetable, encode_timetable
 from sallang.regions.models import Region, Station
-from sallang.regions.service import create_outside_korea_error, find_regions
-from sallang.regions.stations import find_nearby_stations
+from sallang.regions.service import create_outside_korea_error
+from sallang.regions.surroundings import find_surroundings
 from sallang.search.document import build_search_vector
 from sallang.search.text import normalize_search_text
 
 BATCH_SIZE = 1000
+_COLUMN_NAMES = {key: column.name for key, column in Place.__mapper__.columns.items()}
+_INSERT_PLACE = insert(Place).on_conflict_do_nothing(index_elements=[Place.id]).returning(Place.id)
 _SCHEDULE_ADAPTER = TypeAdapter(
     tuple[WeeklyHours | None, HolidayHours | None, list[ClosureRule] | None]
 )
@@ -71,34 +81,46 @@ def derive_columns(session: Session, places: Sequence[Place]) -> list[Place]:
     """Set the derived columns, and return the places outside every region, left unchanged."""
     coordinates = [Coordinate(lat=place.lat, lon=place.lon) for place in places]
     with session.no_autoflush:
-        regions = find_regions(session, coordinates)
-        station_lists = find_nearby_stations(session, coordinates)
+        all_surroundings = find_surroundings(session, coordinates)
     unlocated_places = []
-    for place, region, stations in zip(places, regions, station_lists, strict=True):
-        if region is None:
+    for place, surroundings in zip(places, all_surroundings, strict=True):
+        if surroundings.region is None:
             unlocated_places.append(place)
             continue
-        _derive_region_and_search_terms(place, region, stations)
+        _derive_region_and_search_terms(place, surroundings.region, surroundings.stations)
         _derive_admission(place)
         _derive_timetable(place)
     return unlocated_places
+
+
+def _prepare_places(session: Session, places: Sequence[Place], current_time: datetime) -> None:
+    if unlocated_places := derive_columns(session, places):
+        raise create_outside_korea_error(f"The place {unlocated_places[0].name!r}")
+    for place in places:
+        place.created_at = place.created_at or current_time
+        place.updated_at = current_time
 
 
 def save_places(session: Session, places: Sequence[Place], current_time: datetime) -> None:
     """Insert or update `places`. Raises a 422 on `lat` if one lies outside every region."""
     for start in range(0, len(places), BATCH_SIZE):
         batch = places[start : start + BATCH_SIZE]
-        if unlocated_places := derive_columns(session, batch):
-            raise create_outside_korea_error(f"The place {unlocated_places[0].name!r}")
-        for place in batch:
-            place.created_at = place.created_at or current_time
-            place.updated_at = current_time
+        _prepare_places(session, batch, current_time)
         session.add_all(batch)
         session.flush()
 
 
 def save_place(session: Session, place: Place, current_time: datetime) -> None:
     save_places(session, [place], current_time)
+
+
+def insert_place_once(session: Session, place: Place, current_time: datetime) -> bool:
+    """Like `save_place`, but return False if the id exists. `place` does not join the session."""
+    _prepare_places(session, [place], current_time)
+    values = {
+        _COLUMN_NAMES[key]: value for key, value in vars(place).items() if key in _COLUMN_NAMES
+    }
+    return session.connection().scalar(_INSERT_PLACE, values) is not None
 
 
 def update_place(
@@ -116,13 +138,23 @@ def update_place(
 
 
 def set_review_aggregates(
-    place: Place, rating_count: int, rating_sum: int, conditions: Conditions
+    session: Session,
+    place_id: uuid.UUID,
+    policy: AdmissionPolicy,
+    rating_count: int,
+    rating_sum: int,
+    conditions: Conditions,
 ) -> None:
-    """Store what the visible reviews say. The caller holds the row lock of `place`."""
-    place.rating_count = rating_count
-    place.rating_sum = rating_sum
-    place.review_conditions = conditions
-    _derive_admission(place)
+    """Store what the visible reviews say. The caller read `policy` under the place's row lock."""
+    admission = resolve_admission(policy, conditions)
+    values = {
+        "rating_count": rating_count,
+        "rating_sum": rating_sum,
+        "review_conditions": conditions.model_dump(mode="json"),
+        "effective_admission": admission.model_dump(mode="json"),
+        "admission_mask": get_admission_mask(admission),
+    }
+    update_row(session, Place, place_id, values)
 
 
 def rederive_all_places(session: Session) -> None:

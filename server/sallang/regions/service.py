@@ -2,13 +2,13 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, Double, func, select
 from sqlalchemy.orm import Session, aliased
 
 from sallang.core.errors import FieldError
 from sallang.core.geography import Coordinate
+from sallang.core.sql_parameters import bind_opaque_parameter
 from sallang.regions.models import Region
-from sallang.regions.points import POINTS, get_point_parameters
 from sallang.search.document import Field, build_match_condition, quote_lexeme
 from sallang.search.text import split_tokens
 
@@ -16,36 +16,31 @@ from sallang.search.text import split_tokens
 COASTAL_TOLERANCE_DEGREES = 0.03
 MAX_REGION_RESULTS = 20
 
-_point = func.ST_Point(POINTS.c.lon, POINTS.c.lat, 4326)
-_candidate = aliased(Region, name="candidate")
-_containing_code = (
-    select(func.min(_candidate.code))
-    .where(func.ST_Intersects(_candidate.boundary, _point))
-    .correlate(POINTS)
-)
-_nearest_code = (
-    select(_candidate.code)
-    .where(func.ST_DWithin(_candidate.boundary, _point, COASTAL_TOLERANCE_DEGREES))
-    .order_by(func.ST_Distance(_candidate.boundary, _point), _candidate.code)
-    .limit(1)
-    .correlate(POINTS)
-)
-_codes = (
-    select(
-        POINTS.c.position,
-        func.coalesce(_containing_code.scalar_subquery(), _nearest_code.scalar_subquery()).label(
-            "code"
-        ),
+
+def build_region_code(lat: ColumnElement[float], lon: ColumnElement[float]) -> ColumnElement[str]:
+    """Return the SQL for the code of a point's region, which is null outside Korea."""
+    point = func.ST_Point(lon, lat, 4326)
+    candidate = aliased(Region, name="candidate")
+    containing_code = (
+        select(func.min(candidate.code))
+        .where(func.ST_Intersects(candidate.boundary, point))
+        .correlate_except(candidate)
     )
-    .cte("codes")
-    .prefix_with("MATERIALIZED")
+    nearest_code = (
+        select(candidate.code)
+        .where(func.ST_DWithin(candidate.boundary, point, COASTAL_TOLERANCE_DEGREES))
+        .order_by(func.ST_Distance(candidate.boundary, point), candidate.code)
+        .limit(1)
+        .correlate_except(candidate)
+    )
+    return func.coalesce(containing_code.scalar_subquery(), nearest_code.scalar_subquery())
+
+
+# Matches the region of the `lat` and `lon` parameters.
+IS_REGION_OF_POINT = Region.code == build_region_code(
+    bind_opaque_parameter("lat", Double()), bind_opaque_parameter("lon", Double())
 )
-_SELECT_REGIONS_OF_POINTS = (
-    select(Region)
-    .select_from(_codes)
-    .outerjoin(Region, Region.code == _codes.c.code)
-    .order_by(_codes.c.position)
-)
+_SELECT_REGION_OF_POINT = select(Region).where(IS_REGION_OF_POINT)
 
 _SEARCH_REGIONS = (
     select(Region)
@@ -58,24 +53,19 @@ _SEARCH_REGIONS = (
 )
 
 
-def find_regions(session: Session, coordinates: Sequence[Coordinate]) -> list[Region | None]:
-    """Return the region of each coordinate, or None for one outside Korea, in one statement."""
-    return list(session.scalars(_SELECT_REGIONS_OF_POINTS, get_point_parameters(coordinates)))
-
-
 def find_region(session: Session, coordinate: Coordinate) -> Region | None:
-    return find_regions(session, [coordinate])[0]
+    return session.scalar(_SELECT_REGION_OF_POINT, {"lat": coordinate.lat, "lon": coordinate.lon})
 
 
 def create_outside_korea_error(subject: str, field: str = "lat") -> FieldError:
     return FieldError(field, "outside_korea", f"{subject} lies outside every region of Korea.")
 
 
-def require_region(session: Session, coordinate: Coordinate, field: str = "lat") -> Region:
-    """Return the region of `coordinate`, or raise a 422 on the body's `field`."""
+def require_region(session: Session, coordinate: Coordinate) -> Region:
+    """Return the region of `coordinate`, or raise a 422 on `lat`."""
     region = find_region(session, coordinate)
     if region is None:
-        raise create_outside_korea_error("The coordinate", field)
+        raise create_outside_korea_error("The coordinate")
     return region
 
 

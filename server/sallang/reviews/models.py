@@ -2,7 +2,15 @@ import enum
 import uuid
 from datetime import datetime
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, Text, UniqueConstraint
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    SmallInteger,
+    Text,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -22,7 +30,15 @@ class Review(FlaggableContent):
     __table_args__ = (
         UniqueConstraint("author_id", "place_id", "merge_rank"),
         CheckConstraint("rating BETWEEN 1 AND 5", name="rating_range"),
-        Index(None, "place_id", "created_at", "id"),
+        Index(None, "place_id", "created_at", "id", postgresql_include=["author_id", "is_hidden"]),
+        Index(
+            "ix_reviews_unanswered",
+            "place_id",
+            "created_at",
+            "id",
+            postgresql_include=["author_id", "is_hidden"],
+            postgresql_where=text("owner_reply IS NULL"),
+        ),
         Index(
             "ix_reviews_filters",
             "place_id",
@@ -30,7 +46,7 @@ class Review(FlaggableContent):
             "space",
             "created_at",
             "id",
-            postgresql_include=["rating", "leash_required", "is_hidden"],
+            postgresql_include=["rating", "leash_required", "author_id", "is_hidden"],
         ),
     )
 

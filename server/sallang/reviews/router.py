@@ -5,11 +5,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from sallang.accounts.authentication import CurrentUser, UnsuspendedUser, limit_per_user
+from sallang.accounts.authentication import CurrentUser, UnsuspendedUser
+from sallang.context import Context
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
-from sallang.core.rate_limits import RateLimit
+from sallang.core.rate_limits import RateLimit, consume_rate_limit
 from sallang.core.routing import BlockingRoute
 from sallang.places.admission import DogSize
 from sallang.reviews import service
@@ -34,15 +35,17 @@ def list_reviews(
     return list_place_reviews(session, place_id, user.id, page_request, dog_size, space)
 
 
-@router.post(
-    "/reviews", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(REVIEW_LIMIT)]
-)
+@router.post("/reviews", status_code=HTTPStatus.CREATED)
 def create_review(
-    body: ReviewRequest, user: UnsuspendedUser, session: DatabaseSession, current_time: CurrentTime
+    body: ReviewRequest,
+    user: UnsuspendedUser,
+    session: DatabaseSession,
+    context: Context,
+    current_time: CurrentTime,
 ) -> ReviewResponse:
     """Review a place. A second review of the same place gives 409 `review_exists`."""
-    review = service.create_review(session, user.id, body, current_time)
-    return read_review(session, review.id, user.id)
+    consume_rate_limit(session, context.settings, REVIEW_LIMIT, str(user.id), current_time)
+    return service.create_review(session, user.id, body, current_time)
 
 
 @router.get("/reviews/{review_id}")
@@ -58,8 +61,7 @@ def update_review(
     session: DatabaseSession,
     current_time: CurrentTime,
 ) -> ReviewResponse:
-    service.update_review(session, review_id, user.id, body, current_time)
-    return read_review(session, review_id, user.id)
+    return service.update_review(session, review_id, user.id, body, current_time)
 
 
 @router.delete("/reviews/{review_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -16,3 +16,7 @@ def deliver_pushes(context):
 
 def get_inbox(client):
     return client.get("/notifications").raise_for_status().json()["items"]
+
+
+def get_unread_count(client):
+    return client.get("/notifications/unread-count").json()["unreadCount"]

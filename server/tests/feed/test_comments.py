@@ -3,7 +3,12 @@ import uuid
 import pytest
 
 from tests.factories.feed import create_comment, list_comments, send_comment
-from tests.factories.notifications import deliver_pushes, get_inbox, register_phone
+from tests.factories.notifications import (
+    deliver_pushes,
+    get_inbox,
+    get_unread_count,
+    register_phone,
+)
 from tests.support import get_invalid_fields
 
 
@@ -95,3 +100,23 @@ def test_sixty_first_comment_of_an_hour_is_refused(client, post):
         create_comment(client, post)
 
     assert send_comment(client, post).status_code == 429
+
+
+def test_notification_links_to_the_comment(client, other_client, post):
+    comment = create_comment(other_client, post)
+
+    assert get_inbox(client)[0]["path"] == f"posts/{post['id']}?commentId={comment['id']}"
+
+
+def test_deleted_comment_is_not_unread(client, other_client, post):
+    other_client.delete(f"/comments/{create_comment(other_client, post)['id']}")
+
+    assert get_unread_count(client) == 0
+
+
+def test_comments_of_a_deleted_post_are_not_unread(client, other_client, post):
+    create_comment(other_client, post)
+
+    client.delete(f"/posts/{post['id']}")
+
+    assert get_unread_count(client) == 0

@@ -1,7 +1,10 @@
 import uuid
 
 import pytest
+from sqlalchemy import update
 
+from sallang.feed.models import Post
+from sallang.regions.models import Region
 from tests.factories.feed import create_post, get_region_code, list_post_ids, send_post
 from tests.factories.media import upload_photo
 from tests.factories.places import BUSAN_JUNG_GU
@@ -171,3 +174,28 @@ def test_eleventh_post_of_an_hour_is_refused(client, region_code):
         create_post(client, region_code)
 
     assert get_error(send_post(client, region_code)) == (429, "rate_limited")
+
+
+@pytest.mark.parametrize(
+    ("english_name", "expected_area"), [("Seongsu-dong", "Seongsu-dong"), ("", "성수동1가")]
+)
+def test_english_area_falls_back_to_the_korean_one(
+    client, session, post, english_name, expected_area
+):
+    session.execute(update(Region).values(region3_en=english_name))
+
+    assert client.get(f"/posts/{post['id']}").json()["areaEn"] == expected_area
+
+
+def test_edited_post_equals_the_stored_one(client, trade):
+    client.put(f"/posts/{trade['id']}/sold-state", json={"isSold": True})
+
+    edited_post = client.put(f"/posts/{trade['id']}", json=EDITED_CONTENT).json()
+
+    assert client.get(f"/posts/{trade['id']}").json() == edited_post
+
+
+def test_author_deletes_a_hidden_post(client, session, post):
+    session.execute(update(Post).values(is_hidden=True))
+
+    assert client.delete(f"/posts/{post['id']}").status_code == 204

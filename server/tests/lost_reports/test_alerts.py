@@ -1,4 +1,3 @@
-from datetime import timedelta
 from functools import partial
 
 import pytest
@@ -11,8 +10,7 @@ from sallang.core.database import Database, create_database_engine
 from sallang.core.geography import Coordinate
 from sallang.lost_reports.jobs import process_open_reports, remind_expiring_reports
 from sallang.notifications import delivery
-from sallang.notifications.models import NotificationKind
-from sallang.notifications.registry import DEFINITIONS
+from tests.factories.clock import advance_clock
 from tests.factories.dogs import create_dog
 from tests.factories.lost_reports import end_report, file_report
 from tests.factories.notifications import deliver_pushes, get_inbox, register_phone
@@ -22,16 +20,8 @@ from tests.support import run_concurrently
 METERS_PER_LATITUDE_DEGREE = 110_990
 
 
-def advance_clock(clock, **duration):
-    clock.set_current_time(clock.get_current_time() + timedelta(**duration))
-
-
 def list_kinds(client):
     return [item["kind"] for item in get_inbox(client)]
-
-
-def test_every_notification_kind_has_a_definition():
-    assert set(DEFINITIONS) == set(NotificationKind)
 
 
 def test_neighbor_gets_one_push_that_links_to_the_report(neighbor, report, run_workers):

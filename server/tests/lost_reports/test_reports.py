@@ -1,5 +1,4 @@
 import uuid
-from datetime import timedelta
 
 import pytest
 from sqlalchemy import delete, update
@@ -7,6 +6,7 @@ from sqlalchemy import delete, update
 from sallang.dogs.models import CareMember
 from sallang.dogs.service import delete_dog
 from sallang.lost_reports.models import LostReport
+from tests.factories.clock import advance_clock
 from tests.factories.dogs import create_dog
 from tests.factories.lost_reports import end_report, file_report, post_report
 from tests.factories.media import upload_photo
@@ -122,7 +122,7 @@ def test_deleting_dogs_does_not_reset_the_daily_limit(client, dog, session):
 
 def test_daily_limit_resets_at_midnight_in_seoul(client, dog, session, clock):
     file_three_reports(client, session)
-    clock.set_current_time(clock.get_current_time() + timedelta(hours=12))
+    advance_clock(clock, hours=12)
 
     assert post_report(client, dog).status_code == 201
 
@@ -205,7 +205,7 @@ def test_found_report_stays_found(client, other_client, report):
 
 @pytest.mark.parametrize(("age_days", "expected_status"), [(29, "open"), (30, "closed")])
 def test_report_closes_after_30_days(client, report, clock, run_workers, age_days, expected_status):
-    clock.set_current_time(clock.get_current_time() + timedelta(days=age_days))
+    advance_clock(clock, days=age_days)
 
     run_workers()
 

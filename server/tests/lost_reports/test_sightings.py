@@ -25,6 +25,8 @@ def test_care_team_sees_the_latest_sighting_first(other_client, neighbor, report
 
 
 def test_neighbor_cannot_read_sightings(neighbor, report):
+    post_sighting(neighbor, report)
+
     assert get_error(list_sightings(neighbor, report)) == (403, "forbidden")
 
 

@@ -82,3 +82,19 @@ def test_closed_pharmacy_is_not_compared(client, pharmacy, session):
     session.commit()
 
     assert compare_prices(client, pharmacy) == []
+
+
+@pytest.mark.parametrize(
+    ("lat_offset", "lon_offset", "expected_count"),
+    [(0.0269, 0, 1), (0.0271, 0, 0), (0, 0.0339, 1), (0, 0.0342, 0), (0.02, 0.025, 0)],
+    ids=["2991 m north", "3013 m north", "2989 m east", "3015 m east", "3131 m north-east"],
+)
+def test_comparison_radius_is_3_km(
+    client, pharmacy, session, lat_offset, lon_offset, expected_count
+):
+    other_pharmacy = create_pharmacy(session)
+    other_pharmacy.lat, other_pharmacy.lon = SEONGSU.lat + lat_offset, SEONGSU.lon + lon_offset
+    session.commit()
+    post_price(client, other_pharmacy)
+
+    assert len(compare_prices(client, pharmacy)) == expected_count

@@ -8,6 +8,7 @@ from sqlalchemy import func, select
 from sallang.notifications import delivery
 from sallang.notifications.models import PushRegistration
 from sallang.push.sender import PushError, RejectedPushError
+from tests.factories.clock import advance_clock
 from tests.factories.notifications import deliver_pushes, get_inbox, register_phone
 
 
@@ -19,10 +20,6 @@ def token(client):
 @pytest.fixture
 def sender(services):
     return services.push_sender
-
-
-def advance_clock(clock, **duration):
-    clock.set_current_time(clock.get_current_time() + timedelta(**duration))
 
 
 def test_push_carries_the_text_and_the_deep_link(client, token, notify, context):

@@ -1,18 +1,20 @@
 import pytest
 
 from sallang.moderation.models import Block
+from sallang.notifications.models import NotificationKind
 from sallang.notifications.queue import delete_notifications
-from tests.factories.notifications import get_inbox
+from sallang.notifications.registry import DEFINITIONS
+from tests.factories.notifications import get_inbox, get_unread_count
 from tests.support import get_invalid_fields
-
-
-def get_unread_count(client):
-    return client.get("/notifications/unread-count").json()["unreadCount"]
 
 
 def get_disabled_groups(client):
     settings = client.get("/me/notification-settings").json()["items"]
     return [setting["group"] for setting in settings if not setting["isEnabled"]]
+
+
+def test_every_notification_kind_has_a_definition():
+    assert set(DEFINITIONS) == set(NotificationKind)
 
 
 def test_inbox_lists_only_the_users_notifications(client, other_client, notify):

@@ -1,9 +1,10 @@
 import unicodedata
 import uuid
-from datetime import datetime, timedelta
+from datetime import datetime
 
 import pytest
 
+from tests.factories.clock import advance_clock
 from tests.factories.contributions import post_one_liner
 from tests.factories.places import create_place
 from tests.support import get_error, get_invalid_fields
@@ -104,7 +105,7 @@ def test_time_of_day_is_not_revealed(client, place):
 def test_newest_is_listed_first(client, place, clock):
     for text in "abcd":
         post_one_liner(client, place, text)
-    clock.set_current_time(clock.get_current_time() + timedelta(days=1))
+    advance_clock(clock, days=1)
     post_one_liner(client, place, "e")
 
     assert [item["text"] for item in list_one_liners(client, place)] == list("edcba")

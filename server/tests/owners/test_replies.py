@@ -1,7 +1,16 @@
+import uuid
+
 import pytest
 
-from tests.factories.contributions import post_review
-from tests.factories.notifications import deliver_pushes, get_inbox, register_phone
+from sallang.reviews.models import Review
+from sallang.reviews.schemas import ReviewContent
+from tests.factories.contributions import build_review, post_review
+from tests.factories.notifications import (
+    deliver_pushes,
+    get_inbox,
+    get_unread_count,
+    register_phone,
+)
 from tests.factories.owners import list_shops
 from tests.support import get_error
 
@@ -70,8 +79,40 @@ def test_the_author_is_notified_of_a_reply_once(owner_client, client, review):
 
 
 def test_a_deleted_reply_is_not_unread(owner_client, client, review):
-    owner_client.put(f"/reviews/{review['id']}/reply", json={"text": "고맙습니다"})
+    put_reply(owner_client, review)
 
     owner_client.delete(f"/reviews/{review['id']}/reply").raise_for_status()
 
-    assert client.get("/notifications/unread-count").json()["unreadCount"] == 0
+    assert get_unread_count(client) == 0
+
+
+def test_reply_to_a_missing_review_is_not_found(owner_client):
+    assert get_error(put_reply(owner_client, {"id": uuid.uuid4()})) == (404, "not_found")
+
+
+def test_only_the_owner_lists_the_shops_reviews(owner_client, client, place, review):
+    assert get_error(client.get(f"/shops/{place.id}/reviews")) == (403, "not_shop_owner")
+
+
+def test_a_shop_without_reviews_has_an_empty_list(owner_client, place):
+    assert owner_client.get(f"/shops/{place.id}/reviews").json()["items"] == []
+
+
+def test_unanswered_reviews_are_counted_up_to_100(owner_client, place, session, clock):
+    content = dict(ReviewContent(**build_review()), created_at=clock.get_current_time())
+    session.add_all(Review(place_id=place.id, **content) for _ in range(101))
+    session.commit()
+
+    assert list_shops(owner_client)[0]["unansweredReviewCount"] == 100
+
+
+def test_a_blocked_authors_review_is_not_unanswered(owner_client, client, review):
+    owner_client.put(f"/me/blocks/{client.user.id}").raise_for_status()
+
+    assert list_shops(owner_client)[0]["unansweredReviewCount"] == 0
+
+
+def test_a_deleted_review_is_not_unread(owner_client, client, place):
+    client.delete(f"/reviews/{post_review(client, place).json()['id']}")
+
+    assert get_unread_count(owner_client) == 0

@@ -53,6 +53,8 @@ def test_the_owners_own_view_does_not_count(owner_client, place):
 
 
 def test_only_the_owner_reads_the_report(owner_client, client, place):
+    post_view(client, place)
+
     assert get_error(client.get(f"/shops/{place.id}/report")) == (403, "not_shop_owner")
 
 

@@ -68,7 +68,8 @@ def test_today_hours_follow_closure_rules(client, session):
 
 def test_reviews_supply_the_rating_and_unknown_conditions(client, session):
     place = create_place(session, admission_policy=AdmissionPolicy(allows_large=False))
-    set_review_aggregates(place, 3, 14, Conditions(allows_large=True, indoor=True))
+    conditions = Conditions(allows_large=True, indoor=True)
+    set_review_aggregates(session, place.id, place.admission_policy, 3, 14, conditions)
     session.commit()
 
     detail = get_detail(client, place)

@@ -128,7 +128,8 @@ def test_size_filter_keeps_only_places_known_to_admit(client, session, bbox):
 @each_zoom
 def test_reviews_feed_the_indoor_filter(client, session, bbox):
     create_place(session, name="모름")
-    set_review_aggregates(create_place(session, name="후기"), 1, 5, Conditions(indoor=True))
+    place = create_place(session, name="후기")
+    set_review_aggregates(session, place.id, place.admission_policy, 1, 5, Conditions(indoor=True))
     session.commit()
 
     assert get_names(client, bbox, indoor=True) == ["후기"]

@@ -4,7 +4,8 @@ import pytest
 
 from dev.sample.regions import SAMPLE_REGIONS, SAMPLE_STATIONS
 from sallang.core.geography import Coordinate
-from sallang.regions.service import find_region, find_regions
+from sallang.regions.service import find_region
+from sallang.regions.surroundings import find_surroundings
 from sallang.regions.writing import replace_regions, replace_stations
 from tests.factories.places import BUSAN_JUNG_GU, OUTSIDE_KOREA, SEONGSU, create_regions
 from tests.support import get_error, get_invalid_fields
@@ -54,9 +55,9 @@ def test_point_just_off_the_coast_takes_the_nearest_region(session):
 
 
 def test_many_points_keep_their_order(session):
-    regions = find_regions(session, [BUSAN_JUNG_GU, OUTSIDE_KOREA, SEONGSU, BUSAN_JUNG_GU])
+    results = find_surroundings(session, [BUSAN_JUNG_GU, OUTSIDE_KOREA, SEONGSU, BUSAN_JUNG_GU])
 
-    names = [region and region.region3 for region in regions]
+    names = [result.region and result.region.region3 for result in results]
 
     assert names == ["남포동", None, "성수동1가", "남포동"]
 

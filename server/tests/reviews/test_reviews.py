@@ -155,3 +155,15 @@ def test_unchanged_retry_is_not_an_edit(client, place):
     review_id = post_review(client, place).json()["id"]
 
     assert post_review(client, place, id=review_id).json()["editedAt"] is None
+
+
+def test_created_review_equals_the_stored_one(client, place):
+    review = post_review(client, place).json()
+
+    assert client.get(f"/reviews/{review['id']}").json() == review
+
+
+def test_repeated_id_of_another_user_conflicts(client, other_client, place):
+    review_id = post_review(client, place).json()["id"]
+
+    assert post_review(other_client, place, id=review_id).status_code == 409

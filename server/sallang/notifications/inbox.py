@@ -1,21 +1,18 @@
-"""The inbox, the notification settings and the push token of a phone."""
+"""A user's list of notifications, and its unread count."""
 
 import uuid
 
-from sqlalchemy import bindparam, delete, func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import Session
 
-from sallang.accounts.models import Credential, User
+from sallang.accounts.models import User
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
 from sallang.notifications.models import (
-    MutedGroup,
     Notification,
-    NotificationGroup,
-    PushRegistration,
 )
+from sallang.notifications.queue import MARK_READ
 from sallang.notifications.registry import DEFINITIONS, load_contents
-from sallang.notifications.schemas import InboxItem, NotificationSetting, PushTokenRequest
+from sallang.notifications.schemas import InboxItem
 
 IS_OWN = Notification.recipient_id == bindparam("user_id")
 SELECT_INBOX = (
@@ -35,26 +32,7 @@ COUNT_UNREAD = select(func.count()).where(IS_OWN, ~Notification.is_read)
 SELECT_UNREAD_IDS = (
     select(Notification.id).where(IS_OWN, ~Notification.is_read).with_for_update(skip_locked=True)
 )
-MARK_READ = update(Notification).where(Notification.id.in_(SELECT_UNREAD_IDS)).values(is_read=True)
-
-
-def register_push_token(
-    session: Session, credential_id: uuid.UUID, request: PushTokenRequest
-) -> None:
-    """Make the token this phone's only one, and take it from any account that had it."""
-    # Serialises the concurrent registrations of one phone.
-    session.execute(select(Credential.id).where(Credential.id == credential_id).with_for_update())
-    session.execute(delete(PushRegistration).where(PushRegistration.credential_id == credential_id))
-    values = {
-        "credential_id": credential_id,
-        "platform": request.platform,
-        "environment": request.environment,
-    }
-    session.execute(
-        insert(PushRegistration)
-        .values(token=request.token, **values)
-        .on_conflict_do_update(index_elements=[PushRegistration.token], set_=values)
-    )
+MARK_INBOX_READ = MARK_READ.where(Notification.id.in_(SELECT_UNREAD_IDS))
 
 
 def list_inbox(session: Session, user_id: uuid.UUID, page_request: PageRequest) -> Page[InboxItem]:
@@ -89,25 +67,4 @@ def count_unread(session: Session, user_id: uuid.UUID) -> int:
 
 
 def mark_inbox_read(session: Session, user_id: uuid.UUID) -> None:
-    session.connection().execute(MARK_READ, {"user_id": user_id})
-
-
-def list_settings(session: Session, user_id: uuid.UUID) -> list[NotificationSetting]:
-    muted_groups = set(
-        session.scalars(select(MutedGroup.group).where(MutedGroup.user_id == user_id))
-    )
-    return [
-        NotificationSetting(group=group, is_enabled=group not in muted_groups)
-        for group in NotificationGroup
-    ]
-
-
-def set_group_enabled(
-    session: Session, user_id: uuid.UUID, group: NotificationGroup, *, is_enabled: bool
-) -> None:
-    if is_enabled:
-        session.execute(delete(MutedGroup).filter_by(user_id=user_id, group=group))
-    else:
-        session.execute(
-            insert(MutedGroup).values(user_id=user_id, group=group).on_conflict_do_nothing()
-        )
+    session.connection().execute(MARK_INBOX_READ, {"user_id": user_id})
