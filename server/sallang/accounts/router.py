@@ -2,11 +2,9 @@ from datetime import timedelta
 from http import HTTPStatus
 
 from fastapi import APIRouter, Request
-from sqlalchemy.orm import joinedload
 
 from sallang.accounts import credentials, service
 from sallang.accounts.authentication import CurrentUser
-from sallang.accounts.models import User
 from sallang.accounts.schemas import (
     NicknameRequest,
     Profile,
@@ -23,7 +21,7 @@ from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.rate_limits import (
     RateLimit,
-    enforce_rate_limit,
+    consume_rate_limit,
     get_client_network,
     limit_per_address,
 )
@@ -48,7 +46,7 @@ def create_session(
     credential = credentials.find_credential(session, body.device_secret)
     if credential is None:
         client_network = get_client_network(request)
-        enforce_rate_limit(
+        consume_rate_limit(
             session, context.settings, ACCOUNT_CREATION_LIMIT, client_network, current_time
         )
         credential = credentials.create_account(session, body.device_secret, current_time)
@@ -81,8 +79,7 @@ def create_recovery_code(user: CurrentUser, session: DatabaseSession) -> Recover
 
 @router.get("/me")
 def get_profile(user: CurrentUser, session: DatabaseSession) -> Profile:
-    options = [joinedload(User.home_region)]
-    return Profile.model_validate(session.get_one(User, user.id, options=options))
+    return Profile.model_validate(service.load_user(session, user.id))
 
 
 @router.patch("/me")

@@ -3,8 +3,9 @@
 import unicodedata
 import uuid
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, joinedload
 
 from sallang.accounts.models import User
 from sallang.accounts.schemas import ProfileUpdate
@@ -15,9 +16,17 @@ from sallang.regions.service import find_region
 # About 550 m of latitude, and 440 m of longitude in Korea.
 HOME_AREA_STEP_DEGREES = 0.005
 
+_SELECT_USER = (
+    select(User).options(joinedload(User.home_region)).where(User.id == bindparam("user_id"))
+)
+
+
+def load_user(session: Session, user_id: uuid.UUID) -> User:
+    return session.scalars(_SELECT_USER, {"user_id": user_id}).one()
+
 
 def set_nickname(session: Session, user_id: uuid.UUID, nickname: str) -> User:
-    user = session.get_one(User, user_id)
+    user = load_user(session, user_id)
     user.nickname = nickname
     user.nickname_key = unicodedata.normalize("NFKC", nickname).casefold()
     try:
@@ -37,7 +46,7 @@ def set_home_area(session: Session, user: User, home_area: Coordinate | None) ->
 
 
 def update_profile(session: Session, user_id: uuid.UUID, changes: ProfileUpdate) -> User:
-    user = session.get_one(User, user_id)
+    user = load_user(session, user_id)
     if "home_area" in changes.model_fields_set:
         set_home_area(session, user, changes.home_area)
     if changes.language is not None:

@@ -48,9 +48,10 @@ def _resolve_origin(session: Session, words: list[str], origin: Coordinate) -> C
 def _get_ranking_parameters(
     words: list[str], tokens: list[str], build_name_query: Callable[[str], str], origin: Coordinate
 ) -> dict[str, Any]:
+    name_queries = {text: build_name_query(text) for text in {*words, *tokens}}
     return get_origin_parameters(origin) | {
-        "name_query": tsquery.join_all(map(build_name_query, tokens)),
-        "word_name_queries": [build_name_query(word) for word in words],
+        "name_query": tsquery.join_all(name_queries[token] for token in tokens),
+        "word_name_queries": [name_queries[word] for word in words],
         "word_lengths": [len(word) for word in words],
         "query_length": sum(map(len, words)),
         "neighborhood_query": tsquery.build_area_query(words, [Field.NEIGHBORHOOD]),
