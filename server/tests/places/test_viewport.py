@@ -69,6 +69,15 @@ def test_5000_places_give_bounded_clusters_that_add_up(client, session):
         assert count_matches(view) == 5000
 
 
+def test_fullest_unclustered_view_takes_at_most_15_kilobytes(client, session):
+    create_places(session, scatter_places(MAX_UNCLUSTERED_PLACES))
+
+    response = client.get("/places", params={"bbox": SEOUL})
+
+    assert len(response.json()["places"]) == MAX_UNCLUSTERED_PLACES
+    assert response.num_bytes_downloaded <= 15_000
+
+
 def test_few_places_on_one_spot_are_returned_individually(client, session):
     create_places(session, [build_place(name="1층"), build_place(name="2층")])
 
