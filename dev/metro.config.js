@@ -3,7 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = ['src', 'assets', 'node_modules'].map((directory) =>
+config.watchFolders = ['src', 'assets', 'server/sallang/legal', 'node_modules'].map((directory) =>
   path.resolve(__dirname, '..', directory),
 );
 

@@ -13,10 +13,11 @@ const HASH_PATH = path.join(EXPORT_DIRECTORY, 'source.sha256');
 const UNBUNDLED_FILE_PATTERN = /^dev\/(dist|\.expo)\/|\.(test\.tsx?|d\.ts|tsbuildinfo)$/;
 
 function hashSources(): string {
-  const sourcePaths = ['src', 'dev', 'assets'].flatMap((directory) =>
-    readdirSync(path.join(REPOSITORY_ROOT, directory), { recursive: true, encoding: 'utf8' }).map(
-      (name) => `${directory}/${name}`,
-    ),
+  const sourcePaths = ['src', 'dev', 'assets', 'server/sallang/legal/documents'].flatMap(
+    (directory) =>
+      readdirSync(path.join(REPOSITORY_ROOT, directory), { recursive: true, encoding: 'utf8' }).map(
+        (name) => `${directory}/${name}`,
+      ),
   );
   const hash = createHash('sha256');
   for (const sourcePath of [...sourcePaths.sort(), 'package-lock.json']) {

@@ -6,6 +6,7 @@ from sallang.activity.router import router as activity_router
 from sallang.care_log.router import router as care_log_router
 from sallang.dogs.router import router as dogs_router
 from sallang.feed.router import router as feed_router
+from sallang.legal.router import router as legal_router
 from sallang.live_status.router import router as live_status_router
 from sallang.lost_reports.public_router import router as lost_report_pages_router
 from sallang.lost_reports.router import router as lost_reports_router
@@ -52,6 +53,7 @@ ROUTERS = [
     moderation_router,
     lost_reports_router,
     lost_report_pages_router,
+    legal_router,
     fonts_router,
     place_reports_router,
     reviews_router,

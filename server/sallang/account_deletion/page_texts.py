@@ -4,9 +4,6 @@ from sallang.accounts.models import Language
 
 PAGE_TEXTS = {
     Language.KOREAN: {
-        "app_name": "살랑",
-        "other_language_code": "en",
-        "other_language_name": "English",
         "title": "계정 삭제",
         "in_app": "앱에서는 마이 → 계정 삭제를 누르세요. 앱이 없으면 복구 코드로 삭제할 수 있어요.",
         "removed_title": "바로 삭제돼요",
@@ -16,7 +13,7 @@ PAGE_TEXTS = {
         ),
         "kept_title": "이름 없이 계속 남아요",
         "kept": (
-            "후기, 글, 댓글과 그 사진, 함께 돌보던 반려견의 기록, 한줄평, 약 가격, 등록한 장소, "
+            "후기, 글, 댓글과 그 사진, 함께 돌보던 반려견의 기록, 한 줄 팁, 약 가격, 등록한 장소, "
             "사장님 답글, 오류 제보, 신고, 운영자의 처리 기록."
         ),
         "recovery_code": "복구 코드",
@@ -28,9 +25,6 @@ PAGE_TEXTS = {
         "contact": "복구 코드가 없다면 메일로 문의해 주세요:",
     },
     Language.ENGLISH: {
-        "app_name": "Sallang",
-        "other_language_code": "ko",
-        "other_language_name": "한국어",
         "title": "Delete your account",
         "in_app": "In the app, open My → Delete account. Without it, use your recovery code here.",
         "removed_title": "Deleted at once",

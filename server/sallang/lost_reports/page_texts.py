@@ -4,9 +4,6 @@ from sallang.accounts.models import Language
 
 PAGE_TEXTS = {
     Language.KOREAN: {
-        "app_name": "살랑",
-        "other_language_code": "en",
-        "other_language_name": "English",
         "open_title": "강아지를 찾고 있어요",
         "contact": "보시면 연락해 주세요",
         "call": "전화하기",
@@ -25,9 +22,6 @@ PAGE_TEXTS = {
         "missing_message": "삭제됐거나 주소가 잘못됐어요.",
     },
     Language.ENGLISH: {
-        "app_name": "Sallang",
-        "other_language_code": "ko",
-        "other_language_name": "한국어",
         "open_title": "Lost dog",
         "contact": "Please get in touch if you see this dog",
         "call": "Call",

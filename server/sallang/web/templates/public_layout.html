@@ -1,5 +1,6 @@
 {% extends "base.html" %}
-{% block title %}{{ self.heading() }} · {{ texts.app_name }}{% endblock %}
+{% set app_name = "살랑" if language == "ko" else "Sallang" %}
+{% block title %}{{ self.heading() }} · {{ app_name }}{% endblock %}
 {% block styles %}
 header, main { max-width: 520px; margin: 0 auto; padding: 0 18px; }
 header { display: flex; align-items: center; justify-content: space-between; min-height: 56px; }
@@ -14,8 +15,9 @@ dd + dt { margin-top: 12px; }
 {% endblock %}
 {% block body %}
 <header>
-  <strong>{{ texts.app_name }}</strong>
-  <a href="?language={{ texts.other_language_code }}">{{ texts.other_language_name }}</a>
+  <strong>{{ app_name }}</strong>
+  {% if language == "ko" %}<a href="?language=en" lang="en">English</a>
+  {% else %}<a href="?language=ko" lang="ko">한국어</a>{% endif %}
 </header>
 <main class="stack">{% block content %}{% endblock %}</main>
 {% endblock %}
