@@ -21,7 +21,8 @@ from sallang.regions.writing import RegionRecord, StationRecord
 STATION_COLUMNS = Columns(("name", "latitude", "longitude"), optional=("name_en", "aliases"))
 # admdongkor joins a city and its district: 경기도 수원시장안구 파장동.
 _CITY_DISTRICT_PATTERN = re.compile(r"^(\S{2,}시)(\S+구)$")
-_NEIGHBORHOOD_NUMBER_PATTERN = re.compile(r"(?<=[가-힣]{2})제?\d[\d.,·가]*동$")
+# 제 belongs to the number in 상일제2동, and to the name in 홍제2동.
+_NEIGHBORHOOD_NUMBER_PATTERN = re.compile(r"(?:(?<=[가-힣]{2})제)?\d[\d가]*|동$")
 
 _Longitude = Annotated[float, Field(ge=LONGITUDE_RANGE[0], le=LONGITUDE_RANGE[1])]
 _Latitude = Annotated[float, Field(ge=LATITUDE_RANGE[0], le=LATITUDE_RANGE[1])]
@@ -106,16 +107,22 @@ def _parse_feature(raw_feature: Any) -> RegionRecord:
     admdongkor = _AdmdongkorProperties.model_validate(feature.properties)
     province, *district_words, neighborhood = admdongkor.adm_nm.split()
     district = _CITY_DISTRICT_PATTERN.sub(r"\1 \2", " ".join(district_words))
-    # People search for 성수동, which the administration divides into 성수1가1동 and others.
-    common_name = _NEIGHBORHOOD_NUMBER_PATTERN.sub("동", neighborhood)
     return RegionRecord(
         code=admdongkor.adm_cd2,
         region1=province,
         region2="" if province.startswith("세종") else district,
         region3=neighborhood,
         geometry=geometry,
-        region3_aliases=[] if common_name == neighborhood else [common_name],
+        region3_aliases=_list_common_names(neighborhood),
     )
+
+
+def _list_common_names(neighborhood: str) -> list[str]:
+    """Return 성수동 for the division 성수1가1동, and both names for the union 불로·봉무동."""
+    if not neighborhood.endswith("동"):
+        return []
+    stems = re.findall(r"\w+", _NEIGHBORHOOD_NUMBER_PATTERN.sub("", neighborhood))
+    return [f"{stem}동" for stem in stems if f"{stem}동" != neighborhood]
 
 
 def read_stations(path: Path, encoding: str) -> list[StationRecord]:
