@@ -1,6 +1,6 @@
 """The rules that every import shares: one at a time, atomic, guarded and recorded."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import asdict, dataclass, field
 from datetime import datetime
 
@@ -117,9 +117,10 @@ def _fail_interrupted_runs(session: Session, current_run: ImportRun) -> None:
     )
 
 
-def require_records(record_count: int) -> None:
+def require_records(record_count: int, warnings: Sequence[str] = ()) -> None:
+    """A failed run stores no warnings, so the error quotes the first."""
     if record_count == 0:
-        raise ImportFailedError("the input has no usable record")
+        raise ImportFailedError(": ".join(["the input has no usable record", *warnings[:1]]))
 
 
 def check_removal_limit(removed_count: int, existing_count: int) -> None:

@@ -21,6 +21,8 @@ MAX_HEADER_ROW = 50
 # A workbook is loaded whole, so its uncompressed size bounds the memory that it takes.
 MAX_WORKBOOK_BYTES = 50 * 1024 * 1024
 _DELIMITERS = ",;\t|"
+# Of Excel 97, LibreOffice, Numbers and Hancom Office.
+_UNSUPPORTED_WORKBOOK_SUFFIXES = (".xls", ".ods", ".numbers", ".cell")
 
 
 @dataclass(frozen=True)
@@ -53,6 +55,8 @@ def read_table(
     """Yield the rows of an xlsx workbook, or of a CSV file that may be gzip-compressed."""
     if path.suffix.lower() == ".xlsx":
         return read_workbook(path, columns)
+    if path.suffix.lower() in _UNSUPPORTED_WORKBOOK_SUFFIXES:
+        raise ImportFailedError(f"{path.suffix} workbooks are not supported: save as xlsx or CSV")
     return _read_csv(path, columns, encoding)
 
 

@@ -88,6 +88,7 @@ def test_absent_optional_column_is_empty(read_content):
         (CLEAN_CSV + '루비,"성수로 2\n코코,성수로 3\n', "list.csv", "not valid CSV"),
         (gzip.compress(CLEAN_CSV.encode(), mtime=0)[:-9], "list.csv.gz", "not a complete gzip"),
         ("<html>점검 중</html>", "list.xlsx", "not a readable xlsx workbook"),
+        (b"\xd0\xcf\x11\xe0", "list.xls", "save as xlsx or CSV"),
     ],
 )
 def test_unreadable_file_fails_with_its_cause(read_content, content, file_name, message):

@@ -54,7 +54,7 @@ def _import_rows(
     require_regions(context.session)
     listings = read_listings(read_rows(), context.result)
     context.result.record_count = len(listings)
-    require_records(len(listings))
+    require_records(len(listings), context.result.warnings)
     matches = match_places(context.session, listings, Place.official_external_id, _IS_LISTED)
 
     unlocated_listings = _select_inexact_listings(context, listings, matches)

@@ -5,6 +5,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from sallang.imports.addresses import Address, parse_address
+from sallang.imports.errors import ImportFailedError
 from sallang.imports.runs import ImportResult
 from sallang.imports.sources import BusinessType
 from sallang.imports.tables import Columns, TableRow
@@ -36,18 +37,24 @@ def read_listings(rows: Iterable[TableRow], result: ImportResult) -> dict[str, L
     """Return the listings by external id. One odd row is skipped, so it cannot stop a daily run."""
     listings = []
     for row in rows:
-        name, address_text = row.require_text("업소명"), row.require_text("업소주소")
-        business_type = _BUSINESS_TYPES.get(row.require_text("업종"))
-        address = parse_address(address_text)
-        if business_type is None:
-            result.skip_record(str(row.build_error("업종", " or ".join(BusinessType))))
-        elif address is None:
-            result.skip_record(str(row.build_error("업소주소", "a province first")))
-        else:
-            listings.append(Listing(name, business_type, address_text, address))
+        try:
+            listings.append(_parse_listing(row))
+        except ImportFailedError as error:
+            result.skip_record(str(error))
 
     # A venue with two permits is listed twice. Sorting picks one whatever the order of the rows.
     listings.sort(key=lambda listing: (listing.business_type, listing.name, listing.address))
     return {
         build_external_id(listing.name, listing.parsed_address): listing for listing in listings
     }
+
+
+def _parse_listing(row: TableRow) -> Listing:
+    name = row.require_text("업소명")
+    business_type = _BUSINESS_TYPES.get(row.values["업종"])
+    if business_type is None:
+        raise row.build_error("업종", " or ".join(BusinessType))
+    address = parse_address(row.values["업소주소"])
+    if address is None:
+        raise row.build_error("업소주소", "an address that starts with a province")
+    return Listing(name, business_type, row.values["업소주소"], address)

@@ -68,6 +68,20 @@ def test_odd_row_is_skipped_with_a_warning(import_listings, columns):
     assert next(iter(columns.values())) in run.warnings[0]
 
 
+@pytest.mark.parametrize("column", ["업소명", "업종", "업소주소"])
+def test_row_with_an_empty_cell_is_skipped_with_a_warning(import_listings, column):
+    run = import_listings([*OTHER_ROWS, build_listing_row() | {column: ""}])
+
+    assert (run.created_count, run.skipped_count) == (4, 1)
+    assert column in run.warnings[0]
+
+
+def test_list_of_only_odd_rows_fails_with_the_first_cause(import_listings):
+    run = import_listings([build_listing_row() | {"업소명": ""}])
+
+    assert run.error_message.endswith("업소명 is empty")
+
+
 def test_same_list_on_the_next_day_changes_no_row(import_listings, session, clock):
     import_listings(OTHER_ROWS)
     row_versions = get_row_versions(session)
