@@ -39,6 +39,13 @@ def _convert_errors(url: str) -> Iterator[None]:
         raise WeatherProviderError(f"GET {url} failed with {type(error).__name__}.") from None
 
 
+def _is_quota_exceeded(response: httpx.Response) -> bool:
+    """The free hosts have a daily quota, and the customer hosts a monthly one."""
+    if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
+        return "Daily" in response.text
+    return response.status_code == HTTPStatus.FORBIDDEN and "over quota" in response.text
+
+
 @dataclass(frozen=True)
 class OpenMeteoClient:
     http_client: httpx.Client
@@ -84,10 +91,9 @@ class OpenMeteoClient:
             headers={"x-api-key": self.api_key.get_secret_value()} if self.api_key else {},
         )
         if not response.is_success:
-            is_rate_limited = response.status_code == HTTPStatus.TOO_MANY_REQUESTS
             raise WeatherProviderError(
                 f"GET {url} answered {response.status_code}: "
                 f"{response.text[:MAX_ERROR_TEXT_LENGTH]}",
-                is_daily_quota_exceeded=is_rate_limited and "Daily" in response.text,
+                is_daily_quota_exceeded=_is_quota_exceeded(response),
             )
         return parse_response(response.content)

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta, timezone
 
 from pydantic import BaseModel, TypeAdapter
 
-from sallang.weather.readings import PrecipitationType, Reading, Series, Sky
+from sallang.weather.readings import HOUR, PrecipitationType, Reading, Series, Sky
 
 FIELD_BY_FORECAST_VARIABLE = {
     "temperature_2m": "temperature",
@@ -16,6 +16,8 @@ FIELD_BY_FORECAST_VARIABLE = {
     "weather_code": "weather_code",
 }
 FIELD_BY_AIR_QUALITY_VARIABLE = {"pm10": "pm10", "pm2_5": "pm2_5"}
+# Open-Meteo stamps these with the end of their hour, and a `Series` with its start.
+PRECEDING_HOUR_FIELDS = frozenset({"precipitation_probability", "precipitation", "snowfall"})
 KILOMETERS_PER_HOUR_IN_METER_PER_SECOND = 3.6
 
 SNOW_CODES = frozenset({71, 73, 75, 77, 85, 86})
@@ -56,9 +58,11 @@ def _read_columns(response: LocationResponse, field_by_column: dict[str, str]) -
             continue
         is_in_kilometers_per_hour = response.hourly_units.get(column) == "km/h"
         divisor = KILOMETERS_PER_HOUR_IN_METER_PER_SECOND if is_in_kilometers_per_hour else 1
+        field = field_by_column[column]
+        offset = HOUR if field in PRECEDING_HOUR_FIELDS else timedelta()
         for hour, value in zip(hours, values, strict=True):
             if value is not None:
-                values_by_hour.setdefault(hour, {})[field_by_column[column]] = value / divisor
+                values_by_hour.setdefault(hour - offset, {})[field] = value / divisor
     return {hour: Reading.model_validate(values) for hour, values in values_by_hour.items()}
 
 

@@ -84,14 +84,34 @@ def test_unusable_response_is_a_failure(create_open_meteo, response):
         create_open_meteo(response)[0].fetch_model_forecast("gfs", CENTER)
 
 
-@pytest.mark.parametrize(("period", "is_daily"), [("Daily", True), ("Minutely", False)])
-def test_only_the_daily_limit_reports_the_daily_quota(create_open_meteo, period, is_daily):
-    body = {"error": True, "reason": f"{period} API request limit exceeded."}
+@pytest.mark.parametrize(
+    ("status", "reason", "is_exceeded"),
+    [
+        (429, "Daily API request limit exceeded.", True),
+        (403, "Your API key is over quota.", True),
+        (429, "Minutely API request limit exceeded.", False),
+        (429, "Too many concurrent requests", False),
+    ],
+)
+def test_only_a_daily_or_monthly_limit_ends_the_days_calls(
+    create_open_meteo, status, reason, is_exceeded
+):
+    open_meteo, _ = create_open_meteo(httpx.Response(status, json={"reason": reason}))
 
     with pytest.raises(WeatherProviderError) as failure:
-        create_open_meteo(httpx.Response(429, json=body))[0].fetch_model_forecast("gfs", CENTER)
+        open_meteo.fetch_model_forecast("gfs", CENTER)
 
-    assert failure.value.is_daily_quota_exceeded is is_daily
+    assert failure.value.is_daily_quota_exceeded is is_exceeded
+
+
+@pytest.mark.parametrize("variable", ["precipitation", "precipitation_probability", "snowfall"])
+def test_value_for_the_preceding_hour_moves_to_its_start(create_open_meteo, variable):
+    times = [int(create_hour(hour).timestamp()) for hour in (12, 13)]
+    response = create_response(time=times, temperature_2m=[3, 4], **{variable: [0, 20]})
+
+    series = create_open_meteo(response)[0].fetch_model_forecast("gfs", CENTER)
+
+    assert series[create_hour(12)] == Reading(temperature=3, **{variable: 20})
 
 
 def test_recorded_models_are_read_by_suffix(create_open_meteo, load_recording):
