@@ -14,12 +14,15 @@ from sallang.live_status.sender import GatewayLiveStatusSender
 from sallang.lost_reports.public_router import FLYER_FONT_NOT_CONFIGURED
 from sallang.push.gateways import GatewayPushSender, create_push_gateways
 from sallang.services import Services
+from sallang.tiles.bundle import verify_bundle
 from sallang.weather.clients import create_kma_client, create_open_meteo_client
 
 try:
     settings = Settings()
 except ValidationError as error:
     raise SystemExit(describe_settings_error(error)) from None
+if settings.tile_bundle_path:
+    verify_bundle(settings.tile_bundle_path)
 
 configure_logging()
 if settings.flyer_font_file is None:

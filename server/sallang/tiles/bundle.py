@@ -4,6 +4,8 @@ import sqlite3
 from contextlib import closing
 from pathlib import Path
 
+from pydantic import ValidationError
+
 from sallang.tiles.schemas import TileBundle
 
 
@@ -23,6 +25,16 @@ def read_bundle_metadata(path: Path) -> TileBundle:
         max_zoom=max_zoom,
         attribution=metadata.get("attribution", ""),
     )
+
+
+def verify_bundle(path: Path) -> None:
+    """Exit unless the routes can serve the file, which they cannot for vector tiles."""
+    try:
+        read_bundle_metadata(path)
+    except (sqlite3.Error, KeyError, ValidationError) as error:
+        raise SystemExit(
+            f"TILE_BUNDLE_PATH: {path.name} is not an MBTiles file of png, jpg or webp tiles."
+        ) from error
 
 
 def read_tile(path: Path, zoom: int, column: int, row: int) -> tuple[bytes, str] | None:

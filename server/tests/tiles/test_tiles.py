@@ -3,6 +3,7 @@ from contextlib import closing
 
 import pytest
 
+from sallang.tiles.bundle import verify_bundle
 from tests.support import get_error, get_invalid_fields
 
 
@@ -46,3 +47,15 @@ def test_server_without_a_bundle_says_so(anonymous_client):
 
 def test_huge_zoom_is_refused(anonymous_client):
     assert get_invalid_fields(anonymous_client.get("/tiles/9999999/0/0")) == ["z"]
+
+
+@pytest.mark.usefixtures("tile_bundle")
+@pytest.mark.parametrize(
+    "statement", ["UPDATE metadata SET value = 'pbf'", "DELETE FROM metadata", "DROP TABLE tiles"]
+)
+def test_bundle_without_raster_tiles_stops_the_start(settings, statement):
+    with closing(sqlite3.connect(settings.tile_bundle_path)) as connection:
+        connection.executescript(statement)
+
+    with pytest.raises(SystemExit, match="png, jpg or webp"):
+        verify_bundle(settings.tile_bundle_path)
