@@ -5,6 +5,7 @@ import uuid
 
 import pytest
 
+from sallang.routers import ROUTERS
 from tests.contract.example_requests import OPERATIONS, get_sender, send_example
 
 PUBLIC_OPERATIONS = {
@@ -15,6 +16,14 @@ PUBLIC_OPERATIONS = {
     "GET /tiles",
     "GET /tiles/{z}/{x}/{y}",
     "GET /media/{file_name}",
+}
+PUBLIC_PAGE_PATHS = {
+    "/account-deletion",
+    "/fonts/{weight}",
+    "/lost/{public_token}",
+    "/lost/{public_token}/flyer.jpg",
+    "/privacy",
+    "/terms",
 }
 PRIVATE_OPERATIONS = [item for item in OPERATIONS if item not in PUBLIC_OPERATIONS]
 
@@ -36,3 +45,9 @@ def test_route_refuses_a_revoked_token(dataset, operation):
 
 def test_public_list_names_only_existing_routes():
     assert set(OPERATIONS) >= PUBLIC_OPERATIONS
+
+
+def test_only_the_public_pages_are_outside_the_openapi_file():
+    routes = [route for router in ROUTERS for route in router.routes]
+
+    assert {route.path for route in routes if not route.include_in_schema} == PUBLIC_PAGE_PATHS

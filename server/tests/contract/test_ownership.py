@@ -1,5 +1,7 @@
 """What a signed-in stranger can do with the ids of another user's objects."""
 
+import re
+
 import pytest
 from sqlalchemy import text
 
@@ -30,6 +32,13 @@ SELECT_ALL_ROWS = text(
         if table != "rate_limit_counters"
     )
 )
+
+
+def test_every_change_to_an_object_by_id_is_owner_only():
+    # A path under /me names the sender's own row.
+    changes = {item for item in EXAMPLES if re.match(r"(PUT|PATCH|DELETE) /(?!me/).*\{", item)}
+
+    assert changes <= set(OWNER_ONLY)
 
 
 @pytest.mark.parametrize("operation", [item for item in OWNER_ONLY if item not in READS])

@@ -59,3 +59,7 @@ def test_the_added_rows_lengthen_every_list(measurements):
     }
 
     assert unchanged_lists == FIXED_LENGTH_LISTS
+
+
+def test_the_statements_of_every_list_are_counted(measurements):
+    assert all(after.statement_count > 0 for _, after in measurements.values() if after.row_count)
