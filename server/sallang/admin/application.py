@@ -6,7 +6,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import RedirectResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy import exc
 from starlette.exceptions import HTTPException
 
 from sallang.admin.authentication import ADMIN_PATH, SignInRequiredError
@@ -59,8 +59,9 @@ def mount_admin_view(api: FastAPI) -> None:
         code = "invalid_reason" if is_reason_invalid else "invalid"
         return render_error(request, HTTPStatus.UNPROCESSABLE_ENTITY, code)
 
-    @app.exception_handler(OperationalError)
-    async def handle_database_outage(request: Request, error: OperationalError) -> Response:
+    @app.exception_handler(exc.OperationalError)
+    @app.exception_handler(exc.TimeoutError)
+    async def handle_database_outage(request: Request, error: Exception) -> Response:
         return render_error(request, HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable")
 
     api.mount(ADMIN_PATH, app)

@@ -4,8 +4,9 @@ import uuid
 from collections import Counter
 from dataclasses import dataclass, field
 from datetime import datetime
+from typing import Any
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import Select, exists, func, literal, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
@@ -57,6 +58,22 @@ class ContentItem:
     author: User | None
     place: Place | None
     flag_counts: Counter[FlagReason]
+    is_hidden: bool
+    # None also for content that was hidden without a decision, such as an owner's own review.
+    hiding_decision: AuditEntry | None
+
+
+def select_named_content(author_id: uuid.UUID) -> Select[*tuple[Any, ...]]:
+    """Select what the user has published under their nickname, with the columns of a queue."""
+    statements = [
+        select(
+            model.created_at.label("queued_at"),
+            model.id.label("item_id"),
+            literal(model.content_type, Flag.content_type.type).label("content_type"),
+        ).where(model.author_id == author_id)
+        for model in (Post, Comment, Review)
+    ]
+    return select(union_all(*statements).subquery())
 
 
 def get_named_author_id(content: FlaggableContent) -> uuid.UUID | None:
@@ -103,6 +120,11 @@ def load_content_item(
     reasons = select(Flag.reason).where(
         Flag.content_id == content_id, Flag.status != FlagStatus.DISMISSED
     )
+    hiding_decisions = (
+        select(AuditEntry)
+        .filter_by(action=AuditAction.HIDE_CONTENT, target_id=content_id)
+        .order_by(AuditEntry.created_at.desc())
+    )
     return ContentItem(
         id=content.id,
         content_type=content_type,
@@ -111,4 +133,6 @@ def load_content_item(
         author=session.get(User, author_id) if author_id else None,
         place=session.get(Place, place_id) if place_id else None,
         flag_counts=Counter(session.scalars(reasons)),
+        is_hidden=content.is_hidden,
+        hiding_decision=session.scalar(hiding_decisions.limit(1)) if content.is_hidden else None,
     )

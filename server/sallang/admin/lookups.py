@@ -3,11 +3,11 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import func, select
+from sqlalchemy import Row, func, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
-from sallang.core.geography import to_geography
+from sallang.core.geography import Coordinate, to_geography
 from sallang.imports.venues import is_similar_name
 from sallang.place_reports.error_reports import SUSPECT_FIELDS, is_pending_report
 from sallang.place_reports.models import ErrorReport
@@ -56,9 +56,19 @@ def list_similar_places(session: Session, place: Place) -> list[Place]:
     return [other for other in nearby_places if is_similar_name(other.name, place.name)]
 
 
-def list_suspect_reports(session: Session, place_id: uuid.UUID) -> Sequence[ErrorReport]:
-    statement = select(ErrorReport).where(is_pending_report(place_id, *SUSPECT_FIELDS))
-    return session.scalars(statement.order_by(ErrorReport.created_at)).all()
+def measure_distance(session: Session, place: Place, other: Place | Coordinate) -> float:
+    """Return the distance in metres."""
+    points = to_geography(place.lat, place.lon), to_geography(other.lat, other.lon)
+    return float(session.scalars(select(func.ST_Distance(*points))).one())
+
+
+def list_suspect_reports(session: Session, place_id: uuid.UUID) -> Sequence[Row[ErrorReport, User]]:
+    statement = (
+        select(ErrorReport, User)
+        .outerjoin(User, User.id == ErrorReport.reporter_id)
+        .where(is_pending_report(place_id, *SUSPECT_FIELDS))
+    )
+    return session.execute(statement.order_by(ErrorReport.created_at)).all()
 
 
 def is_overruled_by_owner(report: ErrorReport, place: Place) -> bool:

@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session
 from sallang.accounts.models import Language
 from sallang.admin.authentication import CookieToken, CurrentModerator, derive_csrf_token
 from sallang.admin.labels import get_label, select_text
+from sallang.admin.lookups import MAX_RESULT_COUNT
 from sallang.admin.models import AuditAction
 from sallang.admin.queues import count_queues
 from sallang.context import Context
@@ -29,6 +30,10 @@ def format_time(instant: datetime) -> str:
     return f"{instant.astimezone(SEOUL_TIME_ZONE):%Y-%m-%d %H:%M}"
 
 
+def format_distance(meters: float) -> str:
+    return f"{meters:.0f} m" if meters < 1000 else f"{meters / 1000:,.1f} km"
+
+
 def render_admin_page(
     request: Request, template_name: str, status_code: int = HTTPStatus.OK, **values: Any
 ) -> HTMLResponse:
@@ -40,6 +45,7 @@ def render_admin_page(
         "t": partial(select_text, language=language),
         "label": partial(get_label, language=language),
         "format_time": format_time,
+        "format_distance": format_distance,
     }
     return render_page(f"admin/{template_name}.html", shared_values | values, status_code)
 
@@ -58,6 +64,7 @@ class AdminView:
             template_name,
             queue_counts=count_queues(self.session),
             max_reason_length=MAX_REASON_LENGTH,
+            max_result_count=MAX_RESULT_COUNT,
             Weekday=Weekday,
             ReportedField=ReportedField,
             **self.layout_values,

@@ -199,3 +199,36 @@ def test_no_page_links_a_one_liner_to_its_author(moderator, client, other_client
     assert client.user.nickname not in html
     assert str(client.user.id) not in html
     assert "No decisions yet" in moderator.read_page(f"users/{client.user.id}")
+
+
+def test_a_users_page_lists_their_named_content(moderator, client, session, review):
+    post = feed.create_post(client, feed.get_region_code(session), text="하네스 드려요")
+    comment = feed.create_comment(client, post, text="아직 있어요")
+
+    html = moderator.read_page(f"users/{client.user.id}")
+
+    assert all(f"{content['id']}/hide" in html for content in (review, post, comment))
+
+
+def test_a_users_page_omits_their_one_liners(moderator, client, place):
+    one_liner = post_one_liner(client, place).json()
+
+    assert one_liner["text"] not in moderator.read_page(f"users/{client.user.id}")
+
+
+def test_content_without_a_flag_can_be_hidden(moderator, client, place, review):
+    moderator.make_decision(f"content/review/{review['id']}/hide")
+
+    assert get_detail(client, place)["reviewCount"] == 0
+
+
+def test_hidden_content_cannot_be_hidden_again(hide_content, moderator, review):
+    hide_content("review", review)
+
+    assert moderator.submit_form(f"content/review/{review['id']}/hide").status_code == 409
+
+
+def test_hidden_content_shows_the_reason(moderator, review):
+    moderator.make_decision(f"content/review/{review['id']}/hide", reason="광고예요")
+
+    assert "광고예요" in moderator.read_page("hidden-content")

@@ -137,6 +137,14 @@ def test_an_error_report_shows_both_values(moderator, client, place):
     assert re.search(r"Current.*마루 카페.*Proposed.*새 이름", html, re.DOTALL)
 
 
+def test_a_merge_warns_of_distant_places(moderator, session, place):
+    survivor = create_place(session, lat=place.lat + 0.01, lon=place.lon)
+
+    html = moderator.read_page(f"places/{place.id}/merge/{survivor.id}")
+
+    assert re.search(r'role="alert".*1\.1 km apart', html)
+
+
 def test_the_audit_log_names_the_moderator_and_the_reason(moderator, place):
     moderator.make_decision(f"places/{place.id}/close", reason="간판이 바뀌었어요")
 

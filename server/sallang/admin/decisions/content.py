@@ -7,6 +7,7 @@ from sqlalchemy import select, update
 from sallang.admin.audit import DecisionContext, create_already_decided_error
 from sallang.admin.content_items import get_named_author_id, get_place_id
 from sallang.admin.models import AuditAction
+from sallang.admin.queues import Queue
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.feed.models import Comment
 from sallang.moderation.content import CONTENT_MODELS
@@ -37,11 +38,10 @@ def lock_content(
     return content
 
 
-def settle_flags(context: DecisionContext, content_id: uuid.UUID, status: FlagStatus) -> None:
-    """Decide the pending flags. If there are none, another moderator has decided them."""
+def settle_flags(context: DecisionContext, content_id: uuid.UUID, status: FlagStatus) -> bool:
+    """Decide the pending flags, and return whether there were any."""
     statement = update(Flag).filter_by(content_id=content_id, status=FlagStatus.PENDING)
-    if not context.session.scalars(statement.values(status=status).returning(Flag.id)).all():
-        raise create_already_decided_error(content_id)
+    return bool(context.session.scalars(statement.values(status=status).returning(Flag.id)).all())
 
 
 def record_content_decision(
@@ -75,10 +75,17 @@ def is_owner_review(context: DecisionContext, content: FlaggableContent) -> bool
 
 
 def hide_content(
-    context: DecisionContext, content_type: ContentType, content_id: uuid.UUID, reason: str
+    context: DecisionContext,
+    content_type: ContentType,
+    content_id: uuid.UUID,
+    reason: str,
+    queue: Queue | None,
 ) -> None:
+    """Hide content that still waits in `queue` or, without a queue, is still visible."""
     content = lock_content(context, content_type, content_id)
-    settle_flags(context, content_id, FlagStatus.UPHELD)
+    was_flagged = settle_flags(context, content_id, FlagStatus.UPHELD)
+    if not was_flagged and (queue or content.is_hidden):
+        raise create_already_decided_error(content_id)
     set_hidden(context, content, is_hidden=True)
     comment_ids = context.session.scalars(select(Comment.id).filter_by(post_id=content_id)).all()
     delete_notifications(context.session, content_id, *comment_ids)
@@ -103,7 +110,8 @@ def dismiss_flags(
     context: DecisionContext, content_type: ContentType, content_id: uuid.UUID
 ) -> None:
     content = lock_content(context, content_type, content_id)
-    settle_flags(context, content_id, FlagStatus.DISMISSED)
+    if not settle_flags(context, content_id, FlagStatus.DISMISSED):
+        raise create_already_decided_error(content_id)
     record_content_decision(context, AuditAction.DISMISS_FLAGS, content)
 
 
@@ -112,7 +120,8 @@ def remove_reply(context: DecisionContext, review_id: uuid.UUID, reason: str) ->
     review = lock_place_content(context.session, Review, review_id)
     if review is None or review.owner_reply is None:
         raise create_already_decided_error(review_id)
-    settle_flags(context, review_id, FlagStatus.UPHELD)
+    if not settle_flags(context, review_id, FlagStatus.UPHELD):
+        raise create_already_decided_error(review_id)
     clear_reply(context.session, review)
     owner_id = context.session.get_one(Place, review.place_id).verified_owner_id
     context.record_decision(

@@ -139,8 +139,9 @@ def hide_content(
     context: Decision,
     reason: Reason,
     return_path: ReturnPath,
+    queue: Queue | None = None,
 ) -> Response:
-    content.hide_content(context, content_type, content_id, reason)
+    content.hide_content(context, content_type, content_id, reason, queue)
     return create_redirect(return_path, AuditAction.HIDE_CONTENT)
 
 

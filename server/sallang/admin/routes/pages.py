@@ -12,7 +12,11 @@ from sallang.accounts.models import User
 from sallang.admin import lookups
 from sallang.admin.audit import list_audit_entries
 from sallang.admin.authentication import authenticate_moderator
-from sallang.admin.content_items import SELECT_HIDDEN_CONTENT, load_content_item
+from sallang.admin.content_items import (
+    SELECT_HIDDEN_CONTENT,
+    load_content_item,
+    select_named_content,
+)
 from sallang.admin.models import AuditEntry
 from sallang.admin.queues import QUEUE_STATEMENTS, Queue, read_item_page
 from sallang.admin.rendering import View
@@ -58,6 +62,7 @@ def show_queue(queue: Queue, view: View, page_request: Pagination) -> Response:
         list_similar_places=partial(lookups.list_similar_places, view.session),
         list_suspect_reports=partial(lookups.list_suspect_reports, view.session),
         load_content_item=partial(load_content_item, view.session),
+        measure_distance=partial(lookups.measure_distance, view.session),
         is_overruled_by_owner=lookups.is_overruled_by_owner,
     )
 
@@ -108,10 +113,15 @@ def show_place(place_id: uuid.UUID, view: View, query: SearchQuery = "") -> Resp
 
 @router.get("/places/{duplicate_id}/merge/{survivor_id}")
 def show_merge(duplicate_id: uuid.UUID, survivor_id: uuid.UUID, view: View) -> Response:
+    duplicate = get_entity(view.session, Place, duplicate_id)
+    survivor = get_entity(view.session, Place, survivor_id)
+    distance = lookups.measure_distance(view.session, duplicate, survivor)
     return view.render_page(
         "merge",
-        duplicate=get_entity(view.session, Place, duplicate_id),
-        survivor=get_entity(view.session, Place, survivor_id),
+        duplicate=duplicate,
+        survivor=survivor,
+        distance=distance,
+        is_nearby=distance <= lookups.NEARBY_RADIUS_METERS,
     )
 
 
@@ -121,12 +131,16 @@ def show_user_search(view: View, query: SearchQuery = "") -> Response:
 
 
 @router.get("/users/{user_id}")
-def show_user(user_id: uuid.UUID, view: View) -> Response:
+def show_user(user_id: uuid.UUID, view: View, page_request: Pagination) -> Response:
     session = view.session
     claims = select(OwnerClaim, Place).join(Place).where(OwnerClaim.user_id == user_id)
     return view.render_page(
         "user",
         user=get_entity(session, User, user_id),
+        page=read_item_page(
+            session, select_named_content(user_id), page_request, is_oldest_first=False
+        ),
+        load_content_item=partial(load_content_item, session),
         claims=session.execute(claims.order_by(OwnerClaim.created_at)).all(),
         entries=list_audit_entries(session, PageRequest(), AuditEntry.user_id == user_id).items,
     )

@@ -68,6 +68,12 @@ main > h2 { margin-top: 12px; }
 .document img { display: block; width: 100%; height: 360px; border-radius: 12px; background: var(--card); object-fit: contain; }
 .actions { align-items: start; }
 .actions details[open] { flex-basis: 100%; }
+/* An opened form goes under the whole row, so that its button stays where it was clicked. */
+@supports selector(::details-content) {
+  .actions details { display: contents; }
+  .actions details::details-content { order: 1; flex-basis: 100%; }
+  .actions details:not([open])::details-content { display: none; }
+}
 .actions details form { gap: 12px; margin-top: 8px; }
 summary { cursor: pointer; }
 summary.button { list-style: none; }
@@ -83,8 +89,12 @@ time, .number { font-variant-numeric: tabular-nums; white-space: nowrap; }
 
 @media (max-width: 800px) {
   .shell { grid-template-columns: minmax(0, 1fr); align-content: start; }
-  .sidebar .stack { gap: 4px; }
+  .sidebar { padding: 12px 16px 8px; }
+  .sidebar .stack { display: grid; grid-template-columns: minmax(0, 1fr) auto; gap: 4px; }
+  .account { grid-area: 1 / 2; padding: 0; border: none; }
+  .account small { display: none; }
+  nav { grid-column: 1 / -1; margin: 0 -16px; }
   nav h2 { display: none; }
-  nav ul { display: flex; overflow-x: auto; white-space: nowrap; }
+  nav ul { display: flex; padding: 0 6px; overflow-x: auto; white-space: nowrap; }
   main { padding: 20px 18px 48px; }
 }

@@ -56,6 +56,12 @@
 <div class="stack empty">{% include "admin/mascot.svg" %}<p class="secondary">{{ text }}</p></div>
 {% endmacro %}
 
+{% macro truncation_notice(results) %}
+{% if results | length == max_result_count %}
+<p class="secondary">{{ t("처음 %d건만 보여요. 검색어를 더 자세히 적어 주세요.", "These are the first %d results. Narrow the search to see others.") % max_result_count }}</p>
+{% endif %}
+{% endmacro %}
+
 {% macro next_page_link(page) %}
 {% if page.next_cursor %}
 <div><a class="button button-secondary" href="?cursor={{ page.next_cursor }}">{{ t("다음 페이지", "Next page") }}</a></div>

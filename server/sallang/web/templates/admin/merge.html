@@ -13,6 +13,11 @@
   </section>
   {% endfor %}
 </div>
+{% if is_nearby %}
+<p class="panel">{{ t("두 장소는 %s 떨어져 있어요.", "The two places are %s apart.") % format_distance(distance) }}</p>
+{% else %}
+<p class="panel tone-cream" role="alert"><strong>{{ t("두 장소는 %s나 떨어져 있어요.", "The two places are %s apart.") % format_distance(distance) }}</strong> {{ t("같은 곳이 맞는지 주소를 확인해 주세요.", "Check the addresses to be sure that they are one venue.") }}</p>
+{% endif %}
 <div class="row">
   {{ controls.action("places/%s/merge/%s" % (duplicate.id, survivor.id), t("합치기", "Merge"), "button-danger") }}
   <a class="button button-secondary" href="/admin/places/{{ survivor.id }}/merge/{{ duplicate.id }}">{{ t("서로 바꾸기", "Swap") }}</a>

@@ -65,7 +65,7 @@
   <dt>{{ t("후기", "Reviews") }}</dt>
   <dd>{{ place.rating_count }}{% if place.rating_count %} · ★ {{ "%.1f" % (place.rating_sum / place.rating_count) }}{% endif %}</dd>
   <dt>{{ t("확인한 보호자", "Confirmations") }}</dt>
-  <dd>{{ place.confirmation_count }}{% if place.last_confirmed_at %} <small>{{ controls.timestamp(place.last_confirmed_at) }}</small>{% endif %}</dd>
+  <dd>{{ place.confirmation_count }}{% if place.last_confirmed_at %} <small>· {{ t("최근", "last") }} {{ controls.timestamp(place.last_confirmed_at) }}</small>{% endif %}</dd>
 </dl>
 {% endmacro %}
 
@@ -99,4 +99,5 @@
     </tbody>
   </table>
 </div>
+{{ controls.truncation_notice(places) }}
 {% endmacro %}

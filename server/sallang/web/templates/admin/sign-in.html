@@ -13,10 +13,10 @@
     {% endif %}
     <input type="hidden" name="csrf_token" value="{{ csrf_token }}">
     <label>{{ t("아이디", "Username") }}
-      <input name="username" value="{{ refused_username or '' }}" autocomplete="username" autocapitalize="none" required autofocus>
+      <input name="username" value="{{ refused_username or '' }}" autocomplete="username" autocapitalize="none" required {{ 'autofocus' if not refused_username }}>
     </label>
     <label>{{ t("비밀번호", "Password") }}
-      <input name="password" type="password" autocomplete="current-password" required>
+      <input name="password" type="password" autocomplete="current-password" required {{ 'autofocus' if refused_username }}>
     </label>
     <button class="button">{{ t("로그인", "Sign in") }}</button>
   </form>

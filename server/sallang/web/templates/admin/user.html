@@ -1,5 +1,6 @@
 {% extends "admin/layout.html" %}
 {% import "admin/controls.html" as controls with context %}
+{% import "admin/content-item.html" as content_item with context %}
 {% block heading %}{{ user.nickname or t("닉네임 없음", "No nickname") }}{% endblock %}
 {% block description %}{{ t("가입", "Joined") }} {{ controls.timestamp(user.created_at) }}{% endblock %}
 {% block content %}
@@ -23,4 +24,7 @@
 {% endif %}
 <h2>{{ t("처리 기록", "Decisions") }}</h2>
 {{ controls.audit_table(entries) }}
+<h2>{{ t("작성한 글", "Posts, comments and reviews") }}</h2>
+{% if page.items %}{{ content_item.list_page(page) }}
+{% else %}<p class="panel secondary">{{ t("작성한 글이 없어요.", "Nothing published yet.") }}</p>{% endif %}
 {% endblock %}

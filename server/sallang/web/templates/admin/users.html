@@ -13,6 +13,7 @@
     </tbody>
   </table>
 </div>
+{{ controls.truncation_notice(users) }}
 {% else %}
 {{ controls.empty_state(t("찾는 사용자가 없어요.", "No users found.") if query else t("이용이 제한된 사용자가 없어요.", "Nobody is suspended.")) }}
 {% endif %}

@@ -5,17 +5,18 @@
 {% block item %}
 {% set place, report = row.Place, row.ErrorReport %}
 {{ place_facts.heading(place, row.queued_at) }}
-<p class="secondary">{{ place.address }}{% if place.phone %} · {{ place.phone }}{% endif %}</p>
+<p class="secondary">{{ place.address }}{% if place.phone %} · <span class="number">{{ place.phone }}</span>{% endif %}</p>
 <div class="columns">
   <div class="panel">
-    <small>{{ t("현재", "Current") }}</small>
+    <small>{{ t("현재", "Current") }}{% if report.field not in ("closed", "no_dogs") %} · {{ label(report.field) }}{% endif %}</small>
     {% if report.field == "closed" %}{{ label(place.status) }}
     {% else %}{{ place_facts.field_value("pet_policy" if report.field == "no_dogs" else report.field, place) }}{% endif %}
   </div>
   <div class="panel tone-primary">
-    <small>{{ t("제안", "Proposed") }} · {{ label(report.field) }}</small>
+    <small>{{ t("제안", "Proposed") }}</small>
     {% if report.field in ("closed", "no_dogs") %}{{ label(report.field) }}
     {% else %}{{ place_facts.field_value(report.field, report.proposal) }}{% endif %}
+    {% if report.field == "location" %} · {{ t("%s 이동", "moves %s") % format_distance(measure_distance(place, report.proposal)) }}{% endif %}
   </div>
 </div>
 <p>{{ controls.user_link(row.User) }}{% if report.note %} · <span class="user-text">{{ report.note }}</span>{% endif %}</p>

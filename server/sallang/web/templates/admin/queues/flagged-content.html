@@ -9,7 +9,7 @@
 {{ content_item.details(item) }}
 <div class="row actions">
   {{ controls.action(path ~ "dismiss", t("문제없음", "Dismiss flags")) }}
-  {{ controls.action_with_reason(path ~ "hide", t("숨기기", "Hide")) }}
+  {{ controls.action_with_reason(path ~ "hide?queue=" ~ queue, t("숨기기", "Hide")) }}
   {% if item.body.owner_reply %}{{ controls.action_with_reason(path ~ "remove-reply", t("답글만 삭제", "Remove the reply")) }}{% endif %}
 </div>
 {% endif %}

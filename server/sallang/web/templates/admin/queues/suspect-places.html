@@ -5,14 +5,15 @@
 {% block item %}
 {% set place = row.Place %}
 {% set reports = list_suspect_reports(place.id) %}
-{% set no_dogs_report = reports | selectattr("field", "eq", "no_dogs") | first | default(none) %}
+{% set no_dogs_report = reports | map(attribute="ErrorReport") | selectattr("field", "eq", "no_dogs") | first | default(none) %}
 {{ place_facts.heading(place, row.queued_at) }}
 <div class="columns">
-  {{ place_facts.facts(place, ("address", "phone", "pet_policy")) }}
+  {{ place_facts.facts(place, ("address", "location", "phone", "pet_policy")) }}
   <ul class="panel stack">
-    {% for report in reports %}
+    {% for report, reporter in reports %}
     <li>
-      <span class="badge tone-danger">{{ label(report.field) }}</span> <small>{{ controls.timestamp(report.created_at) }}</small>
+      <span class="badge tone-danger">{{ label(report.field) }}</span>
+      {{ controls.user_link(reporter) }} <small>{{ controls.timestamp(report.created_at) }}</small>
       <p class="user-text">{{ report.note or "" }}</p>
     </li>
     {% endfor %}
