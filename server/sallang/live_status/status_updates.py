@@ -18,16 +18,22 @@ from sallang.care_log.models import EntryType, LogEntry
 from sallang.context import AppContext
 from sallang.core.clock import SEOUL_TIME_ZONE, get_start_of_day, to_seoul_date
 from sallang.dogs.models import CareMember
-from sallang.live_status.delivery import Outcome, send_concurrently
+from sallang.live_status.delivery import send_concurrently
 from sallang.live_status.models import LiveStatus
 from sallang.live_status.schemas import LiveValues, LiveWeather
 from sallang.live_status.sender import LiveStatusSender
 from sallang.notifications.models import PushRegistration
-from sallang.push.sender import PushError, PushPlatform, PushToken
+from sallang.push.sender import (
+    InvalidPushTokenError,
+    PushError,
+    PushPlatform,
+    PushToken,
+    RejectedPushError,
+)
 from sallang.weather.grid import GridCell
 from sallang.weather.service import get_stored_forecast
 
-RETRY_DELAY = timedelta(minutes=2)
+MIN_RETRY_DELAY = timedelta(minutes=2)
 
 
 @dataclass(frozen=True)
@@ -114,29 +120,30 @@ def _send_update(sender: LiveStatusSender, item: StatusUpdate, current_time: dat
 
 
 def _record_outcome(
-    session: Session, item: StatusUpdate, outcome: Outcome, current_time: datetime
+    session: Session, item: StatusUpdate, error: PushError | None, current_time: datetime
 ) -> None:
     # The phone may have registered again during the send.
     is_same_registration = (LiveStatus.credential_id == item.status.credential_id) & (
         LiveStatus.expires_at == item.status.expires_at
     )
     statement = update(LiveStatus).where(is_same_registration)
-    match outcome:
-        case Outcome.SENT | Outcome.REJECTED:
+    match error:
+        case None | RejectedPushError():
             session.execute(statement.values(shown_values=item.values.model_dump_json()))
-        case Outcome.FAILED:
-            session.execute(statement.values(next_attempt_at=current_time + RETRY_DELAY))
-        case Outcome.INVALID_TOKEN:
+        case InvalidPushTokenError():
             session.execute(delete(LiveStatus).where(is_same_registration))
+        case PushError():
+            retry_delay = max(MIN_RETRY_DELAY, error.min_retry_delay)
+            session.execute(statement.values(next_attempt_at=current_time + retry_delay))
 
 
 def push_live_statuses(context: AppContext) -> None:
     current_time = context.services.clock.get_current_time()
     sender = context.services.live_status_sender
     updates = _list_updates(context, current_time)
-    outcomes = send_concurrently(
+    errors = send_concurrently(
         [partial(_send_update, sender, item, current_time) for item in updates]
     )
     with context.database.begin_transaction() as session:
-        for item, outcome in zip(updates, outcomes, strict=True):
-            _record_outcome(session, item, outcome, current_time)
+        for item, error in zip(updates, errors, strict=True):
+            _record_outcome(session, item, error, current_time)

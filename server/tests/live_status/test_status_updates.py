@@ -130,6 +130,19 @@ def test_failed_push_is_retried_after_a_delay(client, add_entry, sender, clock, 
     assert len(push_values()) == 1
 
 
+def test_retry_waits_as_long_as_the_gateway_asks(client, add_entry, sender, clock, push_values):
+    register_status(client)
+    add_entry(client)
+    sender.error = PushError("failure", min_retry_delay=timedelta(minutes=15))
+    push_values()
+    sender.error = None
+
+    clock.set_current_time(create_hour(12, 14))
+    assert push_values() == []
+    clock.set_current_time(create_hour(12, 16))
+    assert len(push_values()) == 1
+
+
 def test_rejected_push_is_not_retried(client, add_entry, sender, clock, push_values):
     register_status(client)
     add_entry(client)

@@ -59,10 +59,14 @@ def test_new_day_alone_sends_nothing(other_client, add_entry, clock, count_pushe
     assert count_pushes() == 1
 
 
-def test_failed_push_is_sent_by_the_next_run(other_client, add_entry, sender, count_pushes):
+def test_failed_push_is_retried_after_the_interval(
+    other_client, add_entry, sender, clock, count_pushes
+):
     add_entry(other_client)
     sender.error = PushError("failure")
     count_pushes()
     sender.error = None
 
+    assert count_pushes() == 0
+    clock.set_current_time(create_hour(12, 21))
     assert count_pushes() == 1
