@@ -43,7 +43,7 @@ def send_json(client, method, path, body=None):
     return response
 
 
-def use_settings(session, client, blocked_client):
+def create_settings_rows(session, client, blocked_client):
     send_json(client, "PATCH", "/me", {"homeArea": PERSONAL_POINT.model_dump()})
     send_json(client, "PUT", "/me/notification-settings/shop", {"isEnabled": False})
     send_json(client, "PUT", f"/me/blocks/{blocked_client.user.id}")
@@ -56,7 +56,7 @@ def use_settings(session, client, blocked_client):
     save_row(session, WidgetRefresh(credential_id=client.credential.id, **refresh))
 
 
-def use_places(session, client, place):
+def create_place_rows(session, client, place):
     create_place(session, created_by=client.user.id)
     send_json(client, "PUT", f"/me/saved-places/{place.id}")
     send_json(client, "POST", f"/places/{place.id}/confirm")
@@ -67,7 +67,7 @@ def use_places(session, client, place):
     contributions.post_error_report(client, place, {"field": "closed"}).raise_for_status()
 
 
-def use_care(session, client, dog, current_time):
+def create_care_rows(session, client, dog, current_time):
     """Return the URL of the log photo."""
     photo_url = upload_photo(client, "log_photo")
     entry = {"dogId": str(dog.id), "type": "photo", "at": str(current_time), "photoUrl": photo_url}
@@ -78,7 +78,7 @@ def use_care(session, client, dog, current_time):
     return photo_url
 
 
-def use_neighbor_features(session, client, neighbor, region_code):
+def create_feed_rows(session, client, neighbor, region_code):
     """Join the neighbour's care team, report a sighting, and answer and flag their post."""
     dog = create_dog(session, neighbor.user)
     invite = send_json(neighbor, "POST", "/invites", {"dogId": str(dog.id)}).json()
@@ -113,9 +113,9 @@ def account(session, client, other_client, sign_in, clock):
     own_dog = create_dog(session, client.user, name="루비")
     current_time = clock.get_current_time().astimezone(create_ranking_event(session).ends_at.tzinfo)
 
-    use_settings(session, client, sign_in())
-    use_places(session, client, place)
-    use_neighbor_features(session, client, neighbor, region_code)
+    create_settings_rows(session, client, sign_in())
+    create_place_rows(session, client, place)
+    create_feed_rows(session, client, neighbor, region_code)
     add_indirect_rows(session, client.user, neighbor.user, other_client.user)
     post_visit(client, place, shared_dog)
     post = feed.create_post(client, region_code)
@@ -123,7 +123,9 @@ def account(session, client, other_client, sign_in, clock):
     set_owner(session, shop, client.user)
     document_url = upload_photo(client, "claim_document")
     file_claim(client, create_place(session), documentUrl=document_url, note=CONTACT)
-    photo_urls = [use_care(session, client, dog, current_time) for dog in (shared_dog, own_dog)]
+    photo_urls = [
+        create_care_rows(session, client, dog, current_time) for dog in (shared_dog, own_dog)
+    ]
     lost_report = lost_reports.file_report(
         client, shared_dog, contact=CONTACT, lastSeen=PERSONAL_POINT.model_dump()
     )
