@@ -9,16 +9,16 @@ import { PlaceRow } from './PlaceRow';
 
 type PagedPlaceListProps = Pick<
   ComponentProps<typeof PagedList<PlaceSummary>>,
-  'query' | 'emptyState'
+  'query' | 'emptyState' | 'header' | 'errorTitle'
 >;
 
 /** Each row shows the distance from the user, and opens the place's detail. */
-export function PagedPlaceList({ query, emptyState }: PagedPlaceListProps): ReactElement {
+export function PagedPlaceList(listProps: PagedPlaceListProps): ReactElement {
   const navigation = useNavigation();
   const { coordinate } = useUserLocation();
   return (
     <PagedList
-      query={query}
+      {...listProps}
       itemGap={0}
       renderItem={(place) => (
         <PlaceRow
@@ -27,7 +27,6 @@ export function PagedPlaceList({ query, emptyState }: PagedPlaceListProps): Reac
           onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
         />
       )}
-      emptyState={emptyState}
     />
   );
 }
