@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
+    flexBasis: 175,
     gap: spacing.sm,
   },
   texts: { flex: 1, gap: 2 },

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 
 import { Avatar } from './Avatar';
 import { Button } from './Button';
@@ -23,8 +24,6 @@ type StateMessageProps = {
   isCompact?: boolean;
 };
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 const stateIcons: Record<Exclude<StateKind, 'empty'>, IconName> = {
   error: 'alert',
   offline: 'cloud-offline',
@@ -39,7 +38,7 @@ export function StateMessage({
   isCompact = false,
 }: StateMessageProps): ReactElement {
   const { t } = useTranslation();
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isWindowShort = useIsWindowShort();
   const hasSmallMascot = isCompact || isWindowShort;
   const settingsAction = {
     label: t('common.openSettings'),

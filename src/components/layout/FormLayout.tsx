@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,10 +32,15 @@ export function FormLayout({
   secondaryAction,
   ...screenProps
 }: FormLayoutProps): ReactElement {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
-    <Screen {...screenProps} avoidsKeyboard={false}>
+    <Screen
+      offlineMessage={t('components.offlineFormBanner')}
+      {...screenProps}
+      avoidsKeyboard={false}
+    >
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"

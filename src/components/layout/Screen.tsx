@@ -16,6 +16,8 @@ export type ScreenProps = HeaderProps & {
   footer?: ReactNode;
   /** False when the children handle the keyboard themselves. */
   avoidsKeyboard?: boolean;
+  /** Replaces the offline banner's text about cached content. */
+  offlineMessage?: string;
 };
 
 /** Owns the safe area, header, offline banner, keyboard inset and footer. Adds no gutter. */
@@ -24,6 +26,7 @@ export function Screen({
   header,
   footer,
   avoidsKeyboard = true,
+  offlineMessage,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -39,7 +42,7 @@ export function Screen({
     <View testID="screen" style={[styles.screen, safeAreaStyle]}>
       <KeyboardAvoidingView behavior="padding" enabled={avoidsKeyboard} style={styles.content}>
         {header ?? <Header {...headerProps} />}
-        <OfflineBanner style={styles.offlineBanner} />
+        <OfflineBanner message={offlineMessage} style={styles.offlineBanner} />
         <View style={styles.content}>{children}</View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>

@@ -5,7 +5,7 @@ export const auth: Translation<typeof source> = {
   profileError: "Couldn't load your profile",
   onboardingProgress: 'Step {{step}} of {{total}}',
   signIn: {
-    tagline: 'Places your dog can go,\nwithout phoning ahead',
+    tagline: 'Places your dog can go, without phoning ahead',
     start: 'Get started',
     recover: 'Use a recovery code',
     consent: 'By continuing, you agree to the',
@@ -15,7 +15,7 @@ export const auth: Translation<typeof source> = {
     description: 'This name appears on your reviews, posts and care log entries.',
     label: 'Nickname',
     placeholder: "e.g. Koko's mum",
-    hint: '2–12 characters. You can change it later.',
+    hint: '2–12 characters. Change it any time.',
     edit: 'Edit nickname',
   },
   recoveryCode: {

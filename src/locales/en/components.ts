@@ -5,6 +5,7 @@ export const components: Translation<typeof source> = {
   rating: '{{rating}} out of 5 stars',
   optional: 'Optional',
   offlineBanner: "You're offline. Showing what was saved.",
+  offlineFormBanner: 'No internet connection',
   offlineTitle: "You're offline",
   offlineDescription: "This will load as soon as you're connected.",
   errorTitle: "Couldn't load this",

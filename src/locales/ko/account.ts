@@ -8,10 +8,12 @@ export const account = {
     title: '내가 등록한 장소',
     empty: '아직 등록한 장소가 없어요',
     emptyDescription: '지도에서 빈 곳을 누르면 새 장소를 알릴 수 있어요.',
+    loadFailed: '등록한 장소를 불러오지 못했어요',
     openMap: '지도 열기',
   },
   reviews: {
     title: '내 후기',
+    loadFailed: '후기를 불러오지 못했어요',
     empty: '아직 쓴 후기가 없어요',
     emptyDescription: '다녀온 곳이 어땠는지 다른 보호자에게 알려 주세요.',
   },
@@ -19,6 +21,7 @@ export const account = {
     title: '보낸 초대',
     friends: '친구 초대',
     careTeam: '돌봄 팀 초대',
+    loadFailed: '보낸 초대를 불러오지 못했어요',
     teamName: '{{name}}의 돌봄 팀',
     statuses: { pending: '대기 중', used: '수락함', expired: '만료됨' },
     empty: '보낸 돌봄 팀 초대가 없어요',
@@ -46,7 +49,7 @@ export const account = {
       items: {
         named:
           '후기, 글, 댓글과 그 사진은 ‘탈퇴한 사용자’로 남아요. 지우고 싶다면 먼저 삭제해 주세요.',
-        unlinked: '한줄평, 약 가격, 등록한 장소, 사장님 답글은 계정과 연결이 끊긴 채 남아요.',
+        unlinked: '한 줄 팁, 약 가격, 등록한 장소, 사장님 답글은 계정과 연결이 끊긴 채 남아요.',
       },
     },
     submit: '계정 삭제하기',

@@ -12,7 +12,7 @@ export const auth = {
     description: '후기와 동네 글, 돌봄 기록에 보이는 이름이에요.',
     label: '닉네임',
     placeholder: '예: 코코엄마',
-    hint: '2~12자, 나중에 바꿀 수 있어요',
+    hint: '2~12자, 언제든 바꿀 수 있어요',
     edit: '닉네임 바꾸기',
   },
   recoveryCode: {

@@ -36,6 +36,7 @@ export function SentInviteList(): ReactElement {
   return (
     <PagedList
       query={invitesQuery}
+      errorTitle={t('account.invitations.loadFailed')}
       itemGap={0}
       renderItem={(invite) => <SentInviteRow invite={invite} />}
       emptyState={

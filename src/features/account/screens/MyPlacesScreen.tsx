@@ -15,6 +15,7 @@ export function MyPlacesScreen(): ReactElement {
     <Screen title={t('account.places.title')}>
       <PagedPlaceList
         query={placesQuery}
+        errorTitle={t('account.places.loadFailed')}
         emptyState={
           <StateMessage
             title={t('account.places.empty')}

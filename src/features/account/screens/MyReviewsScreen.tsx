@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, PagedList, SkeletonList, StateMessage } from '@/components/common';
+import { ListRow, PagedList, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
 import { CategoryDisc } from '@/features/places/components/CategoryDisc';
 import { ReviewCard } from '@/features/reviews/components/ReviewCard';
@@ -16,7 +16,7 @@ export function MyReviewsScreen(): ReactElement {
     <Screen title={t('account.reviews.title')}>
       <PagedList
         query={reviewsQuery}
-        skeleton={<SkeletonList shape="card" />}
+        errorTitle={t('account.reviews.loadFailed')}
         renderItem={(review) => (
           <>
             <ListRow

@@ -3,8 +3,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { QueryBoundary } from '@/components/common';
-import { colors } from '@/constants';
+import { Avatar, QueryBoundary } from '@/components/common';
+import { colors, spacing } from '@/constants';
 import { ProfileProvider } from '@/providers/ProfileProvider';
 
 import { profileQueryOptions } from '../queries';
@@ -19,11 +19,10 @@ export function ProfileBoundary({ children }: PropsWithChildren): ReactElement {
         query={profileQuery}
         errorTitle={t('auth.profileError')}
         skeleton={
-          <ActivityIndicator
-            aria-label={t('common.loading')}
-            color={colors.primary}
-            style={styles.container}
-          />
+          <View style={styles.loading}>
+            <Avatar size={104} />
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+          </View>
         }
       >
         {(profile) => <ProfileProvider profile={profile}>{children}</ProfileProvider>}
@@ -34,4 +33,5 @@ export function ProfileBoundary({ children }: PropsWithChildren): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1, backgroundColor: colors.page },
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl },
 });

@@ -29,6 +29,8 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }): Re
           selectable
           variant="cardTitle"
           align="center"
+          // Four groups fill the line of a 320 pt screen.
+          maxFontSizeMultiplier={1.1}
           style={styles.code}
         >
           {lines.map((line) => line.join('-')).join('\n')}
@@ -56,7 +58,7 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: string }): Re
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
-  code: { letterSpacing: 1, lineHeight: 30 },
+  card: { paddingTop: spacing.xl, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
+  code: { letterSpacing: 0.5, lineHeight: 30 },
   actions: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
 });

@@ -5,21 +5,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Mascot, Text } from '@/components/common';
 import { colors, radii, spacing } from '@/constants';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWindowShort = useIsWindowShort();
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.sm }]}>
       <View style={[styles.circle, styles.blueCircle]} />
       <View style={[styles.circle, styles.creamCircle]} />
       <View style={styles.mascot}>
-        <Mascot size={148} />
+        <Mascot size={isWindowShort ? 104 : 148} />
       </View>
-      <Text role="heading" variant="display" color="primary" style={styles.name}>
+      <Text
+        role="heading"
+        variant="display"
+        color="primary"
+        maxFontSizeMultiplier={1}
+        style={styles.name}
+      >
         {t('common.appName')}
       </Text>
-      <Text variant="header" align="center">
+      <Text variant="header" align="center" style={styles.tagline}>
         {t('auth.signIn.tagline')}
       </Text>
     </View>
@@ -39,4 +47,5 @@ const styles = StyleSheet.create({
   creamCircle: { top: '28%', right: -74, width: 210, backgroundColor: colors.deepCream },
   mascot: { overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.page },
   name: { marginTop: spacing.sm, fontSize: 44, lineHeight: 60 },
+  tagline: { maxWidth: 280 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconDisc, Text, type IconName } from '@/components/common';
 import { spacing } from '@/constants';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 
 type StepIntroductionProps = { icon: IconName; title: string; description: string };
 
@@ -12,9 +13,10 @@ export function StepIntroduction({
   title,
   description,
 }: StepIntroductionProps): ReactElement {
+  const isWindowShort = useIsWindowShort();
   return (
     <View style={styles.container}>
-      <IconDisc icon={icon} tone="cream" size={56} />
+      {!isWindowShort && <IconDisc icon={icon} tone="cream" size={56} />}
       <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>

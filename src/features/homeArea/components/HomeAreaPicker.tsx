@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { Banner, Button, Card, ListRow, Text } from '@/components/common';
 import { showErrorToast, showToast } from '@/components/modal';
+import { spacing } from '@/constants';
 import { cacheProfile } from '@/features/auth/queries';
 import { useUserLocation } from '@/features/map/hooks/useUserLocation';
 import { useNotificationPermission } from '@/features/notifications/hooks/useNotificationPermission';
@@ -79,7 +80,7 @@ export function HomeAreaPicker({ onSaved }: { onSaved: () => void }): ReactEleme
         />
       )}
       {homeArea && (
-        <Card tone="cream">
+        <Card tone="cream" style={styles.currentArea}>
           <ListRow
             icon="home"
             title={homeRegion ? formatRegionName(homeRegion) : t('homeArea.title')}
@@ -101,3 +102,7 @@ export function HomeAreaPicker({ onSaved }: { onSaved: () => void }): ReactEleme
     </RegionSearch>
   );
 }
+
+const styles = StyleSheet.create({
+  currentArea: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Banner, Button, Card, QueryBoundary, Text } from '@/components/common';
+import { Banner, Button, Card, QueryBoundary, SkeletonList, Text } from '@/components/common';
 import { showToast } from '@/components/modal';
 import { api } from '@/services/api/client';
 
@@ -23,7 +23,12 @@ export function OperatorCard(): ReactElement {
   }
 
   return (
-    <QueryBoundary query={operatorQuery} errorTitle={t('legal.contact.loadFailed')} isCompact>
+    <QueryBoundary
+      query={operatorQuery}
+      skeleton={<SkeletonList shape="card" count={1} />}
+      errorTitle={t('legal.contact.loadFailed')}
+      isCompact
+    >
       {({ name, contactEmail }) =>
         contactEmail ? (
           <Card tone="primary">
