@@ -20,6 +20,7 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
+  clearInitialURL: jest.fn(),
   getLinkingURL: jest.fn(() => null),
 }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));

@@ -1,4 +1,4 @@
-import { addEventListener, getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { RenderErrorBoundary } from '@/components/layout';
@@ -17,6 +17,9 @@ export function AppNavigator(): ReactElement {
     const subscription = addEventListener('url', ({ url }) => setPendingUrl(url));
     return () => subscription.remove();
   }, []);
+
+  // Android's process outlives its activity, and would open the same link at the next launch.
+  useEffect(() => clearInitialURL(), [pendingUrl]);
 
   function clearPendingUrl(): void {
     setPendingUrl(null);

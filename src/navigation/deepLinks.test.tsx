@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getLinkingURL } from 'expo-linking';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import type { ComponentType } from 'react';
 import { Linking } from 'react-native';
 
@@ -82,6 +82,14 @@ test.each(['privacy', 'my'])(
     expect(await findSelectedTab('Map')).toBeOnTheScreen();
   },
 );
+
+test('a link is not kept for the next launch', async () => {
+  jest.mocked(clearInitialURL).mockClear();
+
+  await launchApp('privacy');
+
+  expect(clearInitialURL).toHaveBeenCalled();
+});
 
 test('a link that arrives on the sign-in screen opens after sign-in', async () => {
   await renderApp({ isSignedIn: false });

@@ -32,7 +32,13 @@ export function ConfirmDialog({
       onRequestClose={() => onResult(false)}
     >
       <View style={styles.backdrop}>
-        <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+        <View
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={() => onResult(false)}
+          style={styles.dialog}
+        >
           <ScrollView style={styles.scroll} contentContainerStyle={styles.texts}>
             <Text role="heading" variant="cardTitle" align="center">
               {title}

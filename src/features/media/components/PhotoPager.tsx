@@ -26,7 +26,7 @@ export function PhotoPager({ urls, initialIndex = 0, onClose }: PhotoPagerProps)
       onRequestClose={onClose}
     >
       <StatusBar style="light" />
-      <GestureHandlerRootView style={styles.viewer}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.viewer}>
         <FlatList
           horizontal
           pagingEnabled
