@@ -54,6 +54,12 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 }
 
 const styles = StyleSheet.create({
-  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.field },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.field,
+    paddingVertical: spacing.sm,
+  },
   label: { flex: 1 },
 });
