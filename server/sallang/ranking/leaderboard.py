@@ -12,11 +12,11 @@ from sallang.ranking.scoring import DAILY_LIMITS
 LEADER_COUNT = 50
 
 SELECT_LEADERS = f"""
-    SELECT row_number() OVER (ORDER BY points DESC, arrival_index, user_id) AS rank,
+    SELECT row_number() OVER (ORDER BY points DESC, arrival_index, id) AS rank,
            points,
-           (SELECT nickname FROM users WHERE id = user_id AND suspended_at IS NULL)
+           (SELECT nickname FROM users WHERE users.id = user_id AND suspended_at IS NULL)
     FROM scores WHERE event_id = event.id AND board = :board
-    ORDER BY points DESC, arrival_index, user_id LIMIT {LEADER_COUNT}
+    ORDER BY points DESC, arrival_index, id LIMIT {LEADER_COUNT}
 """
 # The rank is the size of the buckets ahead, plus the position inside the user's own bucket.
 SELECT_OWN_STANDING = f"""
@@ -29,7 +29,7 @@ SELECT_OWN_STANDING = f"""
         WHERE event_id = own.event_id AND board = own.board AND points = own.points
           AND arrival_index BETWEEN
               own.arrival_index - mod(own.arrival_index, {SCORE_BUCKET_SIZE}) AND own.arrival_index
-          AND (arrival_index < own.arrival_index OR user_id <= own.user_id)
+          AND (arrival_index < own.arrival_index OR id <= own.id)
     ) AS rank
     FROM scores AS own WHERE user_id = :user_id AND event_id = event.id AND board = :board
 """

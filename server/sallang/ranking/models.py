@@ -2,7 +2,7 @@ import enum
 import uuid
 from datetime import date, datetime
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from sallang.core.models import Base, Entity
@@ -31,18 +31,24 @@ class Score(Base):
 
     __tablename__ = "scores"
     __table_args__ = (
+        UniqueConstraint("user_id", "event_id", "board"),
         Index(
-            "ix_scores_order", "event_id", "board", text("points DESC"), "arrival_index", "user_id"
+            "ix_scores_order",
+            "event_id",
+            "board",
+            text("points DESC"),
+            "arrival_index",
+            "id",
+            postgresql_include=["user_id"],
         ),
     )
 
-    user_id: Mapped[uuid.UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
-    event_id: Mapped[uuid.UUID] = mapped_column(
-        ForeignKey("ranking_events.id", ondelete="CASCADE"), primary_key=True
-    )
-    board: Mapped[Board] = mapped_column(primary_key=True)
+    # Orders the scores that reached their points simultaneously, and so share an `arrival_index`.
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    # None for an account that was deleted after the event had ended.
+    user_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    event_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("ranking_events.id", ondelete="CASCADE"))
+    board: Mapped[Board]
     points: Mapped[int]
     # Higher than that of every user who already had `points` when this user reached it.
     arrival_index: Mapped[int]

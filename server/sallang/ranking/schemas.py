@@ -16,7 +16,7 @@ class Standing(ApiModel):
 
 
 class Leader(Standing):
-    nickname: str | None = Field(description="Null for a suspended user.")
+    nickname: str | None = Field(description="Null for a suspended or deleted account.")
 
 
 class Ranking(ApiModel):

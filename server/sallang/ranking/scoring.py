@@ -3,11 +3,11 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import text
+from sqlalchemy import delete, text
 from sqlalchemy.orm import Session
 
 from sallang.core.clock import to_seoul_date
-from sallang.ranking.models import Board
+from sallang.ranking.models import Board, RankingEvent, Score
 
 DAILY_LIMITS = {Board.FOOTPRINTS: 20, Board.INVITES: None}
 
@@ -43,3 +43,14 @@ def add_point(session: Session, board: Board, user_id: uuid.UUID, scored_at: dat
         "daily_limit": DAILY_LIMITS[board],
     }
     session.connection().execute(ADD_POINT, parameters)
+
+
+def withdraw_from_events(session: Session, user_id: uuid.UUID, current_time: datetime) -> None:
+    """Delete the user's scores, except those of ended events, whose ranks are final."""
+    session.execute(
+        delete(Score).where(
+            Score.user_id == user_id,
+            Score.event_id == RankingEvent.id,
+            RankingEvent.ends_at > current_time,
+        )
+    )

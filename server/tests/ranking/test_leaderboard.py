@@ -4,13 +4,12 @@ from datetime import datetime, timedelta
 from random import Random
 
 import pytest
-from sqlalchemy import delete
 
 from sallang.accounts.models import User
 from sallang.ranking import leaderboard
 from sallang.ranking.models import SCORE_BUCKET_SIZE, Board
 from sallang.ranking.schemas import Ranking
-from sallang.ranking.scoring import add_point
+from sallang.ranking.scoring import add_point, withdraw_from_events
 from tests.factories.accounts import CREATION_TIME
 from tests.factories.ranking import (
     EVENT_END,
@@ -97,6 +96,26 @@ def test_suspended_leader_has_no_nickname(session, client, sign_in):
     assert list_leaders(client, "invites") == [(None, 1)]
 
 
+def test_account_deleted_during_the_event_leaves_the_board(session, client, other_client):
+    create_ranking_event(session)
+    score_in_order(session, [other_client.user.id, client.user.id])
+
+    other_client.delete("/me").raise_for_status()
+
+    assert list_leaders(client, "invites") == [("코코엄마", 1)]
+
+
+def test_account_deleted_after_the_end_changes_no_rank(session, client, other_client, clock):
+    create_ranking_event(session)
+    score_in_order(session, [other_client.user.id, client.user.id])
+    clock.set_current_time(EVENT_END)
+
+    other_client.delete("/me").raise_for_status()
+
+    assert list_leaders(client, "invites") == [(None, 1), ("코코엄마", 1)]
+    assert get_ranking(client, "invites")["ownStanding"]["rank"] == 2
+
+
 def test_ranks_equal_a_full_sort_across_buckets_and_deletions(session):
     create_ranking_event(session)
     random = Random(0)
@@ -105,7 +124,8 @@ def test_ranks_equal_a_full_sort_across_buckets_and_deletions(session):
     deleted_ids = set(random.sample(user_ids, 30))
 
     score_in_order(session, scorer_ids)
-    session.execute(delete(User).where(User.id.in_(deleted_ids)))
+    for user_id in deleted_ids:
+        withdraw_from_events(session, user_id, EVENT_START)
 
     points = Counter(scorer_ids)
     last_indexes = {user_id: index for index, user_id in enumerate(scorer_ids)}
