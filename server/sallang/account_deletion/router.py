@@ -30,7 +30,7 @@ def delete_account(
     user: CurrentUser, session: DatabaseSession, context: Context, tasks: BackgroundTasks
 ) -> None:
     """Delete the account. Reviews, posts and the records of a shared dog stay, without a name."""
-    service.delete_account(session, user.id)
+    service.delete_account(session, user.id, context.services.clock.get_current_time())
     tasks.add_task(delete_unused_media, context)
 
 
@@ -69,6 +69,6 @@ def delete_account_by_recovery_code(
     user = lock_user_by_recovery_code(session, recovery_code)
     if user is None:
         return render_deletion_page(context, language, "invalid_code")
-    service.delete_account(session, user.id)
+    service.delete_account(session, user.id, context.services.clock.get_current_time())
     tasks.add_task(delete_unused_media, context)
     return render_deletion_page(context, language, "deleted")

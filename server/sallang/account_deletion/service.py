@@ -1,6 +1,7 @@
 """Account deletion. The foreign keys to `users` delete or unlink whatever is not handled here."""
 
 import uuid
+from datetime import datetime
 
 from sqlalchemy import delete, select, union_all, update
 from sqlalchemy.orm import Session
@@ -17,6 +18,7 @@ from sallang.media.service import release_personal_media
 from sallang.notifications.queue import delete_notifications
 from sallang.owners.claims import delete_claim
 from sallang.owners.models import OwnerClaim
+from sallang.ranking.scoring import withdraw_from_events
 from sallang.reviews.models import Review
 
 
@@ -48,13 +50,14 @@ def hide_named_content(session: Session, user_id: uuid.UUID) -> None:
         session.execute(update(model).filter_by(author_id=user_id).values(is_hidden=True))
 
 
-def delete_account(session: Session, user_id: uuid.UUID) -> None:
+def delete_account(session: Session, user_id: uuid.UUID, current_time: datetime) -> None:
     """Delete the user and release their private media. `delete_unused_media` deletes the files."""
     # The lock defers other inserts that refer to the user, which then fail.
     user = session.get(User, user_id, with_for_update=True)
     if user is None:
         return
     withdraw_lost_dog_notifications(session, user_id)
+    withdraw_from_events(session, user_id, current_time)
     leave_care_teams(session, user_id)
     for claim_id in session.scalars(select(OwnerClaim.id).filter_by(user_id=user_id)).all():
         delete_claim(session, claim_id, user_id)

@@ -166,6 +166,6 @@ def test_deletion_does_not_wait_for_a_lock_on_the_next_owner(
 
     with context.database.begin_transaction() as deletion_session:
         deletion_session.execute(text("SET LOCAL lock_timeout = '5s'"))
-        delete_account(deletion_session, client.user.id)
+        delete_account(deletion_session, client.user.id, context.services.clock.get_current_time())
 
     assert list_roles(other_client) == [("코코", "owner")]

@@ -24,7 +24,6 @@ DELETED_WITH_USER = {
     "referrals.referrer_id",
     "referrals.user_id",
     "saved_places.user_id",
-    "scores.user_id",
     "sightings.author_id",
     "visits.user_id",
     "walk_pins.user_id",
@@ -46,6 +45,7 @@ KEPT_WITHOUT_USER = {
     "places.verified_owner_id",
     "posts.author_id",
     "reviews.author_id",
+    "scores.user_id",
 }
 # These identify rows of several tables, so they cannot have a foreign key.
 POLYMORPHIC_COLUMNS = {"audit_entries.target_id", "flags.content_id", "notifications.subject_id"}
