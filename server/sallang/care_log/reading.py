@@ -114,4 +114,5 @@ def get_log_day(
 
 
 def can_read_log_photo(session: Session, url: str, user_id: uuid.UUID) -> bool:
-    return bool(session.scalar(SELECT_IS_PHOTO_READABLE, {"url": url, "user_id": user_id}))
+    parameters = {"url": url, "user_id": user_id}
+    return bool(session.connection().scalar(SELECT_IS_PHOTO_READABLE, parameters))

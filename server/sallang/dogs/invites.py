@@ -3,17 +3,16 @@
 import secrets
 import uuid
 from datetime import datetime, timedelta
-from typing import Any
 
-from sqlalchemy import Select, case, delete, select
+from sqlalchemy import bindparam, case, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
-from sallang.dogs.membership import has_membership, list_member_ids, lock_care_team, require_owner
-from sallang.dogs.models import CareRole, Dog, Invite
+from sallang.dogs.membership import IS_REQUESTED_DOG, list_member_ids, lock_care_team, require_owner
+from sallang.dogs.models import CareMember, CareRole, Dog, Invite
 from sallang.dogs.schemas import InviteCreation, InviteResponse, InviteStatus
 from sallang.dogs.service import add_member
 
@@ -23,28 +22,36 @@ CODE_LENGTH = 6
 INVITE_LIFETIME = timedelta(hours=48)
 MAX_MEMBERS_PER_DOG = 20
 
+STATUS = case(
+    (Invite.used_at.is_not(None), InviteStatus.USED.value),
+    (Invite.expires_at <= bindparam("current_time"), InviteStatus.EXPIRED.value),
+    else_=InviteStatus.PENDING.value,
+)
+SELECT_SENT_INVITES = (
+    select(
+        Invite.__table__,
+        STATUS.label("status"),
+        select(Dog.name).where(Dog.id == Invite.dog_id).label("dog_name"),
+        select(User.nickname).where(User.id == Invite.used_by).label("used_by_nickname"),
+    )
+    .join(CareMember, CareMember.dog_id == Invite.dog_id)
+    .where(Invite.created_by == bindparam("user_id"), IS_REQUESTED_DOG)
+)
+SELECT_SENT_INVITE = SELECT_SENT_INVITES.where(Invite.id == bindparam("id"))
+INSERT_INVITE = insert(Invite).on_conflict_do_nothing().returning(Invite.id)
+SELECT_INVITE_ID = select(Invite.id).where(Invite.id == bindparam("id"))
+DELETE_UNUSED_INVITE = delete(Invite).where(
+    Invite.id == bindparam("id"),
+    Invite.created_by == bindparam("user_id"),
+    Invite.used_at.is_(None),
+)
+SELECT_INVITE = select(Invite.__table__).where(Invite.code == bindparam("code"))
+LOCK_INVITE = SELECT_INVITE.with_for_update()
+UPDATE_INVITE = update(Invite).where(Invite.id == bindparam("invite_id"))
+
 
 def generate_code() -> str:
     return "".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH))
-
-
-def select_sent_invites(user_id: uuid.UUID, current_time: datetime) -> Select[*tuple[Any, ...]]:
-    status = case(
-        (Invite.used_at.is_not(None), InviteStatus.USED.value),
-        (Invite.expires_at <= current_time, InviteStatus.EXPIRED.value),
-        else_=InviteStatus.PENDING.value,
-    )
-    return (
-        select(
-            Invite.__table__,
-            status.label("status"),
-            Dog.name.label("dog_name"),
-            User.nickname.label("used_by_nickname"),
-        )
-        .join(Dog, Dog.id == Invite.dog_id)
-        .outerjoin(User, User.id == Invite.used_by)
-        .where(Invite.created_by == user_id, has_membership(Invite.dog_id, user_id))
-    )
 
 
 def list_sent_invites(
@@ -54,13 +61,11 @@ def list_sent_invites(
     page_request: PageRequest,
     current_time: datetime,
 ) -> Page[InviteResponse]:
-    statement = select_sent_invites(user_id, current_time)
-    if dog_id is not None:
-        statement = statement.where(Invite.dog_id == dog_id)
-    rows = session.execute(
-        paginate_statement(statement, page_request, Invite.created_at, Invite.id)
+    rows = session.connection().execute(
+        paginate_statement(SELECT_SENT_INVITES, page_request, Invite.created_at, Invite.id),
+        {"user_id": user_id, "dog_id": dog_id, "current_time": current_time},
     )
-    invites = [InviteResponse.model_validate(row) for row in rows]
+    invites = [InviteResponse.model_validate(row._asdict()) for row in rows]
     return create_page(invites, page_request, lambda invite: (invite.created_at, invite.id))
 
 
@@ -69,49 +74,43 @@ def create_invite(
 ) -> InviteResponse:
     lock_care_team(session, creation.dog_id)
     require_owner(session, creation.dog_id, user_id)
-    insert_invite = (
-        insert(Invite)
-        .on_conflict_do_nothing()
-        .values(
-            id=creation.id,
-            dog_id=creation.dog_id,
-            created_by=user_id,
-            created_at=current_time,
-            expires_at=current_time + INVITE_LIFETIME,
-        )
-    )
-    # Repeats when the generated code collides with a stored one.
-    while session.get(Invite, creation.id) is None:
-        session.execute(insert_invite.values(code=generate_code()))
-    statement = select_sent_invites(user_id, current_time).where(Invite.id == creation.id)
-    row = session.execute(statement).first()
+    connection = session.connection()
+    values = dict(creation) | {
+        "created_by": user_id,
+        "created_at": current_time,
+        "expires_at": current_time + INVITE_LIFETIME,
+    }
+    # A conflict is either a retry of a stored `id`, or a code that collides with a stored one.
+    while not connection.scalar(INSERT_INVITE, values | {"code": generate_code()}):
+        if connection.scalar(SELECT_INVITE_ID, {"id": creation.id}):
+            break
+    parameters = dict(creation) | {"user_id": user_id, "current_time": current_time}
+    row = connection.execute(SELECT_SENT_INVITE, parameters).first()
     if row is None:
-        raise ConflictError("conflict", f"id {creation.id} belongs to another user's invite.")
-    return InviteResponse.model_validate(row)
+        raise ConflictError("conflict", f"id {creation.id} belongs to another invite.")
+    return InviteResponse.model_validate(row._asdict())
 
 
 def revoke_invite(session: Session, invite_id: uuid.UUID, user_id: uuid.UUID) -> None:
-    session.execute(
-        delete(Invite).where(
-            Invite.id == invite_id, Invite.created_by == user_id, Invite.used_at.is_(None)
-        )
-    )
+    session.connection().execute(DELETE_UNUSED_INVITE, {"id": invite_id, "user_id": user_id})
 
 
 def accept_invite(
     session: Session, user_id: uuid.UUID, code: str, current_time: datetime
 ) -> uuid.UUID:
     """Add the user to the care team and return the dog's id. A retry by that user succeeds."""
+    connection = session.connection()
     # The dog is locked before the invite, in the order of every other change to a team.
-    if dog_id := session.scalar(select(Invite.dog_id).where(Invite.code == code)):
-        lock_care_team(session, dog_id)
-    invite = session.scalar(select(Invite).where(Invite.code == code).with_for_update())
+    if invite := connection.execute(SELECT_INVITE, {"code": code}).first():
+        lock_care_team(session, invite.dog_id)
+        invite = connection.execute(LOCK_INVITE, {"code": code}).first()
     if invite is None:
         raise NotFoundError("invite_not_found", "No invite has this code.")
 
-    member_ids = list_member_ids(session, invite.dog_id)
+    dog_id: uuid.UUID = invite.dog_id
+    member_ids = list_member_ids(session, dog_id)
     if user_id in member_ids and invite.used_by == user_id:
-        return invite.dog_id
+        return dog_id
     if invite.used_at is not None:
         raise ConflictError("invite_used", "The code has already been used.")
     if invite.expires_at <= current_time:
@@ -121,6 +120,8 @@ def accept_invite(
     if len(member_ids) >= MAX_MEMBERS_PER_DOG:
         raise ConflictError("care_team_full", f"A team has at most {MAX_MEMBERS_PER_DOG} members.")
 
-    add_member(session, invite.dog_id, user_id, CareRole.CARER, current_time)
-    invite.used_at, invite.used_by = current_time, user_id
-    return invite.dog_id
+    add_member(session, dog_id, user_id, CareRole.CARER, current_time)
+    connection.execute(
+        UPDATE_INVITE, {"invite_id": invite.id, "used_at": current_time, "used_by": user_id}
+    )
+    return dog_id

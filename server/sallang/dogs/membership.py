@@ -11,6 +11,12 @@ from sallang.dogs.models import CareMember, CareRole, Dog
 SELECT_ROLE = select(CareMember.role).where(
     CareMember.dog_id == bindparam("dog_id"), CareMember.user_id == bindparam("user_id")
 )
+LOCK_DOG = select(Dog.id).where(Dog.id == bindparam("dog_id")).with_for_update(key_share=True)
+SELECT_MEMBER_IDS = (
+    select(CareMember.user_id)
+    .where(CareMember.dog_id == bindparam("dog_id"))
+    .order_by(CareMember.joined_at)
+)
 DOG_ID_FILTER = bindparam("dog_id", type_=Uuid)
 # Matches the membership of `user_id` in the team of `dog_id`, or in every team if that is None.
 IS_REQUESTED_DOG = and_(
@@ -49,10 +55,9 @@ def require_owner(session: Session, dog_id: uuid.UUID, user_id: uuid.UUID) -> No
 
 def lock_care_team(session: Session, dog_id: uuid.UUID) -> None:
     """Serialise changes to the team of `dog_id` until commit. Log writes are not blocked."""
-    session.execute(select(Dog.id).where(Dog.id == dog_id).with_for_update(key_share=True))
+    session.connection().execute(LOCK_DOG, {"dog_id": dog_id})
 
 
 def list_member_ids(session: Session, dog_id: uuid.UUID) -> list[uuid.UUID]:
     """Return the user ids of the care team, the longest-standing member first."""
-    statement = select(CareMember.user_id).where(CareMember.dog_id == dog_id)
-    return list(session.scalars(statement.order_by(CareMember.joined_at)))
+    return list(session.connection().scalars(SELECT_MEMBER_IDS, {"dog_id": dog_id}))

@@ -5,17 +5,33 @@ import uuid
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, or_, update
+from sqlalchemy import Text, bindparam, delete, insert, or_, update
 from sqlalchemy.orm import Session
 
 from sallang.context import AppContext
 from sallang.core.errors import FieldError
+from sallang.core.sql_parameters import build_membership_condition
 from sallang.media.models import Media, MediaPurpose, MediaStatus
 from sallang.media.storage import delete_files
 
 PUBLIC_URL_PREFIX = "/media/"
 PRIVATE_URL_PREFIX = "/media/private/"
 UNATTACHED_MEDIA_LIFETIME = timedelta(days=1)
+
+INSERT_MEDIA = insert(Media)
+HAS_REQUESTED_URL = build_membership_condition(Media.url, "urls", Text())
+ATTACH_MEDIA = (
+    update(Media)
+    .where(
+        HAS_REQUESTED_URL,
+        Media.uploader_id == bindparam("user_id"),
+        Media.purpose == bindparam("required_purpose"),
+        Media.status == MediaStatus.UPLOADED,
+    )
+    .values(status=MediaStatus.ATTACHED)
+    .returning(Media.url)
+)
+RELEASE_MEDIA = update(Media).where(HAS_REQUESTED_URL).values(status=MediaStatus.RELEASED)
 
 
 def register_media(
@@ -24,8 +40,8 @@ def register_media(
     """Add the row of an upload and return its URL. The caller writes the files."""
     prefix = PUBLIC_URL_PREFIX if purpose is MediaPurpose.PUBLIC else PRIVATE_URL_PREFIX
     url = f"{prefix}{secrets.token_hex(16)}.jpg"
-    session.add(Media(url=url, uploader_id=uploader_id, purpose=purpose, created_at=current_time))
-    session.flush()
+    values = {"url": url, "uploader_id": uploader_id, "purpose": purpose}
+    session.connection().execute(INSERT_MEDIA, values | {"created_at": current_time})
     return url
 
 
@@ -46,17 +62,8 @@ def attach_media(
     current_url_set = set(filter(None, urls))
     previous_url_set = set(filter(None, previous_urls))
     if added_urls := current_url_set - previous_url_set:
-        attached_urls = session.scalars(
-            update(Media)
-            .where(
-                Media.url.in_(added_urls),
-                Media.uploader_id == user_id,
-                Media.purpose == purpose,
-                Media.status == MediaStatus.UPLOADED,
-            )
-            .values(status=MediaStatus.ATTACHED)
-            .returning(Media.url)
-        )
+        parameters = {"urls": list(added_urls), "user_id": user_id, "required_purpose": purpose}
+        attached_urls = session.connection().scalars(ATTACH_MEDIA, parameters)
         if invalid_urls := added_urls - set(attached_urls):
             message = f"{min(invalid_urls)} is not your unattached upload with purpose {purpose}."
             raise FieldError(field, "invalid_photo", message)
@@ -66,9 +73,7 @@ def attach_media(
 def release_media(session: Session, urls: Iterable[str | None]) -> None:
     """Stop serving the photos of deleted content. `delete_unused_media` deletes their files."""
     if released_urls := list(filter(None, urls)):
-        session.execute(
-            update(Media).where(Media.url.in_(released_urls)).values(status=MediaStatus.RELEASED)
-        )
+        session.connection().execute(RELEASE_MEDIA, {"urls": released_urls})
 
 
 def release_personal_media(session: Session, user_id: uuid.UUID) -> list[str]:

@@ -28,6 +28,7 @@ INSERT_DOSE = (
         )
     )
 )
+SELECT_DOSE_HISTORY = SELECT_DOSES.where(Dose.medication_id == bindparam("medication_id"))
 
 
 def require_empty_slot(
@@ -96,7 +97,7 @@ def list_dose_history(
     session: Session, user_id: uuid.UUID, medication_id: uuid.UUID, page_request: PageRequest
 ) -> Page[DoseResponse]:
     get_medication(session, medication_id, user_id)
-    statement = SELECT_DOSES.where(Dose.medication_id == medication_id)
-    rows = session.execute(paginate_statement(statement, page_request, Dose.scheduled_at, Dose.id))
+    statement = paginate_statement(SELECT_DOSE_HISTORY, page_request, Dose.scheduled_at, Dose.id)
+    rows = session.connection().execute(statement, {"medication_id": medication_id})
     doses = [DoseResponse.model_validate(row._asdict()) for row in rows]
     return create_page(doses, page_request, lambda dose: (dose.scheduled_at, dose.id))

@@ -53,6 +53,9 @@ SELECT_MEDICATION = select(Medication.__table__).where(
     has_membership(Medication.dog_id, bindparam("user_id")),
 )
 LOCK_MEDICATION = SELECT_MEDICATION.with_for_update(of=Medication)
+COUNT_MEDICATIONS = select(func.count()).where(Medication.dog_id == bindparam("dog_id"))
+UPDATE_MEDICATION = update(Medication).where(Medication.id == bindparam("medication_id"))
+DELETE_MEDICATION = delete(Medication).where(Medication.id == bindparam("medication_id"))
 
 
 def list_medications(
@@ -104,10 +107,8 @@ def create_medication(
     medication, _ = upsert_once(
         session, Medication, values | {"created_at": current_time}, owner_column="dog_id"
     )
-    medication_count = session.scalar(
-        select(func.count()).where(Medication.dog_id == creation.dog_id)
-    )
-    if (medication_count or 0) > MAX_MEDICATIONS_PER_DOG:
+    count_result = session.connection().execute(COUNT_MEDICATIONS, {"dog_id": creation.dog_id})
+    if count_result.scalar_one() > MAX_MEDICATIONS_PER_DOG:
         message = f"A dog has at most {MAX_MEDICATIONS_PER_DOG} medications."
         raise ConflictError("medication_limit_reached", message)
     return MedicationResponse.model_validate(medication)
@@ -118,10 +119,10 @@ def update_medication(
 ) -> MedicationResponse:
     medication = get_medication(session, medication_id, user_id, lock=True)
     columns = to_medication_columns(fields, medication.start_date)
-    session.execute(update(Medication).where(Medication.id == medication_id).values(columns))
+    session.connection().execute(UPDATE_MEDICATION, columns | {"medication_id": medication_id})
     return medication.model_copy(update=columns)
 
 
 def delete_medication(session: Session, user_id: uuid.UUID, medication_id: uuid.UUID) -> None:
     get_medication(session, medication_id, user_id, lock=True)
-    session.execute(delete(Medication).where(Medication.id == medication_id))
+    session.connection().execute(DELETE_MEDICATION, {"medication_id": medication_id})

@@ -4,6 +4,7 @@ import uuid
 from typing import Any
 
 from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import NotFoundError
@@ -14,43 +15,34 @@ from sallang.places.models import Place
 from sallang.visits.models import Visit
 from sallang.visits.titles import REQUIRED_VISIT_COUNTS, find_next_title, get_title
 
-VISIT_COUNTS = (
-    select(
-        Visit.dog_id,
-        Visit.place_id,
-        func.count().label("visit_count"),
-        func.max(Visit.visit_date).label("last_visit_date"),
-    )
+VISITS_OF_CARD = (Visit.dog_id, Visit.place_id)
+LATEST_VISITS = (
+    select(Visit.__table__, func.count().over(partition_by=VISITS_OF_CARD).label("visit_count"))
     .join(CareMember, CareMember.dog_id == Visit.dog_id)
     .where(CareMember.user_id == bindparam("user_id"))
-    .group_by(Visit.dog_id, Visit.place_id)
+    .ext(distinct_on(*VISITS_OF_CARD))
+    .order_by(*VISITS_OF_CARD, Visit.visit_date.desc())
     .subquery()
+    .columns
 )
 SELECT_CARDS = (
     select(
-        Visit.id,
-        Visit.place_id,
-        Visit.dog_id,
-        Visit.visited_at.label("last_visited_at"),
-        VISIT_COUNTS.c.visit_count,
+        LATEST_VISITS.id,
+        LATEST_VISITS.place_id,
+        LATEST_VISITS.dog_id,
+        LATEST_VISITS.visited_at.label("last_visited_at"),
+        LATEST_VISITS.visit_count,
         Place.name.label("place_name"),
         Place.category,
         Place.region_label,
         Dog.name.label("dog_name"),
         Dog.photo_url.label("dog_photo_url"),
     )
-    .select_from(Visit)
-    .join(Place, Place.id == Visit.place_id)
-    .join(Dog, Dog.id == Visit.dog_id)
-    .join(
-        VISIT_COUNTS,
-        (VISIT_COUNTS.c.dog_id == Visit.dog_id)
-        & (VISIT_COUNTS.c.place_id == Visit.place_id)
-        & (VISIT_COUNTS.c.last_visit_date == Visit.visit_date),
-    )
+    .join(Place, Place.id == LATEST_VISITS.place_id)
+    .join(Dog, Dog.id == LATEST_VISITS.dog_id)
 )
 SELECT_CARD = SELECT_CARDS.where(
-    Visit.dog_id == bindparam("dog_id"), Visit.place_id == bindparam("place_id")
+    LATEST_VISITS.dog_id == bindparam("dog_id"), LATEST_VISITS.place_id == bindparam("place_id")
 )
 
 
@@ -62,7 +54,9 @@ def build_card(row: Row[*tuple[Any, ...]]) -> PhotoCard:
 
 
 def list_cards(session: Session, user_id: uuid.UUID, page_request: PageRequest) -> Page[PhotoCard]:
-    statement = paginate_statement(SELECT_CARDS, page_request, Visit.visited_at, Visit.id)
+    statement = paginate_statement(
+        SELECT_CARDS, page_request, LATEST_VISITS.visited_at, LATEST_VISITS.id
+    )
     rows = session.connection().execute(statement, {"user_id": user_id})
     cards = [build_card(row) for row in rows]
     return create_page(cards, page_request, lambda card: (card.last_visited_at, card.id))

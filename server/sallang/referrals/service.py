@@ -3,7 +3,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, insert, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.codes import normalize_code
@@ -17,27 +17,35 @@ from sallang.referrals.schemas import ReferralResponse
 
 CODE_FIELD = "referralCode"
 
+SELECT_REFERRER_ID = select(User.id).where(User.referral_code == bindparam("code"))
+LOCK_NICKNAME = (
+    select(User.nickname).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+)
+INSERT_REFERRAL = insert(Referral)
+SELECT_REFERRALS = (
+    select(Referral.id, Referral.created_at, User.nickname)
+    .join(User, User.id == Referral.user_id)
+    .where(Referral.referrer_id == bindparam("referrer_id"))
+)
+
 
 def apply_referral_code(
     session: Session, user_id: uuid.UUID, typed_code: str, current_time: datetime
 ) -> None:
     """Credit the owner of `typed_code`. Call it before setting the nickname. A retry succeeds."""
-    referrer_id = session.scalar(
-        select(User.id).where(User.referral_code == normalize_code(typed_code))
-    )
+    connection = session.connection()
+    referrer_id = connection.scalar(SELECT_REFERRER_ID, {"code": normalize_code(typed_code)})
     if referrer_id is None:
         raise FieldError(CODE_FIELD, "invalid_referral_code", "referralCode matches no user.")
     if referrer_id == user_id:
         raise FieldError(CODE_FIELD, "own_referral_code", "referralCode is the user's own.")
-    nickname = session.scalar(
-        select(User.nickname).where(User.id == user_id).with_for_update(key_share=True)
-    )
-    is_retry = exists().where(Referral.user_id == user_id, Referral.referrer_id == referrer_id)
-    if nickname is None:
-        session.add(Referral(user_id=user_id, referrer_id=referrer_id, created_at=current_time))
-        session.flush()
+    if connection.scalar(LOCK_NICKNAME, {"user_id": user_id}) is None:
+        values = {"user_id": user_id, "referrer_id": referrer_id, "created_at": current_time}
+        connection.execute(INSERT_REFERRAL, values)
         add_point(session, Board.INVITES, referrer_id, current_time)
-    elif not session.scalar(select(is_retry)):
+        return
+    is_retry = exists().where(Referral.user_id == user_id, Referral.referrer_id == referrer_id)
+    if not connection.scalar(select(is_retry)):
         message = "referralCode is accepted only with a user's first nickname."
         raise FieldError(CODE_FIELD, "referral_too_late", message)
 
@@ -45,13 +53,7 @@ def apply_referral_code(
 def list_referrals(
     session: Session, referrer_id: uuid.UUID, page_request: PageRequest
 ) -> Page[ReferralResponse]:
-    statement = (
-        select(Referral.id, Referral.created_at, User.nickname)
-        .join(User, User.id == Referral.user_id)
-        .where(Referral.referrer_id == referrer_id)
-    )
-    rows = session.connection().execute(
-        paginate_statement(statement, page_request, Referral.created_at, Referral.id)
-    )
-    referrals = [ReferralResponse.model_validate(row) for row in rows]
+    statement = paginate_statement(SELECT_REFERRALS, page_request, Referral.created_at, Referral.id)
+    rows = session.connection().execute(statement, {"referrer_id": referrer_id})
+    referrals = [ReferralResponse.model_validate(row._asdict()) for row in rows]
     return create_page(referrals, page_request, lambda item: (item.created_at, item.id))

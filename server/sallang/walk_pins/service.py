@@ -22,6 +22,7 @@ MAX_PIN_COUNT = MAX_PAGE_SIZE
 IS_OWN_PIN = WalkPin.user_id == bindparam("user_id")
 SELECT_PINS = select(WalkPin.id, WalkPin.lat, WalkPin.lon, WalkPin.created_at).where(IS_OWN_PIN)
 COUNT_PINS = select(func.count()).where(IS_OWN_PIN)
+DELETE_PIN = delete(WalkPin).where(WalkPin.id == bindparam("pin_id"), IS_OWN_PIN)
 
 
 def list_pins(
@@ -38,12 +39,12 @@ def create_pin(
 ) -> WalkPin:
     values = dict(request) | {"user_id": user_id, "created_at": current_time}
     pin, _ = upsert_once(session, WalkPin, values, owner_column="user_id")
-    if session.execute(COUNT_PINS, {"user_id": user_id}).scalar_one() > MAX_PIN_COUNT:
+    if session.connection().execute(COUNT_PINS, {"user_id": user_id}).scalar_one() > MAX_PIN_COUNT:
         raise ConflictError("too_many_walk_pins", f"A user has at most {MAX_PIN_COUNT} walk pins.")
     return pin
 
 
 def delete_pin(session: Session, pin_id: uuid.UUID, user_id: uuid.UUID) -> None:
-    statement = delete(WalkPin).where(WalkPin.id == pin_id, WalkPin.user_id == user_id)
-    if session.scalar(statement.returning(WalkPin.id)) is None:
+    result = session.connection().execute(DELETE_PIN, {"pin_id": pin_id, "user_id": user_id})
+    if result.rowcount == 0:
         raise NotFoundError("not_found", f"You have no walk pin with the id {pin_id}.")
