@@ -8,13 +8,13 @@ PAGE_TEXTS = {
         "in_app": "앱에서는 마이 → 계정 삭제를 누르세요. 앱이 없으면 복구 코드로 삭제할 수 있어요.",
         "removed_title": "바로 삭제돼요",
         "removed": (
-            "닉네임, 내 동네, 알림 토큰, 산책 핀, 방문 기록, 저장한 장소, 랭킹과 추천 기록, "
-            "비공개 사진, 실종 신고, 목격 제보, 사장님 인증, 혼자 돌보던 반려견."
+            "닉네임, 내 동네, 알림 토큰, 산책 핀, 방문 기록, 저장한 장소, 진행 중인 랭킹, "
+            "추천 기록, 비공개 사진, 실종 신고, 목격 제보, 사장님 인증, 혼자 돌보던 반려견."
         ),
         "kept_title": "이름 없이 계속 남아요",
         "kept": (
             "후기, 글, 댓글과 그 사진, 함께 돌보던 반려견의 기록, 한 줄 팁, 약 가격, 등록한 장소, "
-            "사장님 답글, 오류 제보, 신고, 운영자의 처리 기록."
+            "사장님 답글, 오류 제보, 신고, 운영자의 처리 기록, 끝난 이벤트의 순위."
         ),
         "recovery_code": "복구 코드",
         "confirmation": "되돌릴 수 없다는 것을 이해했어요",
@@ -30,14 +30,14 @@ PAGE_TEXTS = {
         "removed_title": "Deleted at once",
         "removed": (
             "Your nickname, neighbourhood, notification tokens, walk pins, visits, saved places, "
-            "ranks, referrals, private photos, lost-dog reports, sightings, owner claims and "
-            "dogs that only you care for."
+            "ranks in a running event, referrals, private photos, lost-dog reports, sightings, "
+            "owner claims and dogs that only you care for."
         ),
         "kept_title": "Kept indefinitely, without your name",
         "kept": (
             "Reviews, posts, comments and their photos, the log of a shared dog, one-liners, "
-            "medicine prices, registered places, owner's replies, error reports, flags and "
-            "moderators' decisions."
+            "medicine prices, registered places, owner's replies, error reports, flags, "
+            "moderators' decisions and final ranks of ended events."
         ),
         "recovery_code": "Recovery code",
         "confirmation": "I understand that this can't be undone",
