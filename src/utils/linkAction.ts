@@ -3,8 +3,15 @@ import isEqual from 'lodash/isEqual';
 
 type RouteTarget = { name: string; params?: object };
 
+// These params select a part of a screen. The others identify its subject.
+const NO_SELECTION = { commentId: undefined, period: undefined };
+
+function hasSameSubject(params?: object, otherParams?: object): boolean {
+  return isEqual({ ...params, ...NO_SELECTION }, { ...otherParams, ...NO_SELECTION });
+}
+
 /**
- * Returns a push when `action` would give the focused screen other params. NAVIGATE reuses that
+ * Returns a push when `action` would give the focused screen another subject. NAVIGATE reuses that
  * screen, which would move its draft to another post or shop and drop it from the history.
  */
 export function resolveLinkAction(
@@ -13,6 +20,7 @@ export function resolveLinkAction(
 ): NavigationAction {
   if (action.type !== 'NAVIGATE' || focusedRoute?.name === 'Tabs') return action;
   const { name, params } = action.payload as RouteTarget;
-  const replacesParams = focusedRoute?.name === name && !isEqual(focusedRoute.params, params);
-  return replacesParams ? StackActions.push(name, params) : action;
+  const replacesSubject =
+    focusedRoute?.name === name && !hasSameSubject(focusedRoute.params, params);
+  return replacesSubject ? StackActions.push(name, params) : action;
 }

@@ -47,7 +47,10 @@ export function QueryBoundary<Data>({
   if (!query.error || query.fetchStatus === 'fetching') {
     return <>{skeleton ?? <SkeletonList count={isCompact ? 2 : 5} />}</>;
   }
-  if (query.error instanceof ApiError && query.error.status === 404) {
+  if (
+    query.error instanceof ApiError &&
+    (query.error.status === 403 || query.error.status === 404)
+  ) {
     return <StateMessage kind="error" title={getErrorMessage(query.error)} isCompact={isCompact} />;
   }
   return (

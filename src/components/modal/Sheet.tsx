@@ -6,9 +6,9 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,6 +24,8 @@ export type SheetProps = {
   onClose: () => void;
   title: string;
   children: ReactNode;
+  /** Pinned under content that can be taller than the screen. */
+  footer?: ReactNode;
 };
 
 /**
@@ -34,16 +36,26 @@ export function Sheet({ isVisible, ...sheetProps }: SheetProps): ReactElement | 
   return isVisible ? <PresentedSheet {...sheetProps} /> : null;
 }
 
-function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isVisible'>): ReactElement {
+function PresentedSheet({
+  onClose,
+  title,
+  children,
+  footer,
+}: Omit<SheetProps, 'isVisible'>): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = Math.max(insets.bottom, keyboardHeight) + spacing.lg;
   const navigation = use(NavigationContext);
   useSheetRegistration();
   useAnnouncement(title);
   useAndroidBack(true, onClose);
-  useEffect(() => modalRef.current?.present(), []);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
   // A link or a notification can open another screen, which the sheet would cover.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
@@ -66,13 +78,10 @@ function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isVisibl
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
+          aria-modal={!footer}
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
-          ]}
+          style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}
         >
           <View style={styles.titleRow}>
             <Text role="heading" variant="cardTitle" style={styles.title}>
@@ -88,6 +97,15 @@ function PresentedSheet({ onClose, title, children }: Omit<SheetProps, 'isVisibl
           {children}
         </View>
       </BottomSheetScrollView>
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          // The sheet is sized to the scroll view's content, so the footer overlaps its padding.
+          style={[styles.footer, { marginTop: -footerHeight, paddingBottom }]}
+        >
+          {footer}
+        </View>
+      ) : null}
     </BottomSheetModal>
   );
 }
@@ -131,6 +149,11 @@ const styles = StyleSheet.create({
   },
   backdrop: { backgroundColor: colors.backdrop },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.page,
+  },
   titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
   title: { flex: 1 },
 });
