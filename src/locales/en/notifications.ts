@@ -9,8 +9,14 @@ export const notifications: Translation<typeof source> = {
   emptyDescription: 'Lost dogs nearby and comments on your posts will show up here.',
   errorTitle: "Couldn't load your notifications",
   permission: {
-    undetermined: 'Turn on notifications to hear at once when a dog goes missing nearby.',
-    denied: "Notifications are off, so you'll miss lost-dog alerts.",
+    alerts: {
+      undetermined: 'Get an alert when a dog goes missing nearby.',
+      denied: "Notifications are off, so you'll miss lost-dog alerts.",
+    },
+    sightings: {
+      undetermined: 'Get an alert as soon as there is a sighting.',
+      denied: "Notifications are off, so you'll miss new sightings.",
+    },
     allow: 'Turn on',
   },
   missingHomeArea: {
@@ -31,7 +37,7 @@ export const notifications: Translation<typeof source> = {
       title: 'My lost-dog reports',
       description: 'Sightings, and a reminder before a report closes',
     },
-    comments: { title: 'Comments', description: 'Comments on your posts' },
+    comments: { title: 'Comments', description: "Comments on your posts, and owners' replies" },
     shop: { title: 'My shop', description: 'New reviews and the weekly report' },
     moderation: { title: 'Decisions', description: 'Results of your reports and owner claims' },
   },

@@ -6,8 +6,14 @@ export const notifications = {
   emptyDescription: '근처의 실종 소식과 내 글의 댓글을 여기에 모아 드려요.',
   errorTitle: '알림을 불러오지 못했어요',
   permission: {
-    undetermined: '알림을 켜면 근처에서 강아지를 잃어버렸을 때 바로 알려 드려요.',
-    denied: '알림이 꺼져 있어서 근처의 실종 알림을 놓치게 돼요.',
+    alerts: {
+      undetermined: '근처의 실종 소식을 바로 받아 보세요.',
+      denied: '알림이 꺼져 있어서 근처의 실종 알림을 놓치게 돼요.',
+    },
+    sightings: {
+      undetermined: '목격 제보가 오면 바로 받아 보세요.',
+      denied: '알림이 꺼져 있어서 목격 제보를 놓치게 돼요.',
+    },
     allow: '알림 켜기',
   },
   missingHomeArea: {
@@ -25,7 +31,7 @@ export const notifications = {
       title: '우리 강아지 실종 신고',
       description: '목격 제보와 신고 종료 안내',
     },
-    comments: { title: '댓글', description: '내 글에 달린 댓글' },
+    comments: { title: '댓글', description: '내 글의 댓글과 내 후기의 사장님 답글' },
     shop: { title: '내 가게', description: '새 후기와 주간 리포트' },
     moderation: { title: '검토 결과', description: '제보와 사장님 인증의 처리 결과' },
   },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,6 +14,7 @@ export function InboxBell(): ReactElement {
   const navigation = useNavigation();
   const { data } = api.useQuery('get', '/notifications/unread-count', undefined, {
     refetchInterval: REFRESH_INTERVAL_MS,
+    subscribed: useIsFocused(),
   });
   const count = data?.unreadCount ?? 0;
   return (

@@ -13,7 +13,7 @@ export function NotificationGroupRow({
   isEnabled,
 }: Schemas['NotificationSetting']): ReactElement {
   const { t } = useTranslation();
-  const update = api.useMutation('put', '/me/notification-settings/{group}', {
+  const updateMutation = api.useMutation('put', '/me/notification-settings/{group}', {
     scope: { id: `notification-setting-${group}` },
     onSuccess: () => invalidateRoutes('/me/notification-settings'),
     onError: showErrorToast,
@@ -24,9 +24,9 @@ export function NotificationGroupRow({
       title={t(`notifications.groups.${group}.title`)}
       description={t(`notifications.groups.${group}.description`)}
       toggle={{
-        isOn: update.isPending ? update.variables.body.isEnabled : isEnabled,
+        isOn: updateMutation.isPending ? updateMutation.variables.body.isEnabled : isEnabled,
         onChange: (isOn) =>
-          update.mutate({ params: { path: { group } }, body: { isEnabled: isOn } }),
+          updateMutation.mutate({ params: { path: { group } }, body: { isEnabled: isOn } }),
       }}
     />
   );

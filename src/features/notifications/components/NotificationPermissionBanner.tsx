@@ -6,8 +6,15 @@ import { Banner } from '@/components/common';
 
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
+type NotificationPermissionBannerProps = {
+  /** What the user would miss. */
+  topic?: 'alerts' | 'sightings';
+};
+
 /** Renders nothing once notifications are allowed. */
-export function NotificationPermissionBanner(): ReactElement | null {
+export function NotificationPermissionBanner({
+  topic = 'alerts',
+}: NotificationPermissionBannerProps): ReactElement | null {
   const { t } = useTranslation();
   const { permission, requestPermission } = useNotificationPermission();
 
@@ -15,7 +22,7 @@ export function NotificationPermissionBanner(): ReactElement | null {
     return (
       <Banner
         icon="notifications-off"
-        message={t('notifications.permission.denied')}
+        message={t(`notifications.permission.${topic}.denied`)}
         action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
       />
     );
@@ -25,7 +32,7 @@ export function NotificationPermissionBanner(): ReactElement | null {
       <Banner
         tone="primary"
         icon="notifications"
-        message={t('notifications.permission.undetermined')}
+        message={t(`notifications.permission.${topic}.undetermined`)}
         action={{
           label: t('notifications.permission.allow'),
           onPress: () => void requestPermission(),

@@ -6,7 +6,7 @@ import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { httpClient } from '@/services/api/client';
 import { queryClient } from '@/services/api/queryClient';
 
-import { useOpenNotification } from './useOpenNotification';
+import { usePathNavigation } from './usePathNavigation';
 
 const REGISTRATION_INTERVAL_MS = 60 * 60 * 1000;
 
@@ -19,7 +19,7 @@ function refreshServerData(): void {
 export function usePushNotifications(): void {
   const { t } = useTranslation();
   const { notifications } = useDeviceServices();
-  const openNotification = useOpenNotification();
+  const openPath = usePathNavigation();
 
   // As a query, a failed or stale registration repeats on reconnection and on foregrounding.
   useQuery({
@@ -50,8 +50,8 @@ export function usePushNotifications(): void {
     () =>
       notifications.subscribeToTaps((path) => {
         refreshServerData();
-        openNotification(path);
+        openPath(path);
       }),
-    [notifications, openNotification],
+    [notifications, openPath],
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,13 +11,13 @@ import { invalidateRoutes } from '@/services/api/queryClient';
 
 import { InboxRow } from '../components/InboxRow';
 import { NotificationPermissionBanner } from '../components/NotificationPermissionBanner';
-import { useOpenNotification } from '../hooks/useOpenNotification';
+import { usePathNavigation } from '../hooks/usePathNavigation';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openNotification = useOpenNotification();
-  const inbox = api.useInfiniteQuery(
+  const openPath = usePathNavigation();
+  const inboxQuery = api.useInfiniteQuery(
     'get',
     '/notifications',
     {},
@@ -28,10 +28,10 @@ export function InboxScreen(): ReactElement {
     onSuccess: () => invalidateRoutes('/notifications/unread-count'),
   });
 
-  const isUpToDate = inbox.isSuccess && inbox.fetchStatus === 'idle';
+  const isSeen = useIsFocused() && inboxQuery.isSuccess && inboxQuery.fetchStatus === 'idle';
   useEffect(() => {
-    if (isUpToDate) markRead({});
-  }, [isUpToDate, markRead]);
+    if (isSeen) markRead({});
+  }, [isSeen, markRead]);
 
   return (
     <Screen
@@ -45,7 +45,7 @@ export function InboxScreen(): ReactElement {
       }
     >
       <PagedList
-        query={inbox}
+        query={inboxQuery}
         itemGap={spacing.xs}
         errorTitle={t('notifications.errorTitle')}
         header={
@@ -53,7 +53,7 @@ export function InboxScreen(): ReactElement {
             <NotificationPermissionBanner />
           </View>
         }
-        renderItem={(item) => <InboxRow item={item} onPress={() => openNotification(item.path)} />}
+        renderItem={(item) => <InboxRow item={item} onPress={() => openPath(item.path)} />}
         emptyState={
           <StateMessage
             title={t('notifications.emptyTitle')}

@@ -12,12 +12,12 @@ import { NotificationPermissionBanner } from '../components/NotificationPermissi
 
 export function NotificationSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const settings = api.useQuery('get', '/me/notification-settings');
+  const settingsQuery = api.useQuery('get', '/me/notification-settings');
   return (
     <ScrollScreen title={t('notifications.settings.title')}>
       <NotificationPermissionBanner />
       <HomeAreaBanner />
-      <QueryBoundary query={settings} errorTitle={t('notifications.settings.errorTitle')}>
+      <QueryBoundary query={settingsQuery} errorTitle={t('notifications.settings.errorTitle')}>
         {({ items }) => (
           <>
             <View>
