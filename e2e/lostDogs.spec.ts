@@ -28,7 +28,7 @@ test('acceptance check 7: a neighbour within 3 km gets one push, and the flyer o
   await openApp(page, user, '/feed');
 
   await page.getByRole('button', { name: 'Report a lost dog' }).click();
-  await expect(page.getByRole('img', { name: 'Last seen at' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Last known spot' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Contact' }).fill('010-0000-1234');
   await page.getByRole('button', { name: 'Preview' }).click();
   await page.getByRole('button', { name: 'Alert neighbours' }).click();

@@ -11,6 +11,10 @@ const pointSchema = z
   .custom<Coordinate | null>()
   .refine((point) => point !== null, { error: () => i18n.t('lostDogs.form.pointRequired') });
 
+const observationTimeSchema = z.date().refine((time) => time <= new Date(), {
+  error: () => i18n.t('lostDogs.apiErrors.observed_in_future'),
+});
+
 export const reportTextsSchema = z.object({
   landmark: createTextSchema(0, textLimits.landmark),
   description: createTextSchema(0, textLimits.description),
@@ -21,13 +25,14 @@ export const reportSchema = reportTextsSchema.extend({
   dogId: z.string(),
   photos: createPhotosSchema(),
   lastSeen: pointSchema,
-  lastSeenAt: z.date(),
+  lastSeenAt: observationTimeSchema,
 });
 
 export const sightingSchema = z.object({
   location: pointSchema,
-  seenAt: z.date(),
+  seenAt: observationTimeSchema,
   note: createTextSchema(0, textLimits.note),
 });
 
+export type ReportFormValues = z.input<typeof reportSchema>;
 export type ReportDraft = z.output<typeof reportSchema>;

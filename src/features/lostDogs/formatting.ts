@@ -8,9 +8,9 @@ export function formatRegion(labels: Pick<LostReport, 'regionLabel' | 'regionLab
   return getLanguage() === 'ko' ? labels.regionLabel : labels.regionLabelEn;
 }
 
-/** "1월 13일 (수) 11:20" */
+/** "1월 13일 (수) · 11:20" */
 export function formatObservationTime(instant: Instant): string {
-  return `${formatMonthDay(instant)} ${formatTime(instant)}`;
+  return joinMetadata(formatMonthDay(instant), formatTime(instant));
 }
 
 /** "슈나우저 · 소형 · 6.5kg" */

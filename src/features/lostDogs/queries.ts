@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useProfile } from '@/providers/ProfileProvider';
+import { apiBaseUrl } from '@/services/api/baseUrl';
 import { api, getResponseData, httpClient, type Schemas } from '@/services/api/client';
 import { hasErrorCode } from '@/services/api/errors';
 import { invalidateRoutes, queryClient } from '@/services/api/queryClient';
@@ -15,6 +17,10 @@ export function createReportParams(reportId: string): { params: { path: { report
   return { params: { path: { report_id: reportId } } };
 }
 
+export function getFlyerUri({ flyerUrl }: LostReport): string {
+  return `${apiBaseUrl}${flyerUrl}`;
+}
+
 /** The open reports of the user's dogs, then those near the home area. */
 export function useOpenReports(): LostReport[] {
   const { homeArea } = useProfile();
@@ -23,6 +29,7 @@ export function useOpenReports(): LostReport[] {
     queryKey: ['get', '/lost-reports', homeArea],
     queryFn: ({ signal }) => getResponseData(httpClient.GET('/lost-reports', { signal })),
     refetchInterval: REFRESH_INTERVAL_MS,
+    subscribed: useIsFocused(),
     meta: { persistLimit: 1 },
   });
   return data?.items ?? [];
@@ -31,6 +38,9 @@ export function useOpenReports(): LostReport[] {
 export function useLostReportQuery(reportId: string): UseQueryResult<LostReport, unknown> {
   return api.useQuery('get', '/lost-reports/{report_id}', createReportParams(reportId), {
     refetchInterval: REFRESH_INTERVAL_MS,
+    // Refetches on each return to the screen, since the dog's profile is part of the report.
+    staleTime: 0,
+    subscribed: useIsFocused(),
   });
 }
 

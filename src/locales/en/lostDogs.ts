@@ -23,7 +23,7 @@ export const lostDogs: Translation<typeof source> = {
   },
   facts: {
     when: 'Last seen',
-    where: 'Last seen at',
+    where: 'Last known spot',
     description: 'Description',
     contact: 'Contact',
   },
@@ -60,6 +60,7 @@ export const lostDogs: Translation<typeof source> = {
     errorTitle: "Couldn't load the report",
     missingTitle: 'Report not found',
     missingDescription: "It was removed, or you can't view it.",
+    leave: 'Go back',
     hidden: "A moderator hid this report, so neighbours can't see it.",
     reportedBy: 'Reported by {{nickname}}',
     closesOn: 'Closes on {{date}}',
@@ -72,6 +73,8 @@ export const lostDogs: Translation<typeof source> = {
   },
   flyer: {
     label: 'Flyer for {{name}}',
+    noPhoto: 'A photo on the flyer helps people recognise your dog.',
+    addPhoto: 'Add photo',
     share: 'Share flyer',
     shareLink: 'Share link',
     loadFailed: "Couldn't load the flyer",
@@ -85,8 +88,7 @@ export const lostDogs: Translation<typeof source> = {
     showMore: 'Show earlier sightings',
     directions: 'Directions to this sighting',
     formTitle: 'Report a sighting',
-    formNotice:
-      "Only {{name}}'s care team sees this, right away. Don't give chase: a frightened dog may bolt.",
+    formNotice: "Don't give chase: a frightened dog may bolt. Only {{name}}'s care team sees this.",
     point: 'Seen at',
     note: 'Note',
     notePlaceholder: 'e.g. Ran towards the fountain',

@@ -1,17 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button, StateMessage } from '@/components/common';
-import { showToast } from '@/components/modal';
 import { colors, radii, spacing } from '@/constants';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useDeviceServices } from '@/providers/DeviceServicesProvider';
-import { apiBaseUrl } from '@/services/api/baseUrl';
 
-import type { LostReport } from '../queries';
+import { useReportSharing } from '../hooks/useReportSharing';
+import { getFlyerUri, type LostReport } from '../queries';
 
 const A4_ASPECT_RATIO = 210 / 297;
 
@@ -48,47 +44,33 @@ function FlyerImage({ uri, label }: { uri: string; label: string }): ReactElemen
 
 export function FlyerSection({ report }: { report: LostReport }): ReactElement | null {
   const { t } = useTranslation();
-  const { sharing } = useDeviceServices();
-  const isOnline = useIsOnline();
+  const { shareFlyer, shareLink, isSharingFlyer } = useReportSharing(report);
   const { dog, contact, landmark, description } = report;
-  const uri = `${apiBaseUrl}${report.flyerUrl}`;
-  const heading = t('lostDogs.headings.open', { name: dog.name });
-
-  function showShareError(): void {
-    showToast(t(isOnline ? 'lostDogs.flyer.shareFailed' : 'common.offline'), { isError: true });
-  }
-  const flyerSharing = useMutation({
-    mutationFn: () => sharing.shareFile({ uri, mimeType: 'image/jpeg', title: heading }),
-    onError: showShareError,
-  });
-
   if (!report.flyerUrl) return null;
+  const buttonProps = { variant: 'secondary', size: 'medium', style: styles.button } as const;
   return (
     <>
       <FlyerImage
         key={JSON.stringify([dog, contact, landmark, description])}
-        uri={uri}
+        uri={getFlyerUri(report)}
         label={t('lostDogs.flyer.label', { name: dog.name })}
       />
       <View style={styles.buttons}>
+        {/* The care team has this button in the footer. */}
+        {!report.isCareTeam && (
+          <Button
+            {...buttonProps}
+            label={t('lostDogs.flyer.share')}
+            icon="share-outline"
+            isBusy={isSharingFlyer}
+            onPress={shareFlyer}
+          />
+        )}
         <Button
-          label={t('lostDogs.flyer.share')}
-          icon="share-outline"
-          variant="secondary"
-          size="medium"
-          isBusy={flyerSharing.isPending}
-          onPress={flyerSharing.mutate}
-          style={styles.button}
-        />
-        <Button
+          {...buttonProps}
           label={t('lostDogs.flyer.shareLink')}
           icon="link"
-          variant="secondary"
-          size="medium"
-          onPress={() =>
-            void sharing.shareText(`${heading}\n${report.pageUrl}`).catch(showShareError)
-          }
-          style={styles.button}
+          onPress={shareLink}
         />
       </View>
     </>

@@ -15,26 +15,22 @@ import { useNotificationPermission } from '@/features/notifications/hooks/useNot
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useProfile } from '@/providers/ProfileProvider';
 
-import { reportSchema, type ReportDraft } from '../formSchemas';
+import { reportSchema } from '../formSchemas';
 import { useLocationPrefill } from '../hooks/useLocationPrefill';
 import { createReport, useOpenReports } from '../queries';
 import { ObservationFields } from './ObservationFields';
 import { ReportPreviewSheet } from './ReportPreviewSheet';
-import { ReportTextFields } from './ReportTextFields';
+import { ContactField, OptionalTextFields } from './ReportTextFields';
 
-export function LostReportForm({
-  dogs,
-  initialDog,
-}: {
-  dogs: Dog[];
-  initialDog: Dog;
-}): ReactElement {
+type LostReportFormProps = { dogs: Dog[]; initialDog: Dog };
+
+export function LostReportForm({ dogs, initialDog }: LostReportFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { homeArea } = useProfile();
   const currentTime = useCurrentTime();
   const { requestPermission } = useNotificationPermission();
-  const [draft, setDraft] = useState<ReportDraft | null>(null);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const form = useForm({
     resolver: zodResolver(reportSchema),
     mode: 'onTouched',
@@ -61,7 +57,7 @@ export function LostReportForm({
         dogId: dog.id,
         lastSeenAt: lastSeenAt.toISOString(),
         photoUrl: getPhotoUrls(photos)[0],
-      }).finally(() => setDraft(null)),
+      }).finally(() => setIsPreviewOpen(false)),
     successMessage: t('lostDogs.preview.submitted'),
     isLongForm: true,
     onSaved: (report) => {
@@ -83,7 +79,7 @@ export function LostReportForm({
       onSubmit={
         openReport
           ? () => navigation.navigate('LostReport', { reportId: openReport.id })
-          : form.handleSubmit((values) => setDraft(values))
+          : form.handleSubmit(() => setIsPreviewOpen(true))
       }
       submitError={submitError}
     >
@@ -94,7 +90,8 @@ export function LostReportForm({
           value={[dog.id]}
           onChange={selectDog}
         />
-        {!dog.photoUrl && !openReport && (
+        {!openReport && <ContactField control={form.control} />}
+        {!openReport && !dog.photoUrl && (
           <FormPhotoField
             isOptional
             control={form.control}
@@ -116,16 +113,18 @@ export function LostReportForm({
             pointLabel={t('lostDogs.facts.where')}
             markerImage="lost_dog"
           />
-          <ReportTextFields control={form.control} />
+          <FormCard title={t('lostDogs.form.details')}>
+            <OptionalTextFields control={form.control} />
+          </FormCard>
         </>
       )}
-      {draft && (
+      {isPreviewOpen && (
         <ReportPreviewSheet
           dog={dog}
-          draft={draft}
+          control={form.control}
           isSubmitting={isSubmitting}
           onSubmit={onSubmit}
-          onClose={() => setDraft(null)}
+          onClose={() => setIsPreviewOpen(false)}
         />
       )}
     </FormLayout>

@@ -34,7 +34,7 @@ function LostDogCard({ report }: { report: LostReport }): ReactElement {
           <Text variant="button" color="danger" numberOfLines={2}>
             {t('lostDogs.headings.open', { name })}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {joinMetadata(
               homeArea && formatDistance(getDistanceMeters(homeArea, report.lastSeen)),
               formatRelativeTime(report.lastSeenAt, currentTime),

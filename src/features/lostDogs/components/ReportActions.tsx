@@ -4,57 +4,45 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common';
-import type { SheetAction } from '@/components/modal';
 import { spacing } from '@/constants';
-import { ContentMenu } from '@/features/moderation/components/ContentMenu';
 import { dialPhoneNumber } from '@/features/places/externalLinks';
 
 import { useEndReport } from '../hooks/useEndReport';
+import { useReportSharing } from '../hooks/useReportSharing';
 import type { LostReport } from '../queries';
 
-/** The header menu. A reporter who has left the care team can still close the report. */
-export function ReportMenu({ report }: { report: LostReport }): ReactElement {
+/** The pinned buttons of an open report, for its care team. */
+export function CareTeamActions({ report }: { report: LostReport }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { confirmClose } = useEndReport(report);
-  const editAction: SheetAction = {
-    label: t('common.edit'),
-    icon: 'create-outline',
-    onPress: () => navigation.navigate('EditLostReport', { reportId: report.id }),
-  };
-  const closeAction: SheetAction = {
-    label: t('lostDogs.detail.close'),
-    icon: 'close-circle-outline',
-    isDestructive: true,
-    onPress: confirmClose,
-  };
-  const openReportActions = report.isCareTeam ? [editAction, closeAction] : [closeAction];
+  const { confirmFound, isPending } = useEndReport(report);
+  const { shareFlyer, isSharingFlyer } = useReportSharing(report);
   return (
-    <ContentMenu
-      contentType="lost_report"
-      content={{ ...report, isAuthor: report.isCareTeam || report.isAuthor }}
-      authorActions={report.status === 'open' ? openReportActions : []}
-      onBlocked={navigation.goBack}
-    />
+    <View style={styles.row}>
+      <Button
+        label={t('lostDogs.detail.markFound')}
+        variant="secondary"
+        isBusy={isPending}
+        onPress={confirmFound}
+        style={styles.wideButton}
+      />
+      {report.flyerUrl ? (
+        <Button
+          label={t('lostDogs.flyer.share')}
+          icon="share-outline"
+          isBusy={isSharingFlyer}
+          onPress={shareFlyer}
+          style={styles.wideButton}
+        />
+      ) : null}
+    </View>
   );
 }
 
-/** The pinned buttons of an open report. */
-export function ReportActions({ report }: { report: LostReport }): ReactElement {
+/** The pinned buttons of an open report, for everybody else. */
+export function NeighborActions({ report }: { report: LostReport }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirmFound, isPending } = useEndReport(report);
   const { phoneNumber } = report;
-  if (report.isCareTeam) {
-    return (
-      <Button
-        label={t('lostDogs.detail.markFound')}
-        icon="heart"
-        isBusy={isPending}
-        onPress={confirmFound}
-      />
-    );
-  }
   return (
     <View style={styles.row}>
       {phoneNumber ? (
@@ -70,7 +58,7 @@ export function ReportActions({ report }: { report: LostReport }): ReactElement 
         icon="eye"
         variant="danger"
         onPress={() => navigation.navigate('ReportSighting', { reportId: report.id })}
-        style={styles.mainButton}
+        style={styles.wideButton}
       />
     </View>
   );
@@ -78,5 +66,5 @@ export function ReportActions({ report }: { report: LostReport }): ReactElement 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  mainButton: { flex: 1 },
+  wideButton: { flex: 1, paddingHorizontal: spacing.sm },
 });

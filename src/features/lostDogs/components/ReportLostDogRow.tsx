@@ -11,13 +11,14 @@ export function ReportLostDogRow({ dogId }: { dogId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openReport = useOpenReports().find((report) => report.dog.id === dogId);
-  const textKey = openReport ? 'lostDogs.viewOpenReport' : 'lostDogs.reportAction';
   return (
     <ListRow
       icon="megaphone"
       tone="danger"
-      title={t(textKey)}
-      description={t(`${textKey}Description`)}
+      title={t(openReport ? 'lostDogs.viewOpenReport' : 'lostDogs.reportAction')}
+      description={t(
+        openReport ? 'lostDogs.viewOpenReportDescription' : 'lostDogs.reportActionDescription',
+      )}
       onPress={() =>
         openReport
           ? navigation.navigate('LostReport', { reportId: openReport.id })

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button } from '@/components/common';
@@ -9,13 +10,14 @@ import { getPhotoUrls } from '@/features/media/formPhotos';
 import { api } from '@/services/api/client';
 import { joinMetadata } from '@/utils/joinMetadata';
 
-import type { ReportDraft } from '../formSchemas';
+import type { ReportDraft, ReportFormValues } from '../formSchemas';
 import { LostDogHeading } from './LostDogHeading';
 import { ReportFacts } from './ReportFacts';
 
 type ReportPreviewSheetProps = {
   dog: Dog;
-  draft: ReportDraft;
+  /** The control of a valid form. */
+  control: Control<ReportFormValues, unknown, ReportDraft>;
   isSubmitting: boolean;
   onSubmit: () => void;
   onClose: () => void;
@@ -24,12 +26,14 @@ type ReportPreviewSheetProps = {
 /** Shows what becomes public. It is open while it is mounted. */
 export function ReportPreviewSheet({
   dog,
-  draft,
+  control,
   isSubmitting,
   onSubmit,
   onClose,
 }: ReportPreviewSheetProps): ReactElement {
   const { t } = useTranslation();
+  // Watched, since the device's position can arrive after the sheet has opened.
+  const draft = useWatch({ control }) as ReportDraft;
   const { data: region } = api.useQuery(
     'get',
     '/regions/reverse',
@@ -38,20 +42,26 @@ export function ReportPreviewSheet({
   );
   const photoUrl = getPhotoUrls(draft.photos)[0] ?? dog.photoUrl;
   return (
-    <Sheet isVisible title={t('lostDogs.preview.title')} onClose={onClose}>
+    <Sheet
+      isVisible
+      title={t('lostDogs.preview.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('lostDogs.preview.submit')}
+          icon="megaphone"
+          variant="danger"
+          isBusy={isSubmitting}
+          onPress={onSubmit}
+        />
+      }
+    >
       <LostDogHeading dog={{ ...dog, photoUrl }} />
       <ReportFacts
         {...draft}
-        area={joinMetadata(region && formatRegionName(region), draft.landmark)}
+        area={joinMetadata(region && formatRegionName(region), draft.landmark.trim())}
       />
       <Banner message={t('lostDogs.preview.notice')} />
-      <Button
-        label={t('lostDogs.preview.submit')}
-        icon="megaphone"
-        variant="danger"
-        isBusy={isSubmitting}
-        onPress={onSubmit}
-      />
     </Sheet>
   );
 }

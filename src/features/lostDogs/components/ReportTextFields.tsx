@@ -3,28 +3,39 @@ import type { Control, FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import { FormCard, FormTextField } from '@/components/form';
+import { FormTextField } from '@/components/form';
 
 import { textLimits, type reportTextsSchema } from '../formSchemas';
 
-export function ReportTextFields<Values extends z.input<typeof reportTextsSchema>, Output>({
-  control,
-}: {
+type ReportTexts = z.input<typeof reportTextsSchema>;
+type TextFieldsProps<Values extends ReportTexts, Output> = {
   control: Control<Values, unknown, Output>;
-}): ReactElement {
+};
+
+export function ContactField<Values extends ReportTexts, Output>({
+  control,
+}: TextFieldsProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormCard title={t('lostDogs.form.details')}>
-      <FormTextField
-        control={control}
-        name={'contact' as FieldPath<Values>}
-        label={t('lostDogs.facts.contact')}
-        placeholder={t('lostDogs.form.contactPlaceholder')}
-        hint={t('lostDogs.form.contactHint')}
-        autoComplete="tel"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+    <FormTextField
+      control={control}
+      name={'contact' as FieldPath<Values>}
+      label={t('lostDogs.facts.contact')}
+      placeholder={t('lostDogs.form.contactPlaceholder')}
+      hint={t('lostDogs.form.contactHint')}
+      autoComplete="tel"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+}
+
+export function OptionalTextFields<Values extends ReportTexts, Output>({
+  control,
+}: TextFieldsProps<Values, Output>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
       <FormTextField
         isOptional
         control={control}
@@ -42,6 +53,6 @@ export function ReportTextFields<Values extends z.input<typeof reportTextsSchema
         placeholder={t('lostDogs.form.descriptionPlaceholder')}
         characterLimit={textLimits.description}
       />
-    </FormCard>
+    </>
   );
 }

@@ -13,10 +13,12 @@ import {
 import { spacing } from '@/constants';
 import { ContentMenu } from '@/features/moderation/components/ContentMenu';
 import { openDirections } from '@/features/places/externalLinks';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { api, cursorPagination } from '@/services/api/client';
 import { joinMetadata } from '@/utils/joinMetadata';
+import { formatRelativeTime, formatTime } from '@/utils/seoulTime';
 
-import { formatObservationTime, formatRegion } from '../formatting';
+import { formatRegion } from '../formatting';
 import {
   createReportParams,
   REFRESH_INTERVAL_MS,
@@ -27,14 +29,15 @@ import { ReportMap } from './ReportMap';
 
 function SightingRow({ sighting }: { sighting: Sighting }): ReactElement {
   const { t } = useTranslation();
+  const currentTime = useCurrentTime();
   const region = formatRegion(sighting);
   return (
     <View style={styles.row}>
       <IconDisc icon="eye" />
       <View style={styles.texts}>
-        <Text variant="button">{formatObservationTime(sighting.seenAt)}</Text>
+        <Text variant="button">{formatRelativeTime(sighting.seenAt, currentTime)}</Text>
         <Text variant="caption" color="textSecondary">
-          {joinMetadata(region, sighting.authorNickname)}
+          {joinMetadata(formatTime(sighting.seenAt), region, sighting.authorNickname)}
         </Text>
         {sighting.note ? (
           <Text variant="bodySmall" selectable>

@@ -1,16 +1,23 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { FieldPath, FieldPathValue, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useUserLocation } from '@/features/map/hooks/useUserLocation';
 
-/** Makes the device's position the default of a point field that the user has not changed. */
+/**
+ * Makes the device's position the default of a point field that the user has not changed.
+ * The position is read once, so that the point does not follow a user who moves on.
+ */
 export function useLocationPrefill<Values extends FieldValues, Name extends FieldPath<Values>>(
   { getFieldState, resetField }: Pick<UseFormReturn<Values>, 'getFieldState' | 'resetField'>,
   name: Name,
 ): void {
-  const { coordinate } = useUserLocation();
-  useEffect(() => {
+  const { permission, requestCoordinate } = useUserLocation();
+  const prefillField = useEffectEvent(async () => {
+    const coordinate = await requestCoordinate();
     if (!coordinate || getFieldState(name).isDirty) return;
     resetField(name, { defaultValue: coordinate as FieldPathValue<Values, Name> });
-  }, [coordinate, getFieldState, name, resetField]);
+  });
+  useEffect(() => {
+    if (permission === 'granted') void prefillField();
+  }, [permission]);
 }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmission } from '@/components/form';
+import { FormCard, useFormSubmission } from '@/components/form';
 import { FormLayout } from '@/components/layout';
 
-import { LostReportBoundary } from '../components/LostReportBoundary';
-import { ReportTextFields } from '../components/ReportTextFields';
+import { OpenReportBoundary } from '../components/OpenReportBoundary';
+import { ContactField, OptionalTextFields } from '../components/ReportTextFields';
 import { reportTextsSchema } from '../formSchemas';
 import { updateReportTexts, type LostReport } from '../queries';
 
@@ -27,7 +27,10 @@ function ReportTextsForm({ report }: { report: LostReport }): ReactElement {
   });
   return (
     <FormLayout title={t('lostDogs.form.editTitle')} submitLabel={t('common.save')} {...submission}>
-      <ReportTextFields control={form.control} />
+      <FormCard title={t('lostDogs.form.details')}>
+        <ContactField control={form.control} />
+        <OptionalTextFields control={form.control} />
+      </FormCard>
     </FormLayout>
   );
 }
@@ -36,8 +39,8 @@ export function EditLostReportScreen({
   route,
 }: StaticScreenProps<{ reportId: string }>): ReactElement {
   return (
-    <LostReportBoundary reportId={route.params.reportId}>
+    <OpenReportBoundary reportId={route.params.reportId}>
       {(report) => <ReportTextsForm report={report} />}
-    </LostReportBoundary>
+    </OpenReportBoundary>
   );
 }

@@ -1,20 +1,17 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { i18n } from '@/locales/i18n';
 import { apiBaseUrl } from '@/services/api/baseUrl';
 import { fakeApi } from '@tests/fakeApi';
+import { createFakeNotifications } from '@tests/fakeNotifications';
 import { buildLostReport, buildSighting, stubLostReport } from '@tests/lostReports';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { LostReportScreen } from './LostReportScreen';
 
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function confirmFound(): Promise<void> {
-  await pressButton('Mark as found');
+  await pressControl('Mark as found');
   const dialog = await screen.findByLabelText('Is Bori back?');
   fireEvent.press(within(dialog).getByRole('button', { name: 'Mark as found' }));
 }
@@ -23,7 +20,7 @@ test('shows a neighbour the flyer and the facts in Seoul time', async () => {
   await renderScreen(LostReportScreen, { params: stubLostReport() });
 
   expect(await screen.findByLabelText('Flyer for Bori')).toBeOnTheScreen();
-  expect(screen.getByText('Wed, Jan 13 11:20')).toBeOnTheScreen();
+  expect(screen.getByText('Wed, Jan 13 · 11:20')).toBeOnTheScreen();
   expect(screen.getByText('Seongsu-dong · Gate 3')).toBeOnTheScreen();
 });
 
@@ -39,15 +36,16 @@ test('dials the contact', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderScreen(LostReportScreen, { params: stubLostReport() });
 
-  await pressButton('Call');
+  await pressControl('Call');
 
   expect(openUrl).toHaveBeenCalledWith('tel:01000001234');
 });
 
-test('shares the flyer as an image', async () => {
-  const { services } = await renderScreen(LostReportScreen, { params: stubLostReport() });
+test.each([true, false])('shares the flyer as an image when isCareTeam=%s', async (isCareTeam) => {
+  const params = stubLostReport({ isCareTeam });
+  const { services } = await renderScreen(LostReportScreen, { params });
 
-  await pressButton('Share flyer');
+  await pressControl('Share flyer');
 
   await waitFor(() =>
     expect(services.sharing.shareFile).toHaveBeenCalledWith({
@@ -61,7 +59,7 @@ test('shares the flyer as an image', async () => {
 test('shares the link of the public page', async () => {
   const { services } = await renderScreen(LostReportScreen, { params: stubLostReport() });
 
-  await pressButton('Share link');
+  await pressControl('Share link');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     'Bori is missing\nhttps://sallang.example/lost/token',
@@ -74,7 +72,7 @@ test('offers a retry when the flyer fails to load', async () => {
   fireEvent(await screen.findByLabelText('Flyer for Bori'), 'error', {
     nativeEvent: { error: '503' },
   });
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByLabelText('Flyer for Bori')).toBeOnTheScreen();
 });
@@ -86,6 +84,24 @@ test('shows the care team each sighting on the map and in the list', async () =>
 
   expect(await screen.findByText('Ran towards the pond')).toBeOnTheScreen();
   expect(screen.getByTestId('marker-sighting')).toBeOnTheScreen();
+});
+
+test('warns the care team that sightings will be missed without notifications', async () => {
+  await renderScreen(LostReportScreen, {
+    params: stubLostReport({ isCareTeam: true }),
+    services: { notifications: createFakeNotifications('denied') },
+  });
+
+  expect(await screen.findByText(/you'll miss new sightings/)).toBeOnTheScreen();
+});
+
+test("leads the care team to the dog's editor when the flyer has no photo", async () => {
+  const params = stubLostReport({ isCareTeam: true });
+  const { navigate } = await renderScreen(LostReportScreen, { params });
+
+  await pressControl('Add photo');
+
+  expect(navigate).toHaveBeenCalledWith('DogEditor', { dogId: 'bori' });
 });
 
 test('marks the dog found after a confirmation', async () => {
@@ -112,8 +128,8 @@ test('closes the report from its menu', async () => {
   fakeApi.on('patch', '/lost-reports/{report_id}', ({ body }) => buildLostReport(body));
   await renderScreen(LostReportScreen, { params: stubLostReport({ isCareTeam: true }) });
 
-  await pressButton(i18n.t('moderation.menuTitles.lost_report'));
-  await pressButton('Close report');
+  await pressControl('Lost-dog report options');
+  await pressControl('Close report');
   const dialog = await screen.findByLabelText('Close this report?');
   fireEvent.press(within(dialog).getByRole('button', { name: 'Close report' }));
 
@@ -133,7 +149,7 @@ test('loads the report on retry after an error', async () => {
   await screen.findByText("Couldn't load the report");
   stubLostReport();
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Bori is missing')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,26 +11,49 @@ import { formatMonthDay } from '@/utils/seoulTime';
 
 import { FlyerSection } from '../components/FlyerSection';
 import { LostDogHeading } from '../components/LostDogHeading';
-import { LostReportBoundary } from '../components/LostReportBoundary';
-import { ReportActions, ReportMenu } from '../components/ReportActions';
+import { OpenReportBoundary } from '../components/OpenReportBoundary';
+import { CareTeamActions, NeighborActions } from '../components/ReportActions';
 import { ReportFacts } from '../components/ReportFacts';
 import { ReportMap } from '../components/ReportMap';
-import { ReportOutcome } from '../components/ReportOutcome';
+import { ReportMenu } from '../components/ReportMenu';
 import { SightingSection } from '../components/SightingSection';
 import { formatRegion } from '../formatting';
 import type { LostReport } from '../queries';
 
+function refreshReport(): Promise<void> {
+  return invalidateRoutes('/lost-reports/{report_id}', '/lost-reports/{report_id}/sightings');
+}
+
 function OpenReport({ report }: { report: LostReport }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { dog, isCareTeam } = report;
   return (
-    <>
-      <LostDogHeading dog={report.dog} />
+    <ScrollScreen
+      title={t('lostDogs.detail.title')}
+      headerRight={<ReportMenu report={report} />}
+      footer={
+        isCareTeam ? <CareTeamActions report={report} /> : <NeighborActions report={report} />
+      }
+      onRefresh={refreshReport}
+    >
+      <LostDogHeading dog={dog} />
       {report.isHidden && <Banner tone="danger" message={t('lostDogs.detail.hidden')} />}
-      {report.isCareTeam && <NotificationPermissionBanner />}
-      {report.isCareTeam && <SightingSection report={report} />}
+      {isCareTeam && <NotificationPermissionBanner topic="sightings" />}
+      {isCareTeam && <SightingSection report={report} />}
+      {isCareTeam && !dog.photoUrl && (
+        <Banner
+          icon="camera"
+          message={t('lostDogs.flyer.noPhoto')}
+          action={{
+            label: t('lostDogs.flyer.addPhoto'),
+            onPress: () => navigation.navigate('DogEditor', { dogId: dog.id }),
+          }}
+        />
+      )}
       <FlyerSection report={report} />
       <ReportFacts {...report} area={joinMetadata(formatRegion(report), report.landmark)} />
-      {!report.isCareTeam && <ReportMap report={report} />}
+      {!isCareTeam && <ReportMap report={report} />}
       <Text variant="caption" color="textSecondary" align="center">
         {joinMetadata(
           report.authorNickname &&
@@ -38,30 +61,14 @@ function OpenReport({ report }: { report: LostReport }): ReactElement {
           t('lostDogs.detail.closesOn', { date: formatMonthDay(report.expiresAt) }),
         )}
       </Text>
-    </>
+    </ScrollScreen>
   );
 }
 
 export function LostReportScreen({ route }: StaticScreenProps<{ reportId: string }>): ReactElement {
-  const { t } = useTranslation();
   return (
-    <LostReportBoundary reportId={route.params.reportId}>
-      {(report) => (
-        <ScrollScreen
-          title={t('lostDogs.detail.title')}
-          headerRight={<ReportMenu report={report} />}
-          footer={report.status === 'open' && <ReportActions report={report} />}
-          onRefresh={() =>
-            invalidateRoutes('/lost-reports/{report_id}', '/lost-reports/{report_id}/sightings')
-          }
-        >
-          {report.status === 'open' ? (
-            <OpenReport report={report} />
-          ) : (
-            <ReportOutcome dog={report.dog} status={report.status} />
-          )}
-        </ScrollScreen>
-      )}
-    </LostReportBoundary>
+    <OpenReportBoundary reportId={route.params.reportId}>
+      {(report) => <OpenReport report={report} />}
+    </OpenReportBoundary>
   );
 }

@@ -1,13 +1,15 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { installBackButton } from '@tests/androidBack';
 import { buildDog, stubDogs } from '@tests/careFixtures';
-import { createValidationResponse, fakeApi } from '@tests/fakeApi';
+import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation, SEONGSU } from '@tests/fakeDeviceServices';
 import { createFakeNotifications } from '@tests/fakeNotifications';
 import { buildLostReport, stubOpenReports } from '@tests/lostReports';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { ReportLostDogScreen } from './ReportLostDogScreen';
 
@@ -19,7 +21,7 @@ beforeEach(() => {
 });
 
 async function openPreview(): Promise<void> {
-  await screen.findByRole('img', { name: 'Last seen at' });
+  await screen.findByRole('img', { name: 'Last known spot' });
   fireEvent.changeText(screen.getByLabelText('Contact'), '010-0000-1234');
   fireEvent.press(screen.getByRole('button', { name: 'Preview' }));
   await screen.findByText('This will be public');
@@ -57,6 +59,15 @@ test('publishes nothing before the preview is confirmed', async () => {
 
   expect(screen.getByText('Koko is missing')).toBeOnTheScreen();
   expect(fakeApi.getRequests('post', '/lost-reports')).toEqual([]);
+});
+
+test('closes the keyboard for the preview', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await renderScreen(ReportLostDogScreen);
+
+  await openPreview();
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 test("Android's back button closes the preview and keeps the form", async () => {
@@ -98,15 +109,28 @@ test('asks for notification permission after the report is filed', async () => {
   await waitFor(() => expect(notifications.requestPermission).toHaveBeenCalled());
 });
 
-test('says that the time is in the future', async () => {
-  fakeApi.on('post', '/lost-reports', () =>
-    createValidationResponse('lastSeenAt', 'observed_in_future'),
-  );
+test('refuses a future time before the preview', async () => {
   await renderScreen(ReportLostDogScreen);
+  await enterText('Contact', '010-0000-1234');
+  await pressControl(/^Time/);
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(Date.now() + 3_600_000));
+
+  await pressControl('Preview');
+
+  expect(await screen.findByText('Choose a time that has already passed')).toBeOnTheScreen();
+  expect(screen.queryByText('This will be public')).not.toBeOnTheScreen();
+});
+
+test('keeps the prefilled spot when the user moves on', async () => {
+  const location = createFakeLocation();
+  await renderScreen(ReportLostDogScreen, { services: { location } });
+  await screen.findByRole('img', { name: 'Last known spot' });
+  jest.mocked(location.getCurrentCoordinate).mockResolvedValue(HOME_AREA);
+  await act(async () => focusManager.onFocus());
 
   await submitReport();
 
-  expect(await screen.findAllByText('Choose a time that has already passed')).not.toHaveLength(0);
+  expect(await getSentBodies()).toMatchObject([{ lastSeen: SEONGSU }]);
 });
 
 test('keeps what was typed when offline', async () => {
@@ -144,7 +168,7 @@ test('asks before discarding a typed report', async () => {
 
 test('leaves an untouched form without a question', async () => {
   const { isClosed } = await renderScreen(ReportLostDogScreen);
-  await screen.findByRole('img', { name: 'Last seen at' });
+  await screen.findByRole('img', { name: 'Last known spot' });
 
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
 

@@ -1,11 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { i18n } from '@/locales/i18n';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation, SEONGSU } from '@tests/fakeDeviceServices';
 import { buildLostReport, buildSighting, stubLostReport } from '@tests/lostReports';
 import { renderScreen } from '@tests/renderScreen';
-
-import { i18n } from '@/locales/i18n';
 
 import { ReportSightingScreen } from './ReportSightingScreen';
 
@@ -49,4 +48,11 @@ test('says that the report has ended, and keeps the note', async () => {
 
   expect(await screen.findByText('This report has already ended')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('By the pond');
+});
+
+test('shows the outcome in place of the form once the dog is found', async () => {
+  await renderScreen(ReportSightingScreen, { params: stubLostReport({ status: 'found' }) });
+
+  expect(await screen.findByText('Bori was found')).toBeOnTheScreen();
+  expect(screen.queryByText('Send sighting')).not.toBeOnTheScreen();
 });

@@ -10,8 +10,8 @@ import { FormLayout } from '@/components/layout';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { LostDogHeading } from '../components/LostDogHeading';
-import { LostReportBoundary } from '../components/LostReportBoundary';
 import { ObservationFields } from '../components/ObservationFields';
+import { OpenReportBoundary } from '../components/OpenReportBoundary';
 import { sightingSchema, textLimits } from '../formSchemas';
 import { useLocationPrefill } from '../hooks/useLocationPrefill';
 import { createSighting, type LostReport } from '../queries';
@@ -41,6 +41,7 @@ function SightingForm({ report }: { report: LostReport }): ReactElement {
       {...submission}
     >
       <LostDogHeading dog={report.dog} />
+      <Banner message={t('lostDogs.sightings.formNotice', { name: report.dog.name })} />
       <ObservationFields
         control={form.control}
         timeName="seenAt"
@@ -60,7 +61,6 @@ function SightingForm({ report }: { report: LostReport }): ReactElement {
           characterLimit={textLimits.note}
         />
       </FormCard>
-      <Banner message={t('lostDogs.sightings.formNotice', { name: report.dog.name })} />
     </FormLayout>
   );
 }
@@ -69,8 +69,8 @@ export function ReportSightingScreen({
   route,
 }: StaticScreenProps<{ reportId: string }>): ReactElement {
   return (
-    <LostReportBoundary reportId={route.params.reportId}>
+    <OpenReportBoundary reportId={route.params.reportId}>
       {(report) => <SightingForm report={report} />}
-    </LostReportBoundary>
+    </OpenReportBoundary>
   );
 }
