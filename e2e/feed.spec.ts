@@ -1,6 +1,19 @@
-import { createUser, expect, openApp, test } from './support';
+import { createUser, expect, openApp, test, type TestUser } from './support';
+import { openAppWithPushes } from './support/lostReports';
 
 const HOME_AREA = { lat: 37.5444, lon: 127.044 };
+
+/** Returns the id of a post by `user` that has 45 of their own comments. */
+async function createLongThread(user: TestUser): Promise<string> {
+  const { data: profile } = await user.api.PATCH('/me', { body: { homeArea: HOME_AREA } });
+  const { data: post } = await user.api.POST('/posts', {
+    body: { category: 'news', regionCode: profile!.homeRegion!.code, text: 'A long thread' },
+  });
+  for (let index = 0; index < 45; index++) {
+    await user.api.POST('/comments', { body: { postId: post!.id, text: `Comment ${index}` } });
+  }
+  return post!.id;
+}
 
 test('a neighbour comments on a new trade, and its author sees the comment', async ({
   page,
@@ -12,8 +25,7 @@ test('a neighbour comments on a new trade, and its author sees the comment', asy
   await neighbor.api.PATCH('/me', { body: { homeArea: HOME_AREA } });
   const title = `Carrier from ${user.nickname}`;
 
-  await page.addInitScript(() => localStorage.setItem('dev.notificationPermission', 'granted'));
-  await openApp(page, user, '/feed');
+  await openAppWithPushes(page, user, '/feed');
   await page.getByRole('button', { name: 'New post' }).click();
   await page.getByRole('radio', { name: 'Trade' }).last().click();
   await page.getByRole('textbox', { name: 'Price' }).fill('23,000');
@@ -30,16 +42,20 @@ test('a neighbour comments on a new trade, and its author sees the comment', asy
   await expect(page.getByTestId('push-banner')).toContainText('Is it still available?');
 });
 
-test('a comment sent under a long thread scrolls into view', async ({ page, user }) => {
-  const { data: profile } = await user.api.PATCH('/me', { body: { homeArea: HOME_AREA } });
-  const { data: post } = await user.api.POST('/posts', {
-    body: { category: 'news', regionCode: profile!.homeRegion!.code, text: 'A long thread' },
-  });
-  for (let index = 0; index < 45; index++) {
-    await user.api.POST('/comments', { body: { postId: post!.id, text: `Comment ${index}` } });
-  }
+test("a comment's notification scrolls a long thread to it", async ({ page, user }) => {
+  const postId = await createLongThread(user);
+  const neighbor = await createUser();
+  await neighbor.api.POST('/comments', { body: { postId, text: 'The newest comment' } });
+  await openApp(page, user, '/notifications');
 
-  await openApp(page, user, `/posts/${post!.id}`);
+  await page.getByText('The newest comment').click();
+
+  await expect(page.getByText('The newest comment').last()).toBeInViewport();
+  await expect(page.getByText('Comment 44')).toBeInViewport();
+});
+
+test('a comment sent under a long thread scrolls into view', async ({ page, user }) => {
+  await openApp(page, user, `/posts/${await createLongThread(user)}`);
   await page.getByRole('textbox', { name: 'Write a comment' }).fill('The last word');
   await page.getByRole('button', { name: 'Send comment' }).click();
 

@@ -32,7 +32,7 @@ export async function setSoldState(postId: string, isSold: boolean): Promise<voi
   await invalidatePost();
 }
 
-export async function deletePost(postId: string): Promise<void> {
+export async function removePost(postId: string): Promise<void> {
   await httpClient.DELETE('/posts/{post_id}', { params: { path: { post_id: postId } } });
   await invalidateLists();
 }
@@ -42,7 +42,7 @@ export async function createComment(body: Schemas['CommentRequest']): Promise<vo
   await invalidatePost();
 }
 
-export async function updateComment(commentId: string, text: string): Promise<void> {
+export async function saveCommentText(commentId: string, text: string): Promise<void> {
   await httpClient.PUT('/comments/{comment_id}', {
     params: { path: { comment_id: commentId } },
     body: { text },
@@ -50,7 +50,7 @@ export async function updateComment(commentId: string, text: string): Promise<vo
   await invalidatePost();
 }
 
-export async function deleteComment(commentId: string): Promise<void> {
+export async function removeComment(commentId: string): Promise<void> {
   await httpClient.DELETE('/comments/{comment_id}', {
     params: { path: { comment_id: commentId } },
   });

@@ -9,14 +9,14 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { formatContentAge, getAuthorName } from '../byline';
 import { useDeleteAction } from '../hooks/useDeleteAction';
-import { deleteComment, type Comment } from '../queries';
+import { removeComment, type Comment } from '../queries';
 
 type CommentRowProps = { comment: Comment; isByPostAuthor: boolean; onEdit: () => void };
 
 export function CommentRow({ comment, isByPostAuthor, onEdit }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
-  const deleteAction = useDeleteAction(t('feed.deleteComment'), () => deleteComment(comment.id));
+  const deleteAction = useDeleteAction(t('feed.deleteComment'), () => removeComment(comment.id));
   return (
     <View style={styles.row}>
       <Avatar size={32} coat={isByPostAuthor ? 'tan' : 'gray'} />

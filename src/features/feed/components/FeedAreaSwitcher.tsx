@@ -17,6 +17,9 @@ export type FeedArea = {
   scope: Schemas['FeedScope'];
 };
 
+// A romanised name is about three times as long as its Korean form.
+const MAX_SHORT_NAME_LENGTH = 12;
+
 type FeedAreaSwitcherProps = { area: FeedArea; onChange: (area: FeedArea) => void };
 
 export function FeedAreaSwitcher({ area, onChange }: FeedAreaSwitcherProps): ReactElement {
@@ -40,12 +43,12 @@ export function FeedAreaSwitcher({ area, onChange }: FeedAreaSwitcherProps): Rea
   };
   const homeAction: SheetAction = area.visitedRegion
     ? {
-        label: t('feed.area.returnHome'),
+        label: t(homeRegion ? 'feed.area.returnHome' : 'feed.area.wholeCountry'),
         icon: 'home-outline',
         onPress: () => onChange({ ...area, visitedRegion: null }),
       }
     : {
-        label: t('feed.area.setHome'),
+        label: t(homeRegion ? 'feed.area.changeHome' : 'feed.area.setHome'),
         icon: 'home-outline',
         onPress: () => navigation.navigate('HomeArea'),
       };
@@ -62,7 +65,13 @@ export function FeedAreaSwitcher({ area, onChange }: FeedAreaSwitcherProps): Rea
         onPress={() => setOpenSheet('menu')}
         style={styles.button}
       >
-        <Text variant="header" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text
+          variant={name.length > MAX_SHORT_NAME_LENGTH ? 'cardTitle' : 'header'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          adjustsFontSizeToFit
+          style={styles.name}
+        >
           {name}
         </Text>
         <Icon name="chevron-down" size={18} />
@@ -90,7 +99,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexShrink: 1,
     gap: spacing.xs,
-    paddingRight: spacing.sm,
+    paddingRight: spacing.xs,
   },
   name: { flexShrink: 1 },
 });

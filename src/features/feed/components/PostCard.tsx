@@ -9,7 +9,8 @@ import { Photo } from '@/features/media/components/Photo';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { joinMetadata } from '@/utils/joinMetadata';
 
-import { formatContentAge, getAuthorName } from '../byline';
+import { formatContentAge, getAreaName, getAuthorName } from '../byline';
+import { splitPostText } from '../postText';
 import type { Post } from '../queries';
 import { PostLabels } from './PostLabels';
 
@@ -17,7 +18,7 @@ export function PostCard({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
-  const [firstLine, ...otherLines] = post.text.split(/\n+/);
+  const { title, body } = splitPostText(post.text);
   const [firstPhotoUrl] = post.photoUrls;
   return (
     <Card onPress={() => navigation.navigate('Post', { postId: post.id })}>
@@ -25,11 +26,11 @@ export function PostCard({ post }: { post: Post }): ReactElement {
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text weight="bold" numberOfLines={2}>
-            {firstLine}
+            {title}
           </Text>
-          {otherLines.length > 0 && (
+          {body !== '' && (
             <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-              {otherLines.join(' ')}
+              {body.replace(/\n+/g, ' ')}
             </Text>
           )}
         </View>
@@ -37,7 +38,11 @@ export function PostCard({ post }: { post: Post }): ReactElement {
       </View>
       <View style={styles.footer}>
         <Text variant="caption" color="textSecondary" style={styles.texts}>
-          {joinMetadata(getAuthorName(post), post.area, formatContentAge(post, currentTime))}
+          {joinMetadata(
+            getAuthorName(post),
+            getAreaName(post),
+            formatContentAge(post, currentTime),
+          )}
         </Text>
         <Icon name="chatbubble-outline" size={14} color="textSecondary" />
         <Text

@@ -6,13 +6,13 @@ import { showErrorToast, type SheetAction } from '@/components/modal';
 import { ContentMenu } from '@/features/moderation/components/ContentMenu';
 
 import { useDeleteAction } from '../hooks/useDeleteAction';
-import { deletePost, setSoldState, type Post } from '../queries';
+import { removePost, setSoldState, type Post } from '../queries';
 
 export function PostMenu({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const deleteAction = useDeleteAction(t('feed.deletePost'), async () => {
-    await deletePost(post.id);
+    await removePost(post.id);
     navigation.goBack();
   });
   const editAction: SheetAction = {

@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,17 +11,23 @@ import { spacing } from '@/constants';
 import { api, cursorPagination } from '@/services/api/client';
 import { invalidateRoutes } from '@/services/api/queryClient';
 
-import { createComment, updateComment, type Comment, type Post } from '../queries';
+import { createComment, saveCommentText, type Comment, type Post } from '../queries';
 import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { PostBody } from './PostBody';
 import { PostMenu } from './PostMenu';
 
+type PostThreadProps = {
+  post: Post;
+  /** The comment to scroll to: the subject of a notification, or the one just sent. */
+  targetCommentId?: string;
+};
+
 /** A loaded post with its comments and the comment box. */
-export function PostThread({ post }: { post: Post }): ReactElement {
+export function PostThread({ post, targetCommentId }: PostThreadProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [nextCommentId, setNextCommentId] = useState(randomUUID);
-  const [sentCommentId, setSentCommentId] = useState<string>();
   const [editedComment, setEditedComment] = useState<Comment | null>(null);
   useAndroidBack(editedComment !== null, () => setEditedComment(null));
   const commentsQuery = api.useInfiniteQuery(
@@ -34,14 +41,14 @@ export function PostThread({ post }: { post: Post }): ReactElement {
     return invalidateRoutes('/posts/{post_id}', '/posts/{post_id}/comments');
   }
 
-  async function addComment(text: string): Promise<void> {
+  async function sendComment(text: string): Promise<void> {
     await createComment({ id: nextCommentId, postId: post.id, text });
-    setSentCommentId(nextCommentId);
+    navigation.dispatch(CommonActions.setParams({ commentId: nextCommentId }));
     setNextCommentId(randomUUID());
   }
 
   async function saveEditedComment(comment: Comment, text: string): Promise<void> {
-    await updateComment(comment.id, text);
+    await saveCommentText(comment.id, text);
     setEditedComment(null);
   }
 
@@ -65,7 +72,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
       )}
       {/* Hidden and not unmounted during an edit, so that it keeps its draft. */}
       <View style={[styles.composer, editedComment && styles.hidden]}>
-        <CommentComposer key={nextCommentId} label={t('feed.writeComment')} save={addComment} />
+        <CommentComposer key={nextCommentId} label={t('feed.writeComment')} save={sendComment} />
       </View>
     </>
   );
@@ -78,13 +85,15 @@ export function PostThread({ post }: { post: Post }): ReactElement {
     >
       <PagedList
         query={{ ...commentsQuery, refetch: refreshThread }}
-        scrollTargetId={sentCommentId}
+        scrollTargetId={targetCommentId}
         header={<PostBody post={post} />}
         skeleton={<SkeletonList count={2} />}
         errorTitle={t('feed.commentsLoadFailed')}
         emptyState={<StateMessage title={t('feed.noComments')} isCompact />}
         renderItem={(comment) => (
+          // The key resets a recycled row's open menu.
           <CommentRow
+            key={comment.id}
             comment={comment}
             isByPostAuthor={comment.authorId !== null && comment.authorId === post.authorId}
             onEdit={() => setEditedComment(comment)}

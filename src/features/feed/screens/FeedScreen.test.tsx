@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fakeApi } from '@tests/fakeApi';
+import { createFakeNotifications } from '@tests/fakeNotifications';
 import { buildPost } from '@tests/feedFixtures';
+import { buildLostReport, stubOpenReports } from '@tests/lostReports';
 import { renderScreen } from '@tests/renderScreen';
 
 import type { Post } from '../queries';
@@ -80,6 +82,13 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test("names a post's neighbourhood in the app's language", async () => {
+  stubPosts([buildPost({ areaEn: 'Yeoksam-dong' })]);
+  await renderScreen(FeedScreen, { profile });
+
+  expect(await screen.findByText(/ · Yeoksam-dong · /)).toBeOnTheScreen();
+});
+
 test('opens a post', async () => {
   const { navigate } = await renderScreen(FeedScreen, { profile });
 
@@ -105,4 +114,19 @@ test('loads the posts again after an error', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText(buildPost().text)).toBeOnTheScreen();
+});
+
+test('says that lost-dog alerts will be missed when notifications are denied', async () => {
+  await renderScreen(FeedScreen, {
+    services: { notifications: createFakeNotifications('denied') },
+  });
+
+  expect(await screen.findByText(/you'll miss lost-dog alerts/)).toBeOnTheScreen();
+});
+
+test('leads with the lost dogs nearby', async () => {
+  stubOpenReports([buildLostReport()]);
+  await renderScreen(FeedScreen, { profile });
+
+  expect(await screen.findByText('Bori is missing')).toBeOnTheScreen();
 });

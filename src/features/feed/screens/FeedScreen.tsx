@@ -20,6 +20,7 @@ import { ReportLostDogButton } from '@/features/lostDogs/components/ReportLostDo
 import { HomeAreaBanner } from '@/features/notifications/components/HomeAreaBanner';
 import { InboxBell } from '@/features/notifications/components/InboxBell';
 import { NotificationPermissionBanner } from '@/features/notifications/components/NotificationPermissionBanner';
+import { useNotificationPermission } from '@/features/notifications/hooks/useNotificationPermission';
 import { useProfile } from '@/providers/ProfileProvider';
 import { api, cursorPagination } from '@/services/api/client';
 import { invalidateRoutes } from '@/services/api/queryClient';
@@ -31,7 +32,8 @@ import { PostCard } from '../components/PostCard';
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { homeRegion } = useProfile();
+  const { homeArea, homeRegion } = useProfile();
+  const { permission } = useNotificationPermission();
   const [area, setArea] = useState<FeedArea>({ visitedRegion: null, scope: 'nearby' });
   const [category, setCategory] = useState<PostCategory>();
   const region = area.visitedRegion ?? homeRegion;
@@ -43,7 +45,7 @@ export function FeedScreen(): ReactElement {
   );
 
   function refreshFeed(): Promise<void> {
-    return invalidateRoutes('/posts', '/lost-reports');
+    return invalidateRoutes('/posts', '/lost-reports', '/notifications/unread-count');
   }
 
   function writePost(): void {
@@ -59,7 +61,8 @@ export function FeedScreen(): ReactElement {
     <View style={styles.header}>
       <NearbyLostDogs />
       <HomeAreaBanner />
-      <NotificationPermissionBanner />
+      {/* Setting a home area asks for the permission, so one banner covers both. */}
+      {(homeArea !== null || permission === 'denied') && <NotificationPermissionBanner />}
       <View style={styles.categories}>
         <ChipList>
           {[undefined, ...POST_CATEGORIES].map((option) => (

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPost } from '@tests/feedFixtures';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { MyPostsScreen } from './MyPostsScreen';
 
@@ -15,7 +16,9 @@ test("lists the user's posts", async () => {
 
 test('leads to the feed when there are none', async () => {
   fakeApi.on('get', '/me/posts', { items: [], nextCursor: null });
-  await renderScreen(MyPostsScreen);
+  const { navigate } = await renderScreen(MyPostsScreen);
 
-  expect(await screen.findByRole('button', { name: 'Open the feed' })).toBeOnTheScreen();
+  await pressControl('Open the feed');
+
+  expect(navigate).toHaveBeenCalledWith('Tabs', { screen: 'Feed' });
 });

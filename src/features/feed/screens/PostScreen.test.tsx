@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { installBackButton } from '@tests/androidBack';
 import { fakeApi } from '@tests/fakeApi';
 import { buildComment, buildPost } from '@tests/feedFixtures';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import type { Comment, Post } from '../queries';
 import { PostScreen } from './PostScreen';
@@ -22,7 +24,7 @@ async function openPost(post: Post, comments: Comment[] = []) {
 }
 
 async function pressButtons(...names: string[]): Promise<void> {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await pressControl(name);
 }
 
 test('names a deleted author "deleted user"', async () => {
@@ -73,6 +75,26 @@ test('lets the author edit a comment', async () => {
 
   await waitFor(() => expect(screen.queryByText('Editing your comment')).toBeNull());
   expect(fakeApi.getRequests('put', '/comments/{comment_id}')[0]?.body.text).toBe('고친 댓글');
+});
+
+test("Android's back button cancels a comment's edit and keeps the post open", async () => {
+  const pressBack = installBackButton();
+  const { isClosed } = await openPost(buildPost(), [buildComment({ isAuthor: true })]);
+  await pressButtons('Comment options', 'Edit');
+
+  pressBack();
+
+  expect(screen.queryByText('Editing your comment')).toBeNull();
+  expect(isClosed()).toBe(false);
+});
+
+test('asks before discarding an unsent comment', async () => {
+  await openPost(buildPost());
+  await enterText('Write a comment', '저도 갈게요');
+
+  await pressButtons('Back');
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
 
 test('lets the author mark a trade sold', async () => {

@@ -2,14 +2,35 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary, StateMessage } from '@/components/common';
+import {
+  QueryBoundary,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonList,
+  StateMessage,
+} from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { api } from '@/services/api/client';
 import { hasErrorCode } from '@/services/api/errors';
 
 import { PostThread } from '../components/PostThread';
 
-export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): ReactElement {
+function PostSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonList count={1} />
+      <SkeletonGroup>
+        <Skeleton height={16} />
+        <Skeleton height={16} />
+        <Skeleton height={16} width="60%" />
+      </SkeletonGroup>
+    </>
+  );
+}
+
+type PostParams = { postId: string; commentId?: string };
+
+export function PostScreen({ route }: StaticScreenProps<PostParams>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const postQuery = api.useQuery('get', '/posts/{post_id}', {
@@ -26,10 +47,16 @@ export function PostScreen({ route }: StaticScreenProps<{ postId: string }>): Re
       </ScrollScreen>
     );
   }
-  if (postQuery.data) return <PostThread post={postQuery.data} />;
+  if (postQuery.data) {
+    return <PostThread post={postQuery.data} targetCommentId={route.params.commentId} />;
+  }
   return (
     <ScrollScreen>
-      <QueryBoundary query={postQuery} errorTitle={t('feed.loadFailed')}>
+      <QueryBoundary
+        query={postQuery}
+        skeleton={<PostSkeleton />}
+        errorTitle={t('feed.postLoadFailed')}
+      >
         {() => null}
       </QueryBoundary>
     </ScrollScreen>
