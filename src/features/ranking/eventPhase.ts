@@ -1,8 +1,8 @@
 import type { Schemas } from '@/services/api/client';
 
 export type EventPeriod = Schemas['EventPeriod'];
-export type EventPhase = 'upcoming' | 'running' | 'ended';
-export type RemainingTime = Record<'days' | 'hours' | 'minutes' | 'seconds', number>;
+type EventPhase = 'upcoming' | 'running' | 'ended';
+type RemainingTime = Record<'days' | 'hours' | 'minutes' | 'seconds', number>;
 
 /** `endsAt` is exclusive. */
 export function getEventPhase({ startsAt, endsAt }: EventPeriod, currentTime: Date): EventPhase {

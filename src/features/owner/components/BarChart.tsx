@@ -36,6 +36,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
               weight="bold"
               color={isHighest ? 'primary' : 'textSecondary'}
               numberOfLines={1}
+              adjustsFontSizeToFit
             >
               {value.toLocaleString()}
             </Text>
@@ -51,7 +52,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
                 />
               )}
             </Svg>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </Text>
           </View>

@@ -44,10 +44,15 @@ export function MetricTile({
       onPress={() => onPress()}
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
-      <Text variant="label" color={isSelected ? 'primary' : 'textSecondary'}>
+      <Text
+        variant="label"
+        color={isSelected ? 'primary' : 'textSecondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
-      <Text variant="header" numberOfLines={1}>
+      <Text variant="header" numberOfLines={1} adjustsFontSizeToFit>
         {total.toLocaleString()}
       </Text>
       <View style={styles.change}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common';
-import { useConfirmedDeletion } from '@/components/modal/useConfirmedDeletion';
+import { useConfirmedDeletion } from '@/components/modal';
 import { spacing } from '@/constants';
 import type { Review } from '@/features/reviews/queries';
 

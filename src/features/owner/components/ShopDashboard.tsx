@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, ListRow } from '@/components/common';
 import { MenuSection } from '@/features/account/components/MenuSection';
 import { isListedPlace } from '@/features/places/types';
+import { i18n } from '@/locales/i18n';
 
 import type { Shop } from '../queries';
 import type { ReportPeriod } from '../reportPeriods';
@@ -15,6 +16,15 @@ type ShopDashboardProps = {
   period: ReportPeriod;
   onChangePeriod: (period: ReportPeriod) => void;
 };
+
+// The server stops counting at this number.
+const MAX_UNANSWERED_COUNT = 100;
+
+function formatUnansweredCount(count: number): string {
+  if (count === 0) return i18n.t('owner.reviews.allAnswered');
+  if (count >= MAX_UNANSWERED_COUNT) return i18n.t('owner.dashboard.manyUnanswered', { count });
+  return i18n.t('owner.dashboard.unanswered', { count });
+}
 
 /** What a verified owner can do. */
 export function ShopDashboard({ shop, ...periodProps }: ShopDashboardProps): ReactElement {
@@ -37,11 +47,7 @@ export function ShopDashboard({ shop, ...periodProps }: ShopDashboardProps): Rea
         <ListRow
           icon="chatbubble-ellipses"
           title={t('owner.reviews.title')}
-          description={
-            unansweredReviewCount > 0
-              ? t('owner.dashboard.unanswered', { count: unansweredReviewCount })
-              : t('owner.reviews.allAnswered')
-          }
+          description={formatUnansweredCount(unansweredReviewCount)}
           onPress={() => navigation.navigate('ShopReviews', params)}
         />
       </MenuSection>

@@ -59,3 +59,11 @@ test('the filter says when every review is answered', async () => {
 
   expect(await screen.findByText('No review awaits a reply')).toBeOnTheScreen();
 });
+
+test('a revoked owner is told why the reviews are unavailable', async () => {
+  fakeApi.fail('get', '/shops/{place_id}/reviews', 403, 'not_shop_owner');
+
+  await renderScreen(ShopReviewsScreen, { params: { placeId: 'place-1' } });
+
+  expect(await screen.findByText('Only the verified owner can do this.')).toBeOnTheScreen();
+});

@@ -44,6 +44,12 @@ test('the unanswered reviews lead to the review list', async () => {
   expect(navigate).toHaveBeenCalledWith('ShopReviews', { placeId: 'place-1' });
 });
 
+test("the server's highest unanswered count reads as a minimum", async () => {
+  await renderShop({ ...buildShop(), unansweredReviewCount: 100 });
+
+  expect(await screen.findByText('100 or more reviews await a reply')).toBeOnTheScreen();
+});
+
 test('a closed shop cannot be edited', async () => {
   await renderShop(buildShop({}, { status: 'closed' }));
 
@@ -78,12 +84,14 @@ test('choosing a metric redraws the chart, without bars for zero', async () => {
   expect(screen.getAllByTestId('bar')).toHaveLength(1);
 });
 
-test("Monday's notification opens the week that ended on Sunday", async () => {
-  await renderShop(buildShop(), { period: 'lastWeek' });
+test('last week is the week that ended on Sunday', async () => {
+  await renderShop(buildShop());
   await screen.findAllByTestId('bar');
 
-  const endDate = fakeApi.getRequests('get', REPORT_ROUTE)[0]?.query.endDate;
+  await pressControl('Last week', 'tab');
 
+  await waitFor(() => expect(fakeApi.getRequests('get', REPORT_ROUTE)).toHaveLength(2));
+  const endDate = fakeApi.getRequests('get', REPORT_ROUTE)[1]?.query.endDate;
   expect(new Date(`${endDate}T00:00Z`).getUTCDay()).toBe(0);
 });
 

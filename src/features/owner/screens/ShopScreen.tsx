@@ -1,5 +1,5 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryBoundary, SkeletonList, StateMessage } from '@/components/common';
@@ -18,8 +18,7 @@ type ShopParams = { placeId: string; period?: ReportPeriod };
 export function ShopScreen({ route }: StaticScreenProps<ShopParams>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { placeId } = route.params;
-  const [selectedPeriod, setSelectedPeriod] = useState<ReportPeriod>();
+  const { placeId, period = 'recent' } = route.params;
   const shopsQuery = useShopsQuery();
   const shop = shopsQuery.data?.items.find(({ place }) => place.id === placeId);
   const skeleton = <SkeletonList shape="card" count={3} />;
@@ -39,8 +38,10 @@ export function ShopScreen({ route }: StaticScreenProps<ShopParams>): ReactEleme
         {shop.claim.status === 'approved' && (
           <ShopDashboard
             shop={shop}
-            period={selectedPeriod ?? route.params.period ?? 'recent'}
-            onChangePeriod={setSelectedPeriod}
+            period={period}
+            onChangePeriod={(value) =>
+              navigation.dispatch(CommonActions.setParams({ period: value }))
+            }
           />
         )}
       </>

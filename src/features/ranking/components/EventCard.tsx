@@ -22,11 +22,11 @@ export function EventCard({ event, currentTime }: EventCardProps): ReactElement 
     <Card style={styles.card}>
       <View style={styles.heading}>
         <View style={styles.texts}>
-          <Text role="heading" variant="cardTitle" color="onPrimary">
-            {t(`ranking.phases.${phase}`)}
-          </Text>
           <Text variant="caption" color="onPrimary">
             {period}
+          </Text>
+          <Text role="heading" variant="cardTitle" color="onPrimary">
+            {t(`ranking.phases.${phase}`)}
           </Text>
         </View>
         <Icon name={phase === 'ended' ? 'flag' : 'trophy'} size={32} color="star" />

@@ -26,12 +26,14 @@ export function LeaderRow({ board, leader, isOwn }: LeaderRowProps): ReactElemen
         {leader.rank.toLocaleString('en-US')}
       </Text>
       <Avatar size={36} coat={isOwn || leader.rank % 2 === 0 ? 'tan' : 'gray'} />
-      <Text variant="button" numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
-      <Text variant="label" color={detailColor}>
-        {points}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="button" numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="label" color={detailColor}>
+          {points}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -48,5 +50,14 @@ const styles = StyleSheet.create({
   },
   ownRow: { backgroundColor: colors.primaryTint },
   rank: { minWidth: 28 },
-  name: { flex: 1 },
+  // The points move under a name that leaves no room for them.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

@@ -96,6 +96,7 @@ export function RankingScreen(): ReactElement {
                 <StateMessage
                   title={t(`ranking.withoutScores.${phase}.title`)}
                   description={t(`ranking.withoutScores.${phase}.description`)}
+                  isCompact={phase === 'upcoming'}
                 />
                 <ReferralCard />
               </>

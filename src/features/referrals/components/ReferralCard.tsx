@@ -37,13 +37,20 @@ export function ReferralCard(): ReactElement {
             {code}
           </Text>
         </View>
-        <IconButton icon="copy-outline" label={t('referrals.copy')} onPress={copyCode} isFloating />
-        <IconButton
-          icon="share-outline"
-          label={t('referrals.share')}
-          onPress={shareCode}
-          isFloating
-        />
+        <View style={styles.row}>
+          <IconButton
+            icon="copy-outline"
+            label={t('referrals.copy')}
+            onPress={copyCode}
+            isFloating
+          />
+          <IconButton
+            icon="share-outline"
+            label={t('referrals.share')}
+            onPress={shareCode}
+            isFloating
+          />
+        </View>
       </View>
       <Text variant="caption" color="onCream">
         {t('referrals.description')}
@@ -54,7 +61,7 @@ export function ReferralCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1 },
-  code: { letterSpacing: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  texts: { flexGrow: 1 },
+  code: { letterSpacing: 1 },
 });
