@@ -7,8 +7,10 @@ import {
   stubResponses,
   test,
 } from '../support';
+import { SEONGSU, setNotificationPermission, uploadPhoto } from '../support/lostReports';
 
 test('feed', async ({ page, t, capture }) => {
+  await setNotificationPermission(page, 'granted');
   await openApp(page, await getDemoUser('guardian'), '/feed');
   await page.getByText('소형견 이동가방').waitFor();
   await capture('feed');
@@ -35,10 +37,11 @@ test('feed without a neighbourhood', async ({ page, user, capture }) => {
 });
 
 test('feed while loading', async ({ page, t, capture }) => {
+  await setNotificationPermission(page, 'denied');
   await stallRequests(page, '/posts');
   await openApp(page, await getDemoUser('guardian'), '/feed');
   await page.getByRole('button', { name: t('feed.write') }).waitFor();
-  await capture('feed-loading');
+  await capture('feed-loading-denied');
 });
 
 test('empty feed', async ({ page, t, capture }) => {
@@ -67,10 +70,54 @@ test('post', async ({ page, t, capture }) => {
   await capture('post-flag-reasons');
 });
 
-test('removed post', async ({ page, user, t, capture }) => {
-  await openApp(page, user, '/posts/00000000-0000-4000-8000-000000000000');
+test('own post', async ({ page, user, t, capture }) => {
+  const { data: profile } = await user.api.PATCH('/me', { body: { homeArea: SEONGSU } });
+  const { data: post } = await user.api.POST('/posts', {
+    body: {
+      category: 'trade',
+      regionCode: profile!.homeRegion!.code,
+      text: '중형견 켄넬과 쿠션, 급수기까지 한꺼번에 내놓아요\n기내 반입은 안 되는 크기예요.',
+      priceKrw: 10_000_000,
+      photoUrls: [await uploadPhoto(user), await uploadPhoto(user)],
+    },
+  });
+  const params = { path: { post_id: post!.id } };
+  await user.api.PUT('/posts/{post_id}/sold-state', { params, body: { isSold: true } });
+  await user.api.POST('/comments', { body: { postId: post!.id, text: '거래가 끝났어요.' } });
+  await openApp(page, user, '/my-posts');
+  await page.getByText('중형견 켄넬').waitFor();
+  await capture('my-posts');
+
+  await page.getByText('중형견 켄넬').click();
+  const commentMenu = page.getByRole('button', { name: t('moderation.menuTitles.comment') });
+  await commentMenu.waitFor();
+  await capture('post-own');
+
+  await commentMenu.click();
+  await page.getByRole('button', { name: t('common.edit'), exact: true }).click();
+  await capture('post-comment-edit');
+
+  await user.api.DELETE('/posts/{post_id}', { params });
+  await openApp(page, user, '/my-posts');
+  await page.getByText(t('feed.noOwnPosts')).waitFor();
+  await capture('my-posts-empty');
+});
+
+test('post states', async ({ page, user, t, capture }) => {
+  const path = '/posts/00000000-0000-4000-8000-000000000000';
+  await openApp(page, user, path);
   await page.getByText(t('feed.postRemoved')).waitFor();
   await capture('post-removed');
+
+  await stallRequests(page, '/posts/{post_id}');
+  await openApp(page, user, path);
+  await page.getByRole('button', { name: t('common.back') }).waitFor();
+  await capture('post-loading');
+
+  await failRequests(page, '/posts/{post_id}');
+  await openApp(page, user, path);
+  await page.getByText(t('feed.postLoadFailed')).waitFor();
+  await capture('post-error');
 });
 
 test('post editor', async ({ page, t, capture }) => {
@@ -83,12 +130,6 @@ test('post editor', async ({ page, t, capture }) => {
   await capture('post-editor-invalid');
 });
 
-test('my posts', async ({ page, capture }) => {
-  await openApp(page, await getDemoUser('guardian'), '/my-posts');
-  await page.getByText('작아진 겨울 패딩').waitFor();
-  await capture('my-posts');
-});
-
 test('blocked users', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/blocked-users');
   await page.getByText(t('moderation.noBlockedUsers')).waitFor();
@@ -96,7 +137,6 @@ test('blocked users', async ({ page, user, t, capture }) => {
 
   const blockedUser = await getDemoUser('neighbor');
   await user.api.PUT('/me/blocks/{user_id}', { params: { path: { user_id: blockedUser.id } } });
-  await page.evaluate(() => localStorage.clear());
   await openApp(page, user, '/blocked-users');
   await page.getByText(blockedUser.nickname).waitFor();
   await capture('blocked-users');

@@ -1,30 +1,15 @@
-import { readFileSync } from 'node:fs';
-
+import { expect, failRequests, openApp, setOffline, stallRequests, test } from '../support';
 import {
-  expect,
-  failRequests,
-  getDemoUser,
-  openApp,
-  setOffline,
-  stallRequests,
-  test,
-  type TestUser,
-} from '../support';
-import { createNeighbor, fileLostReport, setNotificationPermission } from '../support/lostReports';
-import { settings } from '../support/settings';
+  createNeighbor,
+  fileLostReport,
+  setNotificationPermission,
+  uploadPhoto,
+} from '../support/lostReports';
 
 const TEXTS = {
   landmark: '서울숲 3번 출입구',
   description: '갈색 귀에 파란 목줄을 하고 있어요. 겁이 많아서 다가가면 달아나요.',
 };
-
-async function uploadPhoto(user: TestUser): Promise<string> {
-  const body = new FormData();
-  body.append('file', new Blob([readFileSync('assets/icon.png')]), 'dog.png');
-  const headers = { Authorization: `Bearer ${user.token}` };
-  const response = await fetch(`${settings.apiUrl}/media`, { method: 'POST', headers, body });
-  return ((await response.json()) as { url: string }).url;
-}
 
 test('lost report form', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/report-lost-dog');
@@ -48,9 +33,34 @@ test('lost report form', async ({ page, user, t, capture }) => {
   await page.getByRole('textbox', { name: t('lostDogs.facts.contact') }).fill('010-0000-1234');
   await previewButton.click();
   await capture('lost-form-preview');
+
+  await page.getByRole('button', { name: t('lostDogs.preview.submit') }).click();
+  await expect(page.getByText(t('lostDogs.sightings.empty'))).toBeVisible();
+  await expect(page.getByText(t('lostDogs.preview.submitted'))).toBeHidden();
+  await capture('lost-report-filed');
+  const flyer = page.locator('img[src*="flyer.jpg"]');
+  await expect(flyer).toHaveJSProperty('naturalWidth', 1654);
+  await flyer.scrollIntoViewIfNeeded();
+  await setOffline(page);
+  await capture('lost-report-offline');
+  await setOffline(page, false);
+
+  const menuButton = page.getByRole('button', { name: t('moderation.menuTitles.lost_report') });
+  await menuButton.click();
+  await page.getByRole('button', { name: t('common.edit'), exact: true }).click();
+  await capture('lost-report-editor');
+
+  await page.getByRole('button', { name: t('common.back') }).click();
+  await menuButton.click();
+  const closeButton = { name: t('lostDogs.detail.close') };
+  await page.getByRole('button', closeButton).click();
+  await capture('lost-report-closing');
+  await page.getByRole('alertdialog').getByRole('button', closeButton).click();
+  await expect(page.getByText(t('lostDogs.outcomes.closed'))).toBeVisible();
+  await capture('lost-report-closed');
 });
 
-test('lost report', async ({ page, otherPage, user, t, capture }) => {
+test('lost report', async ({ page, otherPage, user, locale, t, capture }) => {
   const neighbor = await createNeighbor();
   const report = await fileLostReport(user, { ...TEXTS, photoUrl: await uploadPhoto(user) });
   const path = `/lost-reports/${report.id}`;
@@ -72,12 +82,13 @@ test('lost report', async ({ page, otherPage, user, t, capture }) => {
   await openApp(page, user, path);
   await expect(page.getByText(neighbor.nickname)).toBeVisible();
   await capture('lost-report-team');
-  await otherPage.goto(report.pageUrl);
+  await otherPage.goto(`${report.pageUrl}?language=${locale}`);
   await capture('lost-public-page', otherPage);
 
   const markFound = { name: t('lostDogs.detail.markFound') };
   await page.getByRole('button', markFound).click();
   await page.getByRole('alertdialog').getByRole('button', markFound).click();
+  await expect(page.getByText(t('lostDogs.outcomes.found'))).toBeVisible();
   await capture('lost-report-found');
   await otherPage.reload();
   await capture('lost-public-page-found', otherPage);
@@ -98,35 +109,4 @@ test('lost report states', async ({ page, user, t, capture }) => {
   await openApp(page, user, path);
   await expect(page.getByText(t('lostDogs.detail.errorTitle'))).toBeVisible();
   await capture('lost-report-error');
-});
-
-test('inbox', async ({ page, t, capture }) => {
-  await openApp(page, await getDemoUser(), '/feed');
-  await expect(page.getByText(t('lostDogs.card.sighting')).first()).toBeVisible();
-  await capture('lost-feed-cards');
-
-  await page.getByRole('button', { name: new RegExp(`^${t('notifications.title')}(,|$)`) }).click();
-  await capture('inbox');
-
-  await setOffline(page);
-  await capture('inbox-offline');
-});
-
-test('inbox states and settings', async ({ page, user, t, capture }) => {
-  await setNotificationPermission(page, 'denied');
-  await openApp(page, user, '/notifications');
-  await expect(page.getByText(t('notifications.emptyTitle'))).toBeVisible();
-  await capture('inbox-empty-denied');
-
-  await page.getByRole('button', { name: t('notifications.settings.title') }).click();
-  await capture('notification-settings-denied');
-
-  await stallRequests(page, '/notifications');
-  await openApp(page, user, '/notifications');
-  await capture('inbox-loading');
-
-  await failRequests(page, '/notifications');
-  await openApp(page, user, '/notifications');
-  await expect(page.getByText(t('notifications.errorTitle'))).toBeVisible();
-  await capture('inbox-error');
 });

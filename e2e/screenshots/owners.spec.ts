@@ -42,9 +42,10 @@ test('my shops without a shop', async ({ page, user, t, capture }) => {
   await capture('shops-empty');
 });
 
-test('my shops while loading', async ({ page, user, capture }) => {
+test('my shops while loading', async ({ page, user, t, capture }) => {
   await stallRequests(page, '/me/shops');
   await openApp(page, user, '/shops');
+  await page.getByRole('heading', { name: t('owner.shops.title') }).waitFor();
   await capture('shops-loading');
 });
 
@@ -99,6 +100,12 @@ test('shop without reviews', async ({ page, t, capture }) => {
   await openApp(page, await getDemoUser('owner'), `${DASHBOARD_PATH}/reviews`);
   await page.getByText(t('reviews.empty')).waitFor();
   await capture('shop-reviews-empty');
+});
+
+test("another owner's reviews", async ({ page, user, t, capture }) => {
+  await openApp(page, user, `${DASHBOARD_PATH}/reviews`);
+  await page.getByText(t('owner.apiErrors.not_shop_owner')).waitFor();
+  await capture('shop-reviews-forbidden');
 });
 
 test('claim form', async ({ page, user, t, capture }) => {

@@ -1,8 +1,11 @@
+import { readFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 
 import type { Schemas } from '@/services/api/client';
 
 import { openApp } from './actions';
+import { settings } from './settings';
 import { createUser, type TestUser } from './users';
 
 // The browser's position in the flows is in this neighbourhood too.
@@ -12,6 +15,14 @@ export async function createNeighbor(homeArea = SEONGSU): Promise<TestUser> {
   const neighbor = await createUser();
   await neighbor.api.PATCH('/me', { body: { homeArea } });
   return neighbor;
+}
+
+export async function uploadPhoto(user: TestUser): Promise<string> {
+  const body = new FormData();
+  body.append('file', new Blob([readFileSync('assets/icon.png')]), 'dog.png');
+  const headers = { Authorization: `Bearer ${user.token}` };
+  const response = await fetch(`${settings.apiUrl}/media`, { method: 'POST', headers, body });
+  return ((await response.json()) as { url: string }).url;
 }
 
 export async function fileLostReport(
