@@ -17,6 +17,14 @@ async function expectFlyer(page: Page, dogName: string): Promise<void> {
   await expect(flyer).toHaveJSProperty('naturalWidth', 1654);
 }
 
+async function reportLostDog(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Report a lost dog' }).click();
+  await expect(page.getByRole('img', { name: 'Last known spot' })).toBeVisible();
+  await page.getByRole('textbox', { name: 'Contact' }).fill('010-0000-1234');
+  await page.getByRole('button', { name: 'Preview' }).click();
+  await page.getByRole('button', { name: 'Alert neighbours' }).click();
+}
+
 test('acceptance check 7: a neighbour within 3 km gets one push, and the flyer opens', async ({
   page,
   otherPage,
@@ -27,16 +35,22 @@ test('acceptance check 7: a neighbour within 3 km gets one push, and the flyer o
   await user.api.POST('/dogs', { body: { name: 'Koko', size: 'small' } });
   await openApp(page, user, '/feed');
 
-  await page.getByRole('button', { name: 'Report a lost dog' }).click();
-  await expect(page.getByRole('img', { name: 'Last known spot' })).toBeVisible();
-  await page.getByRole('textbox', { name: 'Contact' }).fill('010-0000-1234');
-  await page.getByRole('button', { name: 'Preview' }).click();
-  await page.getByRole('button', { name: 'Alert neighbours' }).click();
+  await reportLostDog(page);
   await expectFlyer(page, 'Koko');
 
   await otherPage.getByTestId('push-banner').click();
   await expectFlyer(otherPage, 'Koko');
   expect(await countPushes(token)).toBe(1);
+});
+
+test('filing a report turns notifications on for its sightings', async ({ page, user }) => {
+  await user.api.POST('/dogs', { body: { name: 'Koko', size: 'small' } });
+  await openApp(page, user, '/feed');
+
+  await reportLostDog(page);
+
+  await expectFlyer(page, 'Koko');
+  await expect(page.getByText('Get an alert as soon as there is a sighting')).toBeHidden();
 });
 
 test('a neighbour gets one push after the sender recovers', async ({ user }) => {

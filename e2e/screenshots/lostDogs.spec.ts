@@ -24,12 +24,12 @@ test('lost report form', async ({ page, user, t, capture }) => {
   await capture('lost-form');
 
   await previewButton.click();
+  await capture('lost-form-invalid');
+
   await page.getByRole('textbox', { name: t('lostDogs.form.landmark') }).fill(TEXTS.landmark);
   await page
     .getByRole('textbox', { name: t('lostDogs.facts.description') })
     .fill(TEXTS.description);
-  await capture('lost-form-invalid');
-
   await page.getByRole('textbox', { name: t('lostDogs.facts.contact') }).fill('010-0000-1234');
   await previewButton.click();
   await capture('lost-form-preview');

@@ -39,7 +39,7 @@ export const lostDogs: Translation<typeof source> = {
     landmark: 'Nearby landmark',
     landmarkPlaceholder: 'e.g. Seoul Forest, gate 3',
     descriptionPlaceholder: 'Coat, collar, temperament',
-    contactPlaceholder: 'Phone number or messenger ID',
+    contactPlaceholder: 'Phone or messenger ID',
     contactHint: 'Anyone can see this until the report ends.',
     preview: 'Preview',
     noDogTitle: 'Add your dog first',
@@ -51,7 +51,7 @@ export const lostDogs: Translation<typeof source> = {
   preview: {
     title: 'This will be public',
     notice:
-      'Guardians within 3 km get an alert. Anyone can read this on the flyer and its web page, with the spot rounded to about 100 m.',
+      'Guardians within 3 km get an alert. Anyone can see the flyer, with the spot rounded to 100 m.',
     submit: 'Alert neighbours',
     submitted: 'Alerting your neighbours',
   },

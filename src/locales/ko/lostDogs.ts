@@ -36,7 +36,7 @@ export const lostDogs = {
     landmark: '가까운 건물이나 장소',
     landmarkPlaceholder: '예: 서울숲 3번 출입구',
     descriptionPlaceholder: '털 색, 목줄, 성격처럼 알아볼 수 있는 점',
-    contactPlaceholder: '전화번호 또는 메신저 아이디',
+    contactPlaceholder: '전화번호나 메신저 ID',
     contactHint: '신고가 끝날 때까지 누구나 볼 수 있어요.',
     preview: '미리 보기',
     noDogTitle: '강아지를 먼저 등록해 주세요',
@@ -48,7 +48,7 @@ export const lostDogs = {
   preview: {
     title: '이렇게 공개돼요',
     notice:
-      '3km 안의 이웃에게 알림이 가요. 이 내용은 전단과 웹 페이지에서 누구나 볼 수 있고, 위치는 약 100m 단위로만 보여요.',
+      '3km 안의 이웃에게 알림이 가요. 전단은 누구나 볼 수 있고, 위치는 약 100m 단위로만 보여요.',
     submit: '이웃에게 알리기',
     submitted: '이웃에게 알리고 있어요',
   },

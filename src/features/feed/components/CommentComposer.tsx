@@ -77,6 +77,8 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize,
     color: colors.text,
     includeFontPadding: false,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
   sendButton: { backgroundColor: colors.primary },
 });

@@ -18,7 +18,7 @@ export type FeedArea = {
 };
 
 // A romanised name is about three times as long as its Korean form.
-const MAX_SHORT_NAME_LENGTH = 12;
+const MAX_SHORT_NAME_LENGTH = 10;
 
 type FeedAreaSwitcherProps = { area: FeedArea; onChange: (area: FeedArea) => void };
 

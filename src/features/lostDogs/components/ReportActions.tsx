@@ -28,7 +28,6 @@ export function CareTeamActions({ report }: { report: LostReport }): ReactElemen
       {report.flyerUrl ? (
         <Button
           label={t('lostDogs.flyer.share')}
-          icon="share-outline"
           isBusy={isSharingFlyer}
           onPress={shareFlyer}
           style={styles.wideButton}
@@ -55,7 +54,6 @@ export function NeighborActions({ report }: { report: LostReport }): ReactElemen
       ) : null}
       <Button
         label={t('lostDogs.sightings.formTitle')}
-        icon="eye"
         variant="danger"
         onPress={() => navigation.navigate('ReportSighting', { reportId: report.id })}
         style={styles.wideButton}
@@ -66,5 +64,5 @@ export function NeighborActions({ report }: { report: LostReport }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  wideButton: { flex: 1, paddingHorizontal: spacing.sm },
+  wideButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '@/components/common';
+import { Button, Text } from '@/components/common';
 import { Sheet } from '@/components/modal';
 import type { Dog } from '@/features/dogs/queries';
 import { formatRegionName } from '@/features/homeArea/regionNames';
@@ -56,12 +56,14 @@ export function ReportPreviewSheet({
         />
       }
     >
+      <Text variant="caption" color="textSecondary">
+        {t('lostDogs.preview.notice')}
+      </Text>
       <LostDogHeading dog={{ ...dog, photoUrl }} />
       <ReportFacts
         {...draft}
         area={joinMetadata(region && formatRegionName(region), draft.landmark.trim())}
       />
-      <Banner message={t('lostDogs.preview.notice')} />
     </Sheet>
   );
 }

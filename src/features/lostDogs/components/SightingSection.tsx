@@ -79,17 +79,14 @@ export function SightingSection({ report }: { report: LostReport }): ReactElemen
   return (
     <View style={styles.section}>
       <SectionHeading title={t('lostDogs.sightings.title')} />
+      {query.data && sightings.length === 0 && (
+        <Text variant="bodySmall" color="textSecondary">
+          {t('lostDogs.sightings.empty')}
+        </Text>
+      )}
       <ReportMap report={report} sightings={sightings} />
       <QueryBoundary isCompact query={query} errorTitle={t('lostDogs.sightings.errorTitle')}>
-        {() =>
-          sightings.length === 0 ? (
-            <Text variant="bodySmall" color="textSecondary">
-              {t('lostDogs.sightings.empty')}
-            </Text>
-          ) : (
-            sightings.map((sighting) => <SightingRow key={sighting.id} sighting={sighting} />)
-          )
-        }
+        {() => sightings.map((sighting) => <SightingRow key={sighting.id} sighting={sighting} />)}
       </QueryBoundary>
       {query.hasNextPage && (
         <Button

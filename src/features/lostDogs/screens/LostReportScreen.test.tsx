@@ -86,6 +86,12 @@ test('shows the care team each sighting on the map and in the list', async () =>
   expect(screen.getByTestId('marker-sighting')).toBeOnTheScreen();
 });
 
+test('tells the care team that there is no sighting yet', async () => {
+  await renderScreen(LostReportScreen, { params: stubLostReport({ isCareTeam: true }) });
+
+  expect(await screen.findByText(/^No sightings yet/)).toBeOnTheScreen();
+});
+
 test('warns the care team that sightings will be missed without notifications', async () => {
   await renderScreen(LostReportScreen, {
     params: stubLostReport({ isCareTeam: true }),

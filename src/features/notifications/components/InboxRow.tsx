@@ -21,7 +21,7 @@ export function InboxRow({ item, onPress }: InboxRowProps): ReactElement {
       <IconDisc icon={icon} tone={item.isOutdated ? 'neutral' : tone} size={44} />
       <View style={styles.texts}>
         <Text variant="button">{item.title}</Text>
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+        <Text variant="bodySmall" color="textSecondary">
           {item.body}
         </Text>
         <View style={styles.metadata}>

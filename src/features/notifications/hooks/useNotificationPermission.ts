@@ -26,7 +26,9 @@ export function useNotificationPermission(): NotificationPermission {
 
   async function requestPermission(): Promise<void> {
     if ((await notifications.getPermission()) !== 'undetermined') return;
-    queryClient.setQueryData(PERMISSION_QUERY_KEY, await notifications.requestPermission());
+    await notifications.requestPermission();
+    // A refetch also cancels a read that started before the user answered.
+    await queryClient.refetchQueries({ queryKey: PERMISSION_QUERY_KEY });
   }
 
   return { permission, requestPermission };

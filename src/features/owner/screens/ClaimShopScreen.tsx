@@ -24,6 +24,7 @@ export function ClaimShopScreen({ route }: StaticScreenProps<{ placeId: string }
   const form = useForm({ resolver: zodResolver(claimFormSchema), defaultValues: emptyClaimForm });
   const submission = useFormSubmission(form, {
     save: (values, id) => submitClaim({ id, placeId, ...toClaimEvidence(values) }),
+    isLongForm: true,
     successMessage: t('owner.claim.sent'),
     onSaved: openDashboard,
   });

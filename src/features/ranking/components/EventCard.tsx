@@ -15,8 +15,9 @@ type EventCardProps = { event: EventPeriod; currentTime: Date };
 export function EventCard({ event, currentTime }: EventCardProps): ReactElement {
   const { t } = useTranslation();
   const phase = getEventPhase(event, currentTime);
+  // No-break spaces keep each time on one line.
   const period = [event.startsAt, event.endsAt]
-    .map((time) => formatInSeoul(time, t('ranking.periodPattern')))
+    .map((time) => formatInSeoul(time, t('ranking.periodPattern')).replaceAll(' ', '\u00a0'))
     .join(' – ');
   return (
     <Card style={styles.card}>

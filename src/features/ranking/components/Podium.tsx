@@ -10,9 +10,15 @@ import type { Board, Leader } from '../queries';
 
 // In rank order, which is also the screen reader's. `left` puts the winner in the middle.
 const STEPS = [
-  { left: '33.33%', height: 88, avatarSize: 72, background: 'deepCream', foreground: 'onCream' },
-  { left: '-33.33%', height: 72, avatarSize: 56, background: 'primaryTint', foreground: 'primary' },
-  { left: 0, height: 60, avatarSize: 56, background: 'primaryTint', foreground: 'primary' },
+  { left: '33.33%', padding: 20, avatarSize: 72, background: 'deepCream', foreground: 'onCream' },
+  {
+    left: '-33.33%',
+    padding: 12,
+    avatarSize: 56,
+    background: 'primaryTint',
+    foreground: 'primary',
+  },
+  { left: 0, padding: 6, avatarSize: 56, background: 'primaryTint', foreground: 'primary' },
 ] as const;
 
 export const PODIUM_SIZE = STEPS.length;
@@ -23,7 +29,7 @@ export function Podium({ board, leaders }: PodiumProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.podium}>
-      {STEPS.map(({ left, height, avatarSize, background, foreground }, index) => {
+      {STEPS.map(({ left, padding, avatarSize, background, foreground }, index) => {
         const leader = leaders[index];
         const name = leader ? (leader.nickname ?? t('ranking.hiddenUser')) : t('ranking.vacant');
         const points = leader && t(`ranking.boards.${board}.points`, { count: leader.points });
@@ -45,7 +51,12 @@ export function Podium({ board, leaders }: PodiumProps): ReactElement {
             >
               {name}
             </Text>
-            <View style={[styles.step, { minHeight: height, backgroundColor: colors[background] }]}>
+            <View
+              style={[
+                styles.step,
+                { paddingVertical: padding, backgroundColor: colors[background] },
+              ]}
+            >
               <Text variant="header" color={foreground}>
                 {index + 1}
               </Text>
