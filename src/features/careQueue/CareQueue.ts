@@ -28,7 +28,7 @@ function getFailureCode(error: unknown): string {
 
 async function deletePhotos(items: readonly QueueItem[], photos: PhotoService): Promise<void> {
   const photoUris = items.flatMap((item) => getLocalPhotoUri(item.operation) ?? []);
-  // A file that is already deleted is no reason to stop the queue.
+  // A deletion fails if the file is missing, which must not stop the queue.
   await Promise.allSettled(photoUris.map((uri) => photos.deletePersistedPhoto(uri)));
 }
 

@@ -32,8 +32,8 @@ const doseOperationSchema = z.object({
   dose: doseSchema,
   medicationName: z.string(),
   /**
-   * Until this time (epoch ms) the user is still at hand, so the server refuses a second dose
-   * for the slot. A dose that is sent later has been given, and is stored regardless.
+   * Until this time (epoch ms) the user can still answer a conflict, so the server refuses a
+   * second dose for the slot. A dose that is sent later has been given, and is always stored.
    */
   guardedUntil: z.number().optional(),
 });

@@ -12,18 +12,18 @@ const storedQueueSchema = z.object({
   items: z.array(queueItemSchema),
 });
 
-function getStorageKey(userId: string): string {
+function getQueueKey(userId: string): string {
   return `careQueue:${userId}`;
 }
 
 export async function saveQueueItems(userId: string, items: readonly QueueItem[]): Promise<void> {
   const serializedQueue = JSON.stringify({ version: FORMAT_VERSION, items });
-  await AsyncStorage.setItem(getStorageKey(userId), serializedQueue);
+  await AsyncStorage.setItem(getQueueKey(userId), serializedQueue);
 }
 
 /** A damaged value, or one of an unknown version, moves to a backup key and reads as empty. */
 export async function loadQueueItems(userId: string): Promise<QueueItem[]> {
-  const key = getStorageKey(userId);
+  const key = getQueueKey(userId);
   const serializedQueue = await AsyncStorage.getItem(key);
   if (serializedQueue === null) return [];
   const { data } = storedQueueSchema.safeParse(attempt(JSON.parse, serializedQueue));
@@ -36,5 +36,5 @@ export async function loadQueueItems(userId: string): Promise<QueueItem[]> {
 /** Deletes the account's queue, and the backups of its unreadable ones. */
 export async function deleteQueueItems(userId: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getStorageKey(userId))));
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getQueueKey(userId))));
 }

@@ -6,9 +6,18 @@ import { parseSeoulDay, toSeoulWallClock } from '@/utils/seoulTime';
 
 import type { Dog } from './queries';
 
+const MAX_NAMED_DOG_COUNT = 2;
+
 /** "코코·루비" */
-export function joinDogNames(dogs: readonly Dog[]): string {
+export function joinDogNames(dogs: readonly Pick<Dog, 'name'>[]): string {
   return dogs.map((dog) => dog.name).join('·');
+}
+
+/** "코코·루비", or "코코 외 2마리" for more dogs than fit in a title. */
+export function abbreviateDogNames(dogs: readonly Pick<Dog, 'name'>[]): string {
+  return dogs.length > MAX_NAMED_DOG_COUNT
+    ? i18n.t('dogs.moreDogs', { name: dogs[0]?.name, count: dogs.length - 1 })
+    : joinDogNames(dogs);
 }
 
 function formatAge(birthday: string, currentTime: Date): string {
@@ -21,7 +30,7 @@ function formatAge(birthday: string, currentTime: Date): string {
     : i18n.t('dogs.ageYears', { count: Math.floor(monthCount / 12) });
 }
 
-/** "말티즈 · 3살 · 4.2kg". The size stands in for a missing weight. */
+/** "말티즈 · 3살 · 4.2kg". Without a weight it gives the size. */
 export function describeDog(dog: Dog, currentTime: Date): string {
   return joinMetadata(
     dog.breed,

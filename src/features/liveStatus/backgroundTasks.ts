@@ -14,7 +14,7 @@ import { getSession, subscribeToSession } from '@/services/session/sessionStore'
 
 import { toWeatherData, type WeatherData } from './statusData';
 import { loadState } from './storedState';
-import { logRedrawFailure, redraw } from './sync';
+import { logRedrawFailure, redrawWidgets } from './rendering';
 
 async function fetchWeather(): Promise<WeatherData | null> {
   const { coordinate } = await loadState();
@@ -35,10 +35,10 @@ async function fetchCareData(services: DeviceServices): Promise<void> {
 
 /** Whatever cannot be fetched is drawn from storage, with its age. */
 async function fetchAndRedraw(services: DeviceServices): Promise<void> {
-  if (!(await restoreAppState(services.secureStorage))) return redraw(services);
+  if (!(await restoreAppState(services.secureStorage))) return redrawWidgets(services);
   const [weatherResult] = await Promise.allSettled([fetchWeather(), fetchCareData(services)]);
   const weather = weatherResult.status === 'fulfilled' ? weatherResult.value : null;
-  await redraw(services, { weather });
+  await redrawWidgets(services, { weather });
 }
 
 /** Keeps the widgets current without the screens. An entry point calls it as the bundle loads. */
@@ -48,7 +48,7 @@ export function registerWidgetTasks(services: DeviceServices): void {
   services.liveStatus.registerBackgroundTasks({
     async redraw() {
       await restoreAppState(services.secureStorage);
-      await redraw(services);
+      await redrawWidgets(services);
     },
     refresh() {
       runningRefresh ??= fetchAndRedraw(services).finally(() => (runningRefresh = undefined));
@@ -57,7 +57,7 @@ export function registerWidgetTasks(services: DeviceServices): void {
   });
 
   function clearIfSignedOut(): void {
-    if (!getSession()) redraw(services).catch(logRedrawFailure);
+    if (!getSession()) redrawWidgets(services).catch(logRedrawFailure);
   }
   subscribeToSession(clearIfSignedOut);
   restoreAppState(services.secureStorage).then(clearIfSignedOut, logRedrawFailure);

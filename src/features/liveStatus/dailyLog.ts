@@ -1,4 +1,6 @@
 import { isOnDay } from '@/features/careLog/days';
+import { counterTypes, type CounterType } from '@/features/careLog/entryTypes';
+import { abbreviateDogNames } from '@/features/dogs/dogFormat';
 import { i18n } from '@/locales/i18n';
 import type { CounterTile } from '@/services/device/liveStatus/snapshot';
 import { formatTime, getSeoulDay } from '@/utils/seoulTime';
@@ -6,12 +8,9 @@ import { formatTime, getSeoulDay } from '@/utils/seoulTime';
 import type { CareData } from './statusData';
 import { counterBackgrounds } from './widgetAppearance';
 
-const COUNTER_TYPES = ['poop', 'pee', 'meal'] as const;
-const MAX_NAMED_DOG_COUNT = 2;
-
 export type DailyLog = {
   dogNames: string;
-  counters: (CounterTile & { type: (typeof COUNTER_TYPES)[number] })[];
+  counters: (CounterTile & { type: CounterType })[];
   lastEntry: string;
 };
 
@@ -20,15 +19,11 @@ export function summarizeDailyLog({ dogs, entries }: CareData, time: Date): Dail
   const day = getSeoulDay(time);
   const dayEntries = entries.filter((entry) => isOnDay(entry.at, day));
   const [lastEntry] = dayEntries;
-  const names = dogs.map((dog) => dog.name);
   return {
-    dogNames:
-      names.length > MAX_NAMED_DOG_COUNT
-        ? i18n.t('liveStatus.moreDogs', { name: names[0], count: names.length - 1 })
-        : names.join('·'),
-    counters: COUNTER_TYPES.map((type) => ({
+    dogNames: abbreviateDogNames(dogs),
+    counters: counterTypes.map((type) => ({
       type,
-      label: i18n.t(`liveStatus.counters.${type}`),
+      label: i18n.t(`careLog.types.${type}`),
       count: dayEntries.filter((entry) => entry.type === type).length,
       background: counterBackgrounds[type],
     })),

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { filterTodaySlots } from '@/features/medications/slots';
 import { i18n } from '@/locales/i18n';
 import type { DoseRow } from '@/services/device/liveStatus/snapshot';
+import { joinMetadata } from '@/utils/joinMetadata';
 import { getSeoulDay } from '@/utils/seoulTime';
 
 import type { StatusSlot } from './statusData';
@@ -10,7 +11,7 @@ import { formatDatedTime } from './timeText';
 import { doseIcons, palette } from './widgetAppearance';
 
 const MAX_ROW_COUNT = 3;
-// When the rows do not all fit, the later states give way.
+// Past MAX_ROW_COUNT, rows in the later states are omitted first.
 const STATES_BY_URGENCY = ['duplicate', 'overdue', 'upcoming', 'given'] as const;
 
 function getState(slot: StatusSlot, time: Date): (typeof STATES_BY_URGENCY)[number] {
@@ -27,7 +28,7 @@ function buildRow(slot: StatusSlot, time: Date, hasDogName: boolean): DoseRow {
   const dose = state === 'given' ? slot.doses[0] : undefined;
   return {
     icon: { ...doseIcons[state], label },
-    name: hasDogName ? `${slot.medication.name} · ${slot.dog.name}` : slot.medication.name,
+    name: joinMetadata(slot.medication.name, hasDogName && slot.dog.name),
     status: dose
       ? `${formatDatedTime(dose.at, time)} ${dose.giverNickname ?? i18n.t('common.deletedUser')}`
       : label,

@@ -1,5 +1,6 @@
 import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
+import { joinMetadata } from '@/utils/joinMetadata';
 import { formatTime, toSeoulWallClock } from '@/utils/seoulTime';
 
 import type { WalkAdvice } from './forecast';
@@ -58,5 +59,5 @@ export function formatCurrentReading(
         i18n.t('weather.forecastFor', { time: formatTime(advice.time) }),
         formatSourceCredit(advice.source),
       ];
-  return parts.join(' · ');
+  return joinMetadata(...parts);
 }

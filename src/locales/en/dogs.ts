@@ -11,6 +11,7 @@ export const dogs: Translation<typeof source> = {
   ageYears: '{{count}} years',
   ageYears_one: '{{count}} year',
   weight: '{{kg}} kg',
+  moreDogs: '{{name}} +{{count}}',
   roles: { owner: 'Owner', carer: 'Carer' },
   empty: {
     title: 'No dogs yet',

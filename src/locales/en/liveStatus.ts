@@ -9,8 +9,6 @@ export const liveStatus: Translation<typeof source> = {
   notificationDenied: 'Allow notifications to show the live status',
   channelName: 'Live status',
   title: "{{names}}'s day",
-  moreDogs: '{{name}} +{{count}}',
-  counters: { poop: 'Poop', pee: 'Pee', meal: 'Meal' },
   age: 'As of {{time}}',
   dateTimePattern: 'MMM d, HH:mm',
   widgetTitles: {

@@ -6,6 +6,7 @@ export const dogs = {
   ageMonths: '{{count}}개월',
   ageYears: '{{count}}살',
   weight: '{{kg}}kg',
+  moreDogs: '{{name}} 외 {{count}}마리',
   roles: { owner: '대표 보호자', carer: '돌보미' },
   empty: {
     title: '아직 등록한 강아지가 없어요',

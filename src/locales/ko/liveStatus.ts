@@ -6,8 +6,6 @@ export const liveStatus = {
   notificationDenied: '알림을 허용하면 잠금화면에 띄울 수 있어요',
   channelName: '잠금화면 현황',
   title: '{{names}}의 하루',
-  moreDogs: '{{name}} 외 {{count}}마리',
-  counters: { poop: '응가', pee: '쉬', meal: '밥' },
   age: '{{time}} 기준',
   dateTimePattern: 'M/d HH:mm',
   widgetTitles: {

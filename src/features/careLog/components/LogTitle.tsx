@@ -6,13 +6,13 @@ import { Icon, Text, Touchable } from '@/components/common';
 import { spacing } from '@/constants';
 import { DogAvatarStack } from '@/features/dogs/components/DogAvatar';
 import { DogSwitcherSheet } from '@/features/dogs/components/DogSwitcherSheet';
-import { joinDogNames } from '@/features/dogs/dogFormat';
+import { abbreviateDogNames } from '@/features/dogs/dogFormat';
 import type { Dog } from '@/features/dogs/queries';
 
 export function LogTitle({ dogs }: { dogs: Dog[] }): ReactElement {
   const { t } = useTranslation();
   const [isSwitcherVisible, setIsSwitcherVisible] = useState(false);
-  const title = t('careLog.title', { names: joinDogNames(dogs) });
+  const title = t('careLog.title', { names: abbreviateDogNames(dogs) });
   return (
     <>
       <Touchable

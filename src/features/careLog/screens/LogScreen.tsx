@@ -9,7 +9,7 @@ import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { useDogsQuery } from '@/features/dogs/queries';
 import { LiveStatusButton } from '@/features/liveStatus/components/LiveStatusButton';
 import { DoseConflicts } from '@/features/medications/components/DoseConflicts';
-import { MedicationCard } from '@/features/medications/components/MedicationCard';
+import { DoseSchedule } from '@/features/medications/components/DoseSchedule';
 import { WalkAdviceCard } from '@/features/weather/components/WalkAdviceCard';
 import { queryClient } from '@/services/api/queryClient';
 
@@ -57,7 +57,7 @@ export function LogScreen(): ReactElement {
               <EntryShortcuts dogs={dogs} day={day} />
               {isToday && <WalkAdviceCard />}
               <DoseConflicts />
-              <MedicationCard dogs={dogs} day={day} isToday={isToday} />
+              <DoseSchedule dogs={dogs} day={day} isToday={isToday} />
               <SectionHeading
                 title={t(isToday ? 'careLog.timeline.today' : 'careLog.timeline.past')}
                 trailing={isToday && <LiveStatusButton />}

@@ -12,7 +12,7 @@ import { useDogSelection } from '../hooks/useDogSelection';
 import { DogAvatar } from './DogAvatar';
 import { DogOptionRow } from './DogOptionRow';
 
-const AVATAR_SIZE = 48;
+const OPTION_AVATAR_SIZE = 48;
 
 type DogSwitcherSheetProps = {
   isVisible: boolean;
@@ -44,7 +44,7 @@ export function DogSwitcherSheet({
         {isForLog && dogs.length > 1 && (
           <DogOptionRow
             role="radio"
-            avatar={<IconDisc icon="paw" size={AVATAR_SIZE} />}
+            avatar={<IconDisc icon="paw" size={OPTION_AVATAR_SIZE} />}
             title={t('dogs.switcher.allDogs')}
             description={joinDogNames(dogs)}
             isChecked={showsAllDogs}
@@ -55,7 +55,7 @@ export function DogSwitcherSheet({
           <DogOptionRow
             key={dog.id}
             role="radio"
-            avatar={<DogAvatar dog={dog} size={AVATAR_SIZE} />}
+            avatar={<DogAvatar dog={dog} size={OPTION_AVATAR_SIZE} />}
             title={dog.name}
             description={describeDog(dog, currentTime)}
             isChecked={!showsAllDogs && dog.id === selectedDog?.id}

@@ -9,7 +9,7 @@ import { useNotificationPermission } from '@/features/notifications/hooks/useNot
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 
 import { loadState } from '../storedState';
-import { startLiveStatus, stopLiveStatus } from '../sync';
+import { startLiveStatus, stopLiveStatus } from '../rendering';
 
 export function LiveStatusButton(): ReactElement {
   const { t } = useTranslation();

@@ -16,7 +16,7 @@ import { useWeatherLocation } from '@/features/weather/hooks/useWeatherLocation'
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 
 import { toWeatherData } from '../statusData';
-import { logRedrawFailure, redraw } from '../sync';
+import { logRedrawFailure, redrawWidgets } from '../rendering';
 
 const REDRAW_DELAY_MS = 500;
 
@@ -32,7 +32,7 @@ function useSelectionSync(): void {
   useEffect(() => {
     const weather = forecast && toWeatherData(forecast, dataUpdatedAt);
     const changes = coordinate ? { dogId, coordinate, areaName, weather } : { dogId };
-    redraw(services, changes).catch(logRedrawFailure);
+    redrawWidgets(services, changes).catch(logRedrawFailure);
   }, [services, language, dogId, coordinate, areaName, forecast, dataUpdatedAt]);
 }
 
@@ -41,7 +41,7 @@ function useCareSync(): void {
 
   useEffect(() => {
     const scheduleRedraw = debounce(
-      () => void redraw(services).catch(logRedrawFailure),
+      () => void redrawWidgets(services).catch(logRedrawFailure),
       REDRAW_DELAY_MS,
     );
     // The Log polls every few seconds, and a drawing wakes every widget and calls the server.
@@ -52,7 +52,7 @@ function useCareSync(): void {
       drawnContent = content;
       scheduleRedraw();
     }
-    function refresh(): void {
+    function refreshWidgets(): void {
       scheduleRedraw();
       // Offline, the stored data stays. A success reports itself through the subscription.
       void Promise.allSettled([refreshCareData(services.photos)]);
@@ -62,12 +62,12 @@ function useCareSync(): void {
     );
     const unsubscribeFromToken = services.liveStatus.subscribeToActivityToken(scheduleRedraw);
     const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') return refresh();
+      if (state === 'active') return refreshWidgets();
       // The widgets come into view, and timers stop in the background.
       scheduleRedraw.cancel();
-      redraw(services).catch(logRedrawFailure);
+      redrawWidgets(services).catch(logRedrawFailure);
     });
-    refresh();
+    refreshWidgets();
     return () => {
       unsubscribeFromCare();
       unsubscribeFromToken();

@@ -1,4 +1,5 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import maxBy from 'lodash/maxBy';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -37,9 +38,7 @@ export function TitleCelebration({
   onOpenCard,
 }: TitleCelebrationProps): ReactElement {
   const { t } = useTranslation();
-  const featured = earnedTitles.reduce((best, item) =>
-    item.visitCount > best.visitCount ? item : best,
-  );
+  const featured = maxBy(earnedTitles, 'visitCount')!;
   useEffect(() => void notificationAsync(NotificationFeedbackType.Success), []);
 
   return (

@@ -8,7 +8,7 @@ import { ScrollScreen } from '@/components/layout';
 import { radii } from '@/constants';
 import { api } from '@/services/api/client';
 
-import { CardStudio } from '../components/CardStudio';
+import { PhotoCardEditor } from '../components/PhotoCardEditor';
 
 type PhotoCardScreenProps = StaticScreenProps<{ dogId: string; placeId: string }>;
 
@@ -19,7 +19,7 @@ export function PhotoCardScreen({ route }: PhotoCardScreenProps): ReactElement {
     params: { path: { dog_id: dogId, place_id: placeId } },
   });
 
-  if (cardQuery.data) return <CardStudio key={dogId + placeId} card={cardQuery.data} />;
+  if (cardQuery.data) return <PhotoCardEditor key={dogId + placeId} card={cardQuery.data} />;
   return (
     <ScrollScreen title={t('photoCards.title')}>
       <QueryBoundary

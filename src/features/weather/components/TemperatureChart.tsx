@@ -10,7 +10,7 @@ import { sourceColors } from '../appearance';
 import type { SourceForecast } from '../forecast';
 import { formatHour, formatTemperature } from '../formatting';
 
-const CHART_HEIGHT = 104;
+const PLOT_HEIGHT = 104;
 // Half of a caption's line height, which puts each guide line beside its label.
 const INSET = 9;
 const HOURS_PER_LABEL = 6;
@@ -27,7 +27,7 @@ export function TemperatureChart({ sources, hours }: TemperatureChartProps): Rea
   const max = Math.max(Math.ceil(Math.max(...temperatures)), min + 1);
   const hourWidth = width / hours.length;
   const getY = (temperature: number): number =>
-    INSET + ((max - temperature) / (max - min)) * (CHART_HEIGHT - 2 * INSET);
+    INSET + ((max - temperature) / (max - min)) * (PLOT_HEIGHT - 2 * INSET);
   const getPoints = ({ hourlyForecasts }: SourceForecast): string =>
     hourlyForecasts
       .flatMap(({ temperature }, index) =>
@@ -50,7 +50,7 @@ export function TemperatureChart({ sources, hours }: TemperatureChartProps): Rea
         ))}
       </View>
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <Svg width="100%" height={CHART_HEIGHT}>
+        <Svg width="100%" height={PLOT_HEIGHT}>
           {[getY(max), getY(min)].map((y) => (
             <Line
               key={y}
@@ -95,7 +95,7 @@ export function TemperatureChart({ sources, hours }: TemperatureChartProps): Rea
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
-  valueLabels: { height: CHART_HEIGHT, justifyContent: 'space-between' },
+  valueLabels: { height: PLOT_HEIGHT, justifyContent: 'space-between' },
   plot: { flex: 1, overflow: 'hidden' },
   hourLabels: { flexDirection: 'row' },
 });

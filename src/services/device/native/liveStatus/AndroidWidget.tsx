@@ -14,7 +14,7 @@ import type { HexColor, WidgetContent, WidgetIcon } from '../../liveStatus/snaps
 
 const row: FlexWidgetStyle = { width: 'match_parent', flexDirection: 'row', alignItems: 'center' };
 // In a row, a weighted child with no width of its own takes an equal share.
-const share: FlexWidgetStyle = { flex: 1, width: 0 };
+const equalWidth: FlexWidgetStyle = { flex: 1, width: 0 };
 
 type LabelProps = {
   text: string;
@@ -56,7 +56,7 @@ function renderSections({ title, age, palette, body }: WidgetContent): ReactElem
   );
   const wideHeader = (
     <FlexWidget key="header" style={{ ...row, flexGap: 8 }}>
-      <FlexWidget style={share}>
+      <FlexWidget style={equalWidth}>
         <Label text={title} color={palette.text} size={15} isBold />
       </FlexWidget>
       {ageLabel}
@@ -78,7 +78,7 @@ function renderSections({ title, age, palette, body }: WidgetContent): ReactElem
             <FlexWidget
               key={label}
               style={{
-                ...share,
+                ...equalWidth,
                 alignItems: 'center',
                 paddingVertical: 3,
                 borderRadius: 12,
@@ -100,7 +100,7 @@ function renderSections({ title, age, palette, body }: WidgetContent): ReactElem
         wideHeader,
         <FlexWidget key="hours" style={row}>
           {body.hours.map(({ label, icon, temperature, probability }) => (
-            <FlexWidget key={label} style={{ ...share, alignItems: 'center', flexGap: 3 }}>
+            <FlexWidget key={label} style={{ ...equalWidth, alignItems: 'center', flexGap: 3 }}>
               <Label text={label} color={palette.secondary} />
               <Glyph icon={icon} size={22} />
               <Label text={temperature} color={palette.text} size={15} isBold />
@@ -128,7 +128,7 @@ function renderSections({ title, age, palette, body }: WidgetContent): ReactElem
           {body.doses.map(({ icon, name, status, statusColor }, index) => (
             <FlexWidget key={index} style={{ ...row, flexGap: 8 }}>
               <Glyph icon={icon} size={20} />
-              <FlexWidget style={share}>
+              <FlexWidget style={equalWidth}>
                 <Label text={name} color={palette.text} size={14} isBold />
               </FlexWidget>
               <Label text={status} color={statusColor} />

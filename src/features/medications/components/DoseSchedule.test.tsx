@@ -16,7 +16,7 @@ import { renderComponent } from '@tests/renderScreen';
 
 import type { Dose } from '../queries';
 import { DoseConflicts } from './DoseConflicts';
-import { MedicationCard } from './MedicationCard';
+import { DoseSchedule } from './DoseSchedule';
 
 jest.mock('expo-haptics');
 
@@ -30,7 +30,7 @@ function renderCard(day = '2027-01-13'): Promise<unknown> {
   return renderComponent(
     <>
       <DoseConflicts />
-      <MedicationCard dogs={[buildDog()]} day={day} isToday />
+      <DoseSchedule dogs={[buildDog()]} day={day} isToday />
     </>,
   );
 }

@@ -22,7 +22,7 @@ const MIN_PREVIEW_WIDTH = 200;
 const RESERVED_HEIGHT = 280;
 
 /** Previews a card, lets the user pick its photo, and shares it. The photo is never uploaded. */
-export function CardStudio({ card }: { card: PhotoCard }): ReactElement {
+export function PhotoCardEditor({ card }: { card: PhotoCard }): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useDeviceServices();
   const window = useWindowDimensions();

@@ -17,10 +17,10 @@ import { getMedicationsQueryOptions, type Medication } from '../queries';
 import { filterTodaySlots, findRecentDose, getSlotKey, listSlots } from '../slots';
 import { SlotRow } from './SlotRow';
 
-type MedicationCardProps = { dogs: Dog[]; day: string; isToday: boolean };
+type DoseScheduleProps = { dogs: Dog[]; day: string; isToday: boolean };
 
 /** The day's slots. A past day without any shows nothing. */
-export function MedicationCard({ dogs, day, isToday }: MedicationCardProps): ReactElement | null {
+export function DoseSchedule({ dogs, day, isToday }: DoseScheduleProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentTime = useCurrentTime();

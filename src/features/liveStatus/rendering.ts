@@ -13,7 +13,7 @@ import { prepareWidgetPhoto } from './widgetPhoto';
 // Operations run in sequence, so that a slow drawing cannot overwrite a sign-out's.
 let lastOperation: Promise<unknown> = Promise.resolve();
 
-function enqueue(operation: () => Promise<void>): Promise<void> {
+function runSerially(operation: () => Promise<void>): Promise<void> {
   const result = lastOperation.then(operation);
   lastOperation = Promise.allSettled([result]);
   return result;
@@ -38,8 +38,8 @@ async function drawStoredData(services: DeviceServices): Promise<void> {
   if (!isSignedIn) await deleteState();
   const currentTime = new Date();
   const state = await loadState();
-  const household = await readCareSnapshot(currentTime);
-  const care = household && selectDog(household, state.dogId);
+  const careSnapshot = await readCareSnapshot(currentTime);
+  const care = careSnapshot && selectDog(careSnapshot, state.dogId);
   const image = await prepareWidgetPhoto(services, care && findPhotoUrl(care));
   const { weather, areaName } = state;
   const snapshots = buildTimeline({ isSignedIn, care, weather, areaName, image }, currentTime);
@@ -56,21 +56,21 @@ async function drawStoredData(services: DeviceServices): Promise<void> {
 }
 
 /** Saves `changes` and draws. Signed out, it deletes what is stored and draws that state. */
-export function redraw(services: DeviceServices, changes?: Partial<StoredState>): Promise<void> {
-  return enqueue(async () => {
+export function redrawWidgets(services: DeviceServices, changes?: Partial<StoredState>): Promise<void> {
+  return runSerially(async () => {
     if (changes) await saveState(changes);
     await drawStoredData(services);
   });
 }
 
-/** For callers with nobody to tell: the previous drawing stays, and shows its age. */
+/** For callers without a user interface. The previous content stays, and shows its age. */
 export function logRedrawFailure(error: unknown): void {
   console.warn('Drawing the widgets failed.', error);
 }
 
 /** Rejects, and leaves the status off, if the system refuses to show it. */
 export function startLiveStatus(services: DeviceServices): Promise<void> {
-  return enqueue(async () => {
+  return runSerially(async () => {
     await saveState({ isLiveStatusOn: true });
     try {
       await drawStoredData(services);
@@ -82,7 +82,7 @@ export function startLiveStatus(services: DeviceServices): Promise<void> {
 }
 
 export async function stopLiveStatus(services: DeviceServices): Promise<void> {
-  await redraw(services, { isLiveStatusOn: false });
-  // Offline, the registration lapses by itself within 8 hours.
+  await redrawWidgets(services, { isLiveStatusOn: false });
+  // If the request fails, the registration expires within 8 hours.
   void Promise.allSettled([httpClient.DELETE('/me/live-status')]);
 }
