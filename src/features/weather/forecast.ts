@@ -5,7 +5,7 @@ export type WalkAdvice = Schemas['WalkAdvice'];
 export type SourceForecast = Schemas['SourceForecast'];
 
 export const HOUR_MS = 60 * 60 * 1000;
-const MAX_FORECAST_AGE_HOURS = 12;
+export const MAX_FORECAST_AGE_HOURS = 12;
 const MAX_OBSERVATION_AGE_HOURS = 1;
 
 export function countHourChanges(start: Date | string | number, end: Date | string): number {

@@ -104,10 +104,11 @@ export const weather: Translation<typeof source> = {
   errorTitle: "Couldn't load the weather",
   noForecast: 'No weather data right now',
   noForecastDescription: "We'll suggest a time to walk as soon as a forecast arrives.",
+  offlineDescription: "We'll suggest a time to walk once you're online.",
   credit: 'Weather data by Open-Meteo.com',
   comparison: {
     title: 'Forecast comparison',
-    period: 'Next 24 hours',
+    period: 'Next {{count}} hours',
     rainTitle: 'It may rain at {{hour}}',
     precipitationTitle: 'It may rain or snow at {{hour}}',
     precipitationSentence: '{{count}} of {{total}} sources give 50% or more',

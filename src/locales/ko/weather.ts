@@ -101,10 +101,11 @@ export const weather = {
   errorTitle: '날씨를 불러오지 못했어요',
   noForecast: '지금은 날씨 정보가 없어요',
   noForecastDescription: '예보가 들어오면 산책하기 좋은 때를 알려 드릴게요.',
+  offlineDescription: '연결되면 산책하기 좋은 때를 알려 드릴게요.',
   credit: '날씨 자료: Open-Meteo.com',
   comparison: {
     title: '예보 비교',
-    period: '앞으로 24시간',
+    period: '앞으로 {{count}}시간',
     rainTitle: '{{hour}}에 비가 올 수 있어요',
     precipitationTitle: '{{hour}}에 비나 눈이 올 수 있어요',
     precipitationSentence: '강수확률을 주는 {{total}}곳 중 {{count}}곳이 50% 이상이에요',

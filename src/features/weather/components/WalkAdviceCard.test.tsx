@@ -1,8 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { installAppState } from '@tests/appState';
+import { setSeoulTime } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation } from '@tests/fakeDeviceServices';
 import { buildForecast } from '@tests/forecast';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import type { Forecast } from '../forecast';
 import { WalkAdviceCard } from './WalkAdviceCard';
@@ -59,6 +63,47 @@ test('no forecast gives no advice', async () => {
   expect(await screen.findByText('No weather data right now')).toBeOnTheScreen();
 });
 
+test('a failed request can be retried', async () => {
+  fakeApi.fail('get', '/forecast');
+  await renderComponent(<WalkAdviceCard />);
+  await screen.findByText("Couldn't load the weather");
+  fakeApi.on('get', '/forecast', buildForecast());
+
+  await pressControl('Try again');
+
+  expect(await screen.findByText('Good weather for a walk')).toBeOnTheScreen();
+});
+
+describe('returning from the background offline', () => {
+  async function returnAt(time: string, day: string): Promise<void> {
+    const setAppState = installAppState();
+    setSeoulTime('12:00');
+    await renderCard(buildForecast());
+    await screen.findByText('Good weather for a walk');
+    await act(async () => setAppState('background'));
+
+    setSeoulTime(time, day);
+    await act(async () => {
+      onlineManager.setOnline(false);
+      setAppState('active');
+    });
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  test("after midnight, the stored forecast gives that hour's advice", async () => {
+    await returnAt('00:20', '2027-01-14');
+
+    expect(await screen.findByText(/00:00 forecast/)).toBeOnTheScreen();
+  });
+
+  test('after 12 hours, the card waits for a connection', async () => {
+    await returnAt('07:00', '2027-01-14');
+
+    expect(await screen.findByText(/once you're online/)).toBeOnTheScreen();
+  });
+});
+
 test('a pending forecast is requested again', async () => {
   await renderCard(buildForecast({}, { walkAdvice: null, isPending: true }));
   await waitFor(() => expect(fakeApi.getRequests('get', '/forecast')).not.toEqual([]));
@@ -71,7 +116,7 @@ test('a pending forecast is requested again', async () => {
 test('the link opens the comparison', async () => {
   const { navigate } = await renderCard(buildForecast());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Compare 5 forecasts' }));
+  await pressControl('Compare 5 forecasts');
 
   expect(navigate).toHaveBeenCalledWith('ForecastComparison', undefined);
 });

@@ -3,44 +3,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Card,
-  Icon,
-  QueryBoundary,
-  Skeleton,
-  SkeletonGroup,
-  Text,
-  Touchable,
-} from '@/components/common';
-import { radii, spacing } from '@/constants';
+import { Card, Icon, Text, Touchable } from '@/components/common';
+import { spacing } from '@/constants';
+import { joinMetadata } from '@/utils/joinMetadata';
 
 import { ratingTones, situationIcons } from '../appearance';
-import type { Forecast } from '../forecast';
+import type { Forecast, WalkAdvice } from '../forecast';
 import { formatCurrentReading, formatWalkWindow, getAdviceText } from '../formatting';
 import { useForecast } from '../hooks/useForecast';
 import { useWeatherLocation } from '../hooks/useWeatherLocation';
-import { NoForecastMessage } from './NoForecastMessage';
+import { WalkAdviceFallback } from './WalkAdviceFallback';
 import { WalkHourStrip } from './WalkHourStrip';
 
-type AdviceContentProps = { forecast: Forecast; areaName: string | null; onRetry: () => void };
+type AdviceContentProps = { forecast: Forecast; advice: WalkAdvice; areaName: string | null };
 
-function AdviceContent({ forecast, areaName, onRetry }: AdviceContentProps): ReactElement {
+function AdviceContent({ forecast, advice, areaName }: AdviceContentProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const advice = forecast.walkAdvice;
-  if (!advice) return <NoForecastMessage isCompact onRetry={onRetry} />;
-
-  const details = [formatCurrentReading(advice, forecast.observation), areaName];
   return (
     <Card tone={ratingTones[advice.rating]} style={styles.card}>
       <View style={styles.heading}>
         <Icon {...situationIcons[advice.situation]} size={38} />
-        <View style={styles.fill}>
+        <View style={styles.flexible}>
           <Text variant="cardTitle" role="heading">
             {t(`weather.situations.${advice.situation}.title`)}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {details.filter(Boolean).join(' · ')}
+            {joinMetadata(formatCurrentReading(advice, forecast.observation), areaName)}
           </Text>
         </View>
       </View>
@@ -48,7 +37,7 @@ function AdviceContent({ forecast, areaName, onRetry }: AdviceContentProps): Rea
       {advice.hasAsphaltWarning && (
         <View style={styles.warning}>
           <Icon name="warning" size={16} color="danger" />
-          <Text variant="label" color="danger" style={styles.fill}>
+          <Text variant="label" color="danger" style={styles.flexible}>
             {t('weather.asphaltWarning')}
           </Text>
         </View>
@@ -70,31 +59,17 @@ function AdviceContent({ forecast, areaName, onRetry }: AdviceContentProps): Rea
 }
 
 export function WalkAdviceCard(): ReactElement {
-  const { t } = useTranslation();
   const { coordinate, areaName } = useWeatherLocation();
   const query = useForecast(coordinate);
-  return (
-    <QueryBoundary
-      query={query}
-      isCompact
-      errorTitle={t('weather.errorTitle')}
-      skeleton={
-        <SkeletonGroup>
-          <Skeleton height={188} radius={radii.card} />
-        </SkeletonGroup>
-      }
-    >
-      {(forecast) => (
-        <AdviceContent forecast={forecast} areaName={areaName} onRetry={query.refetch} />
-      )}
-    </QueryBoundary>
-  );
+  const forecast = query.data;
+  if (!forecast?.walkAdvice) return <WalkAdviceFallback query={query} />;
+  return <AdviceContent forecast={forecast} advice={forecast.walkAdvice} areaName={areaName} />;
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
+  flexible: { flex: 1 },
   warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   footer: {
     flexDirection: 'row',

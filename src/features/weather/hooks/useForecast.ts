@@ -5,7 +5,12 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { api } from '@/services/api/client';
 import type { Coordinate } from '@/services/device/location';
 
-import { advanceForecast, countHourChanges, type Forecast } from '../forecast';
+import {
+  advanceForecast,
+  countHourChanges,
+  MAX_FORECAST_AGE_HOURS,
+  type Forecast,
+} from '../forecast';
 
 const REFRESH_INTERVAL_MS = 10 * 60 * 1000;
 const PENDING_REFRESH_INTERVAL_MS = 2000;
@@ -29,7 +34,10 @@ export function useForecastQuery(coordinate: Coordinate | null): UseQueryResult<
 export function useForecast(coordinate: Coordinate | null): QueryState<Forecast> {
   const currentTime = useCurrentTime();
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useForecastQuery(coordinate);
-  const forecast = data && advanceForecast(data, countHourChanges(dataUpdatedAt, currentTime));
+  const ageHours = countHourChanges(dataUpdatedAt, currentTime);
+  // An expired forecast counts as none, so that its refetch shows as loading, offline or failed.
+  const forecast =
+    data && ageHours <= MAX_FORECAST_AGE_HOURS ? advanceForecast(data, ageHours) : undefined;
   const isAwaitingFirstSource = forecast?.isPending && !forecast.walkAdvice;
   return { data: isAwaitingFirstSource ? undefined : forecast, error, fetchStatus, refetch };
 }

@@ -1,8 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { fakeApi } from '@tests/fakeApi';
 import { buildForecast, buildSource } from '@tests/forecast';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 import { Linking } from 'react-native';
 
 import type { Forecast } from '../forecast';
@@ -71,7 +72,7 @@ test('the chart is described by its range', async () => {
 test('the attribution links to Open-Meteo', async () => {
   await renderComparison();
 
-  await userEvent.press(await screen.findByRole('link', { name: /Open-Meteo.com/ }));
+  await pressControl(/Open-Meteo.com/, 'link');
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://open-meteo.com/');
 });
@@ -85,10 +86,10 @@ test('no available source shows the empty state', async () => {
 test('a failed request can be retried', async () => {
   fakeApi.fail('get', '/forecast');
   await renderScreen(ForecastComparisonScreen, { profile });
-  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  await screen.findByText("Couldn't load the weather");
   fakeApi.on('get', '/forecast', buildForecast());
 
-  await userEvent.press(retryButton);
+  await pressControl('Try again');
 
   expect(await screen.findByText('Rain is unlikely')).toBeOnTheScreen();
 });

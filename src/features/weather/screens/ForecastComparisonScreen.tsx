@@ -9,15 +9,16 @@ import {
   SectionHeading,
   Skeleton,
   SkeletonGroup,
+  StateMessage,
   Text,
   Touchable,
 } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
 import { radii, spacing } from '@/constants';
+import { joinMetadata } from '@/utils/joinMetadata';
 
 import { describeAgreement } from '../agreementText';
 import { ForecastTable } from '../components/ForecastTable';
-import { NoForecastMessage } from '../components/NoForecastMessage';
 import { TemperatureChart } from '../components/TemperatureChart';
 import type { Forecast } from '../forecast';
 import { useForecast } from '../hooks/useForecast';
@@ -51,7 +52,15 @@ function Comparison({ forecast, areaName, onRetry }: ComparisonProps): ReactElem
   const { t } = useTranslation();
   const availableSources = forecast.sources.filter((source) => source.isAvailable);
   const hours = availableSources[0]?.hourlyForecasts.map(({ time }) => time);
-  if (!hours) return <NoForecastMessage onRetry={onRetry} />;
+  if (!hours) {
+    return (
+      <StateMessage
+        title={t('weather.noForecast')}
+        description={t('weather.noForecastDescription')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    );
+  }
 
   const agreement = describeAgreement(forecast);
   const title =
@@ -60,14 +69,16 @@ function Comparison({ forecast, areaName, onRetry }: ComparisonProps): ReactElem
     <>
       <Card tone="primary" style={styles.summary}>
         <Text variant="caption" color="textSecondary">
-          {[areaName, t('weather.comparison.period')].filter(Boolean).join(' · ')}
+          {joinMetadata(areaName, t('weather.comparison.period', { count: hours.length }))}
         </Text>
         {title && <Text variant="cardTitle">{title}</Text>}
         {agreement && <Text variant="bodySmall">{agreement.sentence}</Text>}
         <TemperatureChart sources={availableSources} hours={hours} />
       </Card>
-      <SectionHeading title={t('weather.comparison.tableTitle')} />
-      <ForecastTable sources={forecast.sources} hours={hours} />
+      <View>
+        <SectionHeading title={t('weather.comparison.tableTitle')} />
+        <ForecastTable sources={forecast.sources} hours={hours} />
+      </View>
       <Attribution />
     </>
   );
