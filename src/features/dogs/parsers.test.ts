@@ -19,11 +19,14 @@ test.each([
 });
 
 test('parseWeight reads back every stored weight', () => {
-  const readsBack = (steps: number): boolean => parseWeight(String(steps / 100)) === steps / 100;
+  const weights = fc.integer({ min: 10, max: 12_000 }).map((hundredths) => hundredths / 100);
 
-  expect(
-    fc.check(fc.property(fc.integer({ min: 10, max: 12_000 }), readsBack), { seed: 1 }).failed,
-  ).toBe(false);
+  fc.assert(
+    fc.property(weights, (weightKg) => {
+      expect(parseWeight(String(weightKg))).toBe(weightKg);
+    }),
+    { seed: 1 },
+  );
 });
 
 test.each([

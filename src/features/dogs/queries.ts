@@ -16,7 +16,15 @@ export function useDogsQuery(
 
 /** Refetches everything that depends on which dogs the user has. */
 export function invalidateDogs(): Promise<void> {
-  return invalidateRoutes('/dogs', '/dogs/{dog_id}/members', '/invites', '/log', '/medications');
+  return invalidateRoutes(
+    '/dogs',
+    '/dogs/{dog_id}/members',
+    '/invites',
+    '/log',
+    '/medications',
+    '/photo-cards',
+    '/photo-cards/{dog_id}/{place_id}',
+  );
 }
 
 function updateCachedDogs(update: (dogs: Dog[]) => Dog[]): void {

@@ -56,7 +56,10 @@ async function drawStoredData(services: DeviceServices): Promise<void> {
 }
 
 /** Saves `changes` and draws. Signed out, it deletes what is stored and draws that state. */
-export function redrawWidgets(services: DeviceServices, changes?: Partial<StoredState>): Promise<void> {
+export function redrawWidgets(
+  services: DeviceServices,
+  changes?: Partial<StoredState>,
+): Promise<void> {
   return runSerially(async () => {
     if (changes) await saveState(changes);
     await drawStoredData(services);

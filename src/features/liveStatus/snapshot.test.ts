@@ -66,7 +66,7 @@ test("the timeline's last entry shows nothing that could be out of date", () => 
   expect(widgets.Medication.description).toContain('Open Sallang to refresh');
 });
 
-test('the hourly weather moves on with the hour', () => {
+test('the hourly weather starts at the current hour', () => {
   const { description } = buildSnapshot(buildStatusData(), createTime('15:00')).widgets
     .HourlyWeather;
 
@@ -118,7 +118,7 @@ test("yesterday's dose that was given today is listed", () => {
   expect(describeMedication(slots, TIME)).toContain('Heartgard 00:10 Mina');
 });
 
-test('given doses give way when the rows do not fit', () => {
+test('given doses are omitted first when the rows do not fit', () => {
   const slots = [
     buildSlot('A', createTime('08:00'), ['08:05']),
     ...['B', 'C', 'D'].map((name) => buildSlot(name, createTime('19:00'))),

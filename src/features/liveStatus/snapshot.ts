@@ -1,3 +1,4 @@
+import { isScheduleCurrent, SCHEDULE_DAY_COUNT } from '@/features/medications/slots';
 import { advanceForecast, countHourChanges, HOUR_MS } from '@/features/weather/forecast';
 import { formatSourceCredit } from '@/features/weather/formatting';
 import { i18n } from '@/locales/i18n';
@@ -19,8 +20,6 @@ import {
 
 const FORECAST_URL = 'sallang://forecast';
 const TIMELINE_HOUR_COUNT = 24;
-// Doses are known this many days ahead.
-const SCHEDULE_DAY_COUNT = 7;
 
 function formatAge(updatedAt: number, time: Date): string {
   return i18n.t('liveStatus.age', { time: formatDatedTime(new Date(updatedAt), time) });
@@ -51,8 +50,7 @@ export function buildSnapshot(data: StatusData, time: Date): Snapshot {
   const noLog = care ? buildMessage('noDog') : noData;
   let medication = noLog;
   if (care && log) {
-    const isScheduleKnown = time < getMidnight(new Date(care.updatedAt), SCHEDULE_DAY_COUNT);
-    medication = isScheduleKnown
+    medication = isScheduleCurrent(care.updatedAt, time)
       ? (buildMedicationSection(care.slots, time) ?? buildMessage('noDoses'))
       : noData;
   }

@@ -6,7 +6,7 @@ import { joinMetadata } from '@/utils/joinMetadata';
 import { getSlotKey, type MedicationSlot } from './slots';
 
 /** One reminder for each coming slot that nobody in the team has given. */
-export function buildReminders(slots: readonly MedicationSlot[], currentTime: Date): Reminder[] {
+function buildReminders(slots: readonly MedicationSlot[], currentTime: Date): Reminder[] {
   return slots
     .filter((slot) => slot.doses.length === 0 && new Date(slot.scheduledAt) > currentTime)
     .map((slot) => ({

@@ -1,17 +1,26 @@
 /** The server's slots with the queued doses applied. */
 import sortBy from 'lodash/sortBy';
 
-import { isOnDay } from '@/features/careLog/days';
+import { isOnDay, shiftDay } from '@/features/careLog/days';
 import { applyDoseOperation } from '@/features/careQueue/applyOperations';
 import type { QueueItem } from '@/features/careQueue/operations';
 import type { Dog } from '@/features/dogs/queries';
 import type { Schemas } from '@/services/api/client';
+import { getSeoulDay } from '@/utils/seoulTime';
 
 import type { Dose, Medication } from './queries';
 
 export type MedicationSlot = Schemas['Slot'] & { medication: Medication; dog: Dog };
 
 type SlotTimes = { scheduledAt: string; dueUntil: string; doses: { at: string }[] };
+
+/** `GET /medications` lists the slots of this many days after the day of the request. */
+export const SCHEDULE_DAY_COUNT = 7;
+
+/** Whether a response fetched at `updatedAt` (epoch ms) still lists the slots that follow `time`. */
+export function isScheduleCurrent(updatedAt: number, time: Date): boolean {
+  return getSeoulDay(time) < shiftDay(getSeoulDay(new Date(updatedAt)), SCHEDULE_DAY_COUNT);
+}
 
 export function getSlotKey({ medication, scheduledAt }: MedicationSlot): string {
   return `${medication.id}:${Date.parse(scheduledAt)}`;

@@ -83,6 +83,9 @@ export const dogs: Translation<typeof source> = {
     create: 'Make an invitation code',
     createAnother: 'Make another code',
     revoke: 'Cancel invitation',
+    revokeTitle: 'Cancel this invitation?',
+    revokeMessage: 'Nobody can join with {{code}} afterwards.',
+    keep: 'Keep it',
     expiry: 'For one person, until {{date}}, {{time}}',
     message:
       "Let's care for {{name}} together on Sallang!\nCode: {{code}} (valid for 48 hours)\n{{link}}",

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const medications: Translation<typeof source> = {
   title: 'Medications',
+  detailTitle: 'Details',
   add: 'Add a medication',
   edit: 'Edit medication',
   manage: 'Manage medications',
@@ -21,6 +22,8 @@ export const medications: Translation<typeof source> = {
   givenLabel: '{{title}}, {{time}}: given. More options',
   givenBy: 'Given by {{nickname}} at {{time}}',
   overdue: 'Not given yet',
+  missed: 'No dose recorded',
+  overdueDose: 'Not given, due {{time}}',
   giveAgain: 'Record another dose',
   undo: 'Undo my dose',
   doubleDose: 'This dose was given {{count}} times. Watch your dog and ask your vet.',

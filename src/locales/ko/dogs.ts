@@ -77,6 +77,9 @@ export const dogs = {
     create: '초대 코드 만들기',
     createAnother: '코드 하나 더 만들기',
     revoke: '초대 취소',
+    revokeTitle: '초대를 취소할까요?',
+    revokeMessage: '{{code}} 코드로는 더 이상 참여할 수 없어요.',
+    keep: '그대로 두기',
     expiry: '{{date}} {{time}}까지 한 명만 쓸 수 있어요',
     message:
       '살랑에서 {{name, 을/를}} 함께 돌봐요!\n초대 코드: {{code}} (48시간 동안 유효)\n{{link}}',

@@ -1,5 +1,6 @@
 export const medications = {
   title: '약 일정',
+  detailTitle: '약 정보',
   add: '약 일정 추가',
   edit: '약 일정 수정',
   manage: '약 일정 관리',
@@ -21,6 +22,8 @@ export const medications = {
   givenLabel: '{{title}} {{time}} 투약 완료, 더 보기',
   givenBy: '{{time}} {{nickname}} 님이 먹였어요',
   overdue: '아직 안 먹였어요',
+  missed: '먹인 기록이 없어요',
+  overdueDose: '{{time}} 아직 안 먹였어요',
   giveAgain: '한 번 더 먹였어요',
   undo: '내 투약 기록 취소',
   doubleDose: '같은 약을 {{count}}번 먹였어요. 상태를 살피고 동물병원에 문의해 주세요.',

@@ -29,6 +29,7 @@ export function DogOptionRow({
     <Touchable
       role={role}
       aria-label={title}
+      accessibilityHint={description}
       aria-checked={isChecked}
       disabled={isDisabled}
       onPress={() => onPress()}

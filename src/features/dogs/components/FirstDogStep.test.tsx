@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { installBackButton } from '@tests/androidBack';
 import { buildDog } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { renderComponent } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { FirstDogStep } from './FirstDogStep';
 
@@ -17,7 +18,7 @@ async function renderStep(): Promise<jest.Mock> {
 test('can be skipped', async () => {
   const onComplete = await renderStep();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Skip' }));
+  await pressControl('Skip');
 
   expect(onComplete).toHaveBeenCalled();
 });
@@ -25,7 +26,7 @@ test('can be skipped', async () => {
 test("Android's back button returns from the code to the dog form", async () => {
   const pressBackButton = installBackButton();
   await renderStep();
-  fireEvent.press(screen.getByRole('button', { name: 'Enter a code' }));
+  await pressControl('Enter a code');
 
   pressBackButton();
 
@@ -36,9 +37,9 @@ test('an invited carer joins instead of adding a dog', async () => {
   fakeApi.on('post', '/invites/accept', buildDog());
   const onComplete = await renderStep();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Enter a code' }));
-  fireEvent.changeText(screen.getByLabelText('Invitation code'), 'K7M2QX');
-  fireEvent.press(screen.getByRole('button', { name: 'Join' }));
+  await pressControl('Enter a code');
+  await enterText('Invitation code', 'K7M2QX');
+  await pressControl('Join');
 
   await waitFor(() => expect(onComplete).toHaveBeenCalled());
 });

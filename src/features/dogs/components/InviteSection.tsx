@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, IconButton, Text } from '@/components/common';
-import { showErrorToast, showToast } from '@/components/modal';
+import { showErrorToast, showToast, useConfirmDialog } from '@/components/modal';
 import { spacing } from '@/constants';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { api, type Schemas } from '@/services/api/client';
@@ -53,6 +53,7 @@ export function InviteSection({ dog }: { dog: Dog }): ReactElement {
 function InviteCard({ invite }: { invite: Schemas['InviteResponse'] }): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useDeviceServices();
+  const requestConfirmation = useConfirmDialog();
   const revokeMutation = api.useMutation('delete', '/invites/{invite_id}', mutationOptions);
   const { code, dogName, expiresAt } = invite;
 
@@ -64,6 +65,17 @@ function InviteCard({ invite }: { invite: Schemas['InviteResponse'] }): ReactEle
   function shareCode(): void {
     const link = createInviteLink(code);
     void sharing.shareText(t('dogs.invite.message', { name: dogName, code, link }));
+  }
+
+  async function revokeCode(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('dogs.invite.revokeTitle'),
+      message: t('dogs.invite.revokeMessage', { code }),
+      confirmLabel: t('dogs.invite.revoke'),
+      cancelLabel: t('dogs.invite.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) revokeMutation.mutate({ params: { path: { invite_id: invite.id } } });
   }
 
   return (
@@ -100,7 +112,7 @@ function InviteCard({ invite }: { invite: Schemas['InviteResponse'] }): ReactEle
         color="onCream"
         size={20}
         isDisabled={revokeMutation.isPending}
-        onPress={() => revokeMutation.mutate({ params: { path: { invite_id: invite.id } } })}
+        onPress={revokeCode}
         style={styles.revokeButton}
       />
     </Card>

@@ -45,7 +45,14 @@ export function DogDetailScreen({ route }: StaticScreenProps<{ dogId: string }>)
               {describeDog(dog, currentTime)}
             </Text>
           </View>
-          <ReportLostDogRow dogId={dog.id} />
+          <View>
+            <ListRow
+              icon="pill"
+              title={t('medications.title')}
+              onPress={() => navigation.navigate('Medications', { dogId })}
+            />
+            <ReportLostDogRow dogId={dogId} />
+          </View>
           <View>
             <SectionHeading title={t('dogs.team.title')} />
             <Text variant="bodySmall" color="textSecondary">
@@ -55,14 +62,7 @@ export function DogDetailScreen({ route }: StaticScreenProps<{ dogId: string }>)
           <MemberList dog={dog} />
           {dog.role === 'owner' && <InviteSection dog={dog} />}
           <Divider />
-          <View>
-            <ListRow
-              icon="pill"
-              title={t('medications.title')}
-              onPress={() => navigation.navigate('Medications')}
-            />
-            <DogRemovalRow dog={dog} />
-          </View>
+          <DogRemovalRow dog={dog} />
         </ScrollScreen>
       )}
     </DogBoundary>

@@ -1,17 +1,18 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDog, stubDogs } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { DogEditorScreen } from './DogEditorScreen';
 
 async function submitNewDog(weight: string): ReturnType<typeof renderScreen> {
   const result = await renderScreen(DogEditorScreen, { params: {} });
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Koko');
-  fireEvent.changeText(screen.getByLabelText('Weight'), weight);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await enterText('Name', 'Koko');
+  await enterText('Weight', weight);
+  await pressControl('Save');
   return result;
 }
 
@@ -54,8 +55,8 @@ test('an edit can clear the birthday and keeps the photo', async () => {
   fakeApi.on('put', '/dogs/{dog_id}', buildDog());
   const { isClosed } = await renderScreen(DogEditorScreen, { params: { dogId: 'koko' } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Clear birthday' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressControl('Clear birthday');
+  await pressControl('Save');
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(fakeApi.getRequests('put', '/dogs/{dog_id}')[0]?.body).toMatchObject({

@@ -7,7 +7,6 @@ import { Badge, Card, Icon, ListRow, QueryBoundary, SkeletonList, Text } from '@
 import { ScrollScreen } from '@/components/layout';
 import { spacing } from '@/constants';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { joinMetadata } from '@/utils/joinMetadata';
 
 import { DogAvatar } from '../components/DogAvatar';
 import { NoDogsMessage } from '../components/NoDogsMessage';
@@ -61,19 +60,23 @@ function DogCard({ dog }: { dog: Dog }): ReactElement {
   const currentTime = useCurrentTime();
   return (
     <Card onPress={() => navigation.navigate('DogDetail', { dogId: dog.id })} style={styles.card}>
-      <DogAvatar dog={dog} size={68} />
+      <DogAvatar dog={dog} size={56} />
       <View style={styles.texts}>
         <Text variant="cardTitle">{dog.name}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {describeDog(dog, currentTime)}
         </Text>
-        <Badge
-          tone={dog.role === 'owner' ? 'cream' : 'primary'}
-          label={joinMetadata(
-            t(`dogs.roles.${dog.role}`),
-            dog.memberCount > 1 && t('dogs.team.memberCount', { count: dog.memberCount }),
+        <View style={styles.team}>
+          <Badge
+            tone={dog.role === 'owner' ? 'cream' : 'primary'}
+            label={t(`dogs.roles.${dog.role}`)}
+          />
+          {dog.memberCount > 1 && (
+            <Text variant="caption" color="textSecondary">
+              {t('dogs.team.memberCount', { count: dog.memberCount })}
+            </Text>
           )}
-        />
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Card>
@@ -83,4 +86,5 @@ function DogCard({ dog }: { dog: Dog }): ReactElement {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  team: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import type { Schemas } from '@/services/api/client';
@@ -6,6 +6,7 @@ import { buildDog, stubDogs } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { buildProfile } from '@tests/profile';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { DogDetailScreen } from './DogDetailScreen';
 import { DogsScreen } from './DogsScreen';
@@ -31,7 +32,7 @@ function renderDetail(): ReturnType<typeof renderScreen> {
 }
 
 async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) fireEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await pressControl(name);
 }
 
 beforeEach(() => {
@@ -75,6 +76,19 @@ test('the shared invitation holds the link', async () => {
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     expect.stringContaining('sallang://join/K7M2QX'),
+  );
+});
+
+test('the owner cancels a code after confirmation', async () => {
+  fakeApi.on('delete', '/invites/{invite_id}', null);
+  await renderDetail();
+
+  await pressButtons('Make an invitation code', 'Cancel invitation');
+  expect(fakeApi.getRequests('delete', '/invites/{invite_id}')).toEqual([]);
+  await pressButtons('Cancel invitation');
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests('delete', '/invites/{invite_id}')).toHaveLength(1),
   );
 });
 

@@ -1,10 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildDog, stubDogs } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { ACTIVITY_TOKEN, createFakeLiveStatus } from '@tests/fakeLiveStatus';
 import { createFakeNotifications } from '@tests/fakeNotifications';
 import { buildForecast } from '@tests/forecast';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 import type { ReactElement } from 'react';
 
 import { useWidgetSync } from '../hooks/useWidgetSync';
@@ -33,10 +34,6 @@ async function renderButton(
   return liveStatus;
 }
 
-async function pressButton(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('the status is not shown until it is started', async () => {
   expect((await renderButton()).showStatus).not.toHaveBeenCalled();
 });
@@ -44,7 +41,7 @@ test('the status is not shown until it is started', async () => {
 test('starting shows the status and registers it for pushes', async () => {
   const liveStatus = await renderButton();
 
-  await pressButton('Start live status');
+  await pressControl('Start live status');
 
   expect(await screen.findByRole('button', { name: 'Stop live status' })).toBeOnTheScreen();
   const { appearance, values } = liveStatus.showStatus.mock.lastCall![0];
@@ -68,7 +65,7 @@ test('stopping hides the status and ends its pushes', async () => {
   await saveState({ isLiveStatusOn: true });
   const liveStatus = await renderButton();
 
-  await pressButton('Stop live status');
+  await pressControl('Stop live status');
 
   await waitFor(() => expect(fakeApi.getRequests('delete', '/me/live-status')).toHaveLength(1));
   expect(liveStatus.hideStatus).toHaveBeenCalled();
@@ -78,7 +75,7 @@ test('disabled Live Activities lead to Settings and leave the status off', async
   const liveStatus = await renderButton({ ...createFakeLiveStatus(), isNotification: false });
   liveStatus.showStatus.mockRejectedValue(new Error('Live Activities are disabled'));
 
-  await pressButton('Start live status');
+  await pressControl('Start live status');
 
   expect(await screen.findByText('Turn on Live Activities in Settings')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Start live status' })).toBeOnTheScreen();
@@ -90,7 +87,7 @@ test('denied notifications explain why the status cannot be shown', async () => 
     createFakeNotifications('denied'),
   );
 
-  await pressButton('Start live status');
+  await pressControl('Start live status');
 
   expect(await screen.findByText('Allow notifications to show the live status')).toBeOnTheScreen();
   expect(liveStatus.showStatus).not.toHaveBeenCalled();

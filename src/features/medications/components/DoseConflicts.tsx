@@ -58,19 +58,19 @@ function DoseConflictCard({ operation }: { operation: DoseOperation }): ReactEle
           </Text>
         </View>
       </View>
-      <View style={styles.row}>
+      <View style={styles.buttons}>
         <Button
           label={t('medications.duplicate.confirm')}
           variant="secondary"
           size="small"
           onPress={() => retry(dose.id).catch(showErrorToast)}
-          style={styles.flexible}
+          style={styles.button}
         />
         <Button
           label={t('medications.duplicate.discard')}
           size="small"
           onPress={() => discard(dose.id).catch(showErrorToast)}
-          style={styles.flexible}
+          style={styles.button}
         />
       </View>
     </Card>
@@ -80,4 +80,6 @@ function DoseConflictCard({ operation }: { operation: DoseOperation }): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   flexible: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
 });

@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getQueueItems } from '@/features/careQueue/sessionQueue';
+import { queryClient } from '@/services/api/queryClient';
 import {
   buildDog,
   buildDose,
@@ -13,8 +14,9 @@ import {
 import { createErrorResponse, fakeApi } from '@tests/fakeApi';
 import { buildProfile } from '@tests/profile';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
-import type { Dose } from '../queries';
+import { getMedicationsQueryOptions, type Dose } from '../queries';
 import { DoseConflicts } from './DoseConflicts';
 import { DoseSchedule } from './DoseSchedule';
 
@@ -26,17 +28,13 @@ function stubDoses(doses: Dose[]): void {
   stubMedications([buildMedication({ slots: [buildSlot({ doses })] })]);
 }
 
-function renderCard(day = '2027-01-13'): Promise<unknown> {
+function renderSchedule(day = '2027-01-13'): Promise<unknown> {
   return renderComponent(
     <>
       <DoseConflicts />
       <DoseSchedule dogs={[buildDog()]} day={day} isToday />
     </>,
   );
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function listSentDoses(): object[] {
@@ -49,8 +47,8 @@ async function giveSecondDose(): Promise<void> {
     stubDoses([buildDose()]);
     return body.allowsDuplicate ? buildDose() : createErrorResponse(409, 'dose_already_given');
   });
-  await renderCard();
-  await pressButton(GIVE_BUTTON);
+  await renderSchedule();
+  await pressControl(GIVE_BUTTON);
   await waitFor(() =>
     expect(screen.getByTestId('dose-conflict')).toHaveTextContent(/Mina at 08:05/),
   );
@@ -73,9 +71,9 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('one tap gives a guarded dose', async () => {
-  await renderCard();
+  await renderSchedule();
 
-  await pressButton(GIVE_BUTTON);
+  await pressControl(GIVE_BUTTON);
 
   await waitFor(() =>
     expect(listSentDoses()).toMatchObject([
@@ -85,11 +83,11 @@ test('one tap gives a guarded dose', async () => {
 });
 
 test('an offline dose shows at once and is queued unguarded', async () => {
-  await renderCard();
+  await renderSchedule();
   await screen.findByRole('button', { name: GIVE_BUTTON });
   act(() => onlineManager.setOnline(false));
 
-  await pressButton(GIVE_BUTTON);
+  await pressControl(GIVE_BUTTON);
 
   expect(await screen.findByText('Given by 코코엄마 at 08:10')).toBeOnTheScreen();
   expect(getQueueItems()).toMatchObject([{ operation: { guardedUntil: undefined } }]);
@@ -97,22 +95,22 @@ test('an offline dose shows at once and is queued unguarded', async () => {
 
 test('a second dose names the first and needs confirmation', async () => {
   stubDoses([buildDose()]);
-  await renderCard();
+  await renderSchedule();
 
-  await pressButton(/given\. More options/);
-  await pressButton('Record another dose');
+  await pressControl(/given\. More options/);
+  await pressControl('Record another dose');
 
   expect(await screen.findByText(/Given by Mina at 08:05\sRecord it only/)).toBeOnTheScreen();
   expect(listSentDoses()).toEqual([]);
-  await pressButton('Record anyway');
+  await pressControl('Record anyway');
   await waitFor(() => expect(listSentDoses()).toMatchObject([{ allowsDuplicate: true }]));
 });
 
 test("the evening dose needs confirmation just after the morning's", async () => {
   stubTwiceDailyMedication();
-  await renderCard();
+  await renderSchedule();
 
-  await pressButton('Give Supplement · Koko, 20:00');
+  await pressControl('Give Supplement · Koko, 20:00');
 
   expect(await screen.findByText("The 20:00 dose isn't due yet")).toBeOnTheScreen();
   expect(listSentDoses()).toEqual([]);
@@ -121,9 +119,9 @@ test("the evening dose needs confirmation just after the morning's", async () =>
 test('the evening dose takes one tap an hour early', async () => {
   setSeoulTime('19:00');
   stubTwiceDailyMedication();
-  await renderCard();
+  await renderSchedule();
 
-  await pressButton('Give Supplement · Koko, 20:00');
+  await pressControl('Give Supplement · Koko, 20:00');
 
   await waitFor(() => expect(listSentDoses()).toHaveLength(1));
 });
@@ -131,7 +129,7 @@ test('the evening dose takes one tap an hour early', async () => {
 test('a refused dose can be skipped', async () => {
   await giveSecondDose();
 
-  await pressButton("I'll skip it");
+  await pressControl("I'll skip it");
 
   await waitFor(() => expect(getQueueItems()).toEqual([]));
   expect(listSentDoses()).toHaveLength(1);
@@ -140,14 +138,14 @@ test('a refused dose can be skipped', async () => {
 test('a refused dose can be recorded anyway', async () => {
   await giveSecondDose();
 
-  await pressButton('Record anyway');
+  await pressControl('Record anyway');
 
   await waitFor(() => expect(listSentDoses()[1]).toMatchObject({ allowsDuplicate: true }));
 });
 
 test('a slot with two doses warns the team', async () => {
   stubDoses([buildDose(), buildDose({ id: 'second', giverNickname: 'Jun' })]);
-  await renderCard();
+  await renderSchedule();
 
   expect(await screen.findByText(/This dose was given 2 times/)).toBeOnTheScreen();
 });
@@ -158,10 +156,10 @@ test('the giver can undo a dose', async () => {
     stubDoses([]);
     return null;
   });
-  await renderCard();
+  await renderSchedule();
 
-  await pressButton(/given\. More options/);
-  await pressButton('Undo my dose');
+  await pressControl(/given\. More options/);
+  await pressControl('Undo my dose');
 
   expect(await screen.findByRole('button', { name: GIVE_BUTTON })).toBeOnTheScreen();
 });
@@ -174,10 +172,20 @@ test("the 23:00 dose given at 00:20 leaves tonight's due", async () => {
   ];
   stubMedications([buildMedication({ slots })]);
   fakeApi.disconnect('post', '/doses');
-  await renderCard('2027-01-14');
+  await renderSchedule('2027-01-14');
 
-  await pressButton('Give Supplement · Koko, Wed, Jan 13 23:00');
+  await pressControl('Give Supplement · Koko, Wed, Jan 13 23:00');
 
   expect(await screen.findByText('Given by 코코엄마 at 00:20')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Give Supplement · Koko, 23:00' })).toBeOnTheScreen();
+});
+
+test('a schedule cached over a week ago does not read as a day without doses', async () => {
+  await queryClient.fetchQuery(getMedicationsQueryOptions());
+  setSeoulTime('08:10', '2027-01-21');
+  fakeApi.fail('get', '/medications');
+
+  await renderSchedule('2027-01-21');
+
+  expect(await screen.findByText("Couldn't load medications")).toBeOnTheScreen();
 });

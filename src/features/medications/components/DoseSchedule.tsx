@@ -14,7 +14,13 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 import { formatTimeOnDay } from '../medicationFormat';
 import { getMedicationsQueryOptions, type Medication } from '../queries';
-import { filterTodaySlots, findRecentDose, getSlotKey, listSlots } from '../slots';
+import {
+  filterTodaySlots,
+  findRecentDose,
+  getSlotKey,
+  isScheduleCurrent,
+  listSlots,
+} from '../slots';
 import { SlotRow } from './SlotRow';
 
 type DoseScheduleProps = { dogs: Dog[]; day: string; isToday: boolean };
@@ -30,7 +36,10 @@ export function DoseSchedule({ dogs, day, isToday }: DoseScheduleProps): ReactEl
     refetchInterval: POLL_INTERVAL_MS,
     subscribed: useIsFocused(),
   });
-  const allSlots = listSlots(medicationsQuery.data?.items ?? [], queueItems, dogs);
+  // An outdated response has no slots for today, which would read as "no doses".
+  const isOutdated = isToday && !isScheduleCurrent(medicationsQuery.dataUpdatedAt, currentTime);
+  const data = isOutdated ? undefined : medicationsQuery.data;
+  const allSlots = listSlots(data?.items ?? [], queueItems, dogs);
   const slots = isToday
     ? filterTodaySlots(allSlots, day, currentTime)
     : allSlots.filter((slot) => isOnDay(slot.scheduledAt, day));
@@ -43,7 +52,7 @@ export function DoseSchedule({ dogs, day, isToday }: DoseScheduleProps): ReactEl
           icon="pill"
           title={t('medications.add')}
           description={t('medications.empty.description')}
-          onPress={() => navigation.navigate('MedicationEditor', {})}
+          onPress={() => navigation.navigate('MedicationEditor', { dogId: dogs[0]?.id })}
         />
       );
     }
@@ -67,7 +76,11 @@ export function DoseSchedule({ dogs, day, isToday }: DoseScheduleProps): ReactEl
   if (slots.length === 0) {
     return (
       <Card style={styles.emptyCard}>
-        <QueryBoundary query={medicationsQuery} errorTitle={t('medications.loadFailed')} isCompact>
+        <QueryBoundary
+          query={{ ...medicationsQuery, data }}
+          errorTitle={t('medications.loadFailed')}
+          isCompact
+        >
           {({ items }) => renderEmptyRow(items)}
         </QueryBoundary>
       </Card>

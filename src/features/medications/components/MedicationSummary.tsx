@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Card, Icon, Text } from '@/components/common';
 import { spacing } from '@/constants';
+import { useQueueItems } from '@/features/careQueue/useCareQueue';
 import { DogAvatar } from '@/features/dogs/components/DogAvatar';
 import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -12,51 +13,61 @@ import { formatDate, getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
 
 import { formatInterval, formatTimeOnDay } from '../medicationFormat';
 import type { Medication } from '../queries';
+import { listSlots } from '../slots';
 
 type MedicationSummaryProps = { medication: Medication; onPress?: () => void };
 
 export function MedicationSummary({ medication, onPress }: MedicationSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const currentTime = useCurrentTime();
   const dog = useDogSelection().dogs.find(({ id }) => id === medication.dogId);
   const { endDate } = medication;
-  const nextSlot = medication.slots.find(
-    (slot) => slot.doses.length === 0 && new Date(slot.scheduledAt) > currentTime,
-  );
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <DogAvatar dog={dog} size={48} />
-      <View style={styles.texts}>
-        <Text variant="cardTitle">{medication.name}</Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {joinMetadata(
-            dog?.name,
-            medication.dose,
-            `${formatInterval(medication)} ${medication.times.join(', ')}`,
-            endDate && t('medications.until', { date: formatDate(parseSeoulDay(endDate)) }),
-          )}
-        </Text>
-        {nextSlot ? (
-          <Badge
-            tone="primary"
-            icon="alarm-outline"
-            label={t('medications.nextDose', {
-              time: formatTimeOnDay(nextSlot.scheduledAt, getSeoulDay(currentTime)),
-            })}
-          />
-        ) : (
-          <Badge
-            tone="cream"
-            label={t(medication.active ? 'medications.ended' : 'medications.paused')}
-          />
-        )}
+    <Card onPress={onPress}>
+      <View style={styles.row}>
+        <DogAvatar dog={dog} size={48} />
+        <View style={styles.texts}>
+          <Text variant="cardTitle">{medication.name}</Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {joinMetadata(
+              dog?.name,
+              medication.dose,
+              `${formatInterval(medication)} ${medication.times.join(', ')}`,
+              endDate && t('medications.until', { date: formatDate(parseSeoulDay(endDate)) }),
+            )}
+          </Text>
+        </View>
+        {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
       </View>
-      {onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      <ScheduleStatus medication={medication} />
     </Card>
   );
 }
 
+/** The dose that is due now or next, else why there is none. */
+function ScheduleStatus({ medication }: { medication: Medication }): ReactElement | null {
+  const { t } = useTranslation();
+  const currentTime = useCurrentTime();
+  const today = getSeoulDay(currentTime);
+  const openSlot = listSlots([medication], useQueueItems(), useDogSelection().dogs).find(
+    ({ doses, dueUntil }) => doses.length === 0 && currentTime < new Date(dueUntil),
+  );
+  if (openSlot) {
+    const isOverdue = new Date(openSlot.scheduledAt) < currentTime;
+    const time = formatTimeOnDay(openSlot.scheduledAt, today);
+    return (
+      <Badge
+        tone={isOverdue ? 'danger' : 'primary'}
+        icon="alarm-outline"
+        label={t(isOverdue ? 'medications.overdueDose' : 'medications.nextDose', { time })}
+      />
+    );
+  }
+  if (!medication.active) return <Badge tone="cream" label={t('medications.paused')} />;
+  const hasEnded = medication.endDate !== null && medication.endDate <= today;
+  return hasEnded ? <Badge tone="cream" label={t('medications.ended')} /> : null;
+}
+
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
 });

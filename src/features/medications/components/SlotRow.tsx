@@ -68,12 +68,13 @@ export function SlotRow({ slot, day, isToday, isOverdue, recentDose }: SlotRowPr
         <View style={styles.texts}>
           <Text variant="button">{title}</Text>
           {doses.length === 0 && (
-            <Text variant="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
-              {joinMetadata(
-                time,
-                medication.dose,
-                isOverdue ? t('medications.overdue') : formatInterval(medication),
-              )}
+            <Text variant="caption" color="textSecondary">
+              {joinMetadata(time, medication.dose, formatInterval(medication))}
+            </Text>
+          )}
+          {doses.length === 0 && isOverdue && (
+            <Text variant="caption" weight="bold" color="danger">
+              {t(isToday ? 'medications.overdue' : 'medications.missed')}
             </Text>
           )}
           {doses.map((dose) => (

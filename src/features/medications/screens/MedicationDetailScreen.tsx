@@ -70,6 +70,7 @@ function MedicationDetail({ medication }: { medication: Medication }): ReactElem
 
   return (
     <Screen
+      title={t('medications.detailTitle')}
       headerRight={
         <>
           <IconButton

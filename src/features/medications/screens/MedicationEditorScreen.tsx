@@ -9,12 +9,12 @@ import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { MedicationBoundary } from '../components/MedicationBoundary';
 import { MedicationForm } from '../components/MedicationForm';
 
-type EditorProps = StaticScreenProps<{ medicationId?: string }>;
+type EditorProps = StaticScreenProps<{ medicationId?: string; dogId?: string }>;
 
 export function MedicationEditorScreen({ route }: EditorProps): ReactElement {
   const { t } = useTranslation();
   const { selectedDog } = useDogSelection();
-  const { medicationId } = route.params;
+  const { medicationId, dogId = selectedDog?.id } = route.params;
   if (medicationId) {
     return (
       <MedicationBoundary medicationId={medicationId}>
@@ -22,7 +22,7 @@ export function MedicationEditorScreen({ route }: EditorProps): ReactElement {
       </MedicationBoundary>
     );
   }
-  if (selectedDog) return <MedicationForm dogId={selectedDog.id} />;
+  if (dogId) return <MedicationForm dogId={dogId} />;
   return (
     <ScrollScreen title={t('medications.add')}>
       <NoDogsMessage />

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +11,20 @@ import { useNotificationPermission } from '@/features/notifications/hooks/useNot
 import { MedicationSummary } from '../components/MedicationSummary';
 import { getMedicationsQueryOptions } from '../queries';
 
-export function MedicationsScreen(): ReactElement {
+type MedicationsProps = StaticScreenProps<{ dogId?: string } | undefined>;
+
+/** The medications of the dog `dogId`, or of all the user's dogs. */
+export function MedicationsScreen({ route }: MedicationsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const medicationsQuery = useQuery(getMedicationsQueryOptions());
+  const dogId = route.params?.dogId;
+  const medicationsQuery = useQuery({
+    ...getMedicationsQueryOptions(),
+    select: ({ items }) => items.filter((medication) => !dogId || medication.dogId === dogId),
+  });
   const addAction = {
     label: t('medications.add'),
-    onPress: () => navigation.navigate('MedicationEditor', {}),
+    onPress: () => navigation.navigate('MedicationEditor', { dogId }),
   };
   return (
     <ScrollScreen
@@ -30,8 +37,8 @@ export function MedicationsScreen(): ReactElement {
         skeleton={<SkeletonList shape="card" count={3} />}
         errorTitle={t('medications.loadFailed')}
       >
-        {({ items }) =>
-          items.length === 0 ? (
+        {(medications) =>
+          medications.length === 0 ? (
             <StateMessage
               title={t('medications.empty.title')}
               description={t('medications.empty.description')}
@@ -40,7 +47,7 @@ export function MedicationsScreen(): ReactElement {
           ) : (
             <>
               <ReminderPermissionBanner />
-              {items.map((medication) => (
+              {medications.map((medication) => (
                 <MedicationSummary
                   key={medication.id}
                   medication={medication}

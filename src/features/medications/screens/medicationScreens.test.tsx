@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildDog,
@@ -11,16 +11,13 @@ import {
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeNotifications } from '@tests/fakeNotifications';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { MedicationDetailScreen } from './MedicationDetailScreen';
 import { MedicationEditorScreen } from './MedicationEditorScreen';
 import { MedicationsScreen } from './MedicationsScreen';
 
 const params = { medicationId: 'supplement' };
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => {
   setSeoulTime('07:00');
@@ -40,6 +37,41 @@ test('the list shows the schedule and the next dose', async () => {
   expect(screen.getByText('Next: 08:00')).toBeOnTheScreen();
 });
 
+test('the list shows a dose that is overdue', async () => {
+  setSeoulTime('09:00');
+  await renderScreen(MedicationsScreen);
+
+  expect(await screen.findByText('Not given, due 08:00')).toBeOnTheScreen();
+});
+
+test('a medication without an end date never reads as finished', async () => {
+  stubMedications([buildMedication({ slots: [] })]);
+  await renderScreen(MedicationsScreen);
+
+  await screen.findByText('Supplement');
+
+  expect(screen.queryByText('Course finished')).toBeNull();
+});
+
+test("a dog's list leaves out the other dogs' medications", async () => {
+  stubMedications([
+    buildMedication(),
+    buildMedication({ id: 'drops', dogId: 'ruby', name: 'Drops' }),
+  ]);
+  await renderScreen(MedicationsScreen, { params: { dogId: 'ruby' } });
+
+  await screen.findByText('Drops');
+
+  expect(screen.queryByText('Supplement')).toBeNull();
+});
+
+test('the editor starts with the dog that it was opened for', async () => {
+  stubDogs([buildDog(), buildDog({ id: 'ruby', name: 'Ruby' })]);
+  await renderScreen(MedicationEditorScreen, { params: { dogId: 'ruby' } });
+
+  expect(await screen.findByRole('radio', { name: 'Ruby' })).toBeChecked();
+});
+
 test('the list explains that denied notifications stop reminders', async () => {
   const services = { notifications: createFakeNotifications('denied') };
   await renderScreen(MedicationsScreen, { services });
@@ -51,12 +83,16 @@ test('the editor creates a schedule for every three months', async () => {
   fakeApi.on('post', '/medications', buildMedication());
   const { isClosed } = await renderScreen(MedicationEditorScreen, { params: {} });
 
-  fireEvent.changeText(await screen.findByLabelText('Medication name'), 'Flea tablet');
-  await pressButton('Add a time');
-  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2027-01-13T19:00+09:00'));
-  fireEvent.press(screen.getByRole('radio', { name: 'By month' }));
-  fireEvent.changeText(screen.getByLabelText('Every'), '3');
-  await pressButton('Save');
+  await enterText('Medication name', 'Flea tablet');
+  await pressControl('Add a time');
+  await fireEventAsync(
+    screen.getByTestId('date-time-picker'),
+    'confirm',
+    new Date('2027-01-13T19:00+09:00'),
+  );
+  await pressControl('By month', 'radio');
+  await enterText('Every', '3');
+  await pressControl('Save');
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(fakeApi.getRequests('post', '/medications')[0]?.body).toMatchObject({
@@ -71,8 +107,8 @@ test('the editor creates a schedule for every three months', async () => {
 test('the editor needs a time', async () => {
   await renderScreen(MedicationEditorScreen, { params });
 
-  await pressButton('08:00');
-  await pressButton('Save');
+  await pressControl('08:00');
+  await pressControl('Save');
 
   expect(await screen.findByText('Add at least one time')).toBeOnTheScreen();
 });
@@ -80,9 +116,9 @@ test('the editor needs a time', async () => {
 test.each(['0', '1.5', '366', ''])('the editor refuses the interval "%s"', async (text) => {
   await renderScreen(MedicationEditorScreen, { params });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Every few days' }));
-  fireEvent.changeText(screen.getByLabelText('Every'), text);
-  await pressButton('Save');
+  await pressControl('Every few days', 'radio');
+  await enterText('Every', text);
+  await pressControl('Save');
 
   expect(await screen.findByText('Enter a whole number from 1 to 365')).toBeOnTheScreen();
 });
@@ -91,8 +127,8 @@ test('the editor pauses a medication', async () => {
   fakeApi.on('put', '/medications/{medication_id}', buildMedication());
   const { isClosed } = await renderScreen(MedicationEditorScreen, { params });
 
-  fireEvent(await screen.findByLabelText('Active'), 'valueChange', false);
-  await pressButton('Save');
+  await fireEventAsync(await screen.findByLabelText('Active'), 'valueChange', false);
+  await pressControl('Save');
 
   await waitFor(() => expect(isClosed()).toBe(true));
   const [request] = fakeApi.getRequests('put', '/medications/{medication_id}');
@@ -109,8 +145,8 @@ test('the detail deletes after confirmation', async () => {
   fakeApi.on('delete', '/medications/{medication_id}', null);
   const { isClosed } = await renderScreen(MedicationDetailScreen, { params });
 
-  await pressButton('Delete medication');
-  await pressButton('Delete');
+  await pressControl('Delete medication');
+  await pressControl('Delete');
 
   await waitFor(() => expect(isClosed()).toBe(true));
 });

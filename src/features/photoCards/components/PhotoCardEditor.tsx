@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import clamp from 'lodash/clamp';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, IconButton } from '@/components/common';
 import { ScrollScreen } from '@/components/layout';
@@ -12,30 +11,22 @@ import { usePhotoSource } from '@/features/media/hooks/usePhotoSource';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
 import { joinMetadata } from '@/utils/joinMetadata';
 
-import { captureCard, CARD_ASPECT_RATIO, getCaptureWidth } from '../captureCard';
+import { captureCard, getCaptureWidth } from '../captureCard';
 import { formatVisitCount, type PhotoCard } from '../titles';
+import { usePreviewWidth } from '../usePreviewWidth';
 import { CardArtwork } from './CardArtwork';
 import { TitleProgress } from './TitleProgress';
-
-const MIN_PREVIEW_WIDTH = 200;
-// The safe areas, the header, the progress bar and the share button.
-const RESERVED_HEIGHT = 280;
 
 /** Previews a card, lets the user pick its photo, and shares it. The photo is never uploaded. */
 export function PhotoCardEditor({ card }: { card: PhotoCard }): ReactElement {
   const { t } = useTranslation();
   const { sharing } = useDeviceServices();
-  const window = useWindowDimensions();
   const { pickPhotos, sourceSheet } = usePhotoPicker();
   const captureViewRef = useRef<View>(null);
   const [pickedUri, setPickedUri] = useState<string>();
   const [loadedUri, setLoadedUri] = useState<string>();
   const photoUri = usePhotoSource(pickedUri ?? card.dogPhotoUrl, 'full')?.uri;
-  const previewWidth = clamp(
-    (window.height - RESERVED_HEIGHT) * CARD_ASPECT_RATIO,
-    MIN_PREVIEW_WIDTH,
-    window.width - 2 * spacing.gutter,
-  );
+  const previewWidth = usePreviewWidth();
   const description = joinMetadata(
     card.placeName,
     card.dogName,
@@ -110,8 +101,9 @@ export function PhotoCardEditor({ card }: { card: PhotoCard }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  column: { alignSelf: 'center', gap: spacing.lg },
-  preview: { overflow: 'hidden', borderRadius: radii.card },
+  // The progress label needs more width than the smallest preview.
+  column: { alignSelf: 'center', minWidth: 280, gap: spacing.lg },
+  preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.card },
   offscreen: { position: 'absolute', bottom: 0 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   shareButton: { flex: 1 },

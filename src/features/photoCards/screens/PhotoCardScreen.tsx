@@ -8,13 +8,16 @@ import { ScrollScreen } from '@/components/layout';
 import { radii } from '@/constants';
 import { api } from '@/services/api/client';
 
+import { CARD_ASPECT_RATIO } from '../captureCard';
 import { PhotoCardEditor } from '../components/PhotoCardEditor';
+import { usePreviewWidth } from '../usePreviewWidth';
 
 type PhotoCardScreenProps = StaticScreenProps<{ dogId: string; placeId: string }>;
 
 export function PhotoCardScreen({ route }: PhotoCardScreenProps): ReactElement {
   const { t } = useTranslation();
   const { dogId, placeId } = route.params;
+  const width = usePreviewWidth();
   const cardQuery = api.useQuery('get', '/photo-cards/{dog_id}/{place_id}', {
     params: { path: { dog_id: dogId, place_id: placeId } },
   });
@@ -27,8 +30,8 @@ export function PhotoCardScreen({ route }: PhotoCardScreenProps): ReactElement {
         errorTitle={t('photoCards.loadFailed')}
         skeleton={
           <SkeletonGroup style={styles.skeleton}>
-            <Skeleton width={270} height={480} radius={radii.card} />
-            <Skeleton width={270} height={12} />
+            <Skeleton width={width} height={width / CARD_ASPECT_RATIO} radius={radii.card} />
+            <Skeleton width={width} height={12} />
           </SkeletonGroup>
         }
       >
