@@ -14,7 +14,7 @@ import { getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
 import { buildLogView, type TimelineEntry } from './logView';
 import { getLogQueryOptions, type LogDay } from './queries';
 
-export type CareSnapshot = {
+type CareSnapshot = {
   /** The earlier of the last fetches of the log and the medications, in epoch milliseconds. */
   updatedAt: number;
   dogs: Dog[];

@@ -14,13 +14,16 @@ import { getLogQueryOptions, type LogDay } from './queries';
 export type TimelineEntry = LogEntry & { syncState: 'stored' | 'pending' | 'failed' };
 
 export type LogView = {
-  /** False while the server's entries for the day are unknown, so that zero means nothing. */
+  /** False while the server's entries for the day are unknown. */
   isLoaded: boolean;
   /** The day's entries, newest first. */
   entries: TimelineEntry[];
   /** Candidates for the last entry before the day. */
   earlierEntries: Schemas['EntryOccurrence'][];
 };
+
+/** `count` is null while the day is not loaded and has no queued entry. */
+export type CounterSummary = { count: number | null; lastAt: string | undefined };
 
 /** Offline after midnight there is no response for `day`, but there is one for the day before. */
 function listEarlierEntries(day: string, log: LogDay | undefined): Schemas['EntryOccurrence'][] {
@@ -56,21 +59,18 @@ export function buildLogView(
     entries: entries.filter((entry) => isOnDay(entry.at, day)),
     earlierEntries: [
       ...entries.filter((entry) => entry.syncState === 'pending' && isOnDay(entry.at, previousDay)),
-      ...listEarlierEntries(day, log),
+      ...listEarlierEntries(day, log).filter((entry) => dogIds.has(entry.dogId)),
     ],
   };
 }
 
 /** Counts the entries of `dogId`, or of every dog in `view`. A rejected entry does not count. */
-export function summarizeCounter(
-  view: LogView,
-  type: CounterType,
-  dogId?: string,
-): { count: number; lastAt: string | undefined } {
+export function summarizeCounter(view: LogView, type: CounterType, dogId?: string): CounterSummary {
   const isMatch = (entry: Schemas['EntryOccurrence']): boolean =>
     entry.type === type && (dogId === undefined || entry.dogId === dogId);
   const dayEntries = view.entries.filter((entry) => isMatch(entry) && entry.syncState !== 'failed');
   const lastEntry =
     dayEntries[0] ?? maxBy(view.earlierEntries.filter(isMatch), ({ at }) => Date.parse(at));
-  return { count: dayEntries.length, lastAt: lastEntry?.at };
+  const isCountKnown = view.isLoaded || dayEntries.length > 0;
+  return { count: isCountKnown ? dayEntries.length : null, lastAt: lastEntry?.at };
 }

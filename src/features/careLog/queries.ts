@@ -1,6 +1,7 @@
 import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { getResponseData, httpClient, type Schemas } from '@/services/api/client';
+import { invalidateRoutes } from '@/services/api/queryClient';
 
 export type LogDay = Schemas['LogDay'];
 
@@ -23,4 +24,8 @@ export function getLogQueryOptions(day: string): UseQueryOptions<LogDay> {
     staleTime: POLL_INTERVAL_MS,
     meta: { persistLimit: 8 },
   };
+}
+
+export function refetchLogScreen(): Promise<void> {
+  return invalidateRoutes('/dogs', '/log', '/medications', '/forecast');
 }

@@ -16,7 +16,9 @@ const SHORTCUTS = [
 
 type ShortcutType = (typeof SHORTCUTS)[number]['type'];
 
-export function EntryShortcuts({ dogs, day }: { dogs: Dog[]; day: string }): ReactElement {
+type EntryShortcutsProps = { dogs: Dog[]; pastDay: string | undefined };
+
+export function EntryShortcuts({ dogs, pastDay }: EntryShortcutsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { pickPhotos, sourceSheet } = usePhotoPicker();
@@ -26,7 +28,7 @@ export function EntryShortcuts({ dogs, day }: { dogs: Dog[]; day: string }): Rea
     if (type === 'photo' && !photoUri) return;
     // A household usually walks together, while a note or a photo is about one dog.
     const dogIds = dogs.slice(0, type === 'walk' ? undefined : 1).map((dog) => dog.id);
-    navigation.navigate('LogEntryEditor', { draft: { type, day, dogIds, photoUri } });
+    navigation.navigate('LogEntryEditor', { draft: { type, pastDay, dogIds, photoUri } });
   }
 
   return (
@@ -49,6 +51,6 @@ export function EntryShortcuts({ dogs, day }: { dogs: Dog[]; day: string }): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.xs },
   button: { flex: 1, paddingHorizontal: spacing.xs },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Card, Text } from '@/components/common';
-import { Sheet, showErrorToast } from '@/components/modal';
+import { Sheet, showErrorToast, useConfirmDialog } from '@/components/modal';
 import { spacing } from '@/constants';
 import { DOSE_CONFLICT_CODE, getSubjectId, type QueueItem } from '@/features/careQueue/operations';
 import { useQueueActions, useQueueItems } from '@/features/careQueue/useCareQueue';
@@ -47,9 +47,21 @@ function FailureBanner({ items }: { items: QueueItem[] }): ReactElement {
 function FailedItemCard({ item: { operation, failureCode } }: { item: QueueItem }): ReactElement {
   const { t } = useTranslation();
   const { retry, discard } = useQueueActions();
+  const requestConfirmation = useConfirmDialog();
   const isEntry = 'entry' in operation;
   const { id, at } = isEntry ? operation.entry : operation.dose;
   const subject = isEntry ? t(`careLog.types.${operation.entry.type}`) : operation.medicationName;
+
+  async function discardItem(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('careLog.failures.discardTitle'),
+      message: t('careLog.failures.discardMessage'),
+      confirmLabel: t('careLog.failures.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await discard(id).catch(showErrorToast);
+  }
+
   return (
     <Card>
       <View>
@@ -71,7 +83,7 @@ function FailedItemCard({ item: { operation, failureCode } }: { item: QueueItem 
           label={t('careLog.failures.discard')}
           variant="secondary"
           size="small"
-          onPress={() => discard(id).catch(showErrorToast)}
+          onPress={discardItem}
           style={styles.button}
         />
         <Button

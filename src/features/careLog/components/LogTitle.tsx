@@ -22,7 +22,7 @@ export function LogTitle({ dogs }: { dogs: Dog[] }): ReactElement {
         style={styles.button}
       >
         <DogAvatarStack dogs={dogs} size={32} />
-        <Text variant="header" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+        <Text variant="header" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
         <Icon name="chevron-down" size={18} />

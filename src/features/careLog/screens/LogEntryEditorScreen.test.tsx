@@ -1,25 +1,22 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { getQueueItems } from '@/features/careQueue/sessionQueue';
 import { buildDog, buildEntry, setSeoulTime, stubDogs, stubLog } from '@tests/careFixtures';
 import { createFakePhotos, PICKED_PHOTO_URI } from '@tests/fakePhotos';
 import { renderScreen } from '@tests/renderScreen';
+import { enterText, pressControl } from '@tests/userActions';
 
 import { LogEntryEditorScreen } from './LogEntryEditorScreen';
 
 function renderDraft(draft: object, photos = createFakePhotos()): ReturnType<typeof renderScreen> {
-  const params = { draft: { type: 'walk', day: '2027-01-13', dogIds: ['koko'], ...draft } };
+  const params = { draft: { type: 'walk', dogIds: ['koko'], ...draft } };
   return renderScreen(LogEntryEditorScreen, { params, services: { photos } });
 }
 
-function pressButton(name: string): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function pickTime(isoTime: string): void {
-  pressButton('Time');
-  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(isoTime));
+async function pickTime(isoTime: string): Promise<void> {
+  await pressControl('Time');
+  await fireEventAsync(screen.getByTestId('date-time-picker'), 'confirm', new Date(isoTime));
 }
 
 beforeEach(() => {
@@ -30,11 +27,11 @@ afterEach(() => jest.useRealTimers());
 
 test('saves a backdated walk for each chosen dog', async () => {
   const storedEntries = stubLog();
-  await renderDraft({ day: '2027-01-12' });
+  await renderDraft({ pastDay: '2027-01-12' });
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Ruby' }));
-  pickTime('2027-01-12T18:30+09:00');
-  pressButton('Save');
+  await pressControl('Ruby', 'checkbox');
+  await pickTime('2027-01-12T18:30+09:00');
+  await pressControl('Save');
 
   await waitFor(() =>
     expect([...storedEntries.values()]).toMatchObject([
@@ -44,11 +41,22 @@ test('saves a backdated walk for each chosen dog', async () => {
   );
 });
 
+test('names the day of an entry that is saved after midnight', async () => {
+  stubLog();
+  setSeoulTime('23:58');
+  await renderDraft({});
+  setSeoulTime('00:02', '2027-01-14');
+
+  await pressControl('Save');
+
+  expect(await screen.findByText('Saved to the log for Wed, Jan 13')).toBeOnTheScreen();
+});
+
 test('refuses a time in the future', async () => {
   await renderDraft({});
 
-  pickTime('2027-01-13T15:00+09:00');
-  pressButton('Save');
+  await pickTime('2027-01-13T15:00+09:00');
+  await pressControl('Save');
 
   expect(await screen.findByText("That time hasn't come yet")).toBeOnTheScreen();
 });
@@ -56,7 +64,7 @@ test('refuses a time in the future', async () => {
 test('refuses an empty note', async () => {
   const { isClosed } = await renderDraft({ type: 'note' });
 
-  pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('This is required')).toBeOnTheScreen();
   expect(isClosed()).toBe(false);
@@ -66,7 +74,7 @@ test('queues a durable copy of a photo offline', async () => {
   const { isClosed } = await renderDraft({ type: 'photo', photoUri: PICKED_PHOTO_URI });
   act(() => onlineManager.setOnline(false));
 
-  pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(getQueueItems()).toMatchObject([
@@ -76,9 +84,9 @@ test('queues a durable copy of a photo offline', async () => {
 
 test('asks before leaving typed text', async () => {
   const { isClosed } = await renderDraft({ type: 'note' });
-  fireEvent.changeText(screen.getByLabelText('Details'), 'Itchy ear');
+  await enterText('Details', 'Itchy ear');
 
-  pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
   expect(isClosed()).toBe(false);
@@ -89,8 +97,8 @@ test('edits an entry', async () => {
   const storedEntries = stubLog([entry]);
   await renderScreen(LogEntryEditorScreen, { params: { entry } });
 
-  fireEvent.changeText(screen.getByLabelText('Details'), ' 60 g ');
-  pressButton('Save');
+  await enterText('Details', ' 60 g ');
+  await pressControl('Save');
 
   await waitFor(() => expect(storedEntries.get(entry.id)?.value).toBe('60 g'));
 });
@@ -100,8 +108,8 @@ test('deletes an entry after confirmation', async () => {
   const storedEntries = stubLog([entry]);
   await renderScreen(LogEntryEditorScreen, { params: { entry } });
 
-  pressButton('Delete entry');
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressControl('Delete entry');
+  await pressControl('Delete');
 
   await waitFor(() => expect(storedEntries.size).toBe(0));
 });
@@ -110,10 +118,10 @@ test('deleting an edited entry closes without asking about the edit', async () =
   const entry = buildEntry();
   stubLog([entry]);
   const { isClosed } = await renderScreen(LogEntryEditorScreen, { params: { entry } });
-  fireEvent.changeText(screen.getByLabelText('Details'), 'Dark');
+  await enterText('Details', 'Dark');
 
-  pressButton('Delete entry');
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressControl('Delete entry');
+  await pressControl('Delete');
 
   await waitFor(() => expect(isClosed()).toBe(true));
 });
@@ -121,7 +129,7 @@ test('deleting an edited entry closes without asking about the edit', async () =
 test('asks before leaving an unsaved photo', async () => {
   await renderDraft({ type: 'photo', photoUri: PICKED_PHOTO_URI });
 
-  pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
@@ -130,8 +138,11 @@ test('two quick taps on Save add one entry', async () => {
   const { isClosed } = await renderDraft({});
   act(() => onlineManager.setOnline(false));
 
-  pressButton('Save');
-  pressButton('Save');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(getQueueItems()).toHaveLength(1);
@@ -145,10 +156,10 @@ test("a retry after the second dog's entry failed does not repeat the first", as
   const draft = { type: 'photo', photoUri: PICKED_PHOTO_URI, dogIds: ['koko', 'ruby'] };
   const { isClosed } = await renderDraft(draft, photos);
   act(() => onlineManager.setOnline(false));
-  pressButton('Save');
+  await pressControl('Save');
   await screen.findByText(/Something went wrong/);
 
-  pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(getQueueItems()).toMatchObject([

@@ -8,19 +8,21 @@ import { StyleSheet } from 'react-native';
 import { Banner, IconButton } from '@/components/common';
 import { useFormSubmission } from '@/components/form';
 import { FormLayout } from '@/components/layout';
+import { showToast } from '@/components/modal';
 import { useConfirmedDeletion } from '@/components/modal/useConfirmedDeletion';
 import { radii } from '@/constants';
 import { useQueueActions } from '@/features/careQueue/useCareQueue';
 import { Photo } from '@/features/media/components/Photo';
 import { useDeviceServices } from '@/providers/DeviceServicesProvider';
-import { formatTime, getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
+import { formatMonthDay, formatTime, getSeoulDay, parseSeoulDay } from '@/utils/seoulTime';
 
 import { EntryFields } from '../components/EntryFields';
 import { entryFormSchema, type EntryFormValues } from '../entryFormSchema';
 import type { EntryType, LogEntry } from '../entryTypes';
 import { useCreateEntry } from '../hooks/useCreateEntry';
 
-type Draft = { type: EntryType; day: string; dogIds: string[]; photoUri?: string };
+/** Without `pastDay`, the entry starts at the time at which the editor opens. */
+type Draft = { type: EntryType; pastDay?: string; dogIds: string[]; photoUri?: string };
 type EditorParams = { draft: Draft; entry?: undefined } | { entry: LogEntry; draft?: undefined };
 
 function getDefaultValues({ draft, entry }: EditorParams): EntryFormValues {
@@ -33,7 +35,7 @@ function getDefaultValues({ draft, entry }: EditorParams): EntryFormValues {
     };
   }
   const now = new Date();
-  const at = draft.day === getSeoulDay(now) ? now : parseSeoulDay(draft.day, formatTime(now));
+  const at = draft.pastDay ? parseSeoulDay(draft.pastDay, formatTime(now)) : now;
   return { dogIds: draft.dogIds, type: draft.type, value: '', at };
 }
 
@@ -73,7 +75,15 @@ export function LogEntryEditorScreen({ route }: StaticScreenProps<EditorParams>)
   const submission = useFormSubmission(form, {
     save: saveEntries,
     hasUnsavedInput: draft?.photoUri !== undefined,
-    onSaved: () => navigation.goBack(),
+    onSaved() {
+      // The Log may be showing another day, where the entry does not appear.
+      const { at } = form.getValues();
+      const isToday = getSeoulDay(at) === getSeoulDay(new Date());
+      showToast(
+        isToday ? t('careLog.form.saved') : t('careLog.form.savedOn', { date: formatMonthDay(at) }),
+      );
+      navigation.goBack();
+    },
   });
 
   function deleteEntry(storedEntry: LogEntry): Promise<void> {

@@ -1,23 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dehydrate, onlineManager, QueryClient } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { AppState, type AppStateStatus } from 'react-native';
 
+import { getQueueItems } from '@/features/careQueue/sessionQueue';
 import { dogsQueryOptions } from '@/features/dogs/queries';
 import { persistOptions } from '@/services/api/persistOptions';
-import {
-  buildDog,
-  buildEntry,
-  setSeoulTime,
-  stubDogs,
-  stubLog,
-  stubMedications,
-} from '@tests/careFixtures';
+import { parseSeoulDay } from '@/utils/seoulTime';
+import { installBackButton } from '@tests/androidBack';
+import { installAppState } from '@tests/appState';
+import { buildDog, buildEntry, stubDogs, stubLog, stubMedications } from '@tests/careFixtures';
 import { createValidationResponse, fakeApi } from '@tests/fakeApi';
 import { PICKED_PHOTO_URI } from '@tests/fakePhotos';
+import { buildForecast } from '@tests/forecast';
 import { renderScreen } from '@tests/renderScreen';
-import { installBackButton } from '@tests/androidBack';
+import { pressControl } from '@tests/userActions';
 
 import { getLogQueryOptions } from '../queries';
 import { LogScreen } from './LogScreen';
@@ -26,35 +23,32 @@ jest.mock('expo-haptics');
 
 const RUBY = buildDog({ id: 'ruby', name: 'Ruby' });
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 function expectCount(type: string, count: number): Promise<void> {
   return waitFor(() => expect(screen.getByTestId(`${type}-count`)).toHaveTextContent(`${count}`));
 }
 
 async function openYesterday(): Promise<void> {
-  await pressButton('See a past day');
-  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2027-01-12T09:00+09:00'));
+  await pressControl('See a past day');
+  await fireEventAsync(
+    screen.getByTestId('date-time-picker'),
+    'confirm',
+    new Date('2027-01-12T09:00+09:00'),
+  );
   await screen.findByText('Tue, Jan 12');
 }
 
-/** Returns the function that reports a state to the subscribed listeners. */
-function installAppState(): (state: AppStateStatus) => void {
-  const listeners = new Set<(state: AppStateStatus) => void>();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
-  return (state) => listeners.forEach((listener) => listener(state));
+function setTime(time: string, day = '2027-01-13'): void {
+  jest.setSystemTime(parseSeoulDay(day, time));
 }
 
 beforeEach(() => {
-  setSeoulTime('12:00');
+  // With fake timers, the list's deferred rendering runs only inside `waitFor`.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  setTime('12:00');
   stubDogs([buildDog()]);
   stubMedications([]);
   stubLog();
+  fakeApi.on('get', '/forecast', buildForecast());
 });
 afterEach(() => jest.useRealTimers());
 
@@ -62,7 +56,7 @@ test('offers to add a dog or join a team when there is none', async () => {
   stubDogs([]);
   const { navigate } = await renderScreen(LogScreen);
 
-  await pressButton('Enter a code');
+  await pressControl('Enter a code');
 
   expect(navigate).toHaveBeenCalledWith('JoinCareTeam', {});
 });
@@ -84,7 +78,7 @@ test('a tap counts, with haptic feedback, before the server answers', async () =
   );
   await renderScreen(LogScreen);
 
-  await pressButton('Log Meal for Koko');
+  await pressControl('Log Meal for Koko');
 
   await expectCount('meal', 1);
   expect(impactAsync).toHaveBeenCalled();
@@ -94,10 +88,10 @@ test('a tap counts, with haptic feedback, before the server answers', async () =
 test('undo removes the entry from the screen and the server', async () => {
   const storedEntries = stubLog();
   await renderScreen(LogScreen);
-  await pressButton('Log Poop for Koko');
+  await pressControl('Log Poop for Koko');
   await waitFor(() => expect(storedEntries.size).toBe(1));
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   await expectCount('poop', 0);
   await waitFor(() => expect(storedEntries.size).toBe(0));
@@ -108,32 +102,137 @@ test('an offline entry says that it is waiting', async () => {
   await screen.findByText('Nothing logged yet today');
   act(() => onlineManager.setOnline(false));
 
-  await pressButton('Log Pee for Koko');
+  await pressControl('Log Pee for Koko');
 
   expect(await screen.findByText('Saves when online')).toBeOnTheScreen();
 });
 
-test('a rejected entry does not count, and can be retried', async () => {
+test('a rejected entry can be retried', async () => {
   fakeApi.on('post', '/log', () => createValidationResponse('at', 'time_in_future'));
   await renderScreen(LogScreen);
-  await pressButton('Log Pee for Koko');
-  await pressButton('Review');
+  await pressControl('Log Pee for Koko');
+  await pressControl('Review');
   expect(screen.getByText(/Check your phone's clock/)).toBeOnTheScreen();
-  await expectCount('pee', 0);
 
   const storedEntries = stubLog();
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   await waitFor(() => expect(storedEntries.size).toBe(1));
 });
 
-test('with several dogs, one tap logs for the chosen dog', async () => {
-  stubDogs([buildDog(), RUBY]);
+describe('with several dogs', () => {
+  async function openPeeSheet(): Promise<void> {
+    stubDogs([buildDog(), RUBY]);
+    await renderScreen(LogScreen);
+    await waitFor(() => expect(screen.getByTestId('pee-count')).toHaveTextContent(/\d/));
+    await pressControl('Log Pee for Koko·Ruby');
+  }
+
+  test("a counter lists each dog's count and the time since", async () => {
+    stubLog([buildEntry({ dogId: 'ruby' })]);
+
+    await openPeeSheet();
+
+    expect(screen.getByRole('button', { name: 'Ruby' })).toHaveTextContent(
+      /Once · last 1 hour ago/,
+    );
+    expect(screen.getByRole('button', { name: 'Koko' })).toHaveTextContent(/0 times/);
+  });
+
+  test.each([
+    ['Ruby', ['ruby']],
+    ['All dogs', ['koko', 'ruby']],
+  ])('the row %s logs for %j', async (rowName, expectedDogIds) => {
+    const storedEntries = stubLog();
+    await openPeeSheet();
+
+    await pressControl(rowName);
+
+    await waitFor(() =>
+      expect([...storedEntries.values()].map(({ dogId }) => dogId)).toEqual(expectedDogIds),
+    );
+  });
+
+  test("undo removes every dog's entry", async () => {
+    await openPeeSheet();
+    await pressControl('All dogs');
+    await expectCount('pee', 2);
+
+    await pressControl('Undo');
+
+    await expectCount('pee', 0);
+  });
+
+  test("Android's back button closes the sheet without logging", async () => {
+    const pressBackButton = installBackButton();
+    await openPeeSheet();
+
+    pressBackButton();
+
+    await waitFor(() => expect(screen.queryByText('Pee: which dog?')).toBeNull());
+    expect(getQueueItems()).toEqual([]);
+  });
+});
+
+describe('returning from the background after midnight', () => {
+  async function returnNextMorning({ isOnline }: { isOnline: boolean }): Promise<void> {
+    const setAppState = installAppState();
+    setTime('23:00');
+    stubLog([buildEntry({ type: 'meal', at: '2027-01-13T22:00:00+09:00' })]);
+    await renderScreen(LogScreen);
+    await expectCount('meal', 1);
+    await act(async () => setAppState('background'));
+
+    setTime('07:00', '2027-01-14');
+    await act(async () => {
+      onlineManager.setOnline(isOnline);
+      setAppState('active');
+    });
+  }
+
+  test('the counters start from zero', async () => {
+    await returnNextMorning({ isOnline: true });
+
+    await expectCount('meal', 0);
+  });
+
+  test("offline, a counter keeps the time since last night's entry, without its count", async () => {
+    await returnNextMorning({ isOnline: false });
+
+    expect(screen.getByRole('button', { name: 'Log Meal for Koko' })).toHaveTextContent(
+      /–9 hours ago/,
+    );
+  });
+
+  test('offline, a tap counts for the new day only', async () => {
+    await returnNextMorning({ isOnline: false });
+
+    await pressControl('Log Meal for Koko');
+
+    await expectCount('meal', 1);
+  });
+});
+
+test('a rejected entry is discarded after confirmation', async () => {
+  fakeApi.on('post', '/log', () => createValidationResponse('at', 'time_in_future'));
+  await renderScreen(LogScreen);
+  await pressControl('Log Pee for Koko');
+  await pressControl('Review');
+
+  await pressControl('Discard');
+  expect(getQueueItems()).toHaveLength(1);
+  await pressControl('Discard');
+
+  await waitFor(() => expect(getQueueItems()).toEqual([]));
+});
+
+test('a day with 1,000 entries mounts only the first rows', async () => {
+  stubLog(Array.from({ length: 1000 }, (_, index) => buildEntry({ id: `entry-${index}` })));
   await renderScreen(LogScreen);
 
-  await pressButton('Log Pee for Ruby');
+  await expectCount('pee', 1000);
 
-  await waitFor(() => expect(fakeApi.getRequests('post', '/log')[0]?.body.dogId).toBe('ruby'));
+  expect(screen.getAllByTestId('log-entry').length).toBeLessThan(100);
 });
 
 test('the switcher narrows the log to one dog', async () => {
@@ -142,8 +241,8 @@ test('the switcher narrows the log to one dog', async () => {
   await renderScreen(LogScreen);
   await expectCount('pee', 2);
 
-  await pressButton("Koko·Ruby's log");
-  fireEvent.press(screen.getByRole('radio', { name: 'Ruby' }));
+  await pressControl("Koko·Ruby's log");
+  await pressControl('Ruby', 'radio');
 
   expect(await screen.findByText("Ruby's log")).toBeOnTheScreen();
   await expectCount('pee', 1);
@@ -162,10 +261,10 @@ test('a counter on a past day opens the editor for that day', async () => {
   const { navigate } = await renderScreen(LogScreen);
   await openYesterday();
 
-  await pressButton('Log Meal for Koko');
+  await pressControl('Log Meal for Koko');
 
   expect(navigate).toHaveBeenCalledWith('LogEntryEditor', {
-    draft: { type: 'meal', day: '2027-01-12', dogIds: ['koko'] },
+    draft: { type: 'meal', pastDay: '2027-01-12', dogIds: ['koko'] },
   });
 });
 
@@ -201,7 +300,7 @@ test('a warm start draws the cached log before any response', async () => {
     clientState: dehydrate(previousClient),
   };
   await AsyncStorage.setItem('queryCache', JSON.stringify(cache));
-  setSeoulTime('15:00');
+  setTime('15:00');
   globalThis.fetch = () => new Promise(() => {});
 
   await renderScreen(LogScreen);
@@ -212,10 +311,20 @@ test('a warm start draws the cached log before any response', async () => {
 test('a picked photo opens the editor', async () => {
   const { navigate } = await renderScreen(LogScreen);
 
-  await pressButton('Add a photo');
-  await pressButton('Choose from library');
+  await pressControl('Add a photo');
+  await pressControl('Choose from library');
 
   await waitFor(() => expect(navigate.mock.lastCall?.[1].draft.photoUri).toBe(PICKED_PHOTO_URI));
+});
+
+test("today's photo opens the editor without a day, since the camera may return after midnight", async () => {
+  const { navigate } = await renderScreen(LogScreen);
+
+  await pressControl('Add a photo');
+  await pressControl('Choose from library');
+
+  await waitFor(() => expect(navigate).toHaveBeenCalled());
+  expect(navigate.mock.lastCall?.[1].draft.pastDay).toBeUndefined();
 });
 
 test('shows no zero while the count is unknown', async () => {
@@ -233,7 +342,7 @@ test('a failed load offers a retry, and the counters still work', async () => {
   await screen.findByText("Couldn't load the log");
   act(() => onlineManager.setOnline(false));
 
-  await pressButton('Log Pee for Koko');
+  await pressControl('Log Pee for Koko');
 
   await expectCount('pee', 1);
 });
