@@ -77,6 +77,18 @@ test('20 offline entries survive a restart and arrive once each, in order', asyn
   await expect(page.getByTestId('log-entry')).toHaveCount(20);
 });
 
+test('one meal is logged for both dogs', async ({ page, user, setClock }) => {
+  await setClock(NOON);
+  await createDog(user);
+  await createDog(user, { name: 'Ruby' });
+  await openApp(page, user, '/log');
+
+  await page.getByRole('button', { name: 'Log Meal for Koko·Ruby' }).click();
+  await page.getByRole('button', { name: 'All dogs' }).click();
+
+  await expect.poll(async () => (await user.api.GET('/log')).data!.items).toHaveLength(2);
+});
+
 test('a counter tap shows while the server has not answered', async ({ page, user }) => {
   await createDog(user);
   await openApp(page, user, '/log');

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { callDevRoute, expect, openApp, setOffline, test } from './support';
+import { expect, openApp, setOffline, test } from './support';
 import { createDog } from './support/care';
+import { buildConstantWeather, setWeather } from './support/weather';
 
 const NOON = '2027-07-14T12:00:00+09:00';
 
@@ -12,7 +13,7 @@ function readDrawing(page: Page, key: 'dev.widgets' | 'dev.liveStatus'): Promise
 
 test.beforeEach(async ({ setClock }) => {
   await setClock(NOON);
-  await callDevRoute('PUT', '/dev/weather', { temperatures: Array(24).fill(34) });
+  await setWeather(buildConstantWeather(34));
 });
 
 test('the live status counts an entry made offline', async ({ page, user }) => {

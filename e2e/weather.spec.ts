@@ -1,5 +1,6 @@
-import { callDevRoute, expect, openApp, test } from './support';
+import { expect, openApp, test } from './support';
 import { createDog } from './support/care';
+import { setWeather } from './support/weather';
 
 const NOON = '2027-07-14T12:00:00+09:00';
 const SUMMER_TEMPERATURES = Array.from({ length: 24 }, (_, hour) =>
@@ -8,7 +9,7 @@ const SUMMER_TEMPERATURES = Array.from({ length: 24 }, (_, hour) =>
 
 test.beforeEach(async ({ setClock }) => {
   await setClock(NOON);
-  await callDevRoute('PUT', '/dev/weather', { temperatures: SUMMER_TEMPERATURES });
+  await setWeather({ temperatures: SUMMER_TEMPERATURES });
 });
 
 test('acceptance check 9: 34 °C at noon is a heat wave, and 17:00–20:00 is suggested', async ({
@@ -27,7 +28,7 @@ test('acceptance check 9: 34 °C at noon is a heat wave, and 17:00–20:00 is su
 
 test('a failed source is unavailable, and the other four remain', async ({ page, user }) => {
   const scenario = { temperatures: SUMMER_TEMPERATURES, failingSources: ['icon'] };
-  await callDevRoute('PUT', '/dev/weather', scenario);
+  await setWeather(scenario);
   await openApp(page, user, '/log');
 
   await page.getByRole('button', { name: 'Compare 5 forecasts' }).click();

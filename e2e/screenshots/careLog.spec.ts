@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
 import {
-  createUser,
   expect,
   failRequests,
   openApp,
@@ -9,46 +8,19 @@ import {
   setOffline,
   stallRequests,
   test,
-  type TestUser,
 } from '../support';
-import { addCarer, createDog, pickLibraryPhoto } from '../support/care';
-
-const getInstant = (time: string): string => `2027-01-13T${time}:00+09:00`;
+import { createDog, pickLibraryPhoto } from '../support/care';
+import { createHousehold, HOUSEHOLD_DAY } from '../support/household';
+import { setWeather } from '../support/weather';
 
 function getButton(page: Page, name: string): ReturnType<Page['getByRole']> {
   return page.getByRole('button', { name, exact: true });
 }
 
-/** Two dogs, two members, a morning of entries, one given dose and one open slot. */
-async function createHousehold(user: TestUser): Promise<{ giveOpenDose: () => Promise<unknown> }> {
-  const carer = await createUser();
-  const kokoId = await createDog(user, { name: '코코', weightKg: 4.2, breed: '말티즈' });
-  const rubyId = await createDog(user, { name: '루비', weightKg: 27 });
-  for (const dogId of [kokoId, rubyId]) await addCarer(user, carer, dogId);
-  const entries = [
-    [user, kokoId, 'meal', '08:00', '사료 60g'],
-    [carer, rubyId, 'note', '09:30', '왼쪽 귀를 자꾸 긁어요. 저녁에도 봐 주세요.'],
-    [carer, rubyId, 'poop', '10:52', null],
-    [user, kokoId, 'pee', '11:40', null],
-  ] as const;
-  for (const [author, dogId, type, time, value] of entries) {
-    await author.api.POST('/log', { body: { dogId, type, value, at: getInstant(time) } });
-  }
-  const supplement = await user.api.POST('/medications', {
-    body: { dogId: kokoId, name: '관절 영양제', dose: '1알', times: ['08:00'] },
-  });
-  const tablet = await user.api.POST('/medications', {
-    body: { dogId: rubyId, name: '심장사상충약', times: ['19:00'], intervalUnit: 'month' },
-  });
-  const giveDose = (medicationId: string, slotTime: string, time: string): Promise<unknown> =>
-    carer.api.POST('/doses', {
-      body: { medicationId, scheduledAt: getInstant(slotTime), at: getInstant(time) },
-    });
-  await giveDose(supplement.data!.id, '08:00', '08:05');
-  return { giveOpenDose: () => giveDose(tablet.data!.id, '19:00', '11:59') };
-}
-
-test.beforeEach(({ setClock }) => setClock(getInstant('12:00')));
+test.beforeEach(async ({ setClock }) => {
+  await setClock(`${HOUSEHOLD_DAY}T12:00:00+09:00`);
+  await setWeather();
+});
 
 test('log', async ({ page, user, t, capture }) => {
   await createHousehold(user);
@@ -56,6 +28,13 @@ test('log', async ({ page, user, t, capture }) => {
   await expect(page.getByTestId('log-entry')).toHaveCount(4);
   await capture('log');
 
+  await getButton(
+    page,
+    t('careLog.addFor', { name: '코코·루비', type: t('careLog.types.pee') }),
+  ).click();
+  await capture('log-counter-dogs');
+
+  await getButton(page, t('common.close')).click();
   await getButton(page, t('careLog.title', { names: '코코·루비' })).click();
   await capture('log-switcher');
 
@@ -88,22 +67,9 @@ test('entry editor and timeline', async ({ page, user, t, capture }) => {
   await getButton(page, t('common.save')).click();
   await page.getByTestId('log-entry').last().scrollIntoViewIfNeeded();
   await capture('log-timeline');
-});
 
-test('double dose', async ({ page, user, t, capture }) => {
-  const { giveOpenDose } = await createHousehold(user);
-  await openApp(page, user, '/log');
-  const title = '심장사상충약 · 루비';
-  const giveButton = getButton(page, t('medications.giveLabel', { title, time: '19:00' }));
-  await expect(giveButton).toBeVisible();
-  await giveOpenDose();
-  await giveButton.click();
-  await page.getByTestId('dose-conflict').scrollIntoViewIfNeeded();
-  await capture('log-dose-conflict');
-
-  await getButton(page, t('medications.duplicate.confirm')).click();
-  await page.getByText(t('medications.doubleDose', { count: 2 })).scrollIntoViewIfNeeded();
-  await capture('log-double-dose');
+  await page.getByRole('button', { name: /사료 60g/ }).click();
+  await capture('log-entry-edit');
 });
 
 test('rejected entry', async ({ page, user, t, capture }) => {
@@ -121,6 +87,32 @@ test('rejected entry', async ({ page, user, t, capture }) => {
   await capture('log-failed');
 });
 
+test('log after midnight, offline', async ({ page, user, t, capture, setClock }) => {
+  await createHousehold(user);
+  await createDog(user, { name: '프린세스 알렉산드라' });
+  await openApp(page, user, '/log');
+  await expect(page.getByTestId('log-entry')).toHaveCount(4);
+  await expect(page.getByText(t('weather.compareLink'))).toBeVisible();
+  await setOffline(page);
+
+  await setClock('2027-01-14T07:00:00+09:00');
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
+
+  await expect(page.getByText(t('weather.offlineDescription'))).toBeVisible();
+  await capture('log-next-day-offline');
+});
+
+test('log photo without permission', async ({ page, user, t, capture }) => {
+  await createDog(user, { name: '코코' });
+  await openApp(page, user, '/log');
+  await page.evaluate(() => localStorage.setItem('dev.photoPermission', 'denied'));
+  await page.reload();
+  await getButton(page, t('careLog.shortcuts.photo')).click();
+  await capture('log-photo-denied');
+});
+
 test('log states', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/log');
   await expect(page.getByText(t('dogs.empty.title'))).toBeVisible();
@@ -135,22 +127,4 @@ test('log states', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/log');
   await expect(page.getByText(t('dogs.loadFailed'))).toBeVisible();
   await capture('log-error');
-});
-
-test('medications', async ({ page, user, t, capture }) => {
-  await openApp(page, user, '/medications');
-  await expect(page.getByText(t('medications.empty.title'))).toBeVisible();
-  await capture('medications-empty');
-
-  await createHousehold(user);
-  await openApp(page, user, '/medications');
-  const supplementCard = page.getByRole('button', { name: /관절 영양제/ });
-  await expect(supplementCard).toBeVisible();
-  await capture('medications');
-
-  await supplementCard.click();
-  await capture('medication-detail');
-
-  await getButton(page, t('medications.edit')).click();
-  await capture('medication-editor');
 });

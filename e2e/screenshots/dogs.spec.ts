@@ -1,4 +1,12 @@
-import { createNickname, expect, getDemoUser, openApp, test } from '../support';
+import {
+  createNickname,
+  expect,
+  failRequests,
+  getDemoUser,
+  openApp,
+  stallRequests,
+  test,
+} from '../support';
 import { createDog } from '../support/care';
 import { demoPlaceIds } from '../support/map';
 
@@ -15,8 +23,28 @@ test('dogs and care team', async ({ page, t, capture }) => {
   await page.getByText(t('dogs.delete.action')).scrollIntoViewIfNeeded();
   await capture('dog-invite');
 
+  await page.getByRole('button', { name: t('dogs.invite.revoke') }).click();
+  await capture('dog-invite-revoke');
+
+  await page.getByRole('button', { name: t('dogs.invite.keep') }).click();
   await page.getByRole('button', { name: t('common.edit') }).click();
   await capture('dog-editor');
+});
+
+test('dog states', async ({ page, user, t, capture }) => {
+  await openApp(page, user, '/dogs');
+  await expect(page.getByText(t('dogs.empty.title'))).toBeVisible();
+  await capture('dogs-empty');
+
+  await stallRequests(page, '/dogs');
+  await openApp(page, user, '/dogs');
+  await expect(page.getByRole('heading', { name: t('dogs.title') })).toBeVisible();
+  await capture('dogs-loading');
+
+  await failRequests(page, '/dogs');
+  await openApp(page, user, '/dogs');
+  await expect(page.getByText(t('dogs.loadFailed')).last()).toBeVisible();
+  await capture('dogs-error');
 });
 
 test('joining with a wrong code', async ({ page, user, t, capture }) => {

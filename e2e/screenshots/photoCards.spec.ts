@@ -60,6 +60,11 @@ test('photo card states', async ({ page, user, t, capture }) => {
   await expect(page.getByText(t('photoCards.empty'))).toBeVisible();
   await capture('photo-cards-empty');
 
+  await failRequests(page, '/photo-cards');
+  await openApp(page, user, '/photo-cards');
+  await expect(page.getByText(t('photoCards.loadFailed'))).toBeVisible();
+  await capture('photo-cards-error');
+
   const cardPath = `/photo-cards/${user.id}/${demoPlaceIds.cafe}`;
   await stallRequests(page, '/photo-cards/{dog_id}/{place_id}');
   await openApp(page, user, cardPath);

@@ -1,5 +1,4 @@
 import {
-  callDevRoute,
   expect,
   failRequests,
   getDemoUser,
@@ -8,6 +7,7 @@ import {
   stallRequests,
   test,
 } from '../support';
+import { buildConstantWeather, setWeather } from '../support/weather';
 
 const SUMMER_DAY = {
   temperatures: [
@@ -20,21 +20,17 @@ const SUMMER_DAY = {
   },
   temperatureOffsets: { ecmwf: -1, gfs: 1.4, icon: 0.5, jma: -1.8 },
 };
-const createSteadyDay = (temperature: number, reading: object = {}): object => ({
-  temperatures: Array(24).fill(temperature),
-  readings: Object.fromEntries(Array.from({ length: 24 }, (_, hour) => [hour, reading])),
-});
 
 test.beforeEach(({ setClock }) => setClock('2027-07-14T12:08:00+09:00'));
+test.afterEach(() => setWeather());
 
 for (const [name, scenario] of Object.entries({
   'heat-wave': SUMMER_DAY,
-  fair: createSteadyDay(18),
-  rain: createSteadyDay(18, { precipitation: 2 }),
-  thunderstorm: createSteadyDay(18, { has_lightning: true }),
+  rain: buildConstantWeather(18, { precipitation: 2 }),
+  thunderstorm: buildConstantWeather(18, { has_lightning: true }),
 })) {
   test(`walk advice: ${name}`, async ({ page, t, capture }) => {
-    await callDevRoute('PUT', '/dev/weather', scenario);
+    await setWeather(scenario);
     await openApp(page, await getDemoUser(), '/log');
     await page.getByRole('button', { name: t('weather.compareLink') }).scrollIntoViewIfNeeded();
     await capture(`walk-advice-${name}`);
@@ -49,7 +45,7 @@ test('live status control', async ({ page, t, capture }) => {
 });
 
 test('forecast comparison', async ({ page, t, capture }) => {
-  await callDevRoute('PUT', '/dev/weather', { ...SUMMER_DAY, failingSources: ['icon'] });
+  await setWeather({ ...SUMMER_DAY, failingSources: ['icon'] });
   await openApp(page, await getDemoUser(), '/forecast');
   await expect(page.getByText(t('weather.comparison.tableTitle'))).toBeVisible();
   await capture('forecast');
@@ -62,7 +58,7 @@ test('forecast comparison', async ({ page, t, capture }) => {
 for (const [name, path] of Object.entries({ forecast: '/forecast', 'walk-advice': '/log' })) {
   test(`${name} states`, async ({ page, t, capture }) => {
     const failingSources = ['kma', 'ecmwf', 'gfs', 'icon', 'jma'];
-    await callDevRoute('PUT', '/dev/weather', { ...SUMMER_DAY, failingSources });
+    await setWeather({ ...SUMMER_DAY, failingSources });
     const user = await getDemoUser();
 
     await stallRequests(page, '/forecast');

@@ -16,7 +16,7 @@ export async function createDog(
   return data!.id;
 }
 
-export async function createInviteCode(owner: TestUser, dogId: string): Promise<string> {
+async function createInviteCode(owner: TestUser, dogId: string): Promise<string> {
   return (await owner.api.POST('/invites', { body: { dogId } })).data!.code;
 }
 
