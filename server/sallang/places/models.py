@@ -81,6 +81,7 @@ class Place(Entity):
     # Aggregates of visible reviews, written by `set_review_aggregates`.
     rating_count: Mapped[int] = mapped_column(default=0)
     rating_sum: Mapped[int] = mapped_column(default=0)
+    leash_count: Mapped[int] = mapped_column(server_default="0")
     review_conditions_json: Mapped[Any | None] = mapped_column("review_conditions", NULLABLE_JSON)
     review_conditions = JsonAttribute(TypeAdapter(Conditions), default={})
 

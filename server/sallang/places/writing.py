@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import datetime
 from functools import lru_cache
-from typing import Any
+from typing import Any, NamedTuple
 
 from pydantic import TypeAdapter
 from pydantic_core import to_json
@@ -37,6 +37,13 @@ _INSERT_PLACE = insert(Place).on_conflict_do_nothing(index_elements=[Place.id]).
 _SCHEDULE_ADAPTER = TypeAdapter(
     tuple[WeeklyHours | None, HolidayHours | None, list[ClosureRule] | None]
 )
+
+
+class ReviewTotals(NamedTuple):
+    rating_count: int
+    rating_sum: int
+    # The reviews that say that a leash was required.
+    leash_count: int
 
 
 def _derive_admission(place: Place) -> None:
@@ -141,15 +148,13 @@ def set_review_aggregates(
     session: Session,
     place_id: uuid.UUID,
     policy: AdmissionPolicy,
-    rating_count: int,
-    rating_sum: int,
+    totals: ReviewTotals,
     conditions: Conditions,
 ) -> None:
     """Store what the visible reviews say. The caller read `policy` under the place's row lock."""
     admission = resolve_admission(policy, conditions)
     values = {
-        "rating_count": rating_count,
-        "rating_sum": rating_sum,
+        **totals._asdict(),
         "review_conditions": conditions.model_dump(mode="json"),
         "effective_admission": admission.model_dump(mode="json"),
         "admission_mask": get_admission_mask(admission),

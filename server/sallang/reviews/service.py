@@ -14,7 +14,7 @@ from sallang.notifications.models import NotificationKind
 from sallang.notifications.queue import delete_subject, notify_users
 from sallang.places.content_lock import build_place_lock, execute_under_place_lock
 from sallang.places.service import require_listed_place
-from sallang.reviews.aggregates import store_review_aggregates
+from sallang.reviews.aggregates import adjust_review_aggregates
 from sallang.reviews.listing import SELECT_REVIEWS, create_review_not_found_error, select_responses
 from sallang.reviews.models import Review
 from sallang.reviews.schemas import ReviewContent, ReviewRequest, ReviewResponse
@@ -68,7 +68,7 @@ def create_review(
             raise ConflictError("review_exists", f"You have reviewed the place {request.place_id}.")
         return update_review(session, request.id, author_id, request, current_time)
     attach_media(session, author_id, request.photo_urls)
-    store_review_aggregates(session, request.place_id)
+    adjust_review_aggregates(session, request.place_id, author_id, added=request)
     if owner_id:
         kind = NotificationKind.NEW_REVIEW
         notify_users(session, [owner_id], kind, request.id, current_time, actor_id=author_id)
@@ -89,7 +89,7 @@ def update_review(
         attach_media(session, author_id, content.photo_urls, previous_urls=review.photo_urls)
         values["edited_at"] = current_time
         update_row(session, Review, review_id, values)
-        store_review_aggregates(session, review.place_id)
+        adjust_review_aggregates(session, review.place_id, author_id, removed=review, added=content)
     return ReviewResponse.model_validate(review._asdict() | values)
 
 
@@ -97,4 +97,4 @@ def delete_review(session: Session, review_id: uuid.UUID, author_id: uuid.UUID) 
     review = lock_own_review(session, review_id, author_id)
     release_media(session, review.photo_urls)
     delete_subject(session, Review, review_id)
-    store_review_aggregates(session, review.place_id)
+    adjust_review_aggregates(session, review.place_id, author_id, removed=review)

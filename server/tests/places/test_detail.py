@@ -5,7 +5,7 @@ from sallang.core.clock import SEOUL_TIME_ZONE
 from sallang.places.admission import AdmissionPolicy, Conditions
 from sallang.places.enums import LocationPrecision, PlaceSource, PlaceStatus
 from sallang.places.hours import MonthlyClosure, Weekday
-from sallang.places.writing import set_review_aggregates
+from sallang.places.writing import ReviewTotals, set_review_aggregates
 from tests.factories.places import CREATION_TIME, build_daily_hours, create_place
 from tests.support import get_error
 
@@ -69,7 +69,9 @@ def test_today_hours_follow_closure_rules(client, session):
 def test_reviews_supply_the_rating_and_unknown_conditions(client, session):
     place = create_place(session, admission_policy=AdmissionPolicy(allows_large=False))
     conditions = Conditions(allows_large=True, indoor=True)
-    set_review_aggregates(session, place.id, place.admission_policy, 3, 14, conditions)
+    set_review_aggregates(
+        session, place.id, place.admission_policy, ReviewTotals(3, 14, 0), conditions
+    )
     session.commit()
 
     detail = get_detail(client, place)

@@ -10,7 +10,7 @@ from sallang.places.admission import AdmissionPolicy, Conditions, WeightLimit
 from sallang.places.enums import Category, LocationPrecision, PlaceStatus
 from sallang.places.precedence import Authority
 from sallang.places.viewport import MAX_UNCLUSTERED_PLACES
-from sallang.places.writing import set_review_aggregates, update_place
+from sallang.places.writing import ReviewTotals, set_review_aggregates, update_place
 from tests.factories.places import (
     BUSAN_JUNG_GU,
     CREATION_TIME,
@@ -138,7 +138,9 @@ def test_size_filter_keeps_only_places_known_to_admit(client, session, bbox):
 def test_reviews_feed_the_indoor_filter(client, session, bbox):
     create_place(session, name="모름")
     place = create_place(session, name="후기")
-    set_review_aggregates(session, place.id, place.admission_policy, 1, 5, Conditions(indoor=True))
+    set_review_aggregates(
+        session, place.id, place.admission_policy, ReviewTotals(1, 5, 0), Conditions(indoor=True)
+    )
     session.commit()
 
     assert get_names(client, bbox, indoor=True) == ["후기"]
