@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.author import Author
+from sallang.core.errors import ConflictError
 from sallang.core.idempotency import insert_once
 from sallang.core.models import get_column_values
 from sallang.core.pagination import Page, PageRequest
@@ -65,6 +66,8 @@ def create_comment(
         raise create_not_found_error(request.post_id)
     values = dict(request, author_id=author.id, created_at=current_time)
     comment, is_created = insert_once(session, Comment, values, owner_column="author_id")
+    if comment.post_id != request.post_id:
+        raise ConflictError("conflict", f"The comment with the id {comment.id} has another postId.")
     if not is_created:
         return update_comment(session, comment.id, author.id, request, current_time)
     if post.author_id not in (None, author.id):

@@ -42,7 +42,7 @@ def require_trade_price(content: PostContent) -> None:
 def create_post(
     session: Session, author: Author, request: PostRequest, current_time: datetime
 ) -> PostResponse:
-    """Store the post. A retry with the same `id` replaces its content."""
+    """Store the post. A retry with the same `id` replaces its content and neighbourhood."""
     require_trade_price(request)
     region = session.connection().execute(SELECT_AREA, {"region_code": request.region_code}).first()
     if region is None:
@@ -51,6 +51,7 @@ def create_post(
     values = dict(request, author_id=author.id, area=area, created_at=current_time)
     post, is_created = insert_once(session, Post, values, owner_column="author_id")
     if not is_created:
+        update_row(session, Post, post.id, {"region_code": request.region_code, "area": area})
         return update_post(session, post.id, author.id, request, current_time)
     attach_media(session, author.id, request.photo_urls)
     return PostResponse(

@@ -50,8 +50,8 @@ CLAIM_DUE_NOTIFICATIONS = (
     .with_for_update(skip_locked=True)
 )
 ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
-SELECT_PHONES = (
-    select(User.id, User.language, PushRegistration.__table__)
+SELECT_REGISTRATIONS = (
+    select(User.id.label("user_id"), User.language, PushRegistration.__table__)
     .join(Credential, Credential.user_id == User.id)
     .join(PushRegistration, PushRegistration.credential_id == Credential.id)
     .where(User.id == ANY_ID)
@@ -80,9 +80,9 @@ def create_messages(
     contents = load_contents(session, ((row.kind, row.subject_id) for row in notifications))
     parameters = {"ids": [row.recipient_id for row in notifications]}
     muted_groups = {tuple(row) for row in session.execute(SELECT_MUTED_GROUPS, parameters)}
-    phones_by_user_id = defaultdict(list)
-    for phone in session.connection().execute(SELECT_PHONES, parameters):
-        phones_by_user_id[phone.id].append(phone)
+    registrations_by_user_id = defaultdict(list)
+    for registration in session.connection().execute(SELECT_REGISTRATIONS, parameters):
+        registrations_by_user_id[registration.user_id].append(registration)
 
     messages = []
     for row in notifications:
@@ -102,9 +102,10 @@ def create_messages(
             "subjectId": str(row.subject_id),
             "path": content.path,
         }
-        for phone in phones_by_user_id[row.recipient_id]:
-            token = PushToken(phone.token, phone.platform, phone.environment)
-            messages.append(PushMessage(row.id, token, content.get_text(phone.language), data))
+        for registration in registrations_by_user_id[row.recipient_id]:
+            token = PushToken(registration.token, registration.platform, registration.environment)
+            text = content.get_text(registration.language)
+            messages.append(PushMessage(row.id, token, text, data))
     return messages
 
 

@@ -71,8 +71,9 @@ def submit_claim(
     claim, is_created = insert_once(
         session, OwnerClaim, values, owner_column="user_id", conflict_code="claim_exists"
     )
-    if is_created:
-        attach_document(session, user_id, request.document_url)
+    if not is_created:
+        raise ConflictError("conflict", f"The claim with the id {request.id} has another placeId.")
+    attach_document(session, user_id, request.document_url)
     return claim
 
 

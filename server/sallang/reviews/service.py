@@ -28,7 +28,11 @@ INSERT_REVIEW = select_responses(
     .cte("inserted_review")
 )
 SELECT_IS_RETRY = select(
-    exists().where(Review.id == bindparam("id"), Review.author_id == bindparam("author_id"))
+    exists().where(
+        Review.id == bindparam("id"),
+        Review.author_id == bindparam("author_id"),
+        Review.place_id == bindparam("place_id"),
+    )
 )
 LOCKED_PLACE = build_place_lock(Review.place_id)
 LOCK_REVIEW = (
@@ -65,7 +69,7 @@ def create_review(
     review = session.connection().execute(INSERT_REVIEW, parameters).first()
     if review is None:
         if not session.connection().scalar(SELECT_IS_RETRY, parameters):
-            raise ConflictError("review_exists", f"You have reviewed the place {request.place_id}.")
+            raise ConflictError("review_exists", "The review conflicts with a stored one.")
         return update_review(session, request.id, author_id, request, current_time)
     attach_media(session, author_id, request.photo_urls)
     adjust_review_aggregates(session, request.place_id, author_id, added=request)

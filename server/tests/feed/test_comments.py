@@ -120,3 +120,9 @@ def test_comments_of_a_deleted_post_are_not_unread(client, other_client, post):
     client.delete(f"/posts/{post['id']}")
 
     assert get_unread_count(client) == 0
+
+
+def test_repeated_id_cannot_comment_on_another_post(client, post, trade):
+    comment = create_comment(client, post)
+
+    assert send_comment(client, trade, id=comment["id"]).status_code == 409

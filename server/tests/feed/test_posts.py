@@ -199,3 +199,17 @@ def test_author_deletes_a_hidden_post(client, session, post):
     session.execute(update(Post).values(is_hidden=True))
 
     assert client.delete(f"/posts/{post['id']}").status_code == 204
+
+
+def test_retry_with_another_neighborhood_moves_the_post(client, session, post):
+    other_code = get_region_code(session, BUSAN_JUNG_GU)
+
+    create_post(client, other_code, id=post["id"])
+
+    assert list_post_ids(client, regionCode=other_code) == [post["id"]]
+
+
+def test_sold_trade_that_changes_its_category_is_not_sold(client, trade):
+    client.put(f"/posts/{trade['id']}/sold-state", json={"isSold": True})
+
+    assert client.put(f"/posts/{trade['id']}", json=EDITED_CONTENT).json()["isSold"] is False

@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from sallang.core.geography import Coordinate
 from sallang.medicine_prices.names import get_medicine_key
-from sallang.places.enums import Category, PlaceStatus
+from sallang.places.enums import Category, LocationPrecision, PlaceStatus
 from tests.factories.contributions import post_price
 from tests.factories.places import GANGNAM, SEONGSU, create_place
 
@@ -98,3 +98,9 @@ def test_comparison_radius_is_3_km(
     post_price(client, other_pharmacy)
 
     assert len(compare_prices(client, pharmacy)) == expected_count
+
+
+def test_approximate_pharmacy_has_no_distance(client, pharmacy, session):
+    post_price(client, create_pharmacy(session, location_precision=LocationPrecision.APPROXIMATE))
+
+    assert compare_prices(client, pharmacy)[0]["distanceMeters"] is None

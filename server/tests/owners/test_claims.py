@@ -105,3 +105,9 @@ def test_only_its_user_withdraws_a_claim(client, other_client, place):
     claim = file_claim(client, place)
 
     assert other_client.delete(f"/owner-claims/{claim['id']}").status_code == 404
+
+
+def test_a_repeated_id_cannot_claim_another_place(client, session, place):
+    claim = file_claim(client, place)
+
+    assert get_error(post_claim(client, create_place(session), id=claim["id"])) == (409, "conflict")

@@ -1,10 +1,11 @@
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from sallang.core.clock import SEOUL_TIME_ZONE
 from sallang.owners.jobs import announce_weekly_reports, prune_view_counts
 from sallang.owners.models import PlaceViewCount
+from sallang.reviews.models import Review
 from tests.factories.contributions import post_review
 from tests.factories.dogs import create_dog, create_visit
 from tests.factories.notifications import get_inbox
@@ -74,3 +75,10 @@ def test_old_view_counts_are_pruned(client, place, context, clock, session):
     prune_view_counts(context)
 
     assert [day.month for day in session.scalars(select(PlaceViewCount.day))] == [4]
+
+
+def test_a_hidden_review_does_not_count(owner_client, client, place, session):
+    post_review(client, place)
+    session.execute(update(Review).values(is_hidden=True))
+
+    assert get_report(owner_client, place)["totals"]["reviewCount"] == 0

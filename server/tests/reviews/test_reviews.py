@@ -167,3 +167,9 @@ def test_repeated_id_of_another_user_conflicts(client, other_client, place):
     review_id = post_review(client, place).json()["id"]
 
     assert post_review(other_client, place, id=review_id).status_code == 409
+
+
+def test_repeated_id_cannot_review_another_place(client, session, place):
+    review_id = post_review(client, place).json()["id"]
+
+    assert post_review(client, create_place(session), id=review_id).status_code == 409
