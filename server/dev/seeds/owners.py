@@ -28,8 +28,8 @@ from sallang.moderation.models import FlagReason
 from sallang.moderation.schemas import FlagRequest
 from sallang.one_liners.models import OneLiner
 from sallang.owners.claims import submit_claim
-from sallang.owners.models import OwnerClaim, PlaceViewCount
-from sallang.owners.schemas import ClaimRequest
+from sallang.owners.models import PlaceViewCount
+from sallang.owners.schemas import ClaimRequest, ClaimResponse
 from sallang.place_reports.error_reports import create_error_report
 from sallang.place_reports.schemas import ErrorReportRequest
 from sallang.places.models import Place
@@ -72,7 +72,7 @@ def draw_document(place: Place) -> BytesIO:
     return file
 
 
-def add_claim(context: SeedContext, place_id: uuid.UUID, age: timedelta) -> OwnerClaim:
+def add_claim(context: SeedContext, place_id: uuid.UUID, age: timedelta) -> ClaimResponse:
     session, created_at = context.session, context.current_time - age
     document = draw_document(session.get_one(Place, place_id))
     url = upload_image(context, OWNER.id, document, MediaPurpose.CLAIM_DOCUMENT)

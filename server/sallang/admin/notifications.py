@@ -1,20 +1,19 @@
 """The notification about a moderator's decision. Its body is the reason, if there is one."""
 
-import uuid
-from collections.abc import Collection
-
 from sqlalchemy import select
-from sqlalchemy.orm import Session
 
 from sallang.accounts.models import Language
 from sallang.admin.labels import get_label
 from sallang.admin.models import AuditAction, AuditEntry
+from sallang.moderation.models import ContentType
 from sallang.notifications.definition import (
     NotificationContent,
     NotificationDefinition,
     NotificationText,
+    Subject,
 )
-from sallang.notifications.models import NotificationGroup
+from sallang.notifications.models import Notification, NotificationGroup
+from sallang.places.models import Place
 
 # Korean and English. The other actions notify nobody.
 TITLES = {
@@ -40,34 +39,36 @@ TITLES = {
 }
 SHOP_ACTIONS = {AuditAction.APPROVE_CLAIM, AuditAction.REJECT_CLAIM, AuditAction.REVOKE_OWNER}
 
+SELECT_ENTRY = (
+    select(AuditEntry.action, AuditEntry.content_type, AuditEntry.reason, AuditEntry.place_id)
+    .add_columns(Place.name.label("place_name"))
+    .outerjoin(AuditEntry.place)
+    .where(AuditEntry.id == Notification.subject_id)
+)
 
-def get_path(entry: AuditEntry) -> str:
-    if entry.place_id is None:
+
+def get_path(entry: Subject) -> str:
+    if entry["place_id"] is None:
         return "terms"
-    return f"{'shops' if entry.action in SHOP_ACTIONS else 'places'}/{entry.place_id}"
+    return f"{'shops' if entry['action'] in SHOP_ACTIONS else 'places'}/{entry['place_id']}"
 
 
-def build_text(entry: AuditEntry, title: str, language: Language) -> NotificationText:
-    parts = [
-        entry.place.name if entry.place else None,
-        get_label(entry.content_type, language) if entry.content_type else None,
-        entry.reason,
-    ]
+def build_text(entry: Subject, title: str, language: Language) -> NotificationText:
+    content_type = entry["content_type"]
+    content_label = get_label(ContentType(content_type), language) if content_type else None
+    parts = [entry["place_name"], content_label, entry["reason"]]
     return NotificationText(title, " · ".join(filter(None, parts)))
 
 
-def load_decision_contents(
-    session: Session, entry_ids: Collection[uuid.UUID]
-) -> dict[uuid.UUID, NotificationContent]:
-    contents = {}
-    for entry in session.scalars(select(AuditEntry).where(AuditEntry.id.in_(entry_ids))):
-        korean_title, english_title = TITLES[entry.action]
-        contents[entry.id] = NotificationContent(
-            path=get_path(entry),
-            korean=build_text(entry, korean_title, Language.KOREAN),
-            english=build_text(entry, english_title, Language.ENGLISH),
-        )
-    return contents
+def build_decision_content(entry: Subject) -> NotificationContent:
+    korean_title, english_title = TITLES[entry["action"]]
+    return NotificationContent(
+        path=get_path(entry),
+        korean=build_text(entry, korean_title, Language.KOREAN),
+        english=build_text(entry, english_title, Language.ENGLISH),
+    )
 
 
-MODERATOR_DECISION = NotificationDefinition(NotificationGroup.MODERATION, load_decision_contents)
+MODERATOR_DECISION = NotificationDefinition(
+    NotificationGroup.MODERATION, SELECT_ENTRY, build_decision_content
+)

@@ -1,18 +1,17 @@
 """What a domain declares for each kind of notification."""
 
-import uuid
-from collections.abc import Callable, Collection, Mapping
+from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Executable, Result, SQLColumnExpression, Uuid
-from sqlalchemy.orm import Session
-
 from sallang.accounts.models import Language
-from sallang.core.sql_parameters import build_membership_condition
+from sallang.core.rows import AnySelect
 from sallang.notifications.models import NotificationGroup
 
 EXCERPT_LENGTH = 60
+
+# A row of a `subject_statement` as JSON, so its ids, enums and times are strings.
+Subject = Mapping[str, Any]
 
 
 @dataclass(frozen=True)
@@ -37,19 +36,7 @@ class NotificationContent:
 @dataclass(frozen=True)
 class NotificationDefinition:
     group: NotificationGroup
-    # Maps subject ids to their current content. A subject that is left out, because it was
-    # deleted or hidden, is neither listed nor pushed.
-    load_contents: Callable[
-        [Session, Collection[uuid.UUID]], Mapping[uuid.UUID, NotificationContent]
-    ]
-
-
-def is_requested_subject(id_column: SQLColumnExpression[uuid.UUID]) -> ColumnElement[bool]:
-    """Match the ids given to `execute_for_subjects`. An IN list is planned anew for each length."""
-    return build_membership_condition(id_column, "subject_ids", Uuid())
-
-
-def execute_for_subjects(
-    session: Session, statement: Executable, subject_ids: Collection[uuid.UUID]
-) -> Result[*tuple[Any, ...]]:
-    return session.connection().execute(statement, {"subject_ids": list(subject_ids)})
+    # Selects the row of `Notification.subject_id`. A subject without one, because it was deleted
+    # or hidden, is neither listed nor pushed.
+    subject_statement: AnySelect
+    build_content: Callable[[Subject], NotificationContent]

@@ -15,9 +15,14 @@ from sqlalchemy.orm import Session
 from sallang.accounts.models import Credential, User
 from sallang.context import AppContext
 from sallang.core.rows import AnyRow
-from sallang.notifications.definition import NotificationText
-from sallang.notifications.models import MutedGroup, Notification, PushRegistration
-from sallang.notifications.registry import DEFINITIONS, load_contents
+from sallang.notifications.definition import NotificationContent, NotificationText
+from sallang.notifications.models import (
+    MutedGroup,
+    Notification,
+    NotificationKind,
+    PushRegistration,
+)
+from sallang.notifications.registry import DEFINITIONS, SUBJECT_COLUMN
 from sallang.push.sender import (
     InvalidPushTokenError,
     PushError,
@@ -56,6 +61,9 @@ SELECT_REGISTRATIONS = (
     .join(PushRegistration, PushRegistration.credential_id == Credential.id)
     .where(User.id == ANY_ID)
 )
+SELECT_SUBJECTS = select(Notification.kind, Notification.subject_id, SUBJECT_COLUMN).where(
+    Notification.id == ANY_ID
+)
 SELECT_MUTED_GROUPS = select(MutedGroup.user_id, MutedGroup.group).where(
     MutedGroup.user_id == ANY_ID
 )
@@ -73,11 +81,24 @@ class PushMessage:
     data: dict[str, str]
 
 
+def load_contents(
+    session: Session, notifications: Sequence[AnyRow]
+) -> dict[tuple[NotificationKind, uuid.UUID], NotificationContent]:
+    """Load each subject once, since the thousands of alerts of a lost report share theirs."""
+    ids_by_subject = {(row.kind, row.subject_id): row.id for row in notifications}
+    rows = session.connection().execute(SELECT_SUBJECTS, {"ids": list(ids_by_subject.values())})
+    return {
+        (kind, subject_id): DEFINITIONS[kind].build_content(subject)
+        for kind, subject_id, subject in rows
+        if subject
+    }
+
+
 def create_messages(
     session: Session, notifications: Sequence[AnyRow], current_time: datetime
 ) -> list[PushMessage]:
     """Return a message for each phone of each recipient who should still get the push."""
-    contents = load_contents(session, ((row.kind, row.subject_id) for row in notifications))
+    contents = load_contents(session, notifications)
     parameters = {"ids": [row.recipient_id for row in notifications]}
     muted_groups = {tuple(row) for row in session.execute(SELECT_MUTED_GROUPS, parameters)}
     registrations_by_user_id = defaultdict(list)

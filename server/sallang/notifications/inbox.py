@@ -7,11 +7,10 @@ from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
-from sallang.notifications.models import (
-    Notification,
-)
+from sallang.core.rows import AnyRow
+from sallang.notifications.models import Notification
 from sallang.notifications.queue import MARK_READ
-from sallang.notifications.registry import DEFINITIONS, load_contents
+from sallang.notifications.registry import DEFINITIONS, SUBJECT_COLUMN
 from sallang.notifications.schemas import InboxItem
 
 IS_OWN = Notification.recipient_id == bindparam("user_id")
@@ -19,12 +18,12 @@ SELECT_INBOX = (
     select(
         Notification.id,
         Notification.kind,
-        Notification.subject_id,
         Notification.is_read,
         Notification.created_at,
         User.language,
+        SUBJECT_COLUMN,
     )
-    .join(User)
+    .join_from(Notification, User)
     .where(IS_OWN)
 )
 COUNT_UNREAD = select(func.count()).where(IS_OWN, ~Notification.is_read)
@@ -35,30 +34,30 @@ SELECT_UNREAD_IDS = (
 MARK_INBOX_READ = MARK_READ.where(Notification.id.in_(SELECT_UNREAD_IDS))
 
 
+def build_item(row: AnyRow) -> InboxItem:
+    definition = DEFINITIONS[row.kind]
+    content = definition.build_content(row.subject)
+    text = content.get_text(row.language)
+    return InboxItem(
+        id=row.id,
+        kind=row.kind,
+        group=definition.group,
+        title=text.title,
+        body=text.body,
+        path=content.path,
+        is_read=row.is_read,
+        is_outdated=content.is_outdated,
+        created_at=row.created_at,
+    )
+
+
 def list_inbox(session: Session, user_id: uuid.UUID, page_request: PageRequest) -> Page[InboxItem]:
     statement = paginate_statement(
         SELECT_INBOX, page_request, Notification.created_at, Notification.id
     )
     rows = session.connection().execute(statement, {"user_id": user_id}).all()
     row_page = create_page(rows, page_request, lambda row: (row.created_at, row.id))
-    contents = load_contents(session, ((row.kind, row.subject_id) for row in row_page.items))
-    items = []
-    for row in row_page.items:
-        if content := contents.get((row.kind, row.subject_id)):
-            text = content.get_text(row.language)
-            items.append(
-                InboxItem(
-                    id=row.id,
-                    kind=row.kind,
-                    group=DEFINITIONS[row.kind].group,
-                    title=text.title,
-                    body=text.body,
-                    path=content.path,
-                    is_read=row.is_read,
-                    is_outdated=content.is_outdated,
-                    created_at=row.created_at,
-                )
-            )
+    items = [build_item(row) for row in row_page.items if row.subject]
     return Page(items=items, next_cursor=row_page.next_cursor)
 
 

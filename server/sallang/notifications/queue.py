@@ -26,7 +26,6 @@ from sallang.accounts.models import User
 from sallang.core.models import Entity
 from sallang.core.sql_parameters import build_membership_condition
 from sallang.moderation.models import Block
-from sallang.notifications.definition import execute_for_subjects, is_requested_subject
 from sallang.notifications.models import Notification, NotificationKind
 
 
@@ -57,7 +56,9 @@ def build_insert(recipient_ids: Select[uuid.UUID]) -> Insert:
 INSERT_FOR_RECIPIENT_IDS = build_insert(
     select(User.id).where(build_membership_condition(User.id, "recipient_ids", Uuid()))
 )
-DELETE_FOR_SUBJECT_IDS = delete(Notification).where(is_requested_subject(Notification.subject_id))
+DELETE_FOR_SUBJECT_IDS = delete(Notification).where(
+    build_membership_condition(Notification.subject_id, "subject_ids", Uuid())
+)
 MARK_READ = update(Notification).values(is_read=True)
 
 
@@ -94,7 +95,7 @@ def notify_users(
 def delete_notifications(session: Session, *subject_ids: uuid.UUID) -> None:
     """Withdraw the notifications about deleted subjects, so that none counts as unread."""
     if subject_ids:
-        execute_for_subjects(session, DELETE_FOR_SUBJECT_IDS, subject_ids)
+        session.connection().execute(DELETE_FOR_SUBJECT_IDS, {"subject_ids": list(subject_ids)})
 
 
 @cache

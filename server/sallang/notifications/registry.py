@@ -1,19 +1,15 @@
 """The definition of every kind of notification."""
 
-import uuid
 from collections import defaultdict
-from collections.abc import Iterable
 
-from sqlalchemy.orm import Session
+from sqlalchemy import Label, case, func, or_, select
 
 from sallang.admin.notifications import MODERATOR_DECISION
 from sallang.feed import notifications as feed
 from sallang.lost_reports import notifications as lost_reports
-from sallang.notifications.definition import NotificationContent, NotificationDefinition
-from sallang.notifications.models import NotificationKind
+from sallang.notifications.definition import NotificationDefinition, Subject
+from sallang.notifications.models import Notification, NotificationKind
 from sallang.owners import notifications as owners
-
-SubjectKey = tuple[NotificationKind, uuid.UUID]
 
 DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {
     NotificationKind.LOST_DOG_ALERT: lost_reports.LOST_DOG_ALERT,
@@ -28,15 +24,16 @@ DEFINITIONS: dict[NotificationKind, NotificationDefinition] = {
 }
 
 
-def load_contents(
-    session: Session, subject_keys: Iterable[SubjectKey]
-) -> dict[SubjectKey, NotificationContent]:
-    """Load the content of the subjects that still exist, with one call per kind."""
-    subject_ids_by_kind: dict[NotificationKind, set[uuid.UUID]] = defaultdict(set)
-    for kind, subject_id in subject_keys:
-        subject_ids_by_kind[kind].add(subject_id)
-    return {
-        (kind, subject_id): content
-        for kind, subject_ids in subject_ids_by_kind.items()
-        for subject_id, content in DEFINITIONS[kind].load_contents(session, subject_ids).items()
-    }
+def build_subject_column() -> Label[Subject | None]:
+    """Return the subject of a selected `Notification`, or null if it is deleted or hidden."""
+    kind_conditions = defaultdict(list)
+    for kind, definition in DEFINITIONS.items():
+        kind_conditions[definition.subject_statement].append(Notification.kind == kind)
+    branches = []
+    for statement, conditions in kind_conditions.items():
+        row = statement.correlate(Notification).subquery().table_valued()
+        branches.append((or_(*conditions), select(func.to_json(row)).scalar_subquery()))
+    return case(*branches).label("subject")
+
+
+SUBJECT_COLUMN = build_subject_column()

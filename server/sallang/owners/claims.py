@@ -3,17 +3,19 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import ConflictError, NotFoundError
-from sallang.core.idempotency import insert_once, overwrite_row
+from sallang.core.rows import update_row
 from sallang.media.models import MediaPurpose
 from sallang.media.service import attach_media, release_media
 from sallang.notifications.queue import delete_notifications
 from sallang.owners.models import ClaimStatus, OwnerClaim
-from sallang.owners.schemas import ClaimRequest, ShopRegistration
+from sallang.owners.schemas import ClaimRequest, ClaimResponse, ShopRegistration
 from sallang.place_reports.registration import register_place
+from sallang.places.content_lock import build_place_lock, execute_under_place_lock
 from sallang.places.enums import PlaceSource
 from sallang.places.models import Place
 from sallang.places.precedence import release_owner_fields
@@ -23,7 +25,29 @@ from sallang.reviews.models import Review
 
 MAX_CLAIM_COUNT = 50
 
-SELECT_OWN_CLAIMS = select(OwnerClaim).where(OwnerClaim.user_id == bindparam("user_id"))
+IS_OWN = OwnerClaim.user_id == bindparam("user_id")
+SELECT_PREVIOUS_CLAIM = select(OwnerClaim.__table__).where(
+    IS_OWN, OwnerClaim.place_id == bindparam("place_id")
+)
+# The count does not include the row that the same statement inserts.
+INSERT_CLAIM = (
+    insert(OwnerClaim)
+    .on_conflict_do_nothing()
+    .returning(
+        OwnerClaim.__table__,
+        select(func.count())
+        .where(OwnerClaim.user_id == bindparam("claimant_id"))
+        .label("previous_count"),
+    )
+)
+LOCKED_PLACE = build_place_lock(OwnerClaim.place_id)
+DELETE_OWN_CLAIM = (
+    delete(OwnerClaim)
+    .where(
+        OwnerClaim.id == bindparam("content_id"), IS_OWN, OwnerClaim.place_id == LOCKED_PLACE.c.id
+    )
+    .returning(OwnerClaim.place_id, OwnerClaim.status, OwnerClaim.document_url)
+)
 LOCK_CLAIMED_PLACE = (
     select(Place)
     .join(OwnerClaim)
@@ -46,48 +70,53 @@ def attach_document(
     )
 
 
+def insert_claim(
+    session: Session, user_id: uuid.UUID, request: ClaimRequest, current_time: datetime
+) -> ClaimResponse:
+    parameters = dict(request, user_id=user_id, claimant_id=user_id, created_at=current_time)
+    claim = session.connection().execute(INSERT_CLAIM, parameters).first()
+    if claim is None:
+        raise ConflictError("conflict", f"Another claim has the id {request.id}.")
+    if claim.previous_count >= MAX_CLAIM_COUNT:
+        raise ConflictError("too_many_claims", f"A user has at most {MAX_CLAIM_COUNT} claims.")
+    attach_document(session, user_id, request.document_url)
+    return ClaimResponse.model_validate(claim)
+
+
 def submit_claim(
     session: Session, user_id: uuid.UUID, request: ClaimRequest, current_time: datetime
-) -> OwnerClaim:
+) -> ClaimResponse:
     """File a claim, which replaces the user's rejected or revoked claim to the same place."""
     require_listed_place(session, request.place_id, lock=True)
-    own_claims = session.scalars(SELECT_OWN_CLAIMS, {"user_id": user_id})
-    claims_by_place_id = {claim.place_id: claim for claim in own_claims}
-    previous_claim = claims_by_place_id.get(request.place_id)
+    parameters = {"user_id": user_id, "place_id": request.place_id}
+    previous_claim = session.connection().execute(SELECT_PREVIOUS_CLAIM, parameters).first()
     if previous_claim is None:
-        if len(claims_by_place_id) >= MAX_CLAIM_COUNT:
-            raise ConflictError("too_many_claims", f"A user has at most {MAX_CLAIM_COUNT} claims.")
-    elif previous_claim.id == request.id:
+        return insert_claim(session, user_id, request, current_time)
+    if previous_claim.id == request.id:
         # A retry after a lost response can carry an edited note or another document.
         if previous_claim.status is ClaimStatus.PENDING:
             attach_document(session, user_id, request.document_url, previous_claim.document_url)
-            overwrite_row(session, previous_claim, dict(request))
-        return previous_claim
-    elif previous_claim.status in (ClaimStatus.REJECTED, ClaimStatus.REVOKED):
-        session.delete(previous_claim)
-        session.flush()
-
-    values = dict(request) | {"user_id": user_id, "created_at": current_time}
-    claim, is_created = insert_once(
-        session, OwnerClaim, values, owner_column="user_id", conflict_code="claim_exists"
-    )
-    if not is_created:
-        raise ConflictError("conflict", f"The claim with the id {request.id} has another placeId.")
-    attach_document(session, user_id, request.document_url)
-    return claim
+            evidence = {"document_url": request.document_url, "note": request.note}
+            update_row(session, OwnerClaim, request.id, evidence)
+        return ClaimResponse.model_validate(previous_claim)
+    if previous_claim.status in (ClaimStatus.PENDING, ClaimStatus.APPROVED):
+        raise ConflictError("claim_exists", f"Your claim to the place is {previous_claim.status}.")
+    delete_claim(session, previous_claim.id, user_id)
+    return insert_claim(session, user_id, request, current_time)
 
 
 def register_shop(
     session: Session, user_id: uuid.UUID, registration: ShopRegistration, current_time: datetime
-) -> OwnerClaim:
+) -> ClaimResponse:
     """Create a pending place and its claim together."""
-    register_place(session, user_id, registration, current_time, PlaceSource.OWNER)
     request = ClaimRequest(
         id=registration.id,
         place_id=registration.id,
         document_url=registration.document_url,
         note=registration.note,
     )
+    if register_place(session, user_id, registration, current_time, PlaceSource.OWNER):
+        return insert_claim(session, user_id, request, current_time)
     return submit_claim(session, user_id, request, current_time)
 
 
@@ -116,10 +145,10 @@ def remove_owner(session: Session, place: Place) -> None:
 
 def delete_claim(session: Session, claim_id: uuid.UUID, user_id: uuid.UUID) -> None:
     """Withdraw a claim in any state. An approved one takes the ownership with it."""
-    claim, place = lock_claim(session, claim_id)
-    if claim.user_id != user_id:
+    parameters = {"content_id": claim_id, "user_id": user_id}
+    claim = execute_under_place_lock(session, DELETE_OWN_CLAIM, parameters)
+    if claim is None:
         raise NotFoundError("not_found", f"You have no claim with the id {claim_id}.")
     if claim.status is ClaimStatus.APPROVED:
-        remove_owner(session, place)
+        remove_owner(session, session.get_one(Place, claim.place_id, populate_existing=True))
     release_media(session, [claim.document_url])
-    session.delete(claim)

@@ -43,7 +43,7 @@ def submit_claim(
 ) -> ClaimResponse:
     """Claim a place. A pending or approved claim of the same user gives 409 `claim_exists`."""
     consume_rate_limit(session, context.settings, CLAIM_LIMIT, str(user.id), current_time)
-    return ClaimResponse.model_validate(claims.submit_claim(session, user.id, body, current_time))
+    return claims.submit_claim(session, user.id, body, current_time)
 
 
 @router.delete("/owner-claims/{claim_id}", status_code=HTTPStatus.NO_CONTENT)
@@ -62,7 +62,7 @@ def register_shop(
 ) -> ClaimResponse:
     """Register a pending place and claim it. If either fails, neither is stored."""
     consume_rate_limit(session, context.settings, CLAIM_LIMIT, str(user.id), current_time)
-    return ClaimResponse.model_validate(claims.register_shop(session, user.id, body, current_time))
+    return claims.register_shop(session, user.id, body, current_time)
 
 
 @router.get("/me/shops")

@@ -3,11 +3,12 @@
 import uuid
 from datetime import date, timedelta
 
-from sqlalchemy import Date, bindparam, cast, func, literal, select, union_all
+from sqlalchemy import Date, DateTime, Uuid, bindparam, cast, func, literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.core.clock import SEOUL_TIME_ZONE, get_start_of_day
+from sallang.core.sql_parameters import bind_opaque_parameter
 from sallang.moderation.visibility import is_published
 from sallang.owners.models import PlaceViewCount
 from sallang.owners.ownership import IS_OWNER, require_owner
@@ -35,21 +36,24 @@ INCREMENT_VIEW_COUNT = (
 )
 
 REVIEW_DAY = cast(func.timezone(SEOUL_TIME_ZONE.key, Review.created_at), Date).label("review_day")
-FIRST_DAY = bindparam("first_day", type_=Date)
-LAST_DAY = bindparam("last_day", type_=Date)
+PLACE_ID = bind_opaque_parameter("place_id", Uuid())
+FIRST_DAY = bind_opaque_parameter("first_day", Date())
+LAST_DAY = bind_opaque_parameter("last_day", Date())
+START_TIME = bind_opaque_parameter("start_time", DateTime(timezone=True))
+END_TIME = bind_opaque_parameter("end_time", DateTime(timezone=True))
 DAILY_COUNTS = union_all(
     select(literal("view_count"), PlaceViewCount.day, PlaceViewCount.view_count).where(
-        PlaceViewCount.place_id == bindparam("place_id"),
+        PlaceViewCount.place_id == PLACE_ID,
         PlaceViewCount.day.between(FIRST_DAY, LAST_DAY),
     ),
     select(literal("visit_count"), Visit.visit_date, func.count())
-    .where(Visit.place_id == bindparam("place_id"), Visit.visit_date.between(FIRST_DAY, LAST_DAY))
+    .where(Visit.place_id == PLACE_ID, Visit.visit_date.between(FIRST_DAY, LAST_DAY))
     .group_by(Visit.visit_date),
     select(literal("review_count"), REVIEW_DAY, func.count())
     .where(
-        Review.place_id == bindparam("place_id"),
-        Review.created_at >= bindparam("start_time"),
-        Review.created_at < bindparam("end_time"),
+        Review.place_id == PLACE_ID,
+        Review.created_at >= START_TIME,
+        Review.created_at < END_TIME,
         is_published(Review),
     )
     .group_by("review_day"),

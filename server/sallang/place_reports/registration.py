@@ -67,8 +67,8 @@ def register_place(
     registration: PlaceRegistration,
     current_time: datetime,
     source: PlaceSource = PlaceSource.REPORT,
-) -> None:
-    """Create a pending place. A repeated `id` updates the stored place and adds nothing."""
+) -> bool:
+    """Create a pending place and return True. A repeated `id` updates the stored place instead."""
     description = cast(
         PlaceChanges, {name: getattr(registration, name) for name in PlaceDescription.model_fields}
     )
@@ -82,6 +82,7 @@ def register_place(
     )
     if insert_place_once(session, place, current_time):
         attach_media(session, user_id, registration.photo_urls)
-    else:
-        stored_place = session.get_one(Place, registration.id, with_for_update={"key_share": True})
-        update_unconfirmed_place(session, stored_place, user_id, description, current_time)
+        return True
+    stored_place = session.get_one(Place, registration.id, with_for_update={"key_share": True})
+    update_unconfirmed_place(session, stored_place, user_id, description, current_time)
+    return False

@@ -4,6 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import datetime
 from functools import lru_cache
+from operator import attrgetter
 from typing import Any, NamedTuple
 
 from pydantic import TypeAdapter
@@ -34,6 +35,8 @@ from sallang.search.text import normalize_search_text
 BATCH_SIZE = 1000
 _COLUMN_NAMES = {key: column.name for key, column in Place.__mapper__.columns.items()}
 _INSERT_PLACE = insert(Place).on_conflict_do_nothing(index_elements=[Place.id]).returning(Place.id)
+# The fields that `_derive_region_and_search_terms` depends on.
+_get_search_inputs = attrgetter("name", "category", "lat", "lon", "location_precision")
 _SCHEDULE_ADAPTER = TypeAdapter(
     tuple[WeeklyHours | None, HolidayHours | None, list[ClosureRule] | None]
 )
@@ -138,10 +141,17 @@ def update_place(
     current_time: datetime,
 ) -> bool:
     """Apply `changes` under field precedence, save, and return whether a value changed."""
-    is_changed = apply_changes(place, changes, authority)
-    if is_changed:
+    previous_search_inputs = _get_search_inputs(place)
+    if not apply_changes(place, changes, authority):
+        return False
+    if _get_search_inputs(place) != previous_search_inputs:
         save_place(session, place, current_time)
-    return is_changed
+    else:
+        _derive_admission(place)
+        _derive_timetable(place)
+        place.updated_at = current_time
+        session.flush()
+    return True
 
 
 def set_review_aggregates(

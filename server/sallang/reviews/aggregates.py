@@ -2,11 +2,12 @@
 
 import uuid
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import Uuid, bindparam, exists, func, literal_column, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.rows import AnyRow
+from sallang.core.sql_parameters import bind_opaque_parameter
 from sallang.moderation.visibility import is_published
 from sallang.places.admission import AdmissionPolicy, Conditions, DogSize
 from sallang.places.models import Place
@@ -14,24 +15,30 @@ from sallang.places.writing import ReviewTotals, set_review_aggregates
 from sallang.reviews.models import Review, Space
 from sallang.reviews.schemas import ReviewContent
 
-IS_PLACE = Place.id == bindparam("place_id")
-IS_COUNTED = (Review.place_id == bindparam("place_id"), is_published(Review))
+PLACE_ID = bind_opaque_parameter("place_id", Uuid())
+IS_PLACE = Place.id == PLACE_ID
+IS_COUNTED = (Review.place_id == PLACE_ID, is_published(Review))
 LOCK_PLACE = select(Place.id).where(IS_PLACE).with_for_update(key_share=True)
 SELECT_TOTALS = select(
     func.count(),
     func.coalesce(func.sum(Review.rating), 0),
     func.count().filter(Review.leash_required),
 ).where(*IS_COUNTED)
+# Literals and an opaque id, because planning the four subqueries takes longer than running them.
 SELECT_PLACE = select(
     Place.rating_count,
     Place.rating_sum,
     Place.leash_count,
     Place.admission_policy_json.label("admission_policy"),
     *(
-        exists().where(*IS_COUNTED, Review.dog_size == size).label(f"has_{size}")
+        exists()
+        .where(*IS_COUNTED, Review.dog_size == literal_column(f"'{size}'"))
+        .label(f"has_{size}")
         for size in DogSize
     ),
-    exists().where(*IS_COUNTED, Review.space == Space.INDOOR).label("has_indoor"),
+    exists()
+    .where(*IS_COUNTED, Review.space == literal_column(f"'{Space.INDOOR}'"))
+    .label("has_indoor"),
 ).where(IS_PLACE)
 SELECT_PLACE_AND_SUSPENSION = SELECT_PLACE.add_columns(
     select(User.suspended_at).where(User.id == bindparam("author_id")).label("suspended_at")

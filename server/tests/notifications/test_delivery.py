@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import timedelta
 from unittest.mock import patch
 
@@ -23,19 +22,19 @@ def sender(services):
 
 
 def test_push_carries_the_text_and_the_deep_link(client, token, notify, context):
-    notify(client)
+    shop = notify(client)
 
     (message,) = deliver_pushes(context)
 
-    assert (message.token, message.title, message.body) == (token, "제목", "내용")
-    assert message.data["path"] == "subjects/1"
+    assert (message.token, message.title) == (token, "마루 주간 리포트가 도착했어요")
+    assert message.data["path"] == f"shops/{shop.id}?period=lastWeek"
 
 
 def test_push_is_written_in_the_recipients_language(client, token, notify, context):
     client.patch("/me", json={"language": "en"})
     notify(client)
 
-    assert deliver_pushes(context)[0].title == "Title"
+    assert deliver_pushes(context)[0].title == "Weekly report for 마루"
 
 
 def test_delivered_push_is_not_sent_again(client, token, notify, context, clock):
@@ -47,22 +46,16 @@ def test_delivered_push_is_not_sent_again(client, token, notify, context, clock)
 
 
 def test_muted_group_reaches_the_inbox_without_a_push(client, token, notify, context):
-    client.put("/me/notification-settings/comments", json={"isEnabled": False})
+    client.put("/me/notification-settings/shop", json={"isEnabled": False})
     notify(client)
 
     assert deliver_pushes(context) == []
     assert len(get_inbox(client)) == 1
 
 
-def test_deleted_subject_is_not_pushed(client, token, notify, contents, context):
-    del contents[notify(client)]
-
-    assert deliver_pushes(context) == []
-
-
-def test_outdated_notification_is_not_pushed(client, token, notify, contents, context):
-    subject_id = notify(client)
-    contents[subject_id] = replace(contents[subject_id], is_outdated=True)
+def test_deleted_subject_is_not_pushed(client, token, notify, session, context):
+    session.delete(notify(client))
+    session.commit()
 
     assert deliver_pushes(context) == []
 
@@ -146,11 +139,11 @@ def test_token_moves_to_the_account_that_registered_it_last(
 ):
     other_client.put("/me/push-token", json={"token": token, "platform": "ios"})
     notify(client)
-    other_subject_id = notify(other_client)
+    other_shop = notify(other_client)
 
     (message,) = deliver_pushes(context)
 
-    assert message.data["subjectId"] == str(other_subject_id)
+    assert message.data["subjectId"] == str(other_shop.id)
 
 
 def test_new_token_replaces_the_phones_previous_one(client, token, notify, context):

@@ -20,18 +20,18 @@ def test_every_notification_kind_has_a_definition():
 def test_inbox_lists_only_the_users_notifications(client, other_client, notify):
     notify(client)
 
-    assert [item["title"] for item in get_inbox(client)] == ["제목"]
+    assert [item["title"] for item in get_inbox(client)] == ["마루 주간 리포트가 도착했어요"]
     assert get_inbox(other_client) == []
 
 
 def test_repeated_cause_adds_nothing(client, notify):
-    notify(client, subject_id=notify(client))
+    notify(client, shop=notify(client))
 
     assert len(get_inbox(client)) == 1
 
 
 def test_another_occurrence_of_a_subject_is_added(client, notify):
-    notify(client, subject_id=notify(client), occurrence_key="2027-01-18")
+    notify(client, shop=notify(client), occurrence_key="2027-01-18")
 
     assert len(get_inbox(client)) == 2
 
@@ -52,9 +52,10 @@ def test_blocked_actor_does_not_notify(client, other_client, notify, session, cl
     assert get_inbox(client) == []
 
 
-def test_paging_continues_past_a_deleted_subject(client, notify, contents):
+def test_paging_continues_past_a_deleted_subject(client, notify, session):
     notify(client)
-    del contents[notify(client)]
+    session.delete(notify(client))
+    session.commit()
 
     first_page = client.get("/notifications", params={"limit": 1}).json()
     second_page = client.get("/notifications", params={"cursor": first_page["nextCursor"]}).json()
@@ -71,7 +72,7 @@ def test_marking_read_clears_only_the_users_count(client, other_client, notify):
 
 
 def test_withdrawn_notification_does_not_count_as_unread(client, notify, session):
-    delete_notifications(session, notify(client))
+    delete_notifications(session, notify(client).id)
 
     assert get_unread_count(client) == 0
 
