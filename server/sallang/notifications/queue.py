@@ -24,7 +24,7 @@ from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.models import Entity
-from sallang.core.sql_parameters import build_membership_condition
+from sallang.core.sql_parameters import bind_opaque_parameter, build_membership_condition
 from sallang.moderation.models import Block
 from sallang.notifications.models import Notification, NotificationKind
 
@@ -34,7 +34,7 @@ def build_insert(recipient_ids: Select[uuid.UUID]) -> Insert:
     # quadratic nested loop.
     (recipient_id,) = recipient_ids.subquery().columns
     current_time = bindparam("current_time", type_=Notification.created_at.type)
-    actor_id = bindparam("actor_id", type_=User.id.type)
+    actor_id = bind_opaque_parameter("actor_id", Uuid())
     values = {
         "id": func.gen_random_uuid(),
         "recipient_id": recipient_id,
