@@ -8,7 +8,10 @@ import typescript from 'typescript';
 /** @typedef {{ path: string, size: number, scales: number[], html: string }} ImageDefinition */
 
 const iconDirectory = 'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons';
-const glyphs = JSON.parse(readFileSync(`${iconDirectory}/glyphmaps/Ionicons.json`, 'utf8'));
+const iconFonts = ['Ionicons', 'MaterialCommunityIcons'].map((family) => ({
+  family,
+  glyphs: JSON.parse(readFileSync(`${iconDirectory}/glyphmaps/${family}.json`, 'utf8')),
+}));
 const mascot = readFileSync('assets/mascot.svg', 'utf8');
 const { colors } = await importConstants('src/constants/colors.ts');
 const { categoryIcons, markerSizes } = await importConstants('src/constants/markers.ts');
@@ -25,6 +28,16 @@ function importConstants(path) {
 const createFontFace = (family, path) =>
   `@font-face { font-family: ${family}; src: url(data:font/ttf;base64,${readFileSync(path, 'base64')}) }`;
 
+/**
+ * @param {string} icon A name from the first of `iconFonts` that has it, as in the app's `Icon`.
+ * @param {number} size
+ */
+function renderIcon(icon, size) {
+  const font = iconFonts.find(({ glyphs }) => icon in glyphs);
+  if (!font) throw new Error(`No icon font has icon=${icon}.`);
+  return `<span style="font: ${size}px/1 ${font.family}">${String.fromCodePoint(font.glyphs[icon])}</span>`;
+}
+
 /** @type {(name: string, size: number, style: string, content: string) => ImageDefinition} */
 const defineMarker = (name, size, style, content) => ({
   path: `assets/markers/${name}`,
@@ -35,12 +48,7 @@ const defineMarker = (name, size, style, content) => ({
 
 /** @type {(name: string, size: number, icon: string, style: string) => ImageDefinition} */
 const defineIconMarker = (name, size, icon, style) =>
-  defineMarker(
-    name,
-    size,
-    `font: ${Math.round((size - 6) / 2)}px/1 Icons; ${style}`,
-    String.fromCodePoint(glyphs[icon]),
-  );
+  defineMarker(name, size, style, renderIcon(icon, Math.round((size - 6) / 2)));
 
 /** @type {(name: string, mascotSize: number, style: string) => ImageDefinition} */
 const defineBrandImage = (name, mascotSize, style) => ({
@@ -72,7 +80,7 @@ const images = [
     path: 'assets/notification-icon',
     size: 96,
     scales: [1],
-    html: `<div style="font: 88px/1 Icons; color: white">${String.fromCodePoint(glyphs.paw)}</div>`,
+    html: `<div style="display: flex; color: white">${renderIcon('paw', 88)}</div>`,
   },
   ...Object.entries(categoryIcons).flatMap(([category, icon]) => {
     const color = colors[category];
@@ -95,7 +103,7 @@ const images = [
   defineIconMarker(
     'walk_pin',
     markerSizes.regular,
-    'paw',
+    'footsteps',
     `color: ${colors.onCream}; background: ${colors.deepCream}; border-color: ${colors.onCream}; border-radius: 10px`,
   ),
   defineIconMarker(
@@ -114,7 +122,7 @@ const images = [
 ];
 
 const stylesheet = `
-  ${createFontFace('Icons', `${iconDirectory}/Fonts/Ionicons.ttf`)}
+  ${iconFonts.map(({ family }) => createFontFace(family, `${iconDirectory}/Fonts/${family}.ttf`)).join('')}
   body { margin: 0 }
   main, .disc, .brand { display: flex; align-items: center; justify-content: center; box-sizing: border-box }
   .disc { color: white; border: 2px solid white; border-radius: 50%; box-shadow: 0 1px 2px rgba(26, 26, 26, 0.35) }

@@ -2,7 +2,8 @@
 
 export const categoryIcons = {
   cafe: 'cafe',
-  restaurant: 'restaurant',
+  // Ionicons' crossed cutlery reads as a no-entry sign on a red marker.
+  restaurant: 'silverware-fork-knife',
   lodging: 'bed',
   park: 'leaf',
   pharmacy: 'medical',
