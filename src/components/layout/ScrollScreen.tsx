@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 
 import { usePullToRefresh } from '@/components/common';
 import { colors } from '@/constants';
@@ -7,12 +7,16 @@ import { colors } from '@/constants';
 import { Screen, type ScreenProps } from './Screen';
 import { scrollContentStyle } from './scrollContentStyle';
 
-type ScrollScreenProps = ScreenProps & { onRefresh?: () => Promise<unknown> };
+const SCROLL_EVENT_INTERVAL_MS = 100;
+
+type ScrollScreenProps = ScreenProps &
+  Pick<ScrollViewProps, 'onScroll'> & { onRefresh?: () => Promise<unknown> };
 
 /** A `Screen` whose children scroll, inside the gutter and 16 pt apart. */
 export function ScrollScreen({
   children,
   onRefresh,
+  onScroll,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
   const refreshProps = usePullToRefresh(onRefresh);
@@ -20,6 +24,9 @@ export function ScrollScreen({
     <Screen {...screenProps}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onScroll={onScroll}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         contentContainerStyle={scrollContentStyle}
         refreshControl={
           onRefresh && (
