@@ -5,6 +5,7 @@ export const search: Translation<typeof source> = {
   placeholder: 'Place, area or station',
   label: 'Search places',
   clear: 'Clear search',
+  nearest: 'Find the nearest',
   recent: 'Recent searches',
   clearRecent: 'Clear all',
   removeRecent: 'Remove {{text}}',

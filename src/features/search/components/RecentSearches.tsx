@@ -19,7 +19,11 @@ export function RecentSearches({ onSelect }: { onSelect: (text: string) => void 
   const { searches, removeSearch, clearSearches } = useRecentSearches();
   if (searches.length === 0) {
     return (
-      <StateMessage title={t('search.introTitle')} description={t('search.introDescription')} />
+      <StateMessage
+        isCompact
+        title={t('search.introTitle')}
+        description={t('search.introDescription')}
+      />
     );
   }
   return (

@@ -1,10 +1,13 @@
-import { onlineManager } from '@tanstack/react-query';
+import { dehydrate, onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { serializeCache } from '@/services/api/cachePersistence';
+import { queryClient } from '@/services/api/queryClient';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation } from '@tests/fakeDeviceServices';
 import { buildPlaceSummary } from '@tests/places';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { SearchScreen } from './SearchScreen';
 
@@ -60,6 +63,20 @@ test("ranks around the map's centre when location is denied", async () => {
   });
 });
 
+test("the stored cache holds no search, whose key has the device's position", async () => {
+  await renderScreen(SearchScreen);
+  typeQuery('마루');
+  await screen.findByText(/부산 중구/);
+
+  const storedCache = serializeCache({
+    buster: '',
+    timestamp: 0,
+    clientState: dehydrate(queryClient),
+  });
+
+  expect(storedCache).not.toContain('/search');
+});
+
 test('says when nothing matches', async () => {
   fakeApi.on('get', '/search', { items: [] });
   await renderScreen(SearchScreen);
@@ -78,12 +95,21 @@ test('refuses a query over 60 characters without a request', async () => {
   expect(fakeApi.getRequests('get', '/search')).toEqual([]);
 });
 
+test('a category shortcut searches for that category', async () => {
+  await renderScreen(SearchScreen);
+
+  await pressControl('Hospital');
+
+  await screen.findByText(/부산 중구/);
+  expect(fakeApi.getRequests('get', '/search').at(-1)?.query.q).toBe('Hospital');
+});
+
 test('a recent search fills the field when pressed', async () => {
   await renderScreen(SearchScreen);
   submitQuery('성수 카페');
   typeQuery('');
 
-  fireEvent.press(await screen.findByRole('button', { name: '성수 카페' }));
+  await pressControl('성수 카페');
 
   expect(screen.getByLabelText('Search places')).toHaveDisplayValue('성수 카페');
 });
@@ -93,7 +119,7 @@ test('a recent search can be removed', async () => {
   submitQuery('성수 카페');
   typeQuery('');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Remove 성수 카페' }));
+  await pressControl('Remove 성수 카페');
 
   await waitFor(() => expect(screen.queryByText('성수 카페')).toBeNull());
 });

@@ -8,6 +8,7 @@ import { ScrollScreen } from '@/components/layout';
 import { countGraphemes } from '@/utils/graphemes';
 import type { Coordinate } from '@/utils/mercator';
 
+import { CategoryShortcuts } from '../components/CategoryShortcuts';
 import { RecentSearches } from '../components/RecentSearches';
 import { SearchHeader } from '../components/SearchHeader';
 import { SearchResults } from '../components/SearchResults';
@@ -38,7 +39,14 @@ export function SearchScreen({
   }
 
   function renderContent(): ReactElement {
-    if (!searchText) return <RecentSearches onSelect={setInputText} />;
+    if (!searchText) {
+      return (
+        <>
+          <CategoryShortcuts onSelect={setInputText} />
+          <RecentSearches onSelect={setInputText} />
+        </>
+      );
+    }
     if (!debouncedText) return <SkeletonList />;
     if (countGraphemes(debouncedText) > MAXIMUM_CHARACTER_COUNT) {
       return <Banner message={t('search.tooLong', { count: MAXIMUM_CHARACTER_COUNT })} />;
