@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PlaceActionButton } from '@/features/places/components/PlaceActionButton';
-import type { PlaceSummary } from '@/features/places/types';
+import { isListedPlace, type PlaceSummary } from '@/features/places/types';
 
 import { VisitSheet } from './VisitSheet';
 
@@ -14,7 +14,7 @@ export function VisitActionButton({ place }: { place: PlaceSummary }): ReactElem
       <PlaceActionButton
         icon="paw-outline"
         label={t('visits.action')}
-        isDisabled={place.status === 'closed' || place.status === 'rejected'}
+        isDisabled={!isListedPlace(place)}
         onPress={() => setIsSheetVisible(true)}
       />
       {isSheetVisible && <VisitSheet placeId={place.id} onClose={() => setIsSheetVisible(false)} />}

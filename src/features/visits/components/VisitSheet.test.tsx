@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { Title } from '@/features/photoCards/titles';
-import { installBackButton } from '@tests/androidBack';
 import { buildDog, stubDogs } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPlaceSummary } from '@tests/places';
@@ -10,51 +9,59 @@ import { pressControl } from '@tests/userActions';
 
 import { VisitActionButton } from './VisitActionButton';
 
-jest.mock('expo-haptics');
-
-async function recordVisit(newTitle: Title | null): ReturnType<typeof renderComponent> {
-  stubDogs([buildDog()]);
-  fakeApi.on('post', '/visits', ({ body }) => ({
-    ...body,
-    visitCount: 3,
-    isCounted: true,
-    newTitle,
-  }));
-  const place = buildPlaceSummary({ id: 'maru' });
-  const result = await renderComponent(<VisitActionButton place={place} />);
+async function openSheet(): Promise<void> {
+  await renderComponent(<VisitActionButton place={buildPlaceSummary()} />);
   await pressControl('Visit');
-  await pressControl('Record a visit');
-  await screen.findByText('Visit recorded for Koko');
-  return result;
 }
 
-test('a new title is celebrated', async () => {
-  await recordVisit('regular');
-
-  expect(await screen.findByText('Regular')).toBeOnTheScreen();
+beforeEach(() => {
+  stubDogs([buildDog(), buildDog({ id: 'ruby', name: 'Ruby' })]);
+  fakeApi.on('get', '/places/{place_id}/visits', { items: [], nextCursor: null });
+  fakeApi.on('post', '/visits', ({ body }) => ({
+    ...body,
+    visitCount: 2,
+    isCounted: true,
+    newTitle: null,
+  }));
 });
 
-test('the celebration leads to the card', async () => {
-  const { navigate } = await recordVisit('regular');
+test('records a visit for several dogs', async () => {
+  await openSheet();
 
-  await pressControl("See Koko's photo card");
+  await pressControl('Ruby', 'checkbox');
+  await pressControl('Record a visit');
 
-  expect(navigate).toHaveBeenCalledWith('PhotoCard', { dogId: 'koko', placeId: 'maru' });
+  expect(await screen.findByText('Visit recorded for Koko·Ruby')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('post', '/visits').map(({ body }) => body.dogId)).toEqual([
+    'koko',
+    'ruby',
+  ]);
 });
 
-test('a visit without a new title closes the sheet', async () => {
-  await recordVisit(null);
+test('a dog that visited today cannot be recorded again', async () => {
+  const items = [{ dogId: 'koko', visitCount: 3, hasVisitedToday: true }];
+  fakeApi.on('get', '/places/{place_id}/visits', { items, nextCursor: null });
 
-  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  await openSheet();
+
+  expect(await screen.findByText('3 visits · recorded today')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Record a visit' })).toBeDisabled();
 });
 
-test("Android's back button closes the celebration and not the screen", async () => {
-  const pressBack = installBackButton();
-  const { isClosed } = await recordVisit('regular');
-  await screen.findByText('Regular');
+test('says so when offline', async () => {
+  await openSheet();
+  const submitButton = await screen.findByRole('button', { name: 'Record a visit' });
+  act(() => onlineManager.setOnline(false));
 
-  pressBack();
+  fireEvent.press(submitButton);
 
-  expect(screen.queryByText('Regular')).toBeNull();
-  expect(isClosed()).toBe(false);
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});
+
+test('asks for a dog when the user has none', async () => {
+  stubDogs([]);
+
+  await openSheet();
+
+  expect(await screen.findByText('Add a dog to record visits')).toBeOnTheScreen();
 });

@@ -16,10 +16,10 @@ import {
   TitleCelebration,
   type EarnedTitle,
 } from '@/features/photoCards/components/TitleCelebration';
-import { api, getResponseData, httpClient } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errors';
-import { queryClient } from '@/services/api/queryClient';
 import { joinMetadata } from '@/utils/joinMetadata';
+
+import { recordVisits, useVisitSummaries } from '../queries';
 
 type VisitSheetProps = { placeId: string; onClose: () => void };
 
@@ -31,31 +31,20 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
   const { dogs, selectedDog } = useDogSelection();
   const [toggledDogIds, setToggledDogIds] = useState<string[]>();
   const [earnedTitles, setEarnedTitles] = useState<EarnedTitle[]>([]);
-  const { data: summaries } = api.useQuery(
-    'get',
-    '/places/{place_id}/visits',
-    { params: { path: { place_id: placeId } } },
-    { staleTime: 0, meta: { persistLimit: 0 } },
-  );
-  const findSummary = (dog: Dog) => summaries?.items.find(({ dogId }) => dogId === dog.id);
-  const chosenDogIds = toggledDogIds ?? (selectedDog ? [selectedDog.id] : []);
+  const summaries = useVisitSummaries(placeId);
+  const findSummary = (dog: Dog) => summaries?.find(({ dogId }) => dogId === dog.id);
+  const selectedDogIds = toggledDogIds ?? (selectedDog ? [selectedDog.id] : []);
   const visitingDogs = dogs.filter(
-    (dog) => chosenDogIds.includes(dog.id) && !findSummary(dog)?.hasVisitedToday,
+    (dog) => selectedDogIds.includes(dog.id) && !findSummary(dog)?.hasVisitedToday,
   );
 
   const visitMutation = useMutation({
-    mutationFn: (visitors: Dog[]) =>
-      Promise.all(
-        visitors.map(({ id }) =>
-          getResponseData(httpClient.POST('/visits', { body: { placeId, dogId: id } })),
-        ),
-      ),
-    onSuccess(visits, visitors) {
-      const countedDogs = visitors.filter((_dog, index) => visits[index]?.isCounted);
-      const newTitles = visitors.flatMap((dog, index) => {
-        const visit = visits[index];
-        return visit?.newTitle ? { dog, title: visit.newTitle, visitCount: visit.visitCount } : [];
-      });
+    mutationFn: () => recordVisits(placeId, visitingDogs),
+    onSuccess(visits) {
+      const countedDogs = visits.filter((visit) => visit.isCounted).map((visit) => visit.dog);
+      const newTitles = visits.flatMap(({ dog, newTitle, visitCount }) =>
+        newTitle ? { dog, title: newTitle, visitCount } : [],
+      );
       showToast(
         countedDogs.length > 0
           ? t('visits.recorded', { names: joinDogNames(countedDogs) })
@@ -64,8 +53,6 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
       if (newTitles.length > 0) setEarnedTitles(newTitles);
       else onClose();
     },
-    // Reviews, photo cards and the ranking all depend on visits.
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['get'] }),
   });
 
   function addDog(): void {
@@ -93,9 +80,9 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
             : summaries && t('visits.first'),
           hasVisitedToday && t('visits.today'),
         )}
-        isChecked={hasVisitedToday || chosenDogIds.includes(dog.id)}
+        isChecked={hasVisitedToday || selectedDogIds.includes(dog.id)}
         isDisabled={hasVisitedToday}
-        onPress={() => setToggledDogIds(xor(chosenDogIds, [dog.id]))}
+        onPress={() => setToggledDogIds(xor(selectedDogIds, [dog.id]))}
       />
     );
   }
@@ -131,7 +118,7 @@ export function VisitSheet({ placeId, onClose }: VisitSheetProps): ReactElement 
                 icon="paw"
                 isBusy={visitMutation.isPending}
                 isDisabled={visitingDogs.length === 0}
-                onPress={() => visitMutation.mutate(visitingDogs)}
+                onPress={visitMutation.mutate}
               />
             </>
           )
