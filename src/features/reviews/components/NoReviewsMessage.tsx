@@ -11,22 +11,26 @@ type NoReviewsMessageProps = {
   place: PlaceDetail | undefined;
   filters: ReviewFilters;
   onClearFilters: () => void;
+  isCompact?: boolean;
 };
 
 export function NoReviewsMessage({
   place,
   filters,
   onClearFilters,
+  isCompact,
 }: NoReviewsMessageProps): ReactElement {
   const { t } = useTranslation();
   const reviewAction = useReviewAction(place);
   if (filters.dogSize || filters.space) {
     const action = { label: t('reviews.filters.clear'), onPress: onClearFilters };
-    return <StateMessage isCompact title={t('reviews.filters.noMatch')} action={action} />;
+    return (
+      <StateMessage isCompact={isCompact} title={t('reviews.filters.noMatch')} action={action} />
+    );
   }
   const action =
     reviewAction && !place?.ownReviewId
       ? { ...reviewAction, label: t('reviews.writeFirst') }
       : undefined;
-  return <StateMessage isCompact title={t('reviews.empty')} action={action} />;
+  return <StateMessage isCompact={isCompact} title={t('reviews.empty')} action={action} />;
 }

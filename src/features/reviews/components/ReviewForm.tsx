@@ -10,6 +10,7 @@ import { Banner, RatingStars, Text } from '@/components/common';
 import { FormCard, FormChoiceField, FormTextField, useFormSubmission } from '@/components/form';
 import { FormLayout } from '@/components/layout';
 import { DOG_SIZES } from '@/features/dogs/dogFormSchema';
+import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { FormPhotoField } from '@/features/media/components/FormPhotoField';
 import { createPhotosSchema, getPhotoUrls, toFormPhotos } from '@/features/media/formPhotos';
 import { PlaceLine } from '@/features/places/components/PlaceLine';
@@ -60,11 +61,12 @@ export function ReviewForm({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { selectedDog } = useDogSelection();
   const form = useForm<z.infer<typeof reviewSchema>>({
     resolver: zodResolver(reviewSchema),
     defaultValues: {
       rating: RATINGS.find((rating) => rating === review?.rating),
-      dogSize: review?.dogSize,
+      dogSize: review?.dogSize ?? selectedDog?.size,
       space: review?.space,
       leashRequired: review?.leashRequired,
       text: review?.text ?? '',

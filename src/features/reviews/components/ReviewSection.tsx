@@ -29,6 +29,7 @@ export function ReviewSection({ place }: { place: PlaceDetail }): ReactElement {
             page.items.map((review) => <ReviewCard key={review.id} review={review} />)
           ) : (
             <NoReviewsMessage
+              isCompact
               place={place}
               filters={filters}
               onClearFilters={() => setFilters({})}

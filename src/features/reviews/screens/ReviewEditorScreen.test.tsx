@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { dogsQueryOptions } from '@/features/dogs/queries';
+import { queryClient } from '@/services/api/queryClient';
+import { buildDog, stubDogs } from '@tests/careFixtures';
 import { buildReview, servePlace } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderScreen } from '@tests/renderScreen';
@@ -46,6 +49,15 @@ test('marks each unanswered question', async () => {
 
   expect(await screen.findByText('Choose a rating')).toBeOnTheScreen();
   expect(screen.getAllByText('Choose one')).toHaveLength(3);
+});
+
+test("starts from the selected dog's size", async () => {
+  stubDogs([buildDog({ size: 'medium' })]);
+  await queryClient.prefetchQuery(dogsQueryOptions);
+
+  await renderScreen(ReviewEditorScreen, { params: { placeId: servePlace().id } });
+
+  expect(await screen.findByRole('radio', { name: 'Medium dog' })).toBeChecked();
 });
 
 test('requires ten characters', async () => {
