@@ -8,8 +8,9 @@ import {
   PHOTO_PATH,
   pressButton,
 } from './support/contributions';
+import { getCafeMarker } from './support/map';
 
-// In 성수동2가, over 500 m from every seeded place.
+// In 성수동2가, over 200 m from every seeded place.
 const EMPTY_POINT = { latitude: 37.5375, longitude: 127.06 };
 
 async function fillField(page: Page, name: string, text: string): Promise<void> {
@@ -24,7 +25,7 @@ test.describe('on an empty part of the map', () => {
     await openApp(page, user, '/map');
     await centeredView;
 
-    await page.touchscreen.tap(240, 520);
+    await page.getByTestId('map').tap();
     await expect(page.getByRole('textbox', { name: 'Address' })).toHaveValue(/서울특별시/);
     await fillField(page, 'Name', '새싹 멍카페');
     await pressButton(page, 'Save');
@@ -121,7 +122,7 @@ test('acceptance check 12: a walk pin is neither a place nor a search result', a
   ];
   const placesBefore = await findPlaces();
   await openApp(page, user, '/map');
-  await page.getByRole('button', { name: /^마루 카페,/ }).hover();
+  await getCafeMarker(page).hover();
 
   await pressButton(page, 'Drop a walk pin');
   await pressButton(page, 'Use this location');

@@ -1,10 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect, openApp, setOffline, test } from './support';
-import { demoPlaceIds, panMap } from './support/map';
+import { demoPlaceIds, getCafeMarker, panMap } from './support/map';
 
-const getCafeMarker = (page: Page): Locator =>
-  page.getByRole('button', { name: '마루 카페, Café' });
 const getCafePopup = (page: Page): Locator => page.getByRole('region', { name: '마루 카페' });
 
 async function searchPlaces(page: Page, text: string): Promise<string[]> {
@@ -88,6 +86,22 @@ test('a settled pan makes one request', async ({ page, user }) => {
   await page.waitForTimeout(1000);
 
   expect(requestedUrls).toHaveLength(1);
+});
+
+test('a search result in another city is shown on the map', async ({ page, user }) => {
+  await user.api.POST('/places', {
+    body: { name: '파도꼬리', category: 'cafe', lat: 35.1063, lon: 129.0323 },
+  });
+  await openApp(page, user, '/map');
+  await expect(getCafeMarker(page)).toBeVisible();
+  await page.getByRole('button', { name: 'Search places' }).click();
+  await page.getByRole('searchbox').fill('파도꼬리');
+  await page.getByTestId('place-row').first().click();
+
+  await page.getByRole('button', { name: 'Show on the map' }).click();
+
+  await expect(page.getByRole('region', { name: '파도꼬리' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '파도꼬리, Café' })).toBeInViewport();
 });
 
 test('a saved place is listed in My', async ({ page, user }) => {

@@ -4,6 +4,12 @@ import { SEONGSU } from './fakeDeviceServices';
 
 const NO_SIZE_POLICY = { status: 'unknown', reason: 'no_size_policy' } as const;
 
+/** An admission table with the same `status` for every size. */
+export function buildAdmissionTable(status: 'allowed' | 'not_allowed'): PlaceSummary['admission'] {
+  const admission = { status, reason: 'size_policy' } as const;
+  return { small: admission, medium: admission, large: admission };
+}
+
 export function buildPlaceSummary(overrides: Partial<PlaceSummary> = {}): PlaceSummary {
   return {
     id: 'place-1',

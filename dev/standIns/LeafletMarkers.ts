@@ -5,6 +5,7 @@ import { colors, fontFamilies, markerSizes } from '@/constants';
 import {
   captionSize,
   clusterHalo,
+  getMarkerEmphasis,
   type ClusterMarker,
   type ImageMarker,
   type MapMarker,
@@ -57,15 +58,19 @@ export function LeafletMarker({ map, marker, onPress }: LeafletMarkerProps): nul
   const isCluster = 'countText' in marker;
   const addLayer = useEffectEvent(() => {
     const html = isCluster ? createClusterElement(marker) : createImageElement(marker);
+    const { zIndex, opacity } = getMarkerEmphasis(isCluster ? {} : marker);
     return Leaflet.marker([marker.lat, marker.lon], {
       icon: Leaflet.divIcon({ html, className: '', iconSize: [0, 0] }),
-      zIndexOffset: !isCluster && marker.isSelected ? 1000 : 0,
+      zIndexOffset: zIndex * 1000,
+      opacity,
       keyboard: false,
       // As on iOS, a tap on a marker also reaches the map.
       bubblingMouseEvents: true,
     }).addTo(map);
   });
-  const appearance = isCluster ? marker.countText : `${marker.image}:${marker.caption}`;
+  const appearance = isCluster
+    ? marker.countText
+    : `${marker.image}:${marker.caption}:${marker.isDimmed}`;
   useEffect(() => {
     const layer = addLayer().on('click', () => emitPress());
     return () => void layer.remove();

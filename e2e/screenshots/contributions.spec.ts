@@ -17,10 +17,10 @@ import {
   PHOTO_PATH,
   pressButton,
 } from '../support/contributions';
-import { demoPlaceIds } from '../support/map';
+import { demoPlaceIds, getCafeMarker } from '../support/map';
 
 const CAFE_PATH = `/places/${demoPlaceIds.cafe}`;
-const PHARMACY_PATH = '/places/00000000-0000-4000-8000-000000000006';
+const PHARMACY_PATH = `/places/${demoPlaceIds.pharmacy}`;
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.last().evaluate((element) => element.scrollIntoView({ block: 'start' }));
@@ -28,7 +28,7 @@ function scrollToTop(locator: Locator): Promise<void> {
 
 test('register place', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/map');
-  await page.getByRole('button', { name: /^마루 카페,/ }).hover();
+  await expect(getCafeMarker(page)).toBeInViewport();
   await pressButton(page, t('search.label'));
   await page.getByRole('searchbox').fill('뭉게뭉게');
   await pressButton(page, t('placeReports.register.fromSearch'));
@@ -73,11 +73,7 @@ test('register place outside Korea', async ({ page, user, t, capture }) => {
   await capture('register-outside-korea');
 });
 
-test('verification', async ({ page, user, t, capture }) => {
-  await openApp(page, user, `/places/${demoPlaceIds.pendingCafe}`);
-  await expect(page.getByText(t('placeReports.pending.title'))).toBeVisible();
-  await capture('place-confirmation');
-
+test('error report', async ({ page, user, t, capture }) => {
   await openApp(page, user, CAFE_PATH);
   await scrollToTop(page.getByRole('heading', { name: t('oneLiners.title') }));
   await capture('place-one-liners');
@@ -176,6 +172,12 @@ test('medicine prices', async ({ page, user, t, capture }) => {
   await expect(page.getByTestId('pharmacy-price')).toHaveCount(2);
   await capture('medicine-prices');
 
+  await failRequests(page, '/places/{place_id}/medicine-prices');
+  await openApp(page, user, PHARMACY_PATH);
+  await page.getByText('하트가드 플러스').first().click();
+  await scrollToTop(page.getByText(t('medicinePrices.loadFailed')));
+  await capture('medicine-prices-error');
+
   await openApp(
     page,
     user,
@@ -189,8 +191,10 @@ test('walk pins', async ({ page, t, capture }) => {
   await openApp(page, await getDemoUser(), '/map');
   const marker = page.getByRole('button', { name: t('walkPins.marker', { date: '' }).trim() });
   await marker.hover();
-  await capture('walk-pin');
+  await pressButton(page, t('walkPins.drop'));
+  await capture('point-picker');
 
+  await pressButton(page, t('common.close'));
   await marker.click();
   await capture('walk-pin-sheet');
 });

@@ -10,14 +10,14 @@ import {
   stubResponses,
   test,
 } from '../support';
-import { demoPlaceIds, panMap } from '../support/map';
+import { createDog } from '../support/care';
+import { demoPlaceIds, getCafeMarker, openCafePopup, panMap } from '../support/map';
 
 test.beforeEach(({ setClock }) => setClock('2027-01-13T13:00:00+09:00'));
 
 test('map', async ({ page, t, capture }) => {
   await openApp(page, await getDemoUser(), '/map');
-  const marker = page.getByRole('button', { name: /^마루 카페,/ });
-  await marker.hover();
+  await expect(getCafeMarker(page)).toBeInViewport();
   await capture('map');
 
   await page.getByRole('button', { name: t('map.filters.size') }).click();
@@ -34,13 +34,30 @@ test('map', async ({ page, t, capture }) => {
 
 test('map popup', async ({ page, capture }) => {
   await openApp(page, await getDemoUser(), '/map');
-  await page.getByRole('button', { name: /^마루 카페,/ }).click();
+  await openCafePopup(page);
   await capture('map-popup');
+});
+
+test('map for a large dog', async ({ page, user, capture }) => {
+  await createDog(user, { name: '루비', weightKg: 27 });
+  await openApp(page, user, '/map');
+  await openCafePopup(page);
+  await capture('map-popup-refused');
+});
+
+test('places at one spot', async ({ page, user, t, capture }) => {
+  const { data } = await user.api.GET('/search', { params: { query: { q: '성수 카페' } } });
+  const places = data!.items.slice(0, 2).map((place) => ({ ...place, lat: 37.5444, lon: 127.044 }));
+  await stubResponses(page, '/places', { places, clusters: [] });
+  await openApp(page, user, '/map');
+  await page.getByRole('button', { name: t('map.sameSpot', { count: 2 }) }).click();
+  await expect(page.getByTestId('place-row')).toHaveCount(2);
+  await capture('map-same-spot');
 });
 
 test('map states', async ({ page, user, t, capture }) => {
   await openApp(page, user, '/map');
-  await page.getByRole('button', { name: /^마루 카페,/ }).hover();
+  await expect(getCafeMarker(page)).toBeInViewport();
   await setOffline(page);
   await capture('map-offline');
 
@@ -53,6 +70,15 @@ test('map states', async ({ page, user, t, capture }) => {
   await stubResponses(page, '/places', { places: [], clusters: [] });
   await page.getByRole('button', { name: t('common.retry') }).click();
   await capture('map-empty');
+
+  await failRequests(page, '/places/nearest');
+  await page.getByRole('button', { name: new RegExp(`^${t('map.list')}`) }).click();
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await capture('map-list-error');
+
+  await stubResponses(page, '/places/nearest', { items: [], nextCursor: null });
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await capture('map-list-empty');
 });
 
 test.describe('without location permission', () => {
@@ -65,7 +91,7 @@ test.describe('without location permission', () => {
     await capture('map-location-denied');
 
     await panMap(page, -120, -60);
-    await page.mouse.wheel(0, 500);
+    await page.mouse.wheel(0, 1500);
     await page.waitForTimeout(1500);
     await capture('map-clusters');
 
@@ -87,8 +113,6 @@ test('search', async ({ page, user, t, capture }) => {
 
   await page.getByTestId('place-row').nth(1).click();
   await expect(page.getByRole('button', { name: t('places.actions.copyAddress') })).toBeVisible();
-  await capture('place-from-search');
-
   await page.getByRole('button', { name: t('common.back') }).click();
   await searchBox.clear();
   await capture('search-recent');
@@ -101,6 +125,11 @@ test('search', async ({ page, user, t, capture }) => {
   await searchBox.fill('강남역');
   await expect(page.getByText(t('search.failed'))).toBeVisible();
   await capture('search-error');
+
+  await setOffline(page);
+  await searchBox.fill('한낮식탁');
+  await expect(page.getByText(t('components.offlineDescription'))).toBeVisible();
+  await capture('search-offline');
 });
 
 test('place detail', async ({ page, t, capture }) => {
@@ -111,6 +140,16 @@ test('place detail', async ({ page, t, capture }) => {
     if (name === 'restaurant') await page.getByRole('button', { expanded: false }).first().click();
     await capture(`place-${kebabCase(name)}`);
   }
+});
+
+test('place on its break, offline', async ({ page, t, capture, setClock }) => {
+  await setClock('2027-01-13T16:00:00+09:00');
+  await openApp(page, await getDemoUser(), `/places/${demoPlaceIds.cafe}`);
+  await expect(
+    page.getByText(t('places.admission.allowedWhenOpen', { name: '코코' })),
+  ).toBeVisible();
+  await setOffline(page);
+  await capture('place-break-offline');
 });
 
 test('place detail states', async ({ page, user, t, capture }) => {

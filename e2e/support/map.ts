@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** The id of an invented place of the dev seed, by its number in server/dev/sample/demo_places.py. */
 const getDemoPlaceId = (number: number): string =>
@@ -9,6 +9,7 @@ export const demoPlaceIds = {
   cafe: getDemoPlaceId(1),
   restaurant: getDemoPlaceId(3),
   lodging: getDemoPlaceId(4),
+  pharmacy: getDemoPlaceId(6),
   pendingCafe: getDemoPlaceId(9),
   approximateCafe: getDemoPlaceId(11),
 };
@@ -21,4 +22,15 @@ export async function panMap(page: Page, offsetX: number, offsetY: number): Prom
   await page.mouse.move(start.x + offsetX, start.y + offsetY, { steps: 8 });
   await page.waitForTimeout(200);
   await page.mouse.up();
+}
+
+export function getCafeMarker(page: Page): Locator {
+  return page.getByRole('button', { name: /^마루 카페,/ });
+}
+
+/** On a 320 pt screen the café's marker starts under the filters, so the map is dragged first. */
+export async function openCafePopup(page: Page): Promise<void> {
+  await expect(getCafeMarker(page)).toBeInViewport();
+  await panMap(page, 0, 60);
+  await getCafeMarker(page).click();
 }

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { projectCoordinate, type Coordinate } from '@/utils/mercator';
 
-export const TAP_RADIUS_POINTS = 24;
+const TAP_RADIUS_POINTS = 24;
 
 /**
  * Returns the distance on screen. It is computed from coordinates because the native events

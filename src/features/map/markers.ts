@@ -1,6 +1,9 @@
+import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 
 import { markerSizes } from '@/constants';
+import type { Dog } from '@/features/dogs/queries';
+import { summarizeAdmission } from '@/features/places/admission';
 import type { PlaceSummary } from '@/features/places/types';
 import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
@@ -11,8 +14,8 @@ import { projectCoordinate, type Point } from '@/utils/mercator';
 // openapi-fetch widens the `bbox` tuple of a response to an array.
 export type Cluster = Omit<Schemas['Cluster'], 'bbox'> & { bbox: number[] };
 export type Viewport = { places: PlaceSummary[]; clusters: Cluster[] };
-export type ViewportMarker =
-  (ImageMarker & { place: PlaceSummary }) | (ClusterMarker & { cluster: Cluster });
+type PlaceMarker = ImageMarker & { place: PlaceSummary };
+export type ViewportMarker = PlaceMarker | (ClusterMarker & { cluster: Cluster });
 
 const MINIMUM_CAPTION_ZOOM = 14;
 const MAXIMUM_CAPTION_COUNT = 15;
@@ -26,7 +29,7 @@ function getPlaceImage(place: PlaceSummary, isSelected: boolean): MarkerImageNam
   return place.locationPrecision === 'exact' ? place.category : `${place.category}_approximate`;
 }
 
-export function createPlaceMarker(place: PlaceSummary, isSelected: boolean): ViewportMarker {
+export function createPlaceMarker(place: PlaceSummary, isSelected: boolean): PlaceMarker {
   const { id, lat, lon, name } = place;
   const accessibilityLabel = `${name}, ${i18n.t(`places.categories.${place.category}`)}`;
   return {
@@ -38,6 +41,21 @@ export function createPlaceMarker(place: PlaceSummary, isSelected: boolean): Vie
     isSelected,
     place,
   };
+}
+
+/** One marker for the places at one coordinate. It is dimmed when all of them refuse `dog`. */
+function createSpotMarker(places: PlaceSummary[], dog: Dog | undefined): PlaceMarker {
+  const [place] = places as [PlaceSummary];
+  const marker = createPlaceMarker(place, false);
+  const isDimmed = places.every((other) => summarizeAdmission(other, dog).status === 'not_allowed');
+  if (places.length > 1) {
+    const count = places.length;
+    const accessibilityLabel = i18n.t('map.sameSpot', { count });
+    return { ...marker, isDimmed, accessibilityLabel, caption: i18n.t('map.cluster', { count }) };
+  }
+  if (!isDimmed) return marker;
+  const { title } = summarizeAdmission(place, dog);
+  return { ...marker, isDimmed, accessibilityLabel: `${marker.accessibilityLabel}, ${title}` };
 }
 
 function createClusterMarker(cluster: Cluster): ViewportMarker {
@@ -67,7 +85,8 @@ function addCaptions(markers: ViewportMarker[], zoom: number): ViewportMarker[] 
   const points = markers.map((marker) => projectCoordinate(marker, zoom));
   let captionCount = 0;
   return markers.map((marker, index) => {
-    if (!('place' in marker) || captionCount === MAXIMUM_CAPTION_COUNT) return marker;
+    if (!('place' in marker) || marker.isDimmed || marker.caption) return marker;
+    if (captionCount === MAXIMUM_CAPTION_COUNT) return marker;
     const ownPoint = projectCoordinate(marker, zoom);
     const isBlocked = points.some(
       (point, otherIndex) => otherIndex !== index && isCaptionBlocked(ownPoint, point),
@@ -83,11 +102,13 @@ export function createMarkers(
   viewport: Viewport | undefined,
   selectedPlace: PlaceSummary | undefined,
   zoom: number,
+  dog?: Dog,
 ): ViewportMarker[] {
   const otherPlaces = viewport?.places.filter((place) => place.id !== selectedPlace?.id) ?? [];
+  const spots = Object.values(groupBy(otherPlaces, ({ lat, lon }) => `${lat},${lon}`));
   const markers = [
     ...(selectedPlace ? [createPlaceMarker(selectedPlace, true)] : []),
-    ...otherPlaces.map((place) => createPlaceMarker(place, false)),
+    ...spots.map((places) => createSpotMarker(places, dog)),
     ...(viewport?.clusters.map(createClusterMarker) ?? []),
   ];
   return zoom >= MINIMUM_CAPTION_ZOOM ? addCaptions(markers, zoom) : markers;

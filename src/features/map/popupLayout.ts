@@ -1,6 +1,7 @@
-import { projectCoordinate, unprojectPoint, type Coordinate } from '@/utils/mercator';
+import { projectCoordinate, unprojectPoint, type Camera, type Coordinate } from '@/utils/mercator';
 
 const SHORT_WINDOW_HEIGHT = 760;
+const PLACE_ZOOM = 16;
 /** How far above the map's centre a selected marker must be, as a share of the window's height. */
 const MARKER_CLEARANCE = { short: 0.2, tall: 0.04 };
 
@@ -18,4 +19,10 @@ export function getLatitudeAbovePopup(
   const { x, y } = projectCoordinate(marker, zoom);
   const clearance = MARKER_CLEARANCE[isShortWindow(windowHeight) ? 'short' : 'tall'];
   return unprojectPoint({ x, y: y + clearance * windowHeight }, zoom).lat;
+}
+
+/** Returns a close view of `marker` above its popup. */
+export function getPopupCamera(marker: Coordinate, windowHeight: number): Camera {
+  const lat = getLatitudeAbovePopup(marker, PLACE_ZOOM, windowHeight);
+  return { lat, lon: marker.lon, zoom: PLACE_ZOOM };
 }

@@ -12,7 +12,7 @@ import type { MapFilters } from './filters';
 import type { Viewport } from './markers';
 
 /** The newest response with what produced it. It is the only map view that is written to disk. */
-export type LastMapView = { camera: Camera; filters: MapFilters; viewport: Viewport };
+type LastMapView = { camera: Camera; filters: MapFilters; viewport: Viewport };
 
 type ViewportState = {
   viewport: Viewport | undefined;

@@ -11,15 +11,15 @@ import { OneLinerEditorScreen } from './screens/OneLinerEditorScreen';
 
 const LIST_ROUTE = '/places/{place_id}/oneliners';
 const SERVICE_DOG = '🐕‍🦺';
-const tip = {
-  id: 'tip-1',
+const oneLiner = {
+  id: 'one-liner-1',
   text: 'Sit by the window',
   isAuthor: false,
   createdAt: '2027-01-01T00:00Z',
 };
 
 async function typeOneLiner(text: string): ReturnType<typeof renderScreen> {
-  fakeApi.on('post', '/oneliners', tip);
+  fakeApi.on('post', '/oneliners', oneLiner);
   const result = await renderScreen(OneLinerEditorScreen, { params: { placeId: servePlace().id } });
   await enterText('Your tip', text);
   return result;
@@ -54,7 +54,7 @@ test('keeps the text when offline', async () => {
 });
 
 test("another user's one-liner can be reported but not deleted", async () => {
-  fakeApi.on('get', LIST_ROUTE, { items: [tip], nextCursor: null });
+  fakeApi.on('get', LIST_ROUTE, { items: [oneLiner], nextCursor: null });
   await renderComponent(<OneLinerSection place={servePlace()} />);
 
   await pressControl('One-liner options');
@@ -64,7 +64,7 @@ test("another user's one-liner can be reported but not deleted", async () => {
 });
 
 test('shows the day of a one-liner and never its time', async () => {
-  const items = [tip, { ...tip, id: 'tip-2', createdAt: new Date().toISOString() }];
+  const items = [oneLiner, { ...oneLiner, id: 'one-liner-2', createdAt: new Date().toISOString() }];
   fakeApi.on('get', LIST_ROUTE, { items, nextCursor: null });
 
   await renderComponent(<OneLinerSection place={servePlace()} />);
@@ -76,13 +76,13 @@ test('shows the day of a one-liner and never its time', async () => {
 test('appends the next page', async () => {
   fakeApi.on('get', LIST_ROUTE, ({ query }) =>
     query.cursor
-      ? { items: [{ ...tip, id: 'tip-2', text: 'Older tip' }], nextCursor: null }
-      : { items: [tip], nextCursor: 'next' },
+      ? { items: [{ ...oneLiner, id: 'one-liner-2', text: 'Older tip' }], nextCursor: null }
+      : { items: [oneLiner], nextCursor: 'next' },
   );
   await renderComponent(<OneLinerSection place={servePlace()} />);
 
   await pressControl('Show more one-liners');
 
   expect(await screen.findByText('Older tip')).toBeOnTheScreen();
-  expect(screen.getByText(tip.text)).toBeOnTheScreen();
+  expect(screen.getByText(oneLiner.text)).toBeOnTheScreen();
 });

@@ -49,7 +49,7 @@ export type PlaceFormValues = z.infer<typeof placeFormSchema>;
 
 type RequiredFields = Pick<PlaceDetail, 'name' | 'category' | 'lat' | 'lon'>;
 
-export type PlaceDescription = RequiredFields &
+type PlaceDescription = RequiredFields &
   PlaceHours &
   Pick<
     PlaceDetail,

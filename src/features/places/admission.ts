@@ -3,12 +3,13 @@ import { i18n } from '@/locales/i18n';
 import type { Schemas } from '@/services/api/client';
 import { joinMetadata } from '@/utils/joinMetadata';
 
-import { formatConditions, formatKnownConditions, sizeConditions } from './conditions';
+import { formatAdmittedSizes, sizeConditions } from './conditions';
 import type { PlaceSummary } from './types';
 
 export type AdmissionSummary = {
   status: Schemas['AdmissionStatus'];
   title: string;
+  /** The size rule behind the answer. It can be empty. */
   reason: string;
   /** The answer depends on a weight that the dog's profile lacks. */
   needsWeight?: boolean;
@@ -25,9 +26,10 @@ function findAdmission(place: PlaceSummary, dog: Dog): Schemas['SizeAdmission'] 
 }
 
 export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): AdmissionSummary {
-  const reason = formatConditions(place);
+  const admittedSizes = formatAdmittedSizes(place);
+  const reason = admittedSizes || i18n.t('places.conditions.sizeUnknown');
   if (place.status === 'closed') {
-    return { status: 'not_allowed', title: i18n.t('places.admission.closed'), reason };
+    return { status: 'not_allowed', title: i18n.t('places.admission.closed'), reason: '' };
   }
   if (place.status !== 'active') {
     return { status: 'unknown', title: i18n.t('places.admission.unconfirmed'), reason };
@@ -59,7 +61,7 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
           })
         : i18n.t('places.admission.sizeRefused', { size });
     const title = i18n.t('places.admission.notAllowed', { name });
-    return { status, title, reason: joinMetadata(refusal, reason) };
+    return { status, title, reason: joinMetadata(refusal, admittedSizes) };
   }
   if (cause === 'weight_limit') {
     const title = i18n.t('places.admission.needsWeight', { name });
@@ -68,6 +70,6 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
   return {
     status,
     title: i18n.t('places.admission.sizeUnknown'),
-    reason: formatKnownConditions(place),
+    reason: admittedSizes,
   };
 }

@@ -1,9 +1,14 @@
+import partition from 'lodash/partition';
+
 import { i18n } from '@/locales/i18n';
 import { joinMetadata } from '@/utils/joinMetadata';
 
 import type { PlaceSummary } from './types';
 
 export const sizeConditions = ['allowsSmall', 'allowsMedium', 'allowsLarge'] as const;
+export const conditions = [...sizeConditions, 'indoor', 'leashRequired'] as const;
+
+export type Condition = (typeof conditions)[number];
 
 export function formatWeightLimit({
   kg,
@@ -19,31 +24,40 @@ export function hasSizePolicy(place: PlaceSummary): boolean {
   return sizeConditions.some((condition) => place[condition] !== null);
 }
 
-function formatSizePolicy(place: PlaceSummary): string | null {
-  if (place.weightLimit) return formatWeightLimit(place.weightLimit);
-  const allowedSizes = sizeConditions.filter((condition) => place[condition]);
-  if (allowedSizes.length === 0) return null;
-  if (allowedSizes.length === sizeConditions.length) return i18n.t('places.conditions.allSizes');
-  return allowedSizes.map((condition) => i18n.t(`places.conditions.${condition}`)).join(', ');
-}
-
-/** "10kg 이하 · 실내 가능 · 목줄 필수", or an empty string when nothing is known. */
-export function formatKnownConditions(place: PlaceSummary): string {
-  const label = joinMetadata(
-    formatSizePolicy(place),
-    place.indoor !== null &&
-      i18n.t(place.indoor ? 'places.conditions.indoorYes' : 'places.conditions.indoorNo'),
-    place.leashRequired && i18n.t('places.conditions.leashYes'),
-  );
-  return label && place.conditionsFromReviews.length > 0
+/** Appends "(후기 기준)" to `label` when reviews, not the policy, supplied `condition`. */
+export function markReviewSource(place: PlaceSummary, condition: Condition, label: string): string {
+  return place.conditionsFromReviews.includes(condition)
     ? i18n.t('places.conditions.fromReviews', { label })
     : label;
 }
 
-/** The known conditions, after "크기 제한 미확인" where no size is known to be admitted. */
-export function formatConditions(place: PlaceSummary): string {
+function formatSizes(sizes: readonly Condition[]): string {
+  if (sizes.length === sizeConditions.length) return i18n.t('places.conditions.allSizes');
+  return sizes.map((size) => i18n.t(`places.conditions.${size}`)).join(', ');
+}
+
+/** "10kg 이하" or "소형견, 중형견". Empty when no size is known to be admitted. */
+export function formatAdmittedSizes(place: PlaceSummary): string {
+  if (place.weightLimit) return formatWeightLimit(place.weightLimit);
+  const [reviewedSizes, statedSizes] = partition(
+    sizeConditions.filter((size) => place[size]),
+    (size) => place.conditionsFromReviews.includes(size),
+  );
   return joinMetadata(
-    formatSizePolicy(place) === null && i18n.t('places.conditions.sizeUnknown'),
-    formatKnownConditions(place),
+    formatSizes(statedSizes),
+    reviewedSizes.length > 0 &&
+      i18n.t('places.conditions.fromReviews', { label: formatSizes(reviewedSizes) }),
+  );
+}
+
+/** "실내 가능 · 목줄 필수". Empty when neither is known. */
+export function formatIndoorAndLeash(place: PlaceSummary): string {
+  const indoorLabel = i18n.t(
+    place.indoor ? 'places.conditions.indoorYes' : 'places.conditions.indoorNo',
+  );
+  return joinMetadata(
+    place.indoor !== null && markReviewSource(place, 'indoor', indoorLabel),
+    place.leashRequired &&
+      markReviewSource(place, 'leashRequired', i18n.t('places.conditions.leashYes')),
   );
 }

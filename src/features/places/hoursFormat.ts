@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import { i18n } from '@/locales/i18n';
 
 import type { PlaceDetail } from './types';
@@ -26,14 +28,26 @@ export function formatDaySchedule(schedule: DaySchedule): string {
   return `${range}\n${i18n.t('places.hours.break', { range: `${breakStart}–${breakEnd}` })}`;
 }
 
-export function formatClosureRule(rule: PlaceDetail['closureRules'][number]): string {
-  if ('holiday' in rule) {
-    return i18n.t('places.hours.holidayClosure', {
-      holiday: i18n.t(`places.hours.holidays.${rule.holiday}`),
+/** One line per weekday, as in "매월 둘째, 넷째 월요일 휴무", then one per holiday. */
+export function formatClosureRules(rules: PlaceDetail['closureRules']): string[] {
+  const monthlyLines = weekdays.flatMap((weekday) => {
+    const weeks = rules.flatMap((rule) =>
+      'weekday' in rule && rule.weekday === weekday ? rule.week : [],
+    );
+    if (weeks.length === 0) return [];
+    // Week -1 is the last of the month.
+    const sortedWeeks = sortBy(weeks, (week) => (week === -1 ? Infinity : week));
+    return i18n.t('places.hours.monthlyClosure', {
+      weeks: sortedWeeks.map((week) => i18n.t(`places.hours.weeks.${week}`)).join(', '),
+      weekday: i18n.t(`places.hours.weekdays.${weekday}`),
     });
-  }
-  return i18n.t('places.hours.monthlyClosure', {
-    week: i18n.t(`places.hours.weeks.${rule.week}`),
-    weekday: i18n.t(`places.hours.weekdays.${rule.weekday}`),
   });
+  const holidayLines = rules.flatMap((rule) =>
+    'holiday' in rule
+      ? i18n.t('places.hours.holidayClosure', {
+          holiday: i18n.t(`places.hours.holidays.${rule.holiday}`),
+        })
+      : [],
+  );
+  return [...monthlyLines, ...holidayLines];
 }

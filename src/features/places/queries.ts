@@ -23,6 +23,10 @@ export function usePlaceQuery(placeId: string): UseQueryResult<PlaceDetail, unkn
   return useQuery(getPlaceQueryOptions(placeId));
 }
 
+export function getCachedPlace(placeId: string): PlaceDetail | undefined {
+  return queryClient.getQueryData(getPlaceQueryOptions(placeId).queryKey);
+}
+
 export function prefetchPlace(placeId: string): void {
   void queryClient.prefetchQuery(getPlaceQueryOptions(placeId));
 }

@@ -51,7 +51,7 @@ export const placeForm: Translation<typeof source> = {
     closureWeekday: 'Closed each month on',
     closureWeeks: 'In which weeks?',
     closureHolidays: 'Holidays',
-    problems: {
+    errors: {
       noDays: 'Choose at least one day',
       sameTimes: 'The opening and closing times are the same. If it never closes, choose 24 hours.',
       breakOutside: 'The break must fall within the hours, and start before it ends',

@@ -48,7 +48,7 @@ export const placeForm = {
     closureWeekday: '매월 쉬는 요일',
     closureWeeks: '그 요일의 몇째 주인가요?',
     closureHolidays: '명절',
-    problems: {
+    errors: {
       noDays: '요일을 골라 주세요',
       sameTimes: '여는 시간과 닫는 시간이 같아요. 종일 열면 24시간을 골라 주세요.',
       breakOutside: '쉬는 시간은 영업시간 안에서, 시작이 끝보다 빨라야 해요',

@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipList } from '@/components/common';
 import { ActionSheet } from '@/components/modal';
-import { categoryIcons, spacing } from '@/constants';
+import { categoryIcons } from '@/constants';
+import { DOG_SIZES } from '@/features/dogs/dogFormSchema';
+import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { placeCategories } from '@/features/places/types';
+import { joinMetadata } from '@/utils/joinMetadata';
 
 import type { MapFilters } from '../filters';
-
-const dogSizeOptions = [null, 'small', 'medium', 'large'] as const;
 
 type FilterChipsProps = { filters: MapFilters; onChange: (filters: MapFilters) => void };
 
@@ -20,6 +21,14 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
   const updateFilters = (changes: Partial<MapFilters>): void =>
     onChange({ ...filters, ...changes });
   const { openNow, dogSize, indoor } = filters;
+  const { dogs } = useDogSelection();
+
+  function formatSizeOption(size: MapFilters['dogSize']): string {
+    if (!size) return t('map.filters.anySize');
+    const dogNames = dogs.filter((dog) => dog.size === size).map((dog) => dog.name);
+    return joinMetadata(t(`map.filters.sizeOptions.${size}`), dogNames.join(', '));
+  }
+
   return (
     <>
       <ChipList>
@@ -37,36 +46,38 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
         ))}
       </ChipList>
       <View style={styles.toggles}>
-        <Chip
-          isFloating
-          role="checkbox"
-          label={t('map.filters.openNow')}
-          icon={openNow ? 'checkmark' : undefined}
-          isSelected={openNow}
-          onPress={() => updateFilters({ openNow: !openNow })}
-        />
-        <Chip
-          isFloating
-          label={dogSize ? t(`common.dogSizes.${dogSize}`) : t('map.filters.size')}
-          trailingIcon="chevron-down"
-          isSelected={dogSize !== null}
-          onPress={() => setIsSizeSheetVisible(true)}
-        />
-        <Chip
-          isFloating
-          role="checkbox"
-          label={t('map.filters.indoor')}
-          icon={indoor ? 'checkmark' : undefined}
-          isSelected={indoor}
-          onPress={() => updateFilters({ indoor: !indoor })}
-        />
+        <ChipList>
+          <Chip
+            isFloating
+            role="checkbox"
+            label={t('map.filters.openNow')}
+            icon={openNow ? 'checkmark' : undefined}
+            isSelected={openNow}
+            onPress={() => updateFilters({ openNow: !openNow })}
+          />
+          <Chip
+            isFloating
+            label={dogSize ? t(`common.dogSizes.${dogSize}`) : t('map.filters.size')}
+            trailingIcon="chevron-down"
+            isSelected={dogSize !== null}
+            onPress={() => setIsSizeSheetVisible(true)}
+          />
+          <Chip
+            isFloating
+            role="checkbox"
+            label={t('map.filters.indoor')}
+            icon={indoor ? 'checkmark' : undefined}
+            isSelected={indoor}
+            onPress={() => updateFilters({ indoor: !indoor })}
+          />
+        </ChipList>{' '}
       </View>
       <ActionSheet
         isVisible={isSizeSheetVisible}
         title={t('map.filters.sizeTitle')}
         onClose={() => setIsSizeSheetVisible(false)}
-        actions={dogSizeOptions.map((size) => ({
-          label: size ? t(`map.filters.sizeOptions.${size}`) : t('map.filters.anySize'),
+        actions={[null, ...DOG_SIZES].map((size) => ({
+          label: formatSizeOption(size),
           isSelected: size === dogSize,
           onPress: () => updateFilters({ dogSize: size }),
         }))}
@@ -76,11 +87,6 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  toggles: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    paddingHorizontal: spacing.gutter,
-    pointerEvents: 'box-none',
-  },
+  // As narrow as its chips, so that the map beside them still receives touches.
+  toggles: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -5,13 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common';
 import { spacing } from '@/constants';
 import { BusinessStatusText } from '@/features/places/components/BusinessStatusText';
-import { PlaceAdmissionCard } from '@/features/places/components/PlaceAdmission';
+import { PlaceAdmissionCard } from '@/features/places/components/PlaceAdmissionCard';
 import { PlaceBadges } from '@/features/places/components/PlaceBadges';
 import { PlaceName } from '@/features/places/components/PlaceName';
 import { PlaceRating } from '@/features/places/components/PlaceRating';
+import { formatIndoorAndLeash } from '@/features/places/conditions';
 import { openDirections } from '@/features/places/externalLinks';
-import { formatProximity } from '@/features/places/proximity';
+import { formatProximity } from '@/features/places/placeFormat';
 import type { PlaceSummary } from '@/features/places/types';
+import { useAdmission } from '@/features/places/useAdmission';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { useUserLocation } from '../hooks/useUserLocation';
 import { SwipePanel } from './SwipePanel';
@@ -21,6 +24,8 @@ type PlacePopupProps = { place: PlaceSummary; onOpenDetail: () => void; onClose:
 export function PlacePopup({ place, onOpenDetail, onClose }: PlacePopupProps): ReactElement {
   const { t } = useTranslation();
   const { coordinate } = useUserLocation();
+  // The popup takes no focus, so a screen reader would not notice it.
+  useAnnouncement(`${place.name}, ${useAdmission(place).title}`);
   return (
     <SwipePanel label={place.name} onSwipeDown={onClose} onSwipeUp={onOpenDetail}>
       <View style={styles.heading}>
@@ -35,7 +40,7 @@ export function PlacePopup({ place, onOpenDetail, onClose }: PlacePopupProps): R
           <PlaceRating place={place} />
         </View>
       </View>
-      <PlaceAdmissionCard place={place} policyLineLimit={2} />
+      <PlaceAdmissionCard place={place} note={formatIndoorAndLeash(place)} policyLineLimit={2} />
       <View style={styles.row}>
         <Button
           label={t('places.actions.directions')}

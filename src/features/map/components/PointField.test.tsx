@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 
 import { SEONGSU } from '@tests/fakeDeviceServices';
 import { renderComponent } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { PointField } from './PointField';
 
@@ -11,14 +12,14 @@ const onChange = jest.fn();
 async function openPicker(): Promise<void> {
   onChange.mockClear();
   await renderComponent(<PointField label="Last seen" value={null} onChange={onChange} />);
-  fireEvent.press(screen.getByRole('button', { name: 'Choose on the map' }));
+  await pressControl('Choose on the map');
 }
 
 test("confirms the map's centre", async () => {
   await openPicker();
 
   fireEvent(screen.getByTestId('map'), 'cameraChange', { lat: 35.1, lon: 129, zoom: 17 });
-  fireEvent.press(screen.getByRole('button', { name: 'Use this location' }));
+  await pressControl('Use this location');
 
   expect(onChange).toHaveBeenCalledWith({ lat: 35.1, lon: 129 });
 });
@@ -26,7 +27,7 @@ test("confirms the map's centre", async () => {
 test('the location button moves the pin to the device', async () => {
   await openPicker();
 
-  fireEvent.press(screen.getByRole('button', { name: 'My location' }));
+  await pressControl('My location');
 
   await waitFor(() => expect(screen.getByTestId('map').props.camera).toMatchObject(SEONGSU));
 });

@@ -1,10 +1,13 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { colors, radii, shadows, spacing } from '@/constants';
 
 const SWIPE_DISTANCE_POINTS = 56;
+const HANDLE_HIT_SLOP = { top: spacing.sm, bottom: spacing.xxl };
 
 type SwipePanelProps = {
   label: string;
@@ -13,10 +16,6 @@ type SwipePanelProps = {
   children: ReactNode;
 };
 
-function settlePanel(offset: Animated.Value): void {
-  Animated.spring(offset, { toValue: 0, bounciness: 0, speed: 20, useNativeDriver: true }).start();
-}
-
 /** A non-modal panel that slides in from the bottom and leaves the map usable. */
 export function SwipePanel({
   label,
@@ -24,15 +23,18 @@ export function SwipePanel({
   onSwipeUp,
   children,
 }: SwipePanelProps): ReactElement {
-  const [offset] = useState(() => new Animated.Value(SWIPE_DISTANCE_POINTS));
-  useEffect(() => settlePanel(offset), [offset]);
+  const { t } = useTranslation();
+  const offset = useSharedValue(SWIPE_DISTANCE_POINTS);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  // Reanimated skips an animation when the system's reduced motion setting is on.
+  useEffect(() => offset.set(withTiming(0)), [offset]);
 
   const panGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-10, 10])
-    .onUpdate(({ translationY }) => offset.setValue(Math.max(translationY, 0)))
+    .onUpdate(({ translationY }) => offset.set(Math.max(translationY, 0)))
     .onEnd(({ translationY }) => {
-      settlePanel(offset);
+      offset.set(withTiming(0));
       if (translationY > SWIPE_DISTANCE_POINTS) onSwipeDown();
       if (translationY < -SWIPE_DISTANCE_POINTS) onSwipeUp();
     });
@@ -42,11 +44,16 @@ export function SwipePanel({
       <Animated.View
         role="region"
         aria-label={label}
-        aria-live="polite"
         onAccessibilityEscape={onSwipeDown}
-        style={[styles.panel, { transform: [{ translateY: offset }] }]}
+        style={[styles.panel, offsetStyle]}
       >
-        <View style={styles.handle} />
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          hitSlop={HANDLE_HIT_SLOP}
+          onPress={onSwipeDown}
+          style={styles.handle}
+        />
         {children}
       </Animated.View>
     </GestureDetector>

@@ -5,7 +5,8 @@ import type { Camera } from '@/utils/mercator';
 
 import { useUserLocation } from './useUserLocation';
 
-export const NEARBY_ZOOM = 15;
+/** Close enough that the densest neighbourhoods show places rather than clusters. */
+export const NEARBY_ZOOM = 15.5;
 
 /**
  * Asks for location permission on first use, then moves the map once: to the device, or to Seoul

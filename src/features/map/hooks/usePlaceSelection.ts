@@ -18,8 +18,11 @@ type PlaceSelection = {
   clearSelection: () => void;
 };
 
-export function usePlaceSelection(places: PlaceSummary[] = []): PlaceSelection {
-  const [selection, setSelection] = useState<PlaceSummary[]>([]);
+export function usePlaceSelection(
+  initialPlace: PlaceSummary | undefined,
+  places: PlaceSummary[] = [],
+): PlaceSelection {
+  const [selection, setSelection] = useState(initialPlace ? [initialPlace] : []);
   const clearSelection = (): void => setSelection([]);
   const currentSelection = selection.map(
     (place) => places.find(({ id }) => id === place.id) ?? place,

@@ -3,17 +3,20 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
+import { api } from '@/services/api/client';
 import { persistOptions } from '@/services/api/persistOptions';
 import { queryClient } from '@/services/api/queryClient';
 import { defaultCamera } from '@/services/device/map/mapView';
 import type { Camera } from '@/utils/mercator';
 import { installBackButton } from '@tests/androidBack';
+import { buildDog, stubDogs } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation, SEONGSU } from '@tests/fakeDeviceServices';
-import { buildPlaceSummary } from '@tests/places';
+import { buildAdmissionTable, buildPlaceDetail, buildPlaceSummary } from '@tests/places';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { emptyFilters } from '../filters';
 import { MapScreen } from './MapScreen';
@@ -38,8 +41,8 @@ async function renderCenteredMap(): ReturnType<typeof renderScreen> {
   return result;
 }
 
-function openPopup(): void {
-  fireEvent.press(screen.getByRole('button', { name: 'Maru, Café' }));
+function openPopup(): Promise<void> {
+  return pressControl('Maru, Café');
 }
 
 beforeEach(() => fakeApi.on('get', '/places', { places: [cafe], clusters: [] }));
@@ -93,19 +96,85 @@ test('with location denied it opens on Seoul and hides the location button', asy
 test('a marker opens a popup with the status, badge and rating', async () => {
   await renderCenteredMap();
 
-  openPopup();
+  await openPopup();
 
   expect(screen.getByLabelText('Maru')).toHaveTextContent(/Maru.*Official.*Open.*4\.7/);
 });
 
 test('the popup leads to the place', async () => {
   const { navigate } = await renderCenteredMap();
-  openPopup();
+  await openPopup();
 
-  fireEvent.press(screen.getByRole('button', { name: 'View details' }));
+  await pressControl('View details');
 
   expect(navigate).toHaveBeenCalledWith('PlaceDetail', { placeId: cafe.id });
 });
+
+test('the popup is announced with the answer for the dog', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await renderCenteredMap();
+
+  await openPopup();
+
+  expect(announce).toHaveBeenCalledWith('Maru, Admits dogs');
+});
+
+test("the popup's handle closes it", async () => {
+  await renderCenteredMap();
+  await openPopup();
+
+  await pressControl('Close');
+
+  expect(queryPopupButton()).toBeNull();
+});
+
+test('a marker says that its place refuses the selected dog', async () => {
+  stubDogs([buildDog()]);
+  const place = { ...cafe, admission: buildAdmissionTable('not_allowed') };
+  fakeApi.on('get', '/places', { places: [place], clusters: [] });
+
+  await renderCenteredMap();
+
+  expect(
+    await screen.findByRole('button', { name: "Maru, Café, Koko can't go in" }),
+  ).toBeOnTheScreen();
+});
+
+test("the size filter names the user's dog beside its size", async () => {
+  stubDogs([buildDog({ size: 'medium' })]);
+  await renderCenteredMap();
+
+  await pressControl('Size');
+
+  expect(await screen.findByText('Medium · under 25 kg · Koko')).toBeOnTheScreen();
+});
+
+test('a requested place opens with its popup, and the map does not move to the device', async () => {
+  const place = buildPlaceDetail({ name: 'Haeundae', lat: busan.lat, lon: busan.lon });
+  queryClient.setQueryData(
+    api.queryOptions('get', '/places/{place_id}', { params: { path: { place_id: place.id } } })
+      .queryKey,
+    place,
+  );
+
+  await renderScreen(MapScreen, { params: { placeId: place.id, requestedAt: 1 } });
+
+  await screen.findByRole('button', { name: 'View details' });
+  await waitFor(() => expect(screen.getByTestId('map').props.userLocation).toEqual(SEONGSU));
+  expect(getCamera().lon).toBe(busan.lon);
+});
+
+test.each(['press', 'longPress'])(
+  'a %s on the empty map opens the registration',
+  async (eventName) => {
+    const emptyPoint = { lat: 37.56, lon: 127.07 };
+    const { navigate } = await renderCenteredMap();
+
+    fireEvent(screen.getByTestId('map'), eventName, emptyPoint);
+
+    await waitFor(() => expect(navigate).toHaveBeenCalledWith('RegisterPlace', emptyPoint));
+  },
+);
 
 test('a tap on the empty map only closes an open popup', async () => {
   const { navigate } = await renderCenteredMap();
@@ -121,7 +190,7 @@ test('a tap on the empty map only closes an open popup', async () => {
 test("Android's back button closes the popup", async () => {
   const pressBack = installBackButton();
   const { isClosed } = await renderCenteredMap();
-  openPopup();
+  await openPopup();
 
   pressBack();
 
@@ -134,7 +203,7 @@ test('on a short phone the popup hides the filters and moves its marker above th
   Dimensions.set({ window: { ...originalWindow, width: 320, height: 568 } });
   await renderCenteredMap();
 
-  openPopup();
+  await openPopup();
 
   expect(screen.queryByRole('checkbox', { name: 'Open now' })).toBeNull();
   expect(getCamera().lat).toBeLessThan(cafe.lat);
@@ -148,9 +217,9 @@ test('markers on one spot open a list', async () => {
   });
   await renderCenteredMap();
 
-  openPopup();
+  await pressControl('2 places at this spot');
 
-  expect(screen.getByText('2 places at this spot')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('place-row')).toHaveLength(2);
 });
 
 describe('a cluster', () => {
@@ -170,16 +239,16 @@ describe('a cluster', () => {
   test('zooms in when pressed', async () => {
     await renderCenteredMap();
 
-    fireEvent.press(screen.getByRole('button', { name: '41 places' }));
+    await pressControl('41 places');
 
-    expect(getCamera()).toEqual({ lat: 37.55, lon: 127.06, zoom: 17 });
+    expect(getCamera()).toEqual({ lat: 37.55, lon: 127.06, zoom: 17.5 });
   });
 
   test('opens a list in a close view', async () => {
     const { navigate } = await renderCenteredMap();
     fireEvent(screen.getByTestId('map'), 'cameraChange', { ...SEONGSU, zoom: 19 });
 
-    fireEvent.press(screen.getByRole('button', { name: '41 places' }));
+    await pressControl('41 places');
 
     expect(navigate).toHaveBeenCalledWith('PlaceList', {
       bbox: '127,37,128,38',
@@ -191,10 +260,9 @@ describe('a cluster', () => {
 test('sends the chosen filters', async () => {
   await renderCenteredMap();
 
-  for (const name of ['Park', 'Open now', 'Indoor'])
-    fireEvent.press(screen.getByRole('checkbox', { name }));
-  fireEvent.press(screen.getByRole('button', { name: 'Size' }));
-  fireEvent.press(screen.getByRole('button', { name: /^Large/ }));
+  for (const name of ['Park', 'Open now', 'Indoor']) await pressControl(name, 'checkbox');
+  await pressControl('Size');
+  await pressControl(/^Large/);
 
   await waitFor(() =>
     expect(getViewportQueries().at(-1)).toMatchObject({
@@ -230,9 +298,9 @@ test('keeps the markers and offers a retry when a request fails', async () => {
 test('offers to clear filters that match nothing', async () => {
   await renderCenteredMap();
   fakeApi.on('get', '/places', { places: [], clusters: [] });
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Park' }));
+  await pressControl('Park', 'checkbox');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
+  await pressControl('Clear filters');
 
   expect(screen.getByRole('checkbox', { name: 'Park' })).not.toBeChecked();
 });
@@ -269,7 +337,7 @@ test('offline, it does not show markers that were loaded for other filters', asy
   await renderCenteredMap();
   act(() => onlineManager.setOnline(false));
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Park' }));
+  await pressControl('Park', 'checkbox');
 
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Maru, Café' })).toBeNull());
 });

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { Banner, Chip, ChipList, PagedList, StateMessage } from '@/components/common';
+import { Banner, Chip, ChipList, StateMessage } from '@/components/common';
 import { Screen } from '@/components/layout';
-import { PlaceRow } from '@/features/places/components/PlaceRow';
+import { PagedPlaceList } from '@/features/places/components/PagedPlaceList';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { api, cursorPagination } from '@/services/api/client';
 
@@ -66,18 +66,10 @@ export function PlaceListScreen({
 
   return (
     <Screen title={t('map.listTitle')}>
-      <PagedList
+      <PagedPlaceList
         query={placesQuery}
         header={header}
-        itemGap={0}
         errorTitle={t('map.loadFailed')}
-        renderItem={(place) => (
-          <PlaceRow
-            place={place}
-            origin={coordinate}
-            onPress={() => navigation.navigate('PlaceDetail', { placeId: place.id })}
-          />
-        )}
         emptyState={
           <StateMessage
             title={t(hasActiveFilter(filters) ? 'map.noMatches' : 'map.noPlaces')}

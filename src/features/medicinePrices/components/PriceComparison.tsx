@@ -17,27 +17,27 @@ import { useComparisonQuery, type PriceGroup } from '../queries';
 type PharmacyPrice = Schemas['PharmacyPrice'];
 
 function PharmacyBars({
-  own,
-  others,
+  currentPharmacy,
+  nearbyPharmacies,
 }: {
-  own: PharmacyPrice;
-  others: PharmacyPrice[];
+  currentPharmacy: PharmacyPrice;
+  nearbyPharmacies: PharmacyPrice[];
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pharmacies = sortBy([own, ...others], 'medianUnitPrice');
+  const pharmacies = sortBy([currentPharmacy, ...nearbyPharmacies], 'medianUnitPrice');
   const unitPrices = pharmacies.map((pharmacy) => pharmacy.medianUnitPrice);
   const highestPrice = Math.max(...unitPrices, 1);
   return (
     <Card style={styles.card}>
       {pharmacies.map((pharmacy) => {
         const { placeId, medianUnitPrice, distanceMeters } = pharmacy;
-        const isOwn = pharmacy === own;
+        const isCurrent = pharmacy === currentPharmacy;
         return (
           <Touchable
             key={placeId}
             testID="pharmacy-price"
-            disabled={isOwn}
+            disabled={isCurrent}
             onPress={() => navigation.navigate('PlaceDetail', { placeId })}
             style={styles.pharmacy}
           >
@@ -54,14 +54,14 @@ function PharmacyBars({
               <View
                 style={[
                   styles.bar,
-                  isOwn && styles.ownBar,
+                  isCurrent && styles.currentBar,
                   { width: `${(medianUnitPrice / highestPrice) * 100}%` },
                 ]}
               />
             </View>
             <Text variant="caption" color="textSecondary">
               {joinMetadata(
-                isOwn && t('medicinePrices.comparison.thisPharmacy'),
+                isCurrent && t('medicinePrices.comparison.thisPharmacy'),
                 distanceMeters !== null && formatDistance(distanceMeters),
                 t('medicinePrices.priceCount', { count: pharmacy.priceCount }),
               )}
@@ -79,7 +79,7 @@ type PriceComparisonProps = { place: PlaceDetail; group: PriceGroup };
 export function PriceComparison({ place, group }: PriceComparisonProps): ReactElement {
   const { t } = useTranslation();
   const comparisonQuery = useComparisonQuery({ placeId: place.id, ...group });
-  const own: PharmacyPrice = {
+  const currentPharmacy: PharmacyPrice = {
     placeId: place.id,
     placeName: place.name,
     distanceMeters: null,
@@ -92,7 +92,7 @@ export function PriceComparison({ place, group }: PriceComparisonProps): ReactEl
       <QueryBoundary query={comparisonQuery} isCompact>
         {({ items, radiusMeters }) =>
           items.length > 0 ? (
-            <PharmacyBars own={own} others={items} />
+            <PharmacyBars currentPharmacy={currentPharmacy} nearbyPharmacies={items} />
           ) : (
             <Text variant="bodySmall" color="textSecondary">
               {t('medicinePrices.comparison.empty', { radius: formatDistance(radiusMeters) })}
@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
   name: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   track: { height: 10, borderRadius: radii.full, backgroundColor: colors.page },
   bar: { height: '100%', borderRadius: radii.full, backgroundColor: colors.primaryFill },
-  ownBar: { backgroundColor: colors.primary },
+  currentBar: { backgroundColor: colors.primary },
 });

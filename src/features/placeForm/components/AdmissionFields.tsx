@@ -6,18 +6,16 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, Text } from '@/components/common';
 import { FormChoiceField, FormTextField } from '@/components/form';
 import { spacing } from '@/constants';
-import { sizeConditions } from '@/features/places/conditions';
+import { conditions } from '@/features/places/conditions';
 
 import { MAX_FREE_TEXT_LENGTH, type PlaceFormValues } from '../placeFormValues';
-
-const CONDITIONS = [...sizeConditions, 'indoor', 'leashRequired'] as const;
 
 function ConditionRows(): ReactElement {
   const { t } = useTranslation();
   const { field } = useController<PlaceFormValues, 'conditions'>({ name: 'conditions' });
   return (
     <View>
-      {CONDITIONS.map((condition) => {
+      {conditions.map((condition) => {
         const subject = t(`places.conditions.${condition}`);
         const answers = condition === 'leashRequired' ? 'leashAnswers' : 'admissionAnswers';
         const options = [

@@ -119,7 +119,7 @@ export function HoursField(): ReactElement {
   return (
     <>
       <HoursEditor value={field.value} onChange={field.onChange} />
-      {/* The editor shows the problems that the app detects beside their schedules. */}
+      {/* The editor shows the errors that the app detects beside their schedules. */}
       {fieldState.error?.type === 'server' && (
         <Text role="alert" variant="caption" color="danger">
           {fieldState.error.message}

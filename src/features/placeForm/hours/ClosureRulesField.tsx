@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipList } from '@/components/common';
 import { Field, SelectField } from '@/components/form';
 import { Sheet } from '@/components/modal';
-import { formatClosureRule } from '@/features/places/hoursFormat';
+import { formatClosureRules } from '@/features/places/hoursFormat';
 
 import type { HoursDraft, Weekday } from './hoursDraft';
 import { WeekdayToggles } from './WeekdayToggles';
@@ -42,7 +42,7 @@ export function ClosureRulesField({ value, onChange }: ClosureRulesFieldProps): 
     <>
       <SelectField
         label={t('placeForm.hours.closures')}
-        value={value.map(formatClosureRule).join('\n')}
+        value={formatClosureRules(value).join('\n')}
         placeholder={t('placeForm.hours.noClosures')}
         onPress={() => setIsSheetOpen(true)}
       />

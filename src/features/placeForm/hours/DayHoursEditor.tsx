@@ -7,7 +7,7 @@ import { DateTimeField } from '@/components/form';
 import { spacing } from '@/constants';
 import { formatTime, parseSeoulDay } from '@/utils/seoulTime';
 
-import { DEFAULT_DAY_HOURS, findDayHoursProblem, isAllDay, type DayHours } from './hoursDraft';
+import { DEFAULT_DAY_HOURS, findDayHoursError, isAllDay, type DayHours } from './hoursDraft';
 
 // The time picker works on instants, so clock times are placed on an arbitrary day.
 const REFERENCE_DAY = '2020-01-01';
@@ -20,7 +20,7 @@ export function DayHoursEditor({ value, onChange }: DayHoursEditorProps): ReactE
   const { t } = useTranslation();
   const { open, close } = value;
   const hasBreak = Boolean(value.breakStart);
-  const problem = findDayHoursProblem(value);
+  const errorCode = findDayHoursError(value);
 
   function setTime(name: keyof DayHours, time: string): void {
     onChange({ ...value, [name]: name === 'close' && time === '00:00' ? '24:00' : time });
@@ -55,9 +55,9 @@ export function DayHoursEditor({ value, onChange }: DayHoursEditorProps): ReactE
           {renderTimeField('breakEnd')}
         </View>
       )}
-      {problem && (
+      {errorCode && (
         <Text role="alert" variant="caption" color="danger">
-          {t(`placeForm.hours.problems.${problem}`)}
+          {t(`placeForm.hours.errors.${errorCode}`)}
         </Text>
       )}
       <ChipList isWrapping>

@@ -50,7 +50,7 @@ export function HoursEditor({ value, onChange }: HoursEditorProps): ReactElement
             color={schedule.days.length > 0 ? 'text' : 'danger'}
             style={styles.scheduleTitle}
           >
-            {formatDays(schedule.days) || t('placeForm.hours.problems.noDays')}
+            {formatDays(schedule.days) || t('placeForm.hours.errors.noDays')}
           </Text>
           <IconButton
             icon="trash-outline"

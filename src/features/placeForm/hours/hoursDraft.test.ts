@@ -4,7 +4,7 @@ import { weekdays } from '@/features/places/hoursFormat';
 
 import {
   addSchedule,
-  findDayHoursProblem,
+  findDayHoursError,
   toggleDay,
   toHoursDraft,
   toPlaceHours,
@@ -60,5 +60,5 @@ test.each([
   [{ ...dayShift, breakStart: '14:00', breakEnd: '13:00' }, 'breakOutside'],
   [{ ...dayShift, breakStart: '17:00', breakEnd: '18:00' }, 'breakOutside'],
 ])('the problem of %j is %s', (dayHours, expectedProblem) => {
-  expect(findDayHoursProblem(dayHours)).toBe(expectedProblem);
+  expect(findDayHoursError(dayHours)).toBe(expectedProblem);
 });

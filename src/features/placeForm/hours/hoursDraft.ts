@@ -75,7 +75,7 @@ function toMinutes(clockTime: string): number {
   return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
 }
 
-export function findDayHoursProblem(dayHours: DayHours): 'sameTimes' | 'breakOutside' | undefined {
+export function findDayHoursError(dayHours: DayHours): 'sameTimes' | 'breakOutside' | undefined {
   const { open, close, breakStart, breakEnd } = dayHours;
   if (open === close) return 'sameTimes';
   if (!breakStart || !breakEnd) return undefined;
@@ -93,6 +93,6 @@ export function hasCustomHolidayHours(value: HoursDraft['holidayHours']): value 
 }
 
 export function isValidHoursDraft({ schedules, holidayHours }: HoursDraft): boolean {
-  if (hasCustomHolidayHours(holidayHours) && findDayHoursProblem(holidayHours)) return false;
-  return schedules.every(({ days, dayHours }) => days.length > 0 && !findDayHoursProblem(dayHours));
+  if (hasCustomHolidayHours(holidayHours) && findDayHoursError(holidayHours)) return false;
+  return schedules.every(({ days, dayHours }) => days.length > 0 && !findDayHoursError(dayHours));
 }

@@ -19,12 +19,12 @@ export function PendingPlaceCard({ place }: { place: PlaceDetail }): ReactElemen
   const otherUserState = place.ownConfirmedAt ? 'confirmed' : 'unconfirmed';
   const viewerState = place.isCreator ? 'creator' : otherUserState;
   return (
-    <Card tone="cream" style={styles.card}>
+    <Card tone="primary" style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" variant="button" color="onCream" style={styles.title}>
+        <Text role="heading" variant="button" style={styles.title}>
           {t('placeReports.pending.title')}
         </Text>
-        <Text variant="button" color="onCream">
+        <Text variant="button" color="primary">
           {`${place.confirmationCount}/${REQUIRED_CONFIRMATION_COUNT}`}
         </Text>
       </View>
@@ -36,7 +36,7 @@ export function PendingPlaceCard({ place }: { place: PlaceDetail }): ReactElemen
           />
         ))}
       </View>
-      <Text variant="bodySmall" color="onCream">
+      <Text variant="bodySmall" color="textSecondary">
         {t(`placeReports.pending.descriptions.${viewerState}`, {
           total: REQUIRED_CONFIRMATION_COUNT,
         })}
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   segments: { flexDirection: 'row', gap: spacing.xs },
   segment: { flex: 1, height: 8, borderRadius: radii.full, backgroundColor: colors.page },
-  filled: { backgroundColor: colors.onCream },
+  filled: { backgroundColor: colors.primary },
 });

@@ -9,7 +9,7 @@ import { Card, ListRow, Text } from '@/components/common';
 import { spacing } from '@/constants';
 import { placeFormSchema, type PlaceFormValues } from '@/features/placeForm/placeFormValues';
 import { CategoryDisc } from '@/features/places/components/CategoryDisc';
-import { formatProximity } from '@/features/places/proximity';
+import { formatProximity } from '@/features/places/placeFormat';
 import { useDebouncedValue } from '@/features/search/hooks/useDebouncedValue';
 import { api } from '@/services/api/client';
 import { joinMetadata } from '@/utils/joinMetadata';

@@ -138,6 +138,7 @@ test('sends the 2nd and 4th Monday as closures', async () => {
 
   await pressControl('2nd', 'checkbox');
   await pressControl('4th', 'checkbox');
+  await pressControl('Done');
 
   expect((await submitForm())?.closureRules).toEqual(
     [2, 4].map((week) => ({ kind: 'monthly', weekday: 'mon', week })),

@@ -14,6 +14,7 @@ export function PlaceDetailSkeleton(): ReactElement {
           <Skeleton width="85%" height={14} />
         </View>
       </View>
+      <Skeleton width="70%" height={18} />
       <Skeleton height={68} radius={radii.card} />
       <Skeleton width="80%" height={24} radius={radii.full} />
       <View style={styles.actions}>

@@ -8,29 +8,37 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { joinMetadata } from '@/utils/joinMetadata';
 import { getSeoulDay, toSeoulWallClock } from '@/utils/seoulTime';
 
-import { formatClosureRule, formatDaySchedule, getWeekdaySchedule, weekdays } from '../hoursFormat';
+import {
+  formatClosureRules,
+  formatDaySchedule,
+  getWeekdaySchedule,
+  weekdays,
+} from '../hoursFormat';
 import type { PlaceDetail } from '../types';
-import { BusinessStatusText } from './BusinessStatusText';
 import { InformationRow } from './InformationRow';
 
 type PlaceHoursProps = { place: PlaceDetail; fetchedAt: Date };
 
-/** The status and today's hours. Pressing it shows the week. */
-export function PlaceHours({ place, fetchedAt }: PlaceHoursProps): ReactElement {
+/** Today's hours. Pressing them shows the week. Renders nothing when no times are known. */
+export function PlaceHours({ place, fetchedAt }: PlaceHoursProps): ReactElement | null {
   const { t } = useTranslation();
   const currentTime = useCurrentTime();
   const [isExpanded, setIsExpanded] = useState(false);
   const { hours, checkInTime, checkOutTime } = place;
   // `todayHours` describes the day of the response, which a cached place may have outlived.
-  const hasTodayHours = hours !== null && getSeoulDay(fetchedAt) === getSeoulDay(currentTime);
+  const isFetchedToday = getSeoulDay(fetchedAt) === getSeoulDay(currentTime);
   const notes = [
-    hasTodayHours && t('places.hours.today', { hours: formatDaySchedule(place.todayHours) }),
+    hours &&
+      (isFetchedToday
+        ? t('places.hours.today', { hours: formatDaySchedule(place.todayHours) })
+        : t('places.hours.weekly')),
     joinMetadata(
       checkInTime && t('places.hours.checkIn', { time: checkInTime }),
       checkOutTime && t('places.hours.checkOut', { time: checkOutTime }),
     ),
     place.hoursText,
   ].filter(Boolean);
+  if (notes.length === 0) return null;
 
   const summary = (
     <InformationRow
@@ -41,7 +49,6 @@ export function PlaceHours({ place, fetchedAt }: PlaceHoursProps): ReactElement 
         )
       }
     >
-      <BusinessStatusText place={place} />
       {notes.map((note, index) => (
         <Text key={index} variant="bodySmall">
           {note}
@@ -73,7 +80,7 @@ export function PlaceHours({ place, fetchedAt }: PlaceHoursProps): ReactElement 
               hours={formatDaySchedule(place.holidayHours)}
             />
           )}
-          {place.closureRules.map(formatClosureRule).map((rule) => (
+          {formatClosureRules(place.closureRules).map((rule) => (
             <Text key={rule} variant="bodySmall" color="danger">
               {rule}
             </Text>

@@ -8,7 +8,7 @@ import { showToast } from '@/components/modal';
 import { spacing } from '@/constants';
 import { useUserLocation } from '@/features/map/hooks/useUserLocation';
 
-import { formatProximity } from '../proximity';
+import { formatProximity } from '../placeFormat';
 import type { PlaceDetail } from '../types';
 import { InformationRow } from './InformationRow';
 import { PlaceHours } from './PlaceHours';

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text, Touchable } from '@/components/common';
 import { colors, spacing } from '@/constants';
-import { joinMetadata } from '@/utils/joinMetadata';
 import type { Coordinate } from '@/utils/mercator';
 
-import { formatProximity } from '../proximity';
+import { formatCategoryAndRegion, formatProximity } from '../placeFormat';
 import type { PlaceSummary } from '../types';
 import { BusinessStatusText } from './BusinessStatusText';
 import { CategoryDisc } from './CategoryDisc';
-import { PlaceAdmissionLine } from './PlaceAdmission';
+import { PlaceAdmissionLine } from './PlaceAdmissionLine';
 import { PlaceStatusBadge } from './PlaceBadges';
 import { PlaceName } from './PlaceName';
 import { PlaceRating } from './PlaceRating';
@@ -24,7 +22,6 @@ type PlaceRowProps = {
 };
 
 export function PlaceRow({ place, origin, onPress }: PlaceRowProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <Touchable testID="place-row" onPress={() => onPress()} style={styles.row}>
       <CategoryDisc category={place.category} size={44} />
@@ -35,13 +32,9 @@ export function PlaceRow({ place, origin, onPress }: PlaceRowProps): ReactElemen
           <PlaceRating place={place} />
         </View>
         <Text variant="bodySmall" color="textSecondary">
-          {joinMetadata(
-            t(`places.categories.${place.category}`),
-            place.regionLabel,
-            formatProximity(place, origin),
-          )}
+          {formatCategoryAndRegion(place)}
         </Text>
-        <BusinessStatusText place={place} />
+        <BusinessStatusText place={place} suffix={formatProximity(place, origin)} />
         <PlaceAdmissionLine place={place} />
       </View>
     </Touchable>
@@ -57,5 +50,5 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.cardBorder,
   },
   texts: { flex: 1 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { Linking, Platform } from 'react-native';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPlaceDetail } from '@tests/places';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import type { PlaceDetail } from '../types';
 import { PlaceDetailScreen } from './PlaceDetailScreen';
@@ -22,10 +23,6 @@ async function renderPlace(overrides: Partial<PlaceDetail> = {}): ReturnType<typ
   return result;
 }
 
-function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('shows the rating and the verified check', async () => {
   await renderPlace({ rating: 4.7, reviewCount: 38, isOwnerVerified: true });
 
@@ -34,14 +31,16 @@ test('shows the rating and the verified check', async () => {
 });
 
 test.each<[Partial<PlaceDetail>, string]>([
-  [{ allowsSmall: true }, 'Small dogs: allowed'],
-  [{ allowsLarge: false }, 'Large dogs: not allowed'],
+  [{ allowsSmall: true }, 'Small dogs OK'],
+  [{ allowsLarge: false }, 'No large dogs'],
   [
     { allowsSmall: true, allowsMedium: true, weightLimit: { kg: 15, isInclusive: true } },
     'Medium dogs · Up to 15 kg',
   ],
   [{ indoor: null }, 'Indoor unknown'],
-  [{ indoor: true, conditionsFromReviews: ['indoor'] }, 'Indoor: allowed · from reviews'],
+  [{ indoor: true, conditionsFromReviews: ['indoor'] }, 'Indoor OK (from reviews)'],
+  [{ indoor: false }, 'Outdoor only'],
+  [{ businessStatus: 'unknown' }, 'Hours unknown'],
   [{ petPolicy: '맹견 출입 불가' }, '맹견 출입 불가'],
   [{ parking: 'available' }, 'Parking available'],
   [{ status: 'pending', source: 'report', sourceBadge: 'report' }, 'Pending'],
@@ -58,15 +57,54 @@ test("pressing today's hours shows the week", async () => {
   const dayHours = { open: '11:00', close: '21:00' };
   await renderPlace({ hours: { mon: dayHours }, todayHours: dayHours });
 
-  pressButton(/Today 11:00–21:00/);
+  await pressControl(/Today 11:00–21:00/);
 
   expect(screen.getAllByText('Day off')).toHaveLength(6);
+});
+
+test('the answer says when a guardian last confirmed it', async () => {
+  await renderPlace({ lastConfirmedAt: new Date(Date.now() - 90 * 60_000).toISOString() });
+
+  expect(screen.getByText(/Confirmed by a guardian 1 hour ago/)).toBeOnTheScreen();
+});
+
+test('the header shows the name once it has scrolled out of view', async () => {
+  await renderPlace();
+
+  fireEvent.scroll(screen.getByText('Parking unknown'), {
+    nativeEvent: { contentOffset: { y: 200 } },
+  });
+
+  expect(screen.getAllByText('Maru', { includeHiddenElements: true })).toHaveLength(2);
+});
+
+test('leads to the place on the map', async () => {
+  const { navigate } = await renderPlace();
+
+  await pressControl('Show on the map');
+
+  expect(navigate).toHaveBeenCalledWith('Tabs', {
+    screen: 'Map',
+    params: expect.objectContaining(params),
+  });
+});
+
+test('a place located only to its district has no map', async () => {
+  await renderPlace({ locationPrecision: 'district' });
+
+  expect(screen.queryByTestId('map')).toBeNull();
+});
+
+test("the shop's owner cannot review it", async () => {
+  await renderPlace({ isOwner: true });
+
+  expect(screen.queryByRole('button', { name: 'Write review' })).toBeNull();
 });
 
 test('dials the phone number', async () => {
   await renderPlace({ phone: '02-000-0000' });
 
-  pressButton('Call');
+  await pressControl('Call');
 
   expect(openUrl).toHaveBeenLastCalledWith('tel:020000000');
 });
@@ -74,7 +112,7 @@ test('dials the phone number', async () => {
 test("opens directions to the coordinate in the platform's map app", async () => {
   await renderPlace();
 
-  pressButton('Directions');
+  await pressControl('Directions');
 
   expect(openUrl).toHaveBeenLastCalledWith(
     Platform.select({
@@ -87,7 +125,7 @@ test("opens directions to the coordinate in the platform's map app", async () =>
 test("leaves the floor out of an approximate place's directions", async () => {
   await renderPlace({ locationPrecision: 'approximate', address: 'Sadang-ro 304(1F, 2F)' });
 
-  pressButton('Directions');
+  await pressControl('Directions');
 
   expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(/=Sadang-ro%20304$/));
 });
@@ -95,7 +133,7 @@ test("leaves the floor out of an approximate place's directions", async () => {
 test('opens directions to the address of an approximate place', async () => {
   await renderPlace({ locationPrecision: 'approximate', address: 'A & B' });
 
-  pressButton('Directions');
+  await pressControl('Directions');
 
   expect(openUrl).toHaveBeenLastCalledWith(expect.stringMatching(/=A%20%26%20B$/));
 });
@@ -103,7 +141,7 @@ test('opens directions to the address of an approximate place', async () => {
 test('copies the address', async () => {
   await renderPlace();
 
-  pressButton('Copy address');
+  await pressControl('Copy address');
 
   await screen.findByText('Copied');
   expect(setStringAsync).toHaveBeenCalledWith('서울 성동구 서울숲길 00');
@@ -112,7 +150,7 @@ test('copies the address', async () => {
 test('shares a link to the place', async () => {
   const { services } = await renderPlace();
 
-  pressButton('Share');
+  await pressControl('Share');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     expect.stringContaining('sallang://places/place-1'),
@@ -123,7 +161,7 @@ test('saves the place', async () => {
   fakeApi.on('put', '/me/saved-places/{place_id}', null);
   await renderPlace();
 
-  pressButton('Save');
+  await pressControl('Save');
 
   await screen.findByText('Added to saved places');
   expect(screen.getByRole('button', { name: 'Remove from saved' })).toBeOnTheScreen();
@@ -133,7 +171,7 @@ test('saving offline says so and leaves the place unsaved', async () => {
   await renderPlace();
   act(() => onlineManager.setOnline(false));
 
-  pressButton('Save');
+  await pressControl('Save');
 
   await screen.findAllByText("You're offline");
   await waitFor(() => expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen());
@@ -145,7 +183,7 @@ test('loads the place on retry after a failure', async () => {
   await screen.findByText("Couldn't load this place");
   fakeApi.on('get', '/places/{place_id}', buildPlaceDetail());
 
-  pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('heading', { name: 'Maru' })).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPlaceSummary } from '@tests/places';
 import { renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { SavedPlacesScreen } from './SavedPlacesScreen';
 
@@ -32,7 +33,7 @@ test('leads to search when nothing is saved', async () => {
   fakeApi.on('get', '/me/saved-places', { items: [], nextCursor: null });
   const { navigate } = await renderScreen(SavedPlacesScreen);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Find a place' }));
+  await pressControl('Find a place');
 
   expect(navigate).toHaveBeenCalledWith('Search', undefined);
 });

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapMarker, MapViewHandle, MapViewProps } from './mapView';
 import { markerImages } from './markerImages';
@@ -28,6 +29,8 @@ jest.mock('react-native-maps', () => {
     },
   };
 });
+
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
 const camera = { lat: 37.5, lon: 127, zoom: 14 };
 const nativeCoordinate = { latitude: 37.6, longitude: 127.1 };
@@ -63,7 +66,10 @@ function emitMapEvent(name: string, payload?: object): void {
   fireEvent(screen.getByTestId('native-map'), name, payload);
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+});
 
 test('opens on the region of the initial camera', () => {
   renderMap();
@@ -96,6 +102,17 @@ test('holds a camera move until the native map is laid out and ready', () => {
   expect(mockAnimateToRegion.mock.calls[0][0]).toMatchObject({ latitude: 35 });
 });
 
+test('moves the camera without animation under reduced motion', () => {
+  jest.mocked(useReducedMotion).mockReturnValue(true);
+  const ref = createRef<MapViewHandle>();
+  renderMap({ ref });
+  emitMapEvent('mapReady');
+
+  ref.current?.moveCamera(camera);
+
+  expect(mockAnimateToRegion).toHaveBeenCalledWith(expect.anything(), 0);
+});
+
 test.each([
   ['press', 'onPress'],
   ['longPress', 'onLongPress'],
@@ -124,6 +141,12 @@ test('draws a marker as a static image', () => {
     image: markerImages.cafe.source,
     tracksViewChanges: false,
   });
+});
+
+test('draws a dimmed marker translucent', () => {
+  renderMap({ markers: [{ ...marker, isDimmed: true }] });
+
+  expect(screen.getByLabelText('Maru').props.opacity).toBeLessThan(1);
 });
 
 test('reports the id of a pressed marker', () => {

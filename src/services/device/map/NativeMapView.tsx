@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type LayoutChangeEvent } from 'react-native';
 import MapView, { UrlTile, type LatLng, type MapPressEvent, type Region } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors, spacing, typography } from '@/constants';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -52,6 +53,7 @@ export function NativeMapView({
   ref,
 }: MapViewProps): ReactElement {
   const isOnline = useIsOnline();
+  const animationDurationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
   // Converting between a zoom level and a region needs the view's size.
   const [size, setSize] = useState<Size>({ width: 0, height: 0 });
   const mapRef = useRef<MapView>(null);
@@ -61,7 +63,7 @@ export function NativeMapView({
 
   function moveCamera(camera: Camera): void {
     if (!isReadyRef.current) pendingCameraRef.current = camera;
-    else mapRef.current?.animateToRegion(toRegion(camera, size), CAMERA_ANIMATION_MS);
+    else mapRef.current?.animateToRegion(toRegion(camera, size), animationDurationMs);
   }
   useImperativeHandle(ref, () => ({ moveCamera }));
 

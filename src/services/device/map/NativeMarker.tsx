@@ -7,6 +7,7 @@ import { colors, fontFamilies, markerSizes, radii, typography } from '@/constant
 import {
   captionSize,
   clusterHalo,
+  getMarkerEmphasis,
   type ClusterMarker,
   type ImageMarker,
   type MapMarker,
@@ -29,14 +30,14 @@ export function NativeMarker({
   if ('countText' in marker) {
     return <NativeClusterMarker {...commonProps} countText={marker.countText} />;
   }
-  const { image, caption, isSelected } = marker;
-  return <NativeImageMarker {...{ ...commonProps, image, caption, isSelected }} />;
+  const { image, caption, isSelected, isDimmed } = marker;
+  return <NativeImageMarker {...{ ...commonProps, image, caption, isSelected, isDimmed }} />;
 }
 
 const NativeImageMarker = memo(function NativeImageMarker(
   props: ImageMarker & PressProps,
 ): ReactElement {
-  const { id, lat, lon, image, accessibilityLabel, caption, isSelected, onPress } = props;
+  const { id, lat, lon, image, accessibilityLabel, caption, onPress } = props;
   const coordinate = { latitude: lat, longitude: lon };
   const markerRadius = markerImages[image].size / 2;
   return (
@@ -46,7 +47,7 @@ const NativeImageMarker = memo(function NativeImageMarker(
         coordinate={coordinate}
         image={markerImages[image].source}
         anchor={CENTER_ANCHOR}
-        zIndex={isSelected ? 2 : 1}
+        {...getMarkerEmphasis(props)}
         tracksViewChanges={false}
         accessibilityLabel={accessibilityLabel}
         onPress={() => onPress?.(id)}

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 
-import { colors } from '@/constants';
+import { colors, opacities } from '@/constants';
 import type { Camera, Coordinate } from '@/utils/mercator';
 
 import type { MarkerImageName } from './markerImages';
@@ -13,6 +13,8 @@ export type ImageMarker = MarkerBase & {
   caption?: string;
   /** Draws the marker above the others. */
   isSelected?: boolean;
+  /** Draws the marker translucent, below the others. */
+  isDimmed?: boolean;
 };
 
 /** A disc that shows `countText`, of up to four characters. */
@@ -48,3 +50,12 @@ export const captionSize = { width: 96, height: 18 } as const;
 
 /** The translucent ring around a cluster's disc. */
 export const clusterHalo = { width: 4, color: `${colors.primaryFill}99` } as const;
+
+/** The stacking order and opacity of an image marker. */
+export function getMarkerEmphasis({
+  isSelected,
+  isDimmed,
+}: Pick<ImageMarker, 'isSelected' | 'isDimmed'>): { zIndex: number; opacity: number } {
+  if (isDimmed) return { zIndex: 0, opacity: opacities.disabled };
+  return { zIndex: isSelected ? 2 : 1, opacity: 1 };
+}

@@ -10,28 +10,31 @@ import { useDogSelection } from '@/features/dogs/hooks/useDogSelection';
 import { useDogsQuery } from '@/features/dogs/queries';
 import { joinMetadata } from '@/utils/joinMetadata';
 
-import { summarizeAdmission } from '../admission';
+import { hasSizePolicy } from '../conditions';
 import type { PlaceSummary } from '../types';
+import { useAdmission } from '../useAdmission';
 
-const statusStyles = {
-  allowed: { tone: 'success', icon: 'checkmark-circle' },
-  not_allowed: { tone: 'danger', icon: 'close-circle' },
-  unknown: { tone: 'cream', icon: 'help-circle' },
-} as const;
-
-type PlaceAdmissionCardProps = { place: PlaceSummary; policyLineLimit?: number };
+type PlaceAdmissionCardProps = {
+  place: PlaceSummary;
+  /** Follows the reason, on the same line. */
+  note: string | null;
+  policyLineLimit?: number;
+};
 
 /** Whether the selected dog can go in, with the reason and the free-text restrictions. */
 export function PlaceAdmissionCard({
   place,
+  note,
   policyLineLimit,
 }: PlaceAdmissionCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasNoDogs = useDogsQuery().data?.length === 0;
   const { selectedDog } = useDogSelection();
-  const { status, title, reason, needsWeight } = summarizeAdmission(place, selectedDog);
-  const { tone, icon } = statusStyles[status];
+  const { status, tone, icon, title, reason, needsWeight } = useAdmission(place);
+  const details = joinMetadata(reason, note);
+  const needsDog =
+    hasNoDogs && status === 'unknown' && place.status === 'active' && hasSizePolicy(place);
   return (
     <Card tone={tone} style={styles.card}>
       <DogSwitcherButton size={40} />
@@ -39,9 +42,9 @@ export function PlaceAdmissionCard({
         <Text variant="button" color={tones[tone].foreground}>
           {title}
         </Text>
-        {reason ? (
+        {details ? (
           <Text variant="caption" color="textSecondary">
-            {reason}
+            {details}
           </Text>
         ) : null}
         {place.petPolicy ? (
@@ -49,7 +52,7 @@ export function PlaceAdmissionCard({
             {place.petPolicy}
           </Text>
         ) : null}
-        {(needsWeight || (hasNoDogs && place.status === 'active')) && (
+        {(needsWeight || needsDog) && (
           <Button
             label={t(needsWeight ? 'places.admission.addWeight' : 'places.admission.addDog')}
             variant="text"
@@ -64,24 +67,8 @@ export function PlaceAdmissionCard({
   );
 }
 
-/** The same answer in one line, for a list row. */
-export function PlaceAdmissionLine({ place }: { place: PlaceSummary }): ReactElement {
-  const { selectedDog } = useDogSelection();
-  const { status, title, reason } = summarizeAdmission(place, selectedDog);
-  const { tone, icon } = statusStyles[status];
-  return (
-    <View style={styles.line}>
-      <Icon name={icon} size={16} color={tones[tone].foreground} />
-      <Text variant="caption" color="textSecondary" numberOfLines={3} style={styles.texts}>
-        {joinMetadata(title, reason, place.petPolicy)}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.md },
   texts: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginVertical: -spacing.sm },
-  line: { flexDirection: 'row', gap: spacing.xs, marginTop: spacing.xs },
 });
