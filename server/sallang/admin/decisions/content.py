@@ -11,28 +11,26 @@ from sallang.admin.queues import Queue
 from sallang.core.errors import ConflictError, NotFoundError
 from sallang.feed.models import Comment
 from sallang.moderation.content import CONTENT_MODELS
-from sallang.moderation.locking import lock_place_content
 from sallang.moderation.models import ContentType, Flag, FlaggableContent, FlagStatus
 from sallang.notifications.queue import delete_notifications
 from sallang.one_liners.models import OneLiner
 from sallang.owners.replies import clear_reply
+from sallang.places.content_lock import build_place_lock
 from sallang.places.models import Place
 from sallang.reviews.aggregates import refresh_review_aggregates
 from sallang.reviews.models import Review
+
+PLACE_LOCKS = {
+    model.content_type: select(build_place_lock(model.place_id)) for model in (Review, OneLiner)
+}
 
 
 def lock_content(
     context: DecisionContext, content_type: ContentType, content_id: uuid.UUID
 ) -> FlaggableContent:
-    session = context.session
-    content: FlaggableContent | None
-    match content_type:
-        case ContentType.REVIEW:
-            content = lock_place_content(session, Review, content_id)
-        case ContentType.ONE_LINER:
-            content = lock_place_content(session, OneLiner, content_id)
-        case _:
-            content = session.get(CONTENT_MODELS[content_type], content_id, with_for_update=True)
+    if content_type in PLACE_LOCKS:
+        context.session.execute(PLACE_LOCKS[content_type], {"content_id": content_id})
+    content = context.session.get(CONTENT_MODELS[content_type], content_id, with_for_update=True)
     if content is None:
         raise NotFoundError("not_found", f"No {content_type} has the id {content_id}.")
     return content
@@ -117,8 +115,8 @@ def dismiss_flags(
 
 def remove_reply(context: DecisionContext, review_id: uuid.UUID, reason: str) -> None:
     """Uphold a review's flags against the owner's reply, and keep the review."""
-    review = lock_place_content(context.session, Review, review_id)
-    if review is None or review.owner_reply is None:
+    review = lock_content(context, ContentType.REVIEW, review_id)
+    if not isinstance(review, Review) or review.owner_reply is None:
         raise create_already_decided_error(review_id)
     if not settle_flags(context, review_id, FlagStatus.UPHELD):
         raise create_already_decided_error(review_id)
