@@ -9,8 +9,16 @@ from sallang.admin.audit import DecisionContext
 from sallang.admin.merging import lock_places, merge_places
 from sallang.admin.models import AuditEntry, Moderator
 from sallang.places.enums import PlaceStatus
+from sallang.reviews.schemas import ReviewRequest
+from sallang.reviews.service import create_review
 from tests.factories.admin import ModeratorClient, flag_content
-from tests.factories.contributions import post_error_report, post_one_liner, post_review
+from tests.factories.contributions import (
+    build_review,
+    get_detail,
+    post_error_report,
+    post_one_liner,
+    post_review,
+)
 from tests.factories.owners import file_claim
 from tests.factories.places import CREATION_TIME, create_place
 from tests.support import run_concurrently
@@ -20,6 +28,11 @@ pytestmark = pytest.mark.commits
 HAS_BLOCKED_TRANSACTION = text(
     "SELECT bool_or(pg_backend_pid() = ANY(pg_blocking_pids(pid))) FROM pg_locks WHERE NOT granted"
 )
+
+
+def wait_until_blocked(session, request):
+    while not (session.scalar(HAS_BLOCKED_TRANSACTION) or request.done()):
+        time.sleep(0.01)
 
 
 @pytest.fixture
@@ -99,9 +112,23 @@ def test_hiding_content_during_its_places_merge_does_not_deadlock(
         hiding = executor.submit(
             moderator.submit_form, f"content/{content_type}/{content['id']}/hide"
         )
-        while not (session.scalar(HAS_BLOCKED_TRANSACTION) or hiding.done()):
-            time.sleep(0.01)
+        wait_until_blocked(session, hiding)
         merge_places(context, place.id, survivor.id)
         session.commit()
 
     assert hiding.result().status_code == 303
+
+
+def test_a_review_written_during_its_authors_suspension_is_not_counted(
+    session, moderator, client, place
+):
+    request = ReviewRequest.model_validate(build_review(placeId=place.id))
+
+    with ThreadPoolExecutor(1) as executor:
+        create_review(session, client.user.id, request, CREATION_TIME)
+        suspension = executor.submit(moderator.make_decision, f"users/{client.user.id}/suspend")
+        wait_until_blocked(session, suspension)
+        session.commit()
+        suspension.result()
+
+    assert get_detail(client, place)["reviewCount"] == 0

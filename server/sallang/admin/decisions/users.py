@@ -19,7 +19,8 @@ def set_suspension(
     context: DecisionContext, user_id: uuid.UUID, suspended_at: datetime | None
 ) -> None:
     session = context.session
-    user = session.get(User, user_id, with_for_update={"key_share": True})
+    # FOR UPDATE waits for a review that the user is inserting, which the recount must see.
+    user = session.get(User, user_id, with_for_update=True)
     if user is None or (user.suspended_at is None) == (suspended_at is None):
         raise create_already_decided_error(user_id)
     user.suspended_at = suspended_at
