@@ -38,7 +38,8 @@ export const account: Translation<typeof source> = {
       title: 'What is deleted',
       dog: "{{name}}'s profile, log and medications",
       items: {
-        profile: 'Your nickname, neighbourhood, notifications, referral code and ranks',
+        profile:
+          'Your nickname, neighbourhood, notifications, referral code and running event ranks',
         places: 'Your visits, walk pins and saved places',
         reports: 'Your log photos, lost-dog reports, sightings and owner claims',
       },
@@ -53,7 +54,7 @@ export const account: Translation<typeof source> = {
         named:
           'Reviews, posts, comments and their photos stay as "deleted user". Delete them first if you want them gone.',
         unlinked:
-          "One-liners, medicine prices, registered places and owner's replies stay, no longer linked to you.",
+          "One-liners, medicine prices, registered places, owner's replies and final ranks stay, no longer linked to you.",
       },
     },
     submit: 'Delete my account',
