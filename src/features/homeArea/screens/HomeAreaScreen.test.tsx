@@ -3,8 +3,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeLocation, SEONGSU } from '@tests/fakeDeviceServices';
+import { createFakeNotifications } from '@tests/fakeNotifications';
 import { buildProfile } from '@tests/profile';
 import { renderComponent, renderScreen } from '@tests/renderScreen';
+import { pressControl } from '@tests/userActions';
 
 import { HomeAreaStep } from '../components/HomeAreaStep';
 import type { Region } from '../regionNames';
@@ -72,6 +74,15 @@ test('saves the current location', async () => {
 
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(listSavedBodies()).toEqual([{ homeArea: SEONGSU }]);
+});
+
+test('asks for notifications, which lost-dog alerts need, after saving', async () => {
+  const notifications = createFakeNotifications('undetermined');
+  await renderScreen(HomeAreaScreen, { services: { notifications } });
+
+  await pressControl('Use current location');
+
+  await waitFor(() => expect(notifications.requestPermission).toHaveBeenCalledTimes(1));
 });
 
 test('does not save a location outside Korea', async () => {

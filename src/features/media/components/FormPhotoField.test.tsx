@@ -72,6 +72,17 @@ test('shows the progress of a running upload', async () => {
   expect(await screen.findByText('Uploading photos · 0/1')).toBeOnTheScreen();
 });
 
+test('blocks the submit during an upload', async () => {
+  fakeApi.on('post', '/media', () => new Promise(() => {}));
+  await renderComponent(<PhotoForm />);
+  await addPhoto();
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Wait for the photos to finish uploading')).toBeOnTheScreen();
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
 test('blocks the submit after a failed upload', async () => {
   fakeApi.disconnect('post', '/media');
   await renderComponent(<PhotoForm />);
