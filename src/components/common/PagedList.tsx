@@ -44,7 +44,7 @@ export function PagedList<Item extends { id: string }>({
   const refreshProps = usePullToRefresh(query.refetch);
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
 
-  function loadNextPage(): void {
+  function requestNextPage(): void {
     if (query.hasNextPage && query.fetchStatus === 'idle') void query.fetchNextPage();
   }
 
@@ -53,7 +53,7 @@ export function PagedList<Item extends { id: string }>({
   const targetIndex = items.findIndex((item) => item.id === scrollTargetId);
   const isTargetLoaded = targetIndex >= 0;
   useEffect(() => {
-    if (scrollTargetId && !isTargetLoaded && !query.isFetchNextPageError) loadNextPage();
+    if (scrollTargetId && !isTargetLoaded && !query.isFetchNextPageError) requestNextPage();
   });
   const scrollToTarget = useEffectEvent(() =>
     listRef.current?.scrollToIndex({
@@ -75,7 +75,7 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View style={{ paddingBottom: itemGap }}>{renderItem(item, index)}</View>
       )}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       // The default would keep a newly prepended item scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -93,7 +93,7 @@ export function PagedList<Item extends { id: string }>({
             <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
           )}
           {query.isFetchNextPageError && !query.isFetchingNextPage && (
-            <Button label={t('common.retry')} variant="text" onPress={loadNextPage} />
+            <Button label={t('common.retry')} variant="text" onPress={requestNextPage} />
           )}
         </View>
       }
