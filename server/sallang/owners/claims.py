@@ -70,28 +70,28 @@ def attach_document(
     )
 
 
-def insert_claim(
+def store_claim(
     session: Session, user_id: uuid.UUID, request: ClaimRequest, current_time: datetime
 ) -> ClaimResponse:
+    """The caller holds the row lock of the place."""
     parameters = dict(request, user_id=user_id, claimant_id=user_id, created_at=current_time)
     claim = session.connection().execute(INSERT_CLAIM, parameters).first()
     if claim is None:
-        raise ConflictError("conflict", f"Another claim has the id {request.id}.")
+        return repeat_claim(session, user_id, request, current_time)
     if claim.previous_count >= MAX_CLAIM_COUNT:
         raise ConflictError("too_many_claims", f"A user has at most {MAX_CLAIM_COUNT} claims.")
     attach_document(session, user_id, request.document_url)
     return ClaimResponse.model_validate(claim)
 
 
-def submit_claim(
+def repeat_claim(
     session: Session, user_id: uuid.UUID, request: ClaimRequest, current_time: datetime
 ) -> ClaimResponse:
-    """File a claim, which replaces the user's rejected or revoked claim to the same place."""
-    require_listed_place(session, request.place_id, lock=True)
+    """Handle a request whose `id`, or whose user and place, a stored claim already has."""
     parameters = {"user_id": user_id, "place_id": request.place_id}
     previous_claim = session.connection().execute(SELECT_PREVIOUS_CLAIM, parameters).first()
     if previous_claim is None:
-        return insert_claim(session, user_id, request, current_time)
+        raise ConflictError("conflict", f"Another claim has the id {request.id}.")
     if previous_claim.id == request.id:
         # A retry after a lost response can carry an edited note or another document.
         if previous_claim.status is ClaimStatus.PENDING:
@@ -102,7 +102,15 @@ def submit_claim(
     if previous_claim.status in (ClaimStatus.PENDING, ClaimStatus.APPROVED):
         raise ConflictError("claim_exists", f"Your claim to the place is {previous_claim.status}.")
     delete_claim(session, previous_claim.id, user_id)
-    return insert_claim(session, user_id, request, current_time)
+    return store_claim(session, user_id, request, current_time)
+
+
+def submit_claim(
+    session: Session, user_id: uuid.UUID, request: ClaimRequest, current_time: datetime
+) -> ClaimResponse:
+    """File a claim, which replaces the user's rejected or revoked claim to the same place."""
+    require_listed_place(session, request.place_id, lock=True)
+    return store_claim(session, user_id, request, current_time)
 
 
 def register_shop(
@@ -116,7 +124,7 @@ def register_shop(
         note=registration.note,
     )
     if register_place(session, user_id, registration, current_time, PlaceSource.OWNER):
-        return insert_claim(session, user_id, request, current_time)
+        return store_claim(session, user_id, request, current_time)
     return submit_claim(session, user_id, request, current_time)
 
 
