@@ -4,7 +4,8 @@ from datetime import timedelta
 import pytest
 
 from sallang.dogs import invites
-from tests.factories.dogs import create_dog
+from tests.factories.accounts import create_user
+from tests.factories.dogs import add_member, create_dog
 from tests.support import get_error, run_concurrently
 
 
@@ -39,7 +40,7 @@ def test_code_ignores_case_spaces_and_hyphens(other_client, invite):
     assert accept_code(other_client, f" {code[:3]} - {code[3:]} ").status_code == 200
 
 
-def test_wrong_code(other_client):
+def test_wrong_code_is_refused(other_client):
     assert get_error(accept_code(other_client, "AAAAAA")) == (404, "invite_not_found")
 
 
@@ -49,13 +50,13 @@ def test_code_is_valid_for_48_hours(other_client, invite, clock):
     assert accept_code(other_client, invite["code"]).status_code == 200
 
 
-def test_expired_code(other_client, invite, clock):
+def test_expired_code_is_refused(other_client, invite, clock):
     clock.set_current_time(clock.get_current_time() + timedelta(hours=48))
 
     assert get_error(accept_code(other_client, invite["code"])) == (409, "invite_expired")
 
 
-def test_used_code(other_client, sign_in, invite):
+def test_used_code_is_refused(other_client, sign_in, invite):
     accept_code(other_client, invite["code"])
 
     assert get_error(accept_code(sign_in(), invite["code"])) == (409, "invite_used")
@@ -79,7 +80,7 @@ def test_member_does_not_consume_the_code(client, other_client, invite):
     assert accept_code(other_client, invite["code"]).status_code == 200
 
 
-def test_revoked_code(client, other_client, invite):
+def test_revoked_code_is_refused(client, other_client, invite):
     client.delete(f"/invites/{invite['id']}")
 
     assert get_error(accept_code(other_client, invite["code"])) == (404, "invite_not_found")
@@ -89,6 +90,34 @@ def test_guesses_are_rate_limited(other_client):
     status_codes = [accept_code(other_client, "AAAAAA").status_code for _ in range(11)]
 
     assert status_codes == [404] * 10 + [429]
+
+
+def test_guesses_are_rate_limited_per_address(sign_in):
+    for _ in range(6):
+        guesser = sign_in()
+        for _ in range(10):
+            accept_code(guesser, "AAAAAA")
+
+    assert accept_code(sign_in(), "AAAAAA").status_code == 429
+
+
+def test_full_team_takes_no_carer(session, other_client, dog, invite):
+    for _ in range(invites.MAX_MEMBERS_PER_DOG - 1):
+        add_member(session, dog, create_user(session))
+
+    assert get_error(accept_code(other_client, invite["code"])) == (409, "care_team_full")
+
+
+def test_id_of_another_dogs_invite_conflicts(session, client, invite):
+    body = {"id": invite["id"], "dogId": str(create_dog(session, client.user).id)}
+
+    assert get_error(client.post("/invites", json=body)) == (409, "conflict")
+
+
+def test_dog_filter_excludes_other_dogs_invites(session, client, invite):
+    other_dog = create_dog(session, client.user)
+
+    assert client.get("/invites", params={"dogId": str(other_dog.id)}).json()["items"] == []
 
 
 def test_carer_cannot_invite(other_client, dog, invite):

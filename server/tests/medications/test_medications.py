@@ -2,8 +2,9 @@ import uuid
 
 import pytest
 
+from sallang.medications.service import MAX_MEDICATIONS_PER_DOG
 from tests.factories.dogs import create_medication
-from tests.support import get_invalid_fields
+from tests.support import get_error, get_invalid_fields
 
 FIELDS = {"name": "심장약", "dose": "반 알", "times": ["20:00", "08:00", "08:00"]}
 
@@ -36,6 +37,15 @@ def test_carer_edits_the_schedule_for_the_team(client, other_client, session, do
 
     [listed_medication] = client.get("/medications").json()["items"]
     assert listed_medication["times"] == ["08:00", "20:00"]
+
+
+def test_medication_count_is_limited(client, session, dog):
+    for _ in range(MAX_MEDICATIONS_PER_DOG):
+        create_medication(session, dog)
+
+    response = client.post("/medications", json=FIELDS | {"dogId": str(dog.id)})
+
+    assert get_error(response) == (409, "medication_limit_reached")
 
 
 def test_deleted_medication_is_not_listed(client, session, dog):

@@ -86,6 +86,15 @@ def test_cards_are_paged_by_latest_visit(session, client, place, dog, add_past_v
     assert [card["placeName"] for card in cards] == ["서울숲", "마루 카페"]
 
 
+def test_each_dog_has_its_own_card(session, client, place, add_past_visits):
+    add_past_visits(place, 2)
+    post_visit(client, place, create_dog(session, client.user, name="루비"))
+
+    cards = client.get("/photo-cards").json()["items"]
+
+    assert [(card["dogName"], card["visitCount"]) for card in cards] == [("루비", 1), ("코코", 2)]
+
+
 def test_card_is_private_to_the_care_team(sign_in, place, dog, add_past_visits):
     add_past_visits(place, 1)
 
