@@ -2,8 +2,9 @@
 
 import uuid
 from datetime import datetime
+from typing import Any
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -12,7 +13,7 @@ from sallang.care_log.client_time import reject_future_time
 from sallang.care_log.models import EntryType, LogEntry
 from sallang.care_log.schemas import EntryCreation, EntryFields, EntryResponse
 from sallang.core.errors import ConflictError, FieldError, ForbiddenError, NotFoundError
-from sallang.dogs.membership import has_membership, require_member
+from sallang.dogs.membership import create_dog_not_found_error, has_membership, require_member
 from sallang.media.models import MediaPurpose
 from sallang.media.service import attach_media, release_media
 
@@ -31,10 +32,16 @@ INSERT_ENTRY_OF_MEMBER = (
     .on_conflict_do_nothing()
     .returning(LogEntry.id)
 )
+IS_REQUESTED_ENTRY = LogEntry.id == bindparam("entry_id")
+SELECT_ENTRY = select(LogEntry.__table__).where(IS_REQUESTED_ENTRY)
+LOCK_ENTRY = SELECT_ENTRY.add_columns(
+    has_membership(LogEntry.dog_id, bindparam("user_id")).label("is_member")
+).with_for_update()
+UPDATE_ENTRY = update(LogEntry).where(IS_REQUESTED_ENTRY)
+DELETE_ENTRY = delete(LogEntry).where(IS_REQUESTED_ENTRY)
 
 
-def to_response(entry: LogEntry, author: AuthenticatedUser) -> EntryResponse:
-    columns = {name: getattr(entry, name) for name in ENTRY_PARAMETERS}
+def build_response(columns: dict[str, Any], author: AuthenticatedUser) -> EntryResponse:
     return EntryResponse.model_validate(columns | {"author_nickname": author.nickname})
 
 
@@ -57,23 +64,24 @@ def create_entry(
         attach_media(
             session, user.id, [creation.photo_url], purpose=MediaPurpose.LOG_PHOTO, field="photoUrl"
         )
-        return EntryResponse.model_validate(values | {"author_nickname": user.nickname})
+        return build_response(values, user)
 
     require_member(session, creation.dog_id, user.id)
-    stored_entry = session.get(LogEntry, creation.id)
-    if not stored_entry or (stored_entry.author_id, stored_entry.dog_id) != (
-        user.id,
-        creation.dog_id,
-    ):
+    entry = session.connection().execute(SELECT_ENTRY, {"entry_id": creation.id}).first()
+    if entry is None or entry.author_id != user.id or entry.dog_id != creation.dog_id:
         raise ConflictError("conflict", f"id {creation.id} belongs to another entry.")
-    return to_response(stored_entry, user)
+    return build_response(entry._asdict(), user)
 
 
-def find_own_entry(session: Session, entry_id: uuid.UUID, user_id: uuid.UUID) -> LogEntry | None:
-    entry = session.get(LogEntry, entry_id, with_for_update=True)
+def lock_own_entry(
+    session: Session, entry_id: uuid.UUID, user_id: uuid.UUID
+) -> Row[*tuple[Any, ...]] | None:
+    parameters = {"entry_id": entry_id, "user_id": user_id}
+    entry = session.connection().execute(LOCK_ENTRY, parameters).first()
     if entry is None:
         return None
-    require_member(session, entry.dog_id, user_id)
+    if not entry.is_member:
+        raise create_dog_not_found_error(entry.dog_id)
     if entry.author_id != user_id:
         raise ForbiddenError("author_required", f"The user did not write the entry {entry_id}.")
     return entry
@@ -86,17 +94,15 @@ def update_entry(
     fields: EntryFields,
     current_time: datetime,
 ) -> EntryResponse:
-    entry = find_own_entry(session, entry_id, user.id)
+    entry = lock_own_entry(session, entry_id, user.id)
     if entry is None:
         raise NotFoundError("not_found", f"No entry has the id {entry_id}.")
     validate_fields(entry.type, fields, current_time)
-    entry.value, entry.occurred_at = fields.value, fields.occurred_at
-    return to_response(entry, user)
+    session.connection().execute(UPDATE_ENTRY, dict(fields) | {"entry_id": entry_id})
+    return build_response(entry._asdict() | dict(fields), user)
 
 
 def delete_entry(session: Session, user_id: uuid.UUID, entry_id: uuid.UUID) -> None:
-    entry = find_own_entry(session, entry_id, user_id)
-    if entry is None:
-        return
-    release_media(session, [entry.photo_url])
-    session.delete(entry)
+    if entry := lock_own_entry(session, entry_id, user_id):
+        release_media(session, [entry.photo_url])
+        session.connection().execute(DELETE_ENTRY, {"entry_id": entry_id})

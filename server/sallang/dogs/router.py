@@ -2,13 +2,19 @@ import uuid
 from datetime import timedelta
 from http import HTTPStatus
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
-from sallang.accounts.authentication import CurrentUser, limit_per_user
+from sallang.accounts.authentication import CurrentUser
+from sallang.context import Context
 from sallang.core.clock import CurrentTime
 from sallang.core.database import DatabaseSession
 from sallang.core.pagination import Page, Pagination
-from sallang.core.rate_limits import RateLimit, limit_per_address
+from sallang.core.rate_limits import (
+    RateLimit,
+    consume_rate_limit,
+    enforce_rate_limit,
+    get_client_network,
+)
 from sallang.core.routing import BlockingRoute
 from sallang.dogs import care_team, invites, service
 from sallang.dogs.schemas import (
@@ -98,25 +104,31 @@ def list_sent_invites(
     return invites.list_sent_invites(session, user.id, dog_id, page_request, current_time)
 
 
-@router.post(
-    "/invites", status_code=HTTPStatus.CREATED, dependencies=[limit_per_user(INVITE_CREATION_LIMIT)]
-)
+@router.post("/invites", status_code=HTTPStatus.CREATED)
 def create_invite(
-    body: InviteCreation, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
+    body: InviteCreation,
+    user: CurrentUser,
+    session: DatabaseSession,
+    context: Context,
+    current_time: CurrentTime,
 ) -> InviteResponse:
+    consume_rate_limit(session, context.settings, INVITE_CREATION_LIMIT, str(user.id), current_time)
     return invites.create_invite(session, user.id, body, current_time)
 
 
-@router.post(
-    "/invites/accept",
-    dependencies=[
-        limit_per_user(INVITE_GUESS_USER_LIMIT),
-        limit_per_address(INVITE_GUESS_ADDRESS_LIMIT),
-    ],
-)
+@router.post("/invites/accept")
 def accept_invite(
-    body: InviteAcceptance, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
+    body: InviteAcceptance,
+    user: CurrentUser,
+    request: Request,
+    session: DatabaseSession,
+    context: Context,
+    current_time: CurrentTime,
 ) -> DogResponse:
+    settings, network = context.settings, get_client_network(request)
+    consume_rate_limit(session, settings, INVITE_GUESS_USER_LIMIT, str(user.id), current_time)
+    # This commits both counts, so that a wrong code counts too.
+    enforce_rate_limit(session, settings, INVITE_GUESS_ADDRESS_LIMIT, network, current_time)
     dog_id = invites.accept_invite(session, user.id, body.code, current_time)
     return service.get_dog(session, dog_id, user.id)
 

@@ -13,6 +13,8 @@ PRIVATE_CACHE_CONTROL = "private, no-store"
 
 class JpegResponse(FileResponse):
     media_type = "image/jpeg"
+    # Each chunk is read in a thread call of its own, and most photos fit in one of this size.
+    chunk_size = 1024 * 1024
 
 
 def create_media_not_found_error(url: str) -> NotFoundError:
@@ -31,4 +33,6 @@ def create_file_response(
         "Cache-Control": PRIVATE_CACHE_CONTROL if is_private else PUBLIC_CACHE_CONTROL,
         "X-Content-Type-Options": "nosniff",
     }
-    return JpegResponse(path, headers=headers, media_type=JpegResponse.media_type)
+    return JpegResponse(
+        path, headers=headers, media_type=JpegResponse.media_type, stat_result=path.stat()
+    )

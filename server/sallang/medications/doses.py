@@ -3,7 +3,7 @@
 import uuid
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -28,6 +28,8 @@ INSERT_DOSE = (
         )
     )
 )
+SELECT_DOSE = select(Dose.medication_id, Dose.given_by).where(Dose.id == bindparam("dose_id"))
+DELETE_DOSE = delete(Dose).where(Dose.id == bindparam("dose_id"))
 SELECT_DOSE_HISTORY = SELECT_DOSES.where(Dose.medication_id == bindparam("medication_id"))
 
 
@@ -84,13 +86,13 @@ def give_dose(
 
 
 def delete_dose(session: Session, user_id: uuid.UUID, dose_id: uuid.UUID) -> None:
-    dose = session.get(Dose, dose_id)
+    dose = session.connection().execute(SELECT_DOSE, {"dose_id": dose_id}).first()
     if dose is None:
         return
     get_medication(session, dose.medication_id, user_id)
     if dose.given_by != user_id:
         raise ForbiddenError("author_required", f"The user did not give the dose {dose_id}.")
-    session.delete(dose)
+    session.connection().execute(DELETE_DOSE, {"dose_id": dose_id})
 
 
 def list_dose_history(

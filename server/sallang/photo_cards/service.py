@@ -17,30 +17,26 @@ from sallang.visits.titles import REQUIRED_VISIT_COUNTS, find_next_title, get_ti
 
 VISITS_OF_CARD = (Visit.dog_id, Visit.place_id)
 LATEST_VISITS = (
-    select(Visit.__table__, func.count().over(partition_by=VISITS_OF_CARD).label("visit_count"))
-    .join(CareMember, CareMember.dog_id == Visit.dog_id)
+    select(
+        Visit.id,
+        Visit.place_id,
+        Visit.dog_id,
+        Visit.visited_at.label("last_visited_at"),
+        func.count().over(partition_by=VISITS_OF_CARD).label("visit_count"),
+        Dog.name.label("dog_name"),
+        Dog.photo_url.label("dog_photo_url"),
+    )
+    .join_from(Visit, Dog)
+    .join(CareMember, CareMember.dog_id == Dog.id)
     .where(CareMember.user_id == bindparam("user_id"))
     .ext(distinct_on(*VISITS_OF_CARD))
     .order_by(*VISITS_OF_CARD, Visit.visit_date.desc())
     .subquery()
     .columns
 )
-SELECT_CARDS = (
-    select(
-        LATEST_VISITS.id,
-        LATEST_VISITS.place_id,
-        LATEST_VISITS.dog_id,
-        LATEST_VISITS.visited_at.label("last_visited_at"),
-        LATEST_VISITS.visit_count,
-        Place.name.label("place_name"),
-        Place.category,
-        Place.region_label,
-        Dog.name.label("dog_name"),
-        Dog.photo_url.label("dog_photo_url"),
-    )
-    .join(Place, Place.id == LATEST_VISITS.place_id)
-    .join(Dog, Dog.id == LATEST_VISITS.dog_id)
-)
+SELECT_CARDS = select(
+    *LATEST_VISITS, Place.name.label("place_name"), Place.category, Place.region_label
+).join(Place, Place.id == LATEST_VISITS.place_id)
 SELECT_CARD = SELECT_CARDS.where(
     LATEST_VISITS.dog_id == bindparam("dog_id"), LATEST_VISITS.place_id == bindparam("place_id")
 )
@@ -55,7 +51,7 @@ def build_card(row: Row[*tuple[Any, ...]]) -> PhotoCard:
 
 def list_cards(session: Session, user_id: uuid.UUID, page_request: PageRequest) -> Page[PhotoCard]:
     statement = paginate_statement(
-        SELECT_CARDS, page_request, LATEST_VISITS.visited_at, LATEST_VISITS.id
+        SELECT_CARDS, page_request, LATEST_VISITS.last_visited_at, LATEST_VISITS.id
     )
     rows = session.connection().execute(statement, {"user_id": user_id})
     cards = [build_card(row) for row in rows]
