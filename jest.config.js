@@ -11,7 +11,11 @@ const createProject = (platform) => ({
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/tests/mockNativeModules.ts',
   ],
-  setupFilesAfterEnv: ['<rootDir>/tests/configureLibraries.ts', '<rootDir>/tests/resetState.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/configureLibraries.ts',
+    '<rootDir>/tests/resetState.ts',
+    '<rootDir>/tests/failOnConsole.ts',
+  ],
 });
 
 module.exports = {
