@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/services/api/queryClient';
 import type { NotificationService } from '@/services/device/notifications';
 import { installBackButton } from '@tests/androidBack';
 import { fakeApi } from '@tests/fakeApi';
@@ -110,6 +111,16 @@ describe('while the app is open', () => {
     expect(await screen.findByText('Bori was found')).toBeOnTheScreen();
   });
 
+  test('an arriving push is marked read in the open inbox', async () => {
+    const notifications = await launchAppByTap('notifications');
+    await waitFor(() => expect(fakeApi.getRequests('post', '/notifications/read')).toHaveLength(1));
+    stubNotifications([buildInboxItem()]);
+
+    await receivePush(notifications);
+
+    await waitFor(() => expect(fakeApi.getRequests('post', '/notifications/read')).toHaveLength(2));
+  });
+
   test('an arriving push stays unread under a screen that covers the inbox', async () => {
     const notifications = await launchAppByTap('notifications');
     await waitFor(() => expect(fakeApi.getRequests('post', '/notifications/read')).toHaveLength(1));
@@ -119,6 +130,7 @@ describe('while the app is open', () => {
     await receivePush(notifications);
 
     await screen.findByText(buildInboxItem().title, { includeHiddenElements: true });
+    await waitFor(() => expect(queryClient.isMutating()).toBe(0));
     expect(fakeApi.getRequests('post', '/notifications/read')).toHaveLength(1);
   });
 

@@ -31,7 +31,7 @@ export function InboxScreen(): ReactElement {
   const isSeen = useIsFocused() && inboxQuery.isSuccess && inboxQuery.fetchStatus === 'idle';
   useEffect(() => {
     if (isSeen) markRead({});
-  }, [isSeen, markRead]);
+  }, [isSeen, inboxQuery.dataUpdatedAt, markRead]);
 
   return (
     <Screen
