@@ -26,6 +26,7 @@ test('feed', async ({ page, t, capture }) => {
     .getByRole('button', { name: t('common.close') })
     .last()
     .click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await setOffline(page);
   await capture('feed-offline');
 });

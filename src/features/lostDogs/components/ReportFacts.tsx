@@ -21,8 +21,8 @@ export function ReportFacts({
   const facts = [
     { key: 'when', icon: 'time-outline', value: formatObservationTime(lastSeenAt) },
     { key: 'where', icon: 'location-outline', value: area },
-    { key: 'description', icon: 'paw-outline', value: description },
     { key: 'contact', icon: 'call-outline', value: contact },
+    { key: 'description', icon: 'paw-outline', value: description },
   ] as const;
   return (
     <Card style={styles.card}>
