@@ -3,12 +3,13 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import Row, bindparam, func, select
+from sqlalchemy import Row, Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.sql_parameters import bind_opaque_parameter
 from sallang.dogs.models import CareMember, Dog
 from sallang.photo_cards.schemas import NextTitle, PhotoCard
 from sallang.places.models import Place
@@ -28,7 +29,7 @@ LATEST_VISITS = (
     )
     .join_from(Visit, Dog)
     .join(CareMember, CareMember.dog_id == Dog.id)
-    .where(CareMember.user_id == bindparam("user_id"))
+    .where(CareMember.user_id == bind_opaque_parameter("user_id", Uuid()))
     .ext(distinct_on(*VISITS_OF_CARD))
     .order_by(*VISITS_OF_CARD, Visit.visit_date.desc())
     .subquery()
