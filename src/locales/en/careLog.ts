@@ -9,7 +9,7 @@ export const careLog: Translation<typeof source> = {
   chooseDog: '{{type}}: which dog?',
   count: '{{count}} times',
   count_one: 'Once',
-  lastEntry: 'last {{time}}',
+  lastEntry: 'latest {{time}}',
   notYet: 'Not yet',
   logged: '{{type}} logged for {{name}}',
   undo: 'Undo',

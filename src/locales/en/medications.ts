@@ -24,6 +24,7 @@ export const medications: Translation<typeof source> = {
   overdue: 'Not given yet',
   missed: 'No dose recorded',
   overdueDose: 'Not given, due {{time}}',
+  staleSchedule: 'As of {{time}}. Ask your team if a dose was given since.',
   giveAgain: 'Record another dose',
   undo: 'Undo my dose',
   doubleDose: 'This dose was given {{count}} times. Watch your dog and ask your vet.',

@@ -24,6 +24,7 @@ export const medications = {
   overdue: '아직 안 먹였어요',
   missed: '먹인 기록이 없어요',
   overdueDose: '{{time}} 아직 안 먹였어요',
+  staleSchedule: '{{time}} 기준이에요. 그 뒤에 누가 먹였는지 돌봄 팀에 확인해 주세요.',
   giveAgain: '한 번 더 먹였어요',
   undo: '내 투약 기록 취소',
   doubleDose: '같은 약을 {{count}}번 먹였어요. 상태를 살피고 동물병원에 문의해 주세요.',

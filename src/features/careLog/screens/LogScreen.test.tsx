@@ -134,7 +134,7 @@ describe('with several dogs', () => {
     await openPeeSheet();
 
     expect(screen.getByRole('button', { name: 'Ruby' })).toHaveTextContent(
-      /Once · last 1 hour ago/,
+      /Once · latest 1 hour ago/,
     );
     expect(screen.getByRole('button', { name: 'Koko' })).toHaveTextContent(/0 times/);
   });

@@ -7,7 +7,7 @@ import { usePhotoSource } from '@/features/media/hooks/usePhotoSource';
 
 import { useDogsQuery, type Dog } from '../queries';
 
-const MAX_STACKED_AVATARS = 3;
+const MAX_STACKED_AVATARS = 2;
 
 type DogAvatarProps = { dog?: Pick<Dog, 'id' | 'photoUrl'>; size?: number };
 

@@ -189,3 +189,14 @@ test('a schedule cached over a week ago does not read as a day without doses', a
 
   expect(await screen.findByText("Couldn't load medications")).toBeOnTheScreen();
 });
+
+test("offline, a shared dog's open slot gives the time of the last fetch", async () => {
+  await renderComponent(
+    <DoseSchedule dogs={[buildDog({ memberCount: 2 })]} day="2027-01-13" isToday />,
+  );
+  await screen.findByRole('button', { name: GIVE_BUTTON });
+
+  await act(async () => onlineManager.setOnline(false));
+
+  expect(screen.getByText(/^As of 08:10\. Ask your team/)).toBeOnTheScreen();
+});

@@ -4,13 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, ListRow, QueryBoundary } from '@/components/common';
+import { Banner, Button, Card, ListRow, QueryBoundary } from '@/components/common';
 import { spacing } from '@/constants';
 import { isOnDay } from '@/features/careLog/days';
 import { POLL_INTERVAL_MS } from '@/features/careLog/queries';
 import { useQueueItems } from '@/features/careQueue/useCareQueue';
 import type { Dog } from '@/features/dogs/queries';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getSeoulDay } from '@/utils/seoulTime';
 
 import { formatTimeOnDay } from '../medicationFormat';
 import { getMedicationsQueryOptions, type Medication } from '../queries';
@@ -30,6 +32,7 @@ export function DoseSchedule({ dogs, day, isToday }: DoseScheduleProps): ReactEl
   const { t } = useTranslation();
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
+  const isOnline = useIsOnline();
   const queueItems = useQueueItems();
   const medicationsQuery = useQuery({
     ...getMedicationsQueryOptions(isToday ? undefined : day),
@@ -86,8 +89,18 @@ export function DoseSchedule({ dogs, day, isToday }: DoseScheduleProps): ReactEl
       </Card>
     );
   }
+  const hasOpenTeamSlot = slots.some(({ doses, dog }) => doses.length === 0 && dog.memberCount > 1);
+  const fetchedAt = new Date(medicationsQuery.dataUpdatedAt).toISOString();
   return (
     <Card style={styles.card}>
+      {hasOpenTeamSlot && (!isOnline || medicationsQuery.isError) && (
+        <Banner
+          icon="time-outline"
+          message={t('medications.staleSchedule', {
+            time: formatTimeOnDay(fetchedAt, getSeoulDay(currentTime)),
+          })}
+        />
+      )}
       {slots.map((slot) => (
         <SlotRow
           key={getSlotKey(slot)}

@@ -118,6 +118,13 @@ export function SlotRow({ slot, day, isToday, isOverdue, recentDose }: SlotRowPr
 
 const styles = StyleSheet.create({
   slot: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  texts: { flex: 1, gap: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  // With less width than `flexBasis`, the button moves to its own line.
+  texts: { flexGrow: 1, flexBasis: 110, gap: 1 },
 });
