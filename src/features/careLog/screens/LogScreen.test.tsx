@@ -69,6 +69,14 @@ test("shows a teammate's entry with their nickname and the time since", async ()
   expect(screen.getByRole('button', { name: 'Log Pee for Koko' })).toHaveTextContent(/1 hour ago/);
 });
 
+test("only the user's own entry opens the editor", async () => {
+  stubLog([buildEntry({ type: 'meal' }), buildEntry({ id: 'second', authorId: 'teammate' })]);
+  await renderScreen(LogScreen);
+
+  expect(await screen.findByRole('button', { name: 'Koko · Meal' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Koko · Pee' })).toBeNull();
+});
+
 test('a tap counts, with haptic feedback, before the server answers', async () => {
   let respond = (): void => {};
   fakeApi.on(

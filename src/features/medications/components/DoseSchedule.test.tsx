@@ -150,6 +150,25 @@ test('a slot with two doses warns the team', async () => {
   expect(await screen.findByText(/This dose was given 2 times/)).toBeOnTheScreen();
 });
 
+test('a dose added to a past day is recorded at its scheduled time', async () => {
+  setSeoulTime('12:00', '2027-01-15');
+  await renderComponent(<DoseSchedule dogs={[buildDog()]} day="2027-01-13" isToday={false} />);
+
+  await pressControl(GIVE_BUTTON);
+
+  await waitFor(() => expect(listSentDoses()).toMatchObject([{ at: buildSlot().scheduledAt }]));
+});
+
+test("a teammate's dose cannot be undone", async () => {
+  stubDoses([buildDose()]);
+  await renderSchedule();
+
+  await pressControl(/given\. More options/);
+
+  expect(screen.getByRole('button', { name: 'Record another dose' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Undo my dose' })).toBeNull();
+});
+
 test('the giver can undo a dose', async () => {
   stubDoses([buildDose({ givenBy: buildProfile().id })]);
   fakeApi.on('delete', '/doses/{dose_id}', () => {
