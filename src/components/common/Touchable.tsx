@@ -9,7 +9,7 @@ import {
 
 import { opacities, sizes } from '@/constants';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a button role, pressed feedback and a 44 pt minimum target. */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactElement {
