@@ -23,7 +23,7 @@ def create_flag(
     body: FlagRequest, user: CurrentUser, session: DatabaseSession, current_time: CurrentTime
 ) -> FlagResponse:
     """Report content to the moderators. A flagged one-liner is also hidden for the reporter."""
-    return FlagResponse.model_validate(flags.create_flag(session, user.id, body, current_time))
+    return flags.create_flag(session, user.id, body, current_time)
 
 
 @router.get("/me/blocks")
