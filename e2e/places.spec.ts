@@ -123,7 +123,7 @@ test('after a restart offline, the last view and a viewed place come from the ca
   await setClock('2027-01-13T14:00:00+09:00');
   await openApp(page, user, '/map');
   await getCafeMarker(page).click();
-  await page.getByRole('button', { name: 'View details' }).click();
+  await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByText('Free parking')).toBeVisible();
   await page.waitForFunction(() => localStorage.getItem('queryCache')?.includes('statusChanges'));
 
@@ -135,7 +135,7 @@ test('after a restart offline, the last view and a viewed place come from the ca
 
   await expect(page.getByText("You're offline. Showing what was saved.")).toBeVisible();
   await getCafeMarker(page).click();
-  await page.getByRole('button', { name: 'View details' }).click();
+  await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByText('Free parking')).toBeVisible();
   await expect(page.getByText('On break · reopens 17:00')).toBeVisible();
 });

@@ -46,6 +46,10 @@ test('without a dog, a place that refuses one size is unknown', () => {
     ...buildAdmissionTable('allowed'),
     large: buildAdmissionTable('not_allowed').large,
   };
+  const place = buildPlaceSummary({ allowsSmall: true, allowsMedium: true, admission });
 
-  expect(summarizeAdmission(buildPlaceSummary({ admission }), undefined).status).toBe('unknown');
+  expect(summarizeAdmission(place, undefined)).toMatchObject({
+    status: 'unknown',
+    title: 'Admits dogs of some sizes',
+  });
 });

@@ -38,12 +38,17 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
     const title = i18n.t('places.admission.noDogs');
     return { status: 'not_allowed', title, reason: i18n.t('places.admission.noDogsReason') };
   }
+  const sizeUnknownSummary: AdmissionSummary = {
+    status: 'unknown',
+    title: i18n.t('places.admission.sizeUnknown'),
+    reason: admittedSizes,
+  };
   if (!dog) {
-    const admitsEveryDog = Object.values(place.admission).every(
-      ({ status }) => status === 'allowed',
-    );
-    const title = i18n.t('places.admission.admitsDogs');
-    return { status: admitsEveryDog ? 'allowed' : 'unknown', title, reason };
+    if (Object.values(place.admission).every(({ status }) => status === 'allowed')) {
+      return { status: 'allowed', title: i18n.t('places.admission.admitsDogs'), reason };
+    }
+    if (!admittedSizes) return sizeUnknownSummary;
+    return { status: 'unknown', title: i18n.t('places.admission.dependsOnSize'), reason };
   }
 
   const { name, weightKg } = dog;
@@ -67,9 +72,5 @@ export function summarizeAdmission(place: PlaceSummary, dog: Dog | undefined): A
     const title = i18n.t('places.admission.needsWeight', { name });
     return { status, title, reason, needsWeight: true };
   }
-  return {
-    status,
-    title: i18n.t('places.admission.sizeUnknown'),
-    reason: admittedSizes,
-  };
+  return sizeUnknownSummary;
 }

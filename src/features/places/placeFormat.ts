@@ -21,12 +21,12 @@ export function formatCategoryAndRegion({ category, regionLabel }: PlaceSummary)
   return joinMetadata(i18n.t(`places.categories.${category}`), regionLabel);
 }
 
-/** "3일 전 보호자가 확인했어요", or null for a place that nobody has confirmed. */
+/** "3일 전 보호자가 확인했어요", or null for a place that is unconfirmed or not active. */
 export function formatLastConfirmation(
-  { lastConfirmedAt }: PlaceDetail,
+  { status, lastConfirmedAt }: PlaceDetail,
   currentTime: Date,
 ): string | null {
-  if (!lastConfirmedAt) return null;
+  if (status !== 'active' || !lastConfirmedAt) return null;
   return i18n.t('places.sources.confirmed', {
     time: formatRelativeTime(lastConfirmedAt, currentTime),
   });

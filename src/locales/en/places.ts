@@ -119,6 +119,7 @@ export const places: Translation<typeof source> = {
     noDogs: 'Does not admit dogs',
     noDogsReason: 'No size is allowed',
     admitsDogs: 'Admits dogs',
+    dependsOnSize: 'Admits dogs of some sizes',
     unconfirmed: 'Not confirmed yet',
     closed: 'No longer in business',
   },

@@ -2,7 +2,7 @@ import type { search as source } from '../ko/search';
 import type { Translation } from '../translation';
 
 export const search: Translation<typeof source> = {
-  placeholder: 'Place, area or station',
+  placeholder: 'Place, area, station',
   label: 'Search places',
   clear: 'Clear search',
   nearest: 'Find the nearest',

@@ -116,6 +116,7 @@ export const places = {
     noDogs: '지금은 강아지를 받지 않아요',
     noDogsReason: '모든 크기 입장 불가',
     admitsDogs: '강아지와 함께 갈 수 있어요',
+    dependsOnSize: '크기에 따라 함께 갈 수 있어요',
     unconfirmed: '아직 확인되지 않은 곳이에요',
     closed: '지금은 운영하지 않는 곳이에요',
   },

@@ -1,5 +1,5 @@
 export const search = {
-  placeholder: '장소, 동네, 역 이름으로 찾기',
+  placeholder: '장소, 동네, 역 찾기',
   label: '장소 검색',
   clear: '검색어 지우기',
   nearest: '가까운 곳 찾기',

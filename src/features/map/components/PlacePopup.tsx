@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/common';
 import { spacing } from '@/constants';
@@ -17,6 +17,7 @@ import { useAdmission } from '@/features/places/useAdmission';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { useUserLocation } from '../hooks/useUserLocation';
+import { isShortWindow } from '../popupLayout';
 import { SwipePanel } from './SwipePanel';
 
 type PlacePopupProps = { place: PlaceSummary; onOpenDetail: () => void; onClose: () => void };
@@ -24,6 +25,7 @@ type PlacePopupProps = { place: PlaceSummary; onOpenDetail: () => void; onClose:
 export function PlacePopup({ place, onOpenDetail, onClose }: PlacePopupProps): ReactElement {
   const { t } = useTranslation();
   const { coordinate } = useUserLocation();
+  const { height: windowHeight } = useWindowDimensions();
   // The popup takes no focus, so a screen reader would not notice it.
   useAnnouncement(`${place.name}, ${useAdmission(place).title}`);
   return (
@@ -40,7 +42,12 @@ export function PlacePopup({ place, onOpenDetail, onClose }: PlacePopupProps): R
           <PlaceRating place={place} />
         </View>
       </View>
-      <PlaceAdmissionCard place={place} note={formatIndoorAndLeash(place)} policyLineLimit={2} />
+      <PlaceAdmissionCard
+        place={place}
+        note={formatIndoorAndLeash(place)}
+        policyLineLimit={2}
+        hasDogSwitcher={!isShortWindow(windowHeight)}
+      />
       <View style={styles.row}>
         <Button
           label={t('places.actions.directions')}

@@ -32,7 +32,7 @@ const lastView = {
 const getCamera = (): Camera => screen.getByTestId('map').props.camera;
 const getViewportQueries = (): Record<string, string>[] =>
   fakeApi.getRequests('get', '/places').map(({ query }) => query);
-const queryPopupButton = (): unknown => screen.queryByRole('button', { name: 'View details' });
+const queryPopupButton = (): unknown => screen.queryByRole('button', { name: 'Details' });
 
 async function renderCenteredMap(): ReturnType<typeof renderScreen> {
   const result = await renderScreen(MapScreen);
@@ -105,7 +105,7 @@ test('the popup leads to the place', async () => {
   const { navigate } = await renderCenteredMap();
   await openPopup();
 
-  await pressControl('View details');
+  await pressControl('Details');
 
   expect(navigate).toHaveBeenCalledWith('PlaceDetail', { placeId: cafe.id });
 });
@@ -116,7 +116,7 @@ test('the popup is announced with the answer for the dog', async () => {
 
   await openPopup();
 
-  expect(announce).toHaveBeenCalledWith('Maru, Admits dogs');
+  expect(announce).toHaveBeenCalledWith('Maru, Admits dogs, size limit unknown');
 });
 
 test("the popup's handle closes it", async () => {
@@ -159,7 +159,7 @@ test('a requested place opens with its popup, and the map does not move to the d
 
   await renderScreen(MapScreen, { params: { placeId: place.id, requestedAt: 1 } });
 
-  await screen.findByRole('button', { name: 'View details' });
+  await screen.findByRole('button', { name: 'Details' });
   await waitFor(() => expect(screen.getByTestId('map').props.userLocation).toEqual(SEONGSU));
   expect(getCamera().lon).toBe(busan.lon);
 });
@@ -179,7 +179,7 @@ test.each(['press', 'longPress'])(
 test('a tap on the empty map only closes an open popup', async () => {
   const { navigate } = await renderCenteredMap();
   fireEvent.press(screen.getByTestId('map'), SEONGSU);
-  await screen.findByRole('button', { name: 'View details' });
+  await screen.findByRole('button', { name: 'Details' });
 
   fireEvent.press(screen.getByTestId('map'), { lat: SEONGSU.lat + 0.005, lon: SEONGSU.lon });
 

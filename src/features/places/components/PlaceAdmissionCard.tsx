@@ -16,9 +16,10 @@ import { useAdmission } from '../useAdmission';
 
 type PlaceAdmissionCardProps = {
   place: PlaceSummary;
-  /** Follows the reason, on the same line. */
+  /** Follows the reason, on the same line, unless the dog is refused. */
   note: string | null;
   policyLineLimit?: number;
+  hasDogSwitcher?: boolean;
 };
 
 /** Whether the selected dog can go in, with the reason and the free-text restrictions. */
@@ -26,18 +27,19 @@ export function PlaceAdmissionCard({
   place,
   note,
   policyLineLimit,
+  hasDogSwitcher = true,
 }: PlaceAdmissionCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasNoDogs = useDogsQuery().data?.length === 0;
   const { selectedDog } = useDogSelection();
   const { status, tone, icon, title, reason, needsWeight } = useAdmission(place);
-  const details = joinMetadata(reason, note);
+  const details = joinMetadata(reason, status !== 'not_allowed' && note);
   const needsDog =
     hasNoDogs && status === 'unknown' && place.status === 'active' && hasSizePolicy(place);
   return (
     <Card tone={tone} style={styles.card}>
-      <DogSwitcherButton size={40} />
+      {hasDogSwitcher && <DogSwitcherButton size={40} />}
       <View style={styles.texts}>
         <Text variant="button" color={tones[tone].foreground}>
           {title}

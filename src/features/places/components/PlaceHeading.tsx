@@ -26,8 +26,10 @@ export function PlaceHeading({ place }: { place: PlaceDetail }): ReactElement {
       </View>
       <View style={styles.statusRow}>
         <BusinessStatusText place={place} />
-        <PlaceRating place={place} />
-        <PlaceBadges place={place} />
+        <View style={[styles.statusRow, styles.badges]}>
+          <PlaceRating place={place} />
+          <PlaceBadges place={place} />
+        </View>
       </View>
     </View>
   );
@@ -37,6 +39,7 @@ const styles = StyleSheet.create({
   heading: { gap: spacing.md },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  badges: { flexShrink: 1 },
   statusRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
