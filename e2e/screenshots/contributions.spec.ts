@@ -107,7 +107,7 @@ test('reviews', async ({ page, user, t, capture }) => {
 
   await stallRequests(page, '/places/{place_id}/reviews');
   await openApp(page, user, `${CAFE_PATH}/reviews`);
-  await expect(page.getByText('마루 카페')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '마루 카페' })).toBeVisible();
   await capture('reviews-loading');
 });
 

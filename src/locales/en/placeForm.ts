@@ -23,8 +23,8 @@ export const placeForm: Translation<typeof source> = {
     no: 'No',
   },
   leashAnswers: {
-    yes: 'Required',
-    no: 'Optional',
+    yes: 'Yes',
+    no: 'No',
   },
   weightLimit: 'Weight limit',
   weightLimitKind: 'The limit means',

@@ -141,7 +141,7 @@ export const places: Translation<typeof source> = {
     report: 'Reported by a guardian',
     owner: 'Registered by the shop',
     asOf: 'as of {{date}}',
-    confirmed: 'Confirmed by a guardian {{time}}',
+    confirmed: 'Confirmed {{time}}',
   },
   location: 'Location',
   showOnMap: 'Show on the map',

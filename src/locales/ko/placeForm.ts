@@ -20,8 +20,8 @@ export const placeForm = {
     no: '불가',
   },
   leashAnswers: {
-    yes: '필수',
-    no: '자유',
+    yes: '예',
+    no: '아니요',
   },
   weightLimit: '몸무게 제한',
   weightLimitKind: '제한 기준',

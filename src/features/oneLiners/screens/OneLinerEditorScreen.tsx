@@ -29,7 +29,7 @@ export function OneLinerEditorScreen({
     onSaved: () => navigation.goBack(),
   });
   return (
-    <FormLayout title={t('oneLiners.write')} submitLabel={t('oneLiners.post')} {...submission}>
+    <FormLayout title={t('oneLiners.title')} submitLabel={t('oneLiners.post')} {...submission}>
       <PlaceLine placeId={placeId} />
       <FormCard>
         <FormTextField

@@ -16,8 +16,9 @@ function ConditionRows(): ReactElement {
   return (
     <View>
       {conditions.map((condition) => {
-        const subject = t(`places.conditions.${condition}`);
-        const answers = condition === 'leashRequired' ? 'leashAnswers' : 'admissionAnswers';
+        const isLeash = condition === 'leashRequired';
+        const subject = t(`places.conditions.${isLeash ? 'leashYes' : condition}`);
+        const answers = isLeash ? 'leashAnswers' : 'admissionAnswers';
         const options = [
           { value: true, label: t(`placeForm.${answers}.yes`) },
           { value: false, label: t(`placeForm.${answers}.no`) },

@@ -65,7 +65,7 @@ test("pressing today's hours shows the week", async () => {
 test('the answer says when a guardian last confirmed it', async () => {
   await renderPlace({ lastConfirmedAt: new Date(Date.now() - 90 * 60_000).toISOString() });
 
-  expect(screen.getByText(/Confirmed by a guardian 1 hour ago/)).toBeOnTheScreen();
+  expect(screen.getByText(/Confirmed 1 hour ago/)).toBeOnTheScreen();
 });
 
 test('the header shows the name once it has scrolled out of view', async () => {

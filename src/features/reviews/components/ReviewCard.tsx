@@ -60,6 +60,12 @@ export function ReviewCard({ review, footer }: ReviewCardProps): ReactElement {
               {review.authorNickname ?? t('common.deletedUser')}
             </Text>
             <RatingStars rating={review.rating} />
+            <Text variant="caption" color="textSecondary">
+              {joinMetadata(
+                formatRelativeTime(review.createdAt, currentTime),
+                review.editedAt && t('reviews.edited'),
+              )}
+            </Text>
             {review.hasVisited && (
               <Badge label={t('visits.reviewMark')} tone="primary" icon="paw" />
             )}
@@ -69,8 +75,6 @@ export function ReviewCard({ review, footer }: ReviewCardProps): ReactElement {
               t(`reviews.dogSizes.${review.dogSize}`),
               t(`reviews.spaces.${review.space}`),
               t(review.leashRequired ? 'places.conditions.leashYes' : 'places.conditions.leashNo'),
-              formatRelativeTime(review.createdAt, currentTime),
-              review.editedAt && t('reviews.edited'),
             )}
           </Text>
         </View>
