@@ -1,5 +1,14 @@
+import time
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
+
+from sqlalchemy import text
+
+LOCK_WAIT_TIMEOUT_SECONDS = 30
+SELECT_IS_BLOCKING = text(
+    "SELECT EXISTS (SELECT FROM pg_locks "
+    "WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+)
 
 
 def get_invalid_fields(response):
@@ -23,3 +32,11 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def wait_until_blocking(session):
+    """Wait until another transaction waits for a lock that `session` holds."""
+    deadline = time.monotonic() + LOCK_WAIT_TIMEOUT_SECONDS
+    while not session.scalar(SELECT_IS_BLOCKING):
+        assert time.monotonic() < deadline
+        time.sleep(0.01)

@@ -6,8 +6,10 @@ import pytest
 from sqlalchemy import func, select, text
 
 from sallang.admin.audit import DecisionContext
+from sallang.admin.decisions.content import hide_content, lock_content
 from sallang.admin.merging import lock_places, merge_places
 from sallang.admin.models import AuditEntry, Moderator
+from sallang.moderation.models import ContentType
 from sallang.places.enums import PlaceStatus
 from sallang.reviews.schemas import ReviewRequest
 from sallang.reviews.service import create_review
@@ -21,18 +23,14 @@ from tests.factories.contributions import (
 )
 from tests.factories.owners import file_claim
 from tests.factories.places import CREATION_TIME, create_place
-from tests.support import run_concurrently
+from tests.support import run_concurrently, wait_until_blocking
 
 pytestmark = pytest.mark.commits
 
-HAS_BLOCKED_TRANSACTION = text(
-    "SELECT bool_or(pg_backend_pid() = ANY(pg_blocking_pids(pid))) FROM pg_locks WHERE NOT granted"
-)
 
-
-def wait_until_blocked(session, request):
-    while not (session.scalar(HAS_BLOCKED_TRANSACTION) or request.done()):
-        time.sleep(0.01)
+@pytest.fixture
+def decision_context(session, moderator):
+    return DecisionContext(session, session.scalar(select(Moderator.id)), CREATION_TIME)
 
 
 @pytest.fixture
@@ -100,20 +98,19 @@ def test_one_of_two_opposite_merges_succeeds(assert_one_decision, session, place
     ("content_type", "post_content"), [("review", post_review), ("one_liner", post_one_liner)]
 )
 def test_hiding_content_during_its_places_merge_does_not_deadlock(
-    session, moderator, client, other_client, place, content_type, post_content
+    session, moderator, decision_context, client, other_client, place, content_type, post_content
 ):
     content = post_content(client, place).json()
     flag_content(other_client, content_type, content)
     survivor = create_place(session)
-    context = DecisionContext(session, session.scalar(select(Moderator.id)), CREATION_TIME)
 
     with ThreadPoolExecutor(1) as executor:
         lock_places(session, place.id, survivor.id)
         hiding = executor.submit(
             moderator.submit_form, f"content/{content_type}/{content['id']}/hide"
         )
-        wait_until_blocked(session, hiding)
-        merge_places(context, place.id, survivor.id)
+        wait_until_blocking(session)
+        merge_places(decision_context, place.id, survivor.id)
         session.commit()
 
     assert hiding.result().status_code == 303
@@ -127,8 +124,39 @@ def test_a_review_written_during_its_authors_suspension_is_not_counted(
     with ThreadPoolExecutor(1) as executor:
         create_review(session, client.user.id, request, CREATION_TIME)
         suspension = executor.submit(moderator.make_decision, f"users/{client.user.id}/suspend")
-        wait_until_blocked(session, suspension)
+        wait_until_blocking(session)
         session.commit()
         suspension.result()
 
     assert get_detail(client, place)["reviewCount"] == 0
+
+
+def test_a_review_merged_during_its_authors_suspension_is_not_counted(
+    session, moderator, decision_context, client, place
+):
+    post_review(client, place)
+    survivor = create_place(session)
+
+    with ThreadPoolExecutor(1) as executor:
+        merge_places(decision_context, place.id, survivor.id)
+        suspension = executor.submit(moderator.make_decision, f"users/{client.user.id}/suspend")
+        wait_until_blocking(session)
+        session.commit()
+        suspension.result()
+
+    assert get_detail(client, survivor)["reviewCount"] == 0
+
+
+def test_hiding_a_review_during_its_authors_suspension_does_not_deadlock(
+    session, moderator, decision_context, client, place
+):
+    review_id = post_review(client, place).json()["id"]
+
+    with ThreadPoolExecutor(1) as executor:
+        lock_content(decision_context, ContentType.REVIEW, review_id)
+        suspension = executor.submit(moderator.submit_form, f"users/{client.user.id}/suspend")
+        wait_until_blocking(session)
+        hide_content(decision_context, ContentType.REVIEW, review_id, "규칙 위반", queue=None)
+        session.commit()
+
+    assert suspension.result().status_code == 303

@@ -7,20 +7,7 @@ from sqlalchemy import text
 from sallang.admin.merging import lock_places, move_reviews
 from tests.factories.contributions import build_review, get_detail, post_review
 from tests.factories.places import create_place
-
-TIMEOUT_SECONDS = 30
-SELECT_IS_BLOCKING = text(
-    "SELECT EXISTS (SELECT FROM pg_locks "
-    "WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
-)
-
-
-def wait_until_blocking(session):
-    """Wait until another transaction waits for a lock that `session` holds."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not session.scalar(SELECT_IS_BLOCKING):
-        assert time.monotonic() < deadline
-        time.sleep(0.01)
+from tests.support import wait_until_blocking
 
 
 @pytest.mark.commits
