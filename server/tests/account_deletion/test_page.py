@@ -33,7 +33,21 @@ def test_unknown_code_is_explained(anonymous_client, client, typed_code):
     assert "No account has this recovery code" in response.text
 
 
-def test_guesses_are_rate_limited(anonymous_client):
-    responses = [submit_form(anonymous_client, is_confirmed="on") for _ in range(11)]
+@pytest.fixture
+def rate_limited_response(anonymous_client, recovery_code):
+    for _ in range(10):
+        submit_form(anonymous_client, is_confirmed="on")
+    return submit_form(anonymous_client, recovery_code=recovery_code, is_confirmed="on")
 
-    assert responses[-1].status_code == 429
+
+def test_guesses_are_rate_limited(rate_limited_response):
+    assert rate_limited_response.status_code == 429
+    assert "Retry-After" in rate_limited_response.headers
+
+
+def test_rate_limit_is_explained_on_the_page(rate_limited_response):
+    assert "Too many attempts" in rate_limited_response.text
+
+
+def test_rate_limited_form_deletes_nothing(client, rate_limited_response):
+    assert client.get("/me").status_code == 200
