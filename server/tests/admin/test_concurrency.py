@@ -1,9 +1,8 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
 from sallang.admin.audit import DecisionContext
 from sallang.admin.decisions.content import hide_content, lock_content

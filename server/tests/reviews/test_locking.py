@@ -1,8 +1,6 @@
-import time
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import text
 
 from sallang.admin.merging import lock_places, move_reviews
 from tests.factories.contributions import build_review, get_detail, post_review
