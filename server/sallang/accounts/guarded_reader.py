@@ -11,7 +11,7 @@ from functools import lru_cache
 from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import Row, Select, bindparam, select, true
+from sqlalchemy import bindparam, select, true
 from sqlalchemy.orm import Session
 
 from sallang.accounts.authentication import (
@@ -22,8 +22,7 @@ from sallang.accounts.authentication import (
 )
 from sallang.accounts.models import Credential
 from sallang.core.database import DatabaseSession
-
-AnySelect = Select[*tuple[Any, ...]]
+from sallang.core.rows import AnyRow, AnySelect
 
 
 @lru_cache(maxsize=64)
@@ -48,9 +47,7 @@ class GuardedReader:
     def require_credential(self) -> None:
         load_authenticated_user(self.session, self.credential_id)
 
-    def fetch_rows(
-        self, statement: AnySelect, parameters: Mapping[str, Any]
-    ) -> Sequence[Row[*tuple[Any, ...]]]:
+    def fetch_rows(self, statement: AnySelect, parameters: Mapping[str, Any]) -> Sequence[AnyRow]:
         """Run `statement`, or raise a 401. Each row has one more column than `statement`."""
         guarded_parameters = {**parameters, "credential_id": self.credential_id}
         connection = self.session.connection()

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from sallang.activity.schemas import OwnReview
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.rows import read_page
 from sallang.places.models import Place
 from sallang.places.schemas import PlaceSummary
 from sallang.places.summaries import SUMMARY_COLUMNS, build_summary
@@ -39,7 +40,4 @@ def list_own_places(
 def list_own_reviews(
     session: Session, user_id: uuid.UUID, page_request: PageRequest
 ) -> Page[OwnReview]:
-    statement = paginate_statement(SELECT_OWN_REVIEWS, page_request, Review.created_at, Review.id)
-    rows = session.connection().execute(statement, {"viewer_id": user_id})
-    reviews = [OwnReview.model_validate(row._asdict()) for row in rows]
-    return create_page(reviews, page_request, lambda review: (review.created_at, review.id))
+    return read_page(session, SELECT_OWN_REVIEWS, {"viewer_id": user_id}, page_request, OwnReview)

@@ -4,13 +4,13 @@ import uuid
 from collections import Counter
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Any
 
-from sqlalchemy import Select, exists, func, literal, or_, select, union_all
+from sqlalchemy import exists, func, literal, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.admin.models import AuditAction, AuditEntry
+from sallang.core.rows import AnySelect
 from sallang.dogs.models import Dog
 from sallang.feed.models import Comment, Post
 from sallang.lost_reports.models import LostReport, Sighting
@@ -63,7 +63,7 @@ class ContentItem:
     hiding_decision: AuditEntry | None
 
 
-def select_named_content(author_id: uuid.UUID) -> Select[*tuple[Any, ...]]:
+def select_named_content(author_id: uuid.UUID) -> AnySelect:
     """Select what the user has published under their nickname, with the columns of a queue."""
     statements = [
         select(

@@ -4,12 +4,13 @@ import enum
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Select, SQLColumnExpression, exists, func, or_, select
+from sqlalchemy import SQLColumnExpression, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.admin.models import IS_PENDING_PLACE
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.rows import AnySelect
 from sallang.moderation.content import CONTENT_MODELS
 from sallang.moderation.models import Flag, FlagStatus
 from sallang.owners.models import ClaimStatus, OwnerClaim
@@ -30,7 +31,7 @@ class Queue(enum.StrEnum):
 
 def select_queued(
     model: type[Place | ErrorReport | OwnerClaim], queued_at: SQLColumnExpression[datetime | None]
-) -> Select[*tuple[Any, ...]]:
+) -> AnySelect:
     return select(queued_at.label("queued_at"), model.id.label("item_id"), model)
 
 
@@ -48,7 +49,7 @@ FLAG_GROUPS = (
 )
 
 # Each statement selects `queued_at` and `item_id`, and then what its page shows.
-QUEUE_STATEMENTS: dict[Queue, Select[*tuple[Any, ...]]] = {
+QUEUE_STATEMENTS: dict[Queue, AnySelect] = {
     Queue.PENDING_PLACES: select_queued(Place, Place.created_at)
     .add_columns(User)
     .outerjoin(User, User.id == Place.created_by)
@@ -85,7 +86,7 @@ def count_queues(session: Session) -> dict[Queue, int]:
 
 def read_item_page(
     session: Session,
-    statement: Select[*tuple[Any, ...]],
+    statement: AnySelect,
     page_request: PageRequest,
     *,
     is_oldest_first: bool = True,

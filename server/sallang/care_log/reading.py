@@ -2,9 +2,8 @@
 
 import uuid
 from datetime import date, timedelta
-from typing import Any
 
-from sqlalchemy import Select, Uuid, bindparam, exists, func, select, true, tuple_
+from sqlalchemy import Uuid, bindparam, exists, func, select, true, tuple_
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Session
 
@@ -14,6 +13,7 @@ from sallang.care_log.schemas import LogDay
 from sallang.core.clock import get_start_of_day
 from sallang.core.json_rows import aggregate_rows
 from sallang.core.pagination import PageRequest, create_page
+from sallang.core.rows import AnySelect
 from sallang.core.sql_parameters import inline_integer
 from sallang.dogs.membership import IS_REQUESTED_DOG, has_membership, require_member
 from sallang.dogs.models import CareMember
@@ -23,7 +23,7 @@ DAY_PAGE_SIZE = 500
 PREVIOUS_ENTRY_LOOKBACK = timedelta(days=7)
 
 
-def select_day_entries() -> Select[*tuple[Any, ...]]:
+def select_day_entries() -> AnySelect:
     return (
         select(
             LogEntry.id,
@@ -51,7 +51,7 @@ def select_day_entries() -> Select[*tuple[Any, ...]]:
     )
 
 
-def select_previous_entries() -> Select[*tuple[Any, ...]]:
+def select_previous_entries() -> AnySelect:
     counter_types = array([counter_type.value for counter_type in COUNTER_TYPES])
     counters = func.unnest(counter_types).table_valued("type").render_derived("counters")
     previous_entry = (

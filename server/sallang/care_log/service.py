@@ -4,7 +4,7 @@ import uuid
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Row, bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -13,6 +13,7 @@ from sallang.care_log.client_time import reject_future_time
 from sallang.care_log.models import EntryType, LogEntry
 from sallang.care_log.schemas import EntryCreation, EntryFields, EntryResponse
 from sallang.core.errors import ConflictError, FieldError, ForbiddenError, NotFoundError
+from sallang.core.rows import AnyRow
 from sallang.dogs.membership import create_dog_not_found_error, has_membership, require_member
 from sallang.media.models import MediaPurpose
 from sallang.media.service import attach_media, release_media
@@ -73,9 +74,7 @@ def create_entry(
     return build_response(entry._asdict(), user)
 
 
-def lock_own_entry(
-    session: Session, entry_id: uuid.UUID, user_id: uuid.UUID
-) -> Row[*tuple[Any, ...]] | None:
+def lock_own_entry(session: Session, entry_id: uuid.UUID, user_id: uuid.UUID) -> AnyRow | None:
     parameters = {"entry_id": entry_id, "user_id": user_id}
     entry = session.connection().execute(LOCK_ENTRY, parameters).first()
     if entry is None:

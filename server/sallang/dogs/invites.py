@@ -10,7 +10,8 @@ from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.errors import ConflictError, NotFoundError
-from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.pagination import Page, PageRequest
+from sallang.core.rows import read_page
 from sallang.dogs.membership import IS_REQUESTED_DOG, list_member_ids, lock_care_team, require_owner
 from sallang.dogs.models import CareMember, CareRole, Dog, Invite
 from sallang.dogs.schemas import InviteCreation, InviteResponse, InviteStatus
@@ -61,12 +62,8 @@ def list_sent_invites(
     page_request: PageRequest,
     current_time: datetime,
 ) -> Page[InviteResponse]:
-    rows = session.connection().execute(
-        paginate_statement(SELECT_SENT_INVITES, page_request, Invite.created_at, Invite.id),
-        {"user_id": user_id, "dog_id": dog_id, "current_time": current_time},
-    )
-    invites = [InviteResponse.model_validate(row._asdict()) for row in rows]
-    return create_page(invites, page_request, lambda invite: (invite.created_at, invite.id))
+    parameters = {"user_id": user_id, "dog_id": dog_id, "current_time": current_time}
+    return read_page(session, SELECT_SENT_INVITES, parameters, page_request, InviteResponse)
 
 
 def create_invite(

@@ -12,7 +12,8 @@ from sallang.care_log.client_time import reject_future_time
 from sallang.core.clock import get_start_of_day, to_seoul_date
 from sallang.core.errors import ConflictError, FieldError, ForbiddenError
 from sallang.core.json_rows import aggregate_rows
-from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.pagination import Page, PageRequest
+from sallang.core.rows import read_page
 from sallang.medications.models import Dose
 from sallang.medications.schedule import assign_doses, list_scheduled_times
 from sallang.medications.schemas import DoseCreation, DoseResponse, MedicationResponse
@@ -99,7 +100,12 @@ def list_dose_history(
     session: Session, user_id: uuid.UUID, medication_id: uuid.UUID, page_request: PageRequest
 ) -> Page[DoseResponse]:
     get_medication(session, medication_id, user_id)
-    statement = paginate_statement(SELECT_DOSE_HISTORY, page_request, Dose.scheduled_at, Dose.id)
-    rows = session.connection().execute(statement, {"medication_id": medication_id})
-    doses = [DoseResponse.model_validate(row._asdict()) for row in rows]
-    return create_page(doses, page_request, lambda dose: (dose.scheduled_at, dose.id))
+    parameters = {"medication_id": medication_id}
+    return read_page(
+        session,
+        SELECT_DOSE_HISTORY,
+        parameters,
+        page_request,
+        DoseResponse,
+        timestamp_key="scheduled_at",
+    )

@@ -3,18 +3,25 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.errors import ConflictError, NotFoundError
-from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.pagination import Page, PageRequest
+from sallang.core.rows import read_page
 from sallang.feed.models import Comment
 from sallang.moderation.models import Block
 from sallang.moderation.schemas import BlockResponse
 from sallang.notifications.models import Notification
 from sallang.notifications.queue import mark_notifications_read
+
+SELECT_BLOCKS = (
+    select(Block.id, User.id.label("user_id"), User.nickname, Block.created_at)
+    .join(User, User.id == Block.blocked_user_id)
+    .where(Block.blocker_id == bindparam("blocker_id"))
+)
 
 
 def block_user(
@@ -45,11 +52,6 @@ def unblock_user(session: Session, blocker_id: uuid.UUID, user_id: uuid.UUID) ->
 def list_blocks(
     session: Session, blocker_id: uuid.UUID, page_request: PageRequest
 ) -> Page[BlockResponse]:
-    statement = (
-        select(Block.id, User.id.label("user_id"), User.nickname, Block.created_at)
-        .join(User, User.id == Block.blocked_user_id)
-        .where(Block.blocker_id == blocker_id)
+    return read_page(
+        session, SELECT_BLOCKS, {"blocker_id": blocker_id}, page_request, BlockResponse
     )
-    rows = session.execute(paginate_statement(statement, page_request, Block.created_at, Block.id))
-    blocks = [BlockResponse.model_validate(row) for row in rows]
-    return create_page(blocks, page_request, lambda block: (block.created_at, block.id))

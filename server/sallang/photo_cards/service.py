@@ -1,14 +1,14 @@
 """The places that a user's dogs have visited."""
 
 import uuid
-from typing import Any
 
-from sqlalchemy import Row, Uuid, bindparam, func, select
+from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.rows import AnyRow
 from sallang.core.sql_parameters import bind_opaque_parameter
 from sallang.dogs.models import CareMember, Dog
 from sallang.photo_cards.schemas import NextTitle, PhotoCard
@@ -43,7 +43,7 @@ SELECT_CARD = SELECT_CARDS.where(
 )
 
 
-def build_card(row: Row[*tuple[Any, ...]]) -> PhotoCard:
+def build_card(row: AnyRow) -> PhotoCard:
     next_title = None
     if title := find_next_title(row.visit_count):
         next_title = NextTitle(title=title, required_visit_count=REQUIRED_VISIT_COUNTS[title])

@@ -2,14 +2,14 @@
 
 from datetime import datetime
 from functools import cache
-from typing import Any
 
 from pydantic import Field
-from sqlalchemy import Double, Integer, Select, bindparam, select, tuple_
+from sqlalchemy import Double, Integer, bindparam, select, tuple_
 
 from sallang.accounts.guarded_reader import GuardedReader
 from sallang.core.geography import Coordinate, Latitude, Longitude
 from sallang.core.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, Page
+from sallang.core.rows import AnySelect
 from sallang.core.sql_parameters import bind_opaque_parameter, build_membership_condition
 from sallang.places.distance import SQUARED_DISTANCE, get_origin_parameters
 from sallang.places.filters import MapQuery, build_place_conditions, get_filter_parameters
@@ -31,7 +31,7 @@ class NearestQuery(MapQuery):
 
 
 @cache
-def _build_statement(*, has_categories: bool, is_open_now: bool) -> Select[*tuple[Any, ...]]:
+def _build_statement(*, has_categories: bool, is_open_now: bool) -> AnySelect:
     last_sort_key = tuple_(
         bindparam("last_distance", type_=Double), bindparam("last_number", type_=Integer)
     )

@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session
 from sallang.accounts.codes import normalize_code
 from sallang.accounts.models import User
 from sallang.core.errors import FieldError
-from sallang.core.pagination import Page, PageRequest, create_page, paginate_statement
+from sallang.core.pagination import Page, PageRequest
+from sallang.core.rows import read_page
 from sallang.ranking.models import Board
 from sallang.ranking.scoring import add_point
 from sallang.referrals.models import Referral
@@ -53,7 +54,5 @@ def apply_referral_code(
 def list_referrals(
     session: Session, referrer_id: uuid.UUID, page_request: PageRequest
 ) -> Page[ReferralResponse]:
-    statement = paginate_statement(SELECT_REFERRALS, page_request, Referral.created_at, Referral.id)
-    rows = session.connection().execute(statement, {"referrer_id": referrer_id})
-    referrals = [ReferralResponse.model_validate(row._asdict()) for row in rows]
-    return create_page(referrals, page_request, lambda item: (item.created_at, item.id))
+    parameters = {"referrer_id": referrer_id}
+    return read_page(session, SELECT_REFERRALS, parameters, page_request, ReferralResponse)

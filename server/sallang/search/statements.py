@@ -1,12 +1,9 @@
 """The SQL of place search."""
 
-from typing import Any
-
 from sqlalchemy import (
     ColumnElement,
     Double,
     Integer,
-    Select,
     and_,
     any_,
     bindparam,
@@ -20,6 +17,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
 from sallang.core.geography import to_geography
+from sallang.core.rows import AnySelect
 from sallang.core.sql_parameters import bind_opaque_parameter, inline_integer
 from sallang.places.distance import SQUARED_DISTANCE
 from sallang.places.models import IS_LISTED, IS_LISTED_BY_CATEGORY, Place
@@ -77,7 +75,7 @@ _matched_region = case(
 )
 
 
-def _select_ranked_places(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+def _select_ranked_places(*conditions: ColumnElement[bool]) -> AnySelect:
     """The best match of each same-named region gets a row. The rows are then put in rank order."""
     matches = (
         select(
@@ -121,7 +119,7 @@ _origin = select(
 _distance = Place.location.op("<->", return_type=Double)(_origin).label("distance")
 
 
-def _limit_to_nearest(statement: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+def _limit_to_nearest(statement: AnySelect) -> AnySelect:
     # The index cannot order by distance and id together, so the outer query breaks ties.
     nearest = statement.order_by("distance").fetch(_limit, with_ties=True).subquery("nearest")
     return select(nearest).order_by(*nearest.c["distance", "id"]).limit(_limit)

@@ -10,9 +10,8 @@ from sallang.core.pagination import (
     MAX_PAGE_SIZE,
     Page,
     PageRequest,
-    create_page,
-    paginate_statement,
 )
+from sallang.core.rows import read_page
 from sallang.walk_pins.models import WalkPin
 from sallang.walk_pins.schemas import WalkPinRequest, WalkPinResponse
 
@@ -28,10 +27,7 @@ DELETE_PIN = delete(WalkPin).where(WalkPin.id == bindparam("pin_id"), IS_OWN_PIN
 def list_pins(
     session: Session, user_id: uuid.UUID, page_request: PageRequest
 ) -> Page[WalkPinResponse]:
-    statement = paginate_statement(SELECT_PINS, page_request, WalkPin.created_at, WalkPin.id)
-    rows = session.connection().execute(statement, {"user_id": user_id})
-    pins = [WalkPinResponse.model_validate(row._asdict()) for row in rows]
-    return create_page(pins, page_request, lambda pin: (pin.created_at, pin.id))
+    return read_page(session, SELECT_PINS, {"user_id": user_id}, page_request, WalkPinResponse)
 
 
 def create_pin(
