@@ -3,11 +3,14 @@ from collections.abc import Callable
 from typing import Annotated, TypeVar
 
 from fastapi import APIRouter, Depends, Query, Request, Response
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
 
-from sallang.accounts.authentication import AuthenticatedUser, authenticate_user
+from sallang.accounts.authentication import (
+    AuthenticatedUser,
+    BearerAuthorization,
+    authenticate_user,
+)
 from sallang.context import AppContext, Context
 from sallang.core.geography import Coordinate
 from sallang.weather import service
@@ -46,7 +49,7 @@ async def _wait_for_feeds(context: AppContext, cell: GridCell) -> list[StoredFee
 
 
 async def _authenticate_in_own_session(
-    authorization: Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())], request: Request
+    authorization: BearerAuthorization, request: Request
 ) -> AuthenticatedUser:
     return await _run_query(
         request.app.state.context,
