@@ -15,7 +15,6 @@ from sqlalchemy import (
     ColumnElement,
     Double,
     Integer,
-    Select,
     SQLColumnExpression,
     bindparam,
     case,
@@ -26,6 +25,7 @@ from sqlalchemy import (
 )
 
 from sallang.accounts.guarded_reader import GuardedReader
+from sallang.core.rows import AnySelect
 from sallang.core.sql_parameters import (
     build_membership_condition,
     build_range_condition,
@@ -51,8 +51,6 @@ MIN_SQUARE_SIZE_DEGREES = 2**-17
 _SQUARE_ROW_STRIDE = 360 / MIN_SQUARE_SIZE_DEGREES
 # A view that is not wide and has at most this many matches is not clustered.
 MAX_UNCLUSTERED_PLACES = 60
-
-AnySelect = Select[*tuple[Any, ...]]
 
 
 def get_square_size(box: BoundingBox) -> float:
