@@ -44,6 +44,19 @@ module.exports = defineConfig([
     files: [...TEST_FILES, 'tests/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  {
+    files: ['src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native renders a string only inside <Text>.',
+        },
+      ],
+    },
+  },
   restrictImports(['index.ts', 'src/**'], []),
   restrictImports(['src/features/**'], ['navigation']),
   restrictImports(['src/{components,hooks,providers}/**'], ['navigation', 'features']),

@@ -70,7 +70,7 @@ export function FilterChips({ filters, onChange }: FilterChipsProps): ReactEleme
             isSelected={indoor}
             onPress={() => updateFilters({ indoor: !indoor })}
           />
-        </ChipList>{' '}
+        </ChipList>
       </View>
       <ActionSheet
         isVisible={isSizeSheetVisible}
