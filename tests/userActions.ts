@@ -6,6 +6,10 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   await act(async () => void fireEvent.press(controls.at(-1)!));
 }
 
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) await pressControl(name);
+}
+
 export async function enterText(label: string, text: string): Promise<void> {
   const input = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(input, text));

@@ -1,18 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
-import { buildDog, stubDogs } from '@tests/careFixtures';
+import { buildDog, setSeoulTime, stubDogs } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { createFakeDeviceServices, SEONGSU } from '@tests/fakeDeviceServices';
 import { createFakeLiveStatus } from '@tests/fakeLiveStatus';
 import { buildForecast } from '@tests/forecast';
 
-import { HOUR_MS } from '@/features/weather/forecast';
 import { persistOptions } from '@/services/api/persistOptions';
 import { queryClient } from '@/services/api/queryClient';
 import type { BackgroundTasks } from '@/services/device/liveStatus/liveStatusService';
 import type { Snapshot } from '@/services/device/liveStatus/snapshot';
 import { endSession, restoreSession, startSession } from '@/services/session/sessionStore';
-import { formatInSeoul } from '@/utils/seoulTime';
 
 import { registerWidgetTasks } from './backgroundTasks';
 import { saveState } from './storedState';
@@ -37,6 +35,7 @@ beforeAll(() => {
 });
 
 beforeEach(async () => {
+  setSeoulTime('12:00');
   await tasks.redraw();
   await restoreSession(services.secureStorage);
   await startSession({ token: 'test-token', userId: 'user' });
@@ -47,6 +46,7 @@ beforeEach(async () => {
   fakeApi.on('get', '/forecast', buildForecast());
   jest.clearAllMocks();
 });
+afterEach(() => jest.useRealTimers());
 
 test("a refresh draws a teammate's entry and the weather", async () => {
   await tasks.refresh();
@@ -78,13 +78,12 @@ test("a new process draws the previous task's data", async () => {
 
 test('offline on the next day, the counts are zero and the age is that of the last fetch', async () => {
   await tasks.refresh();
-  const fetchDay = formatInSeoul(new Date(), 'MMM d,');
-  jest.useFakeTimers({ now: Date.now() + 24 * HOUR_MS, advanceTimers: true });
+  setSeoulTime('12:00', '2027-01-14');
 
-  await tasks.redraw().finally(() => jest.useRealTimers());
+  await tasks.redraw();
 
   expect(getWidgets().DailyLog.description).toContain('Pee 0');
-  expect(getWidgets().DailyLog.age).toContain(fetchDay);
+  expect(getWidgets().DailyLog.age).toBe('As of Jan 13, 12:00');
 });
 
 test('simultaneous refreshes fetch once', async () => {

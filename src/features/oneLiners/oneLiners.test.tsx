@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { setSeoulTime } from '@tests/careFixtures';
 import { servePlace } from '@tests/contributions';
 import { fakeApi } from '@tests/fakeApi';
 import { renderComponent, renderScreen } from '@tests/renderScreen';
@@ -24,6 +25,9 @@ async function typeOneLiner(text: string): ReturnType<typeof renderScreen> {
   await enterText('Your tip', text);
   return result;
 }
+
+beforeEach(() => setSeoulTime('12:00'));
+afterEach(() => jest.useRealTimers());
 
 test('accepts 59 syllables and an emoji sequence', async () => {
   const text = '가'.repeat(59) + SERVICE_DOG;

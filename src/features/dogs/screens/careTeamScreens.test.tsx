@@ -6,7 +6,7 @@ import { buildDog, stubDogs } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { buildProfile } from '@tests/profile';
 import { renderScreen } from '@tests/renderScreen';
-import { pressControl } from '@tests/userActions';
+import { pressButtons } from '@tests/userActions';
 
 import { DogDetailScreen } from './DogDetailScreen';
 import { DogsScreen } from './DogsScreen';
@@ -29,10 +29,6 @@ const INVITE: Schemas['InviteResponse'] = {
 
 function renderDetail(): ReturnType<typeof renderScreen> {
   return renderScreen(DogDetailScreen, { params: { dogId: 'koko' } });
-}
-
-async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) await pressControl(name);
 }
 
 beforeEach(() => {

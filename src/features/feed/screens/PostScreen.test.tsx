@@ -4,7 +4,7 @@ import { installBackButton } from '@tests/androidBack';
 import { fakeApi } from '@tests/fakeApi';
 import { buildComment, buildPost } from '@tests/feedFixtures';
 import { renderScreen } from '@tests/renderScreen';
-import { enterText, pressControl } from '@tests/userActions';
+import { enterText, pressButtons } from '@tests/userActions';
 
 import type { Comment, Post } from '../queries';
 import { PostScreen } from './PostScreen';
@@ -21,10 +21,6 @@ async function openPost(post: Post, comments: Comment[] = []) {
   const result = await renderScreen(PostScreen, { params });
   await screen.findByText(post.text);
   return result;
-}
-
-async function pressButtons(...names: string[]): Promise<void> {
-  for (const name of names) await pressControl(name);
 }
 
 test('names a deleted author "deleted user"', async () => {

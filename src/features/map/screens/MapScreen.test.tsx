@@ -176,16 +176,19 @@ test.each(['press', 'longPress'])(
   },
 );
 
-test('a tap on the empty map only closes an open popup', async () => {
-  const { navigate } = await renderCenteredMap();
-  fireEvent.press(screen.getByTestId('map'), SEONGSU);
-  await screen.findByRole('button', { name: 'Details' });
+test.each(['press', 'longPress'])(
+  'a %s on the empty map only closes a popup',
+  async (eventName) => {
+    const { navigate } = await renderCenteredMap();
+    fireEvent.press(screen.getByTestId('map'), SEONGSU);
+    await screen.findByRole('button', { name: 'Details' });
 
-  fireEvent.press(screen.getByTestId('map'), { lat: SEONGSU.lat + 0.005, lon: SEONGSU.lon });
+    fireEvent(screen.getByTestId('map'), eventName, { lat: SEONGSU.lat + 0.005, lon: SEONGSU.lon });
 
-  await waitFor(() => expect(queryPopupButton()).toBeNull());
-  expect(navigate).not.toHaveBeenCalled();
-});
+    await waitFor(() => expect(queryPopupButton()).toBeNull());
+    expect(navigate).not.toHaveBeenCalled();
+  },
+);
 
 test("Android's back button closes the popup", async () => {
   const pressBack = installBackButton();

@@ -3,15 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 
 import { fakeApi } from '@tests/fakeApi';
 import { renderComponent } from '@tests/renderScreen';
-import { pressControl } from '@tests/userActions';
+import { pressButtons } from '@tests/userActions';
 
 import { ContentMenu } from './ContentMenu';
 
 const POST = { id: 'post-1', isAuthor: false, authorId: 'user-2', authorNickname: '두부아빠' };
-
-async function pressButtons(...names: string[]): Promise<void> {
-  for (const name of names) await pressControl(name);
-}
 
 test('flags content with the chosen reason', async () => {
   fakeApi.on('post', '/flags', ({ body }) => ({ ...body, id: 'flag-1' }));

@@ -59,6 +59,6 @@ test.each([
   [{ ...dayShift, breakStart: '08:00', breakEnd: '10:00' }, 'breakOutside'],
   [{ ...dayShift, breakStart: '14:00', breakEnd: '13:00' }, 'breakOutside'],
   [{ ...dayShift, breakStart: '17:00', breakEnd: '18:00' }, 'breakOutside'],
-])('the problem of %j is %s', (dayHours, expectedProblem) => {
-  expect(findDayHoursError(dayHours)).toBe(expectedProblem);
+])('the error of %j is %s', (dayHours, expectedError) => {
+  expect(findDayHoursError(dayHours)).toBe(expectedError);
 });

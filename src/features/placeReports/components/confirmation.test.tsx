@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
+import { setSeoulTime } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPlaceDetail } from '@tests/places';
 import { renderComponent } from '@tests/renderScreen';
@@ -12,9 +13,11 @@ import { PlaceAccuracyCard } from './PlaceAccuracyCard';
 const pendingPlace = buildPlaceDetail({ status: 'pending', confirmationCount: 1 });
 
 beforeEach(() => {
+  setSeoulTime('12:00');
   const confirmation = { status: 'pending', confirmationCount: 2, lastConfirmedAt: null } as const;
   fakeApi.on('post', '/places/{place_id}/confirm', confirmation);
 });
+afterEach(() => jest.useRealTimers());
 
 test('confirms a pending place', async () => {
   await renderComponent(<PendingPlaceCard place={pendingPlace} />);
