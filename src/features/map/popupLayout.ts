@@ -1,13 +1,13 @@
 import { projectCoordinate, unprojectPoint, type Camera, type Coordinate } from '@/utils/mercator';
 
-const SHORT_WINDOW_HEIGHT = 760;
+const MIN_TALL_WINDOW_HEIGHT = 760;
 const PLACE_ZOOM = 16;
 /** How far above the map's centre a selected marker must be, as a share of the window's height. */
 const MARKER_CLEARANCE = { short: 0.2, tall: 0.04 };
 
-/** A short window has no room for the filters and map buttons beside an open popup. */
-export function isShortWindow(windowHeight: number): boolean {
-  return windowHeight < SHORT_WINDOW_HEIGHT;
+/** Whether the filters and map buttons fit beside an open popup. */
+export function hasRoomBesidePopup(windowHeight: number): boolean {
+  return windowHeight >= MIN_TALL_WINDOW_HEIGHT;
 }
 
 /** Returns the northernmost camera latitude at which the popup leaves `marker` uncovered. */
@@ -17,7 +17,7 @@ export function getLatitudeAbovePopup(
   windowHeight: number,
 ): number {
   const { x, y } = projectCoordinate(marker, zoom);
-  const clearance = MARKER_CLEARANCE[isShortWindow(windowHeight) ? 'short' : 'tall'];
+  const clearance = MARKER_CLEARANCE[hasRoomBesidePopup(windowHeight) ? 'tall' : 'short'];
   return unprojectPoint({ x, y: y + clearance * windowHeight }, zoom).lat;
 }
 

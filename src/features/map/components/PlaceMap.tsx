@@ -20,7 +20,7 @@ import { useMapTaps } from '../hooks/useMapTaps';
 import { usePlaceSelection } from '../hooks/usePlaceSelection';
 import { useUserLocation } from '../hooks/useUserLocation';
 import { countPlaces, createMarkers, type Cluster, type ViewportMarker } from '../markers';
-import { getLatitudeAbovePopup, getPopupCamera, isShortWindow } from '../popupLayout';
+import { getLatitudeAbovePopup, getPopupCamera, hasRoomBesidePopup } from '../popupLayout';
 import { formatBbox, getLastMapView, useViewportQuery } from '../queries';
 import { FilterChips } from './FilterChips';
 import { MapControls } from './MapControls';
@@ -59,7 +59,7 @@ export function PlaceMap({ initialPlace }: { initialPlace?: PlaceSummary }): Rea
     initialPlace,
     viewport?.places,
   );
-  const hasControls = !selectedPlace || !isShortWindow(windowSize.height);
+  const hasControls = !selectedPlace || hasRoomBesidePopup(windowSize.height);
   const walkPinMarkers = useWalkPinMarkers();
   const [selectedWalkPin, setSelectedWalkPin] = useState<WalkPin>();
   const markers = useMemo(

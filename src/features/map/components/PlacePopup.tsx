@@ -17,7 +17,7 @@ import { useAdmission } from '@/features/places/useAdmission';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { useUserLocation } from '../hooks/useUserLocation';
-import { isShortWindow } from '../popupLayout';
+import { hasRoomBesidePopup } from '../popupLayout';
 import { SwipePanel } from './SwipePanel';
 
 type PlacePopupProps = { place: PlaceSummary; onOpenDetail: () => void; onClose: () => void };
@@ -46,7 +46,7 @@ export function PlacePopup({ place, onOpenDetail, onClose }: PlacePopupProps): R
         place={place}
         note={formatIndoorAndLeash(place)}
         policyLineLimit={2}
-        hasDogSwitcher={!isShortWindow(windowHeight)}
+        hasDogSwitcher={hasRoomBesidePopup(windowHeight)}
       />
       <View style={styles.row}>
         <Button
