@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 
+import { setSeoulTime } from '@tests/careFixtures';
 import { fakeApi } from '@tests/fakeApi';
 import { buildPlaceDetail } from '@tests/places';
 import { renderScreen } from '@tests/renderScreen';
@@ -22,6 +23,8 @@ async function renderPlace(overrides: Partial<PlaceDetail> = {}): ReturnType<typ
   await screen.findByRole('heading', { name: 'Maru' });
   return result;
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('shows the rating and the verified check', async () => {
   await renderPlace({ rating: 4.7, reviewCount: 38, isOwnerVerified: true });
@@ -54,6 +57,7 @@ test.each<[Partial<PlaceDetail>, string]>([
 });
 
 test("pressing today's hours shows the week", async () => {
+  setSeoulTime('12:00');
   const dayHours = { open: '11:00', close: '21:00' };
   await renderPlace({ hours: { mon: dayHours }, todayHours: dayHours });
 
