@@ -41,6 +41,7 @@ export function PhotoStrip({ urls, thumbnailSize = 88 }: PhotoStripProps): React
 }
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0 },
-  row: { gap: spacing.sm },
+  // Extends over the screen's gutters, so that thumbnails scroll to the screen's edge.
+  scroll: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -25,12 +25,13 @@ export function PhotoCardRow({ card }: { card: PhotoCard }): ReactElement {
             {card.placeName}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {joinMetadata(
-              card.dogName,
-              t('visits.count', { count: card.visitCount }),
-              card.regionLabel,
-            )}
+            {joinMetadata(card.dogName, t('visits.count', { count: card.visitCount }))}
           </Text>
+          {card.regionLabel ? (
+            <Text variant="caption" color="textSecondary">
+              {card.regionLabel}
+            </Text>
+          ) : null}
         </View>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>

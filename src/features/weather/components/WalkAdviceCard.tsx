@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Icon, Text, Touchable } from '@/components/common';
 import { spacing } from '@/constants';
-import { joinMetadata } from '@/utils/joinMetadata';
 
 import { ratingTones, situationIcons } from '../appearance';
 import type { Forecast, WalkAdvice } from '../forecast';
@@ -28,9 +27,19 @@ function AdviceContent({ forecast, advice, areaName }: AdviceContentProps): Reac
           <Text variant="cardTitle" role="heading">
             {t(`weather.situations.${advice.situation}.title`)}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinMetadata(formatCurrentReading(advice, forecast.observation), areaName)}
-          </Text>
+          <View style={styles.metadata}>
+            <Text variant="caption" color="textSecondary">
+              {formatCurrentReading(advice, forecast.observation)}
+            </Text>
+            {areaName ? (
+              <View style={styles.area}>
+                <Icon name="location" size={12} color="textSecondary" />
+                <Text variant="caption" color="textSecondary" style={styles.areaName}>
+                  {areaName}
+                </Text>
+              </View>
+            ) : null}
+          </View>
         </View>
       </View>
       <Text variant="bodySmall">{getAdviceText(advice)}</Text>
@@ -70,6 +79,10 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   flexible: { flex: 1 },
+  // The area wraps as a unit, since a romanized name would otherwise break at a hyphen.
+  metadata: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  area: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  areaName: { flexShrink: 1 },
   warning: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   footer: {
     flexDirection: 'row',
