@@ -62,7 +62,7 @@ test('photo card states', async ({ page, user, t, capture }) => {
 
   await failRequests(page, '/photo-cards');
   await openApp(page, user, '/photo-cards');
-  await expect(page.getByText(t('photoCards.loadFailed'))).toBeVisible();
+  await expect(page.getByText(t('photoCards.listLoadFailed'))).toBeVisible();
   await capture('photo-cards-error');
 
   const cardPath = `/photo-cards/${user.id}/${demoPlaceIds.cafe}`;

@@ -9,7 +9,7 @@ export const owner: Translation<typeof source> = {
     emptyDescription: 'Get verified and manage your listing yourself. All of it is free.',
     add: 'Add a shop',
     find: 'Search for your shop',
-    findDescription: 'Claim it at the end of its page',
+    findDescription: 'Claim it from its place page',
     register: 'Register a new shop',
     registerDescription: "If it isn't on the map yet",
   },
@@ -104,7 +104,7 @@ export const owner: Translation<typeof source> = {
   },
   edit: {
     title: 'Edit shop',
-    introduction: 'What you change shows at once, and outranks public data and reports.',
+    introduction: 'Your changes appear right away and override public data and reports.',
     refusesDogs: 'We no longer admit dogs',
     refusesDogsDescription: "Guardians are told that dogs can't come in",
     saved: 'Shop updated',

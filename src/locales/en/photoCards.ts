@@ -13,7 +13,8 @@ export const photoCards: Translation<typeof source> = {
   resetPhoto: 'Restore the original photo',
   share: 'Share',
   shareFailed: "Couldn't share the card. Please try again.",
-  loadFailed: "Couldn't load photo cards",
+  loadFailed: "Couldn't load this card",
+  listLoadFailed: "Couldn't load photo cards",
   empty: 'No visits yet',
   emptyDescription: 'Record a visit at a place to get your first card.',
   celebration: {

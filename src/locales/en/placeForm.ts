@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const placeForm: Translation<typeof source> = {
   cards: {
     basics: 'The place',
-    admission: 'Pet policy',
+    admission: 'Dog policy',
     hours: 'Hours',
     more: 'More details',
   },

@@ -13,7 +13,7 @@ export const places: Translation<typeof source> = {
   badges: {
     official: 'Official',
     public: 'Public data',
-    report: 'Report',
+    report: 'User report',
     ownerVerified: 'Verified owner',
     pending: 'Pending',
     closed: 'Closed down',

@@ -13,7 +13,7 @@ export const ranking: Translation<typeof source> = {
       points_one: '{{count}} footprint',
       unranked: 'Record a visit to get ranked',
       rules:
-        'Visits during the event count, up to {{dailyLimit}} a day. Ties go to whoever got there first.',
+        'Each visit during the event earns a footprint, up to {{dailyLimit}} a day. Ties go to whoever got there first.',
     },
     invites: {
       name: 'Inviters',
@@ -21,7 +21,7 @@ export const ranking: Translation<typeof source> = {
       points_one: '{{count}} invite',
       unranked: 'You are ranked once a friend signs up with your code',
       rules:
-        'Friends who sign up with your code during the event count. Ties go to whoever got there first.',
+        'Each friend who signs up with your code during the event is one invite. Ties go to whoever got there first.',
     },
   },
   withoutScores: {
@@ -31,7 +31,7 @@ export const ranking: Translation<typeof source> = {
     },
     upcoming: {
       title: 'The ranking opens soon',
-      description: 'Visits you record and friends you invite count once the event starts.',
+      description: 'Once the event starts, your visits and invites count.',
     },
   },
   rank: 'Rank {{rank}}',

@@ -3,7 +3,7 @@ export const medicinePrices = {
   add: '가격 알려주기',
   showAll: '{{total}}개 모두 보기',
   empty: '아직 등록된 가격이 없어요',
-  emptyDescription: '여기서 산 약값을 알려 주시면 다른 보호자에게 도움이 돼요',
+  emptyDescription: '여기서 산 약의 가격을 알려 주시면 다른 보호자에게 도움이 돼요',
   loadFailed: '가격을 불러오지 못했어요',
   perUnit: '개당 {{price}}',
   median: '결제 중앙값 {{price}}',

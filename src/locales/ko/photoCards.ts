@@ -10,7 +10,8 @@ export const photoCards = {
   resetPhoto: '원래 사진으로 되돌리기',
   share: '공유하기',
   shareFailed: '카드를 공유하지 못했어요. 다시 시도해 주세요.',
-  loadFailed: '포토 카드를 불러오지 못했어요',
+  loadFailed: '이 카드를 불러오지 못했어요',
+  listLoadFailed: '포토 카드를 불러오지 못했어요',
   empty: '아직 다녀온 곳이 없어요',
   emptyDescription: '장소에서 발자국을 남기면 첫 카드가 생겨요.',
   celebration: {

@@ -1,6 +1,6 @@
 export const referrals = {
   ownCode: '내 추천 코드',
-  description: '친구가 가입할 때 이 코드를 입력하면 내 초대가 돼요.',
+  description: '친구가 이 코드로 가입하면 내 초대로 인정돼요.',
   copy: '추천 코드 복사',
   share: '추천 코드 공유',
   message:

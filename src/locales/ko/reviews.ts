@@ -45,7 +45,7 @@ export const reviews = {
     space: '머문 공간',
     leash: '목줄이 필요했나요?',
     text: '후기',
-    textPlaceholder: '자리, 물그릇, 직원의 반응처럼 강아지와 갈 때 궁금한 점을 적어 주세요',
+    textPlaceholder: '자리, 물그릇, 직원의 응대는 어땠는지 적어 주세요',
     textHint: '{{minimum}}자 이상',
     post: '후기 올리기',
     posted: '후기를 올렸어요',

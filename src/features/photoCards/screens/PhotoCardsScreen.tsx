@@ -17,7 +17,7 @@ export function PhotoCardsScreen(): ReactElement {
       <PagedList
         query={cardsQuery}
         skeleton={<SkeletonList shape="card" />}
-        errorTitle={t('photoCards.loadFailed')}
+        errorTitle={t('photoCards.listLoadFailed')}
         renderItem={(card) => <PhotoCardRow card={card} />}
         emptyState={
           <StateMessage
