@@ -3,16 +3,19 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import AbstractContextManager
-from typing import Annotated
+from typing import Annotated, Any
 
+import psycopg
 from fastapi import Depends, Request
-from sqlalchemy import URL, Connection, Engine, create_engine, make_url
+from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url
 from sqlalchemy.orm import Session, sessionmaker
 from starlette.concurrency import run_in_threadpool
 
 MAX_CONCURRENT_REQUEST_SESSIONS = 16
 MAX_BACKGROUND_CONNECTIONS = 8
 CONNECT_TIMEOUT_SECONDS = 5
+# The API has more write statements than psycopg's default of 100, so they would evict each other.
+MAX_PREPARED_STATEMENTS = 500
 READ_METHODS = frozenset({"GET", "HEAD"})
 
 # JIT compilation takes longer than any of our queries.
@@ -23,9 +26,13 @@ def to_driver_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def _enlarge_statement_cache(connection: psycopg.Connection[Any], _record: object) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENTS
+
+
 def create_database_engine(database_url: str, *, is_read_only: bool = False) -> Engine:
     """Create a pool. A read-only pool autocommits, which saves BEGIN and ROLLBACK round trips."""
-    return create_engine(
+    engine = create_engine(
         to_driver_url(database_url),
         isolation_level="AUTOCOMMIT" if is_read_only else "READ COMMITTED",
         pool_size=MAX_CONCURRENT_REQUEST_SESSIONS,
@@ -38,6 +45,8 @@ def create_database_engine(database_url: str, *, is_read_only: bool = False) -> 
             "options": f"{CONNECTION_OPTIONS} -c default_transaction_read_only={is_read_only}",
         },
     )
+    event.listen(engine, "connect", _enlarge_statement_cache)
+    return engine
 
 
 class Database:

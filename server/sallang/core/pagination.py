@@ -11,6 +11,7 @@ from fastapi import Depends, Query
 from sqlalchemy import Select, SQLColumnExpression, tuple_
 
 from sallang.core.schemas import ApiModel
+from sallang.core.sql_parameters import inline_integer
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
@@ -64,9 +65,11 @@ def order_and_limit(
     page_size: int,
     is_oldest_first: bool,
 ) -> Select[*tuple[Any, ...]]:
+    # With LIMIT as a parameter, PostgreSQL plans the statement again on every execution.
+    statement = statement.limit(inline_integer(page_size + 1))
     if is_oldest_first:
-        return statement.order_by(timestamp_column, id_column).limit(page_size + 1)
-    return statement.order_by(timestamp_column.desc(), id_column.desc()).limit(page_size + 1)
+        return statement.order_by(timestamp_column, id_column)
+    return statement.order_by(timestamp_column.desc(), id_column.desc())
 
 
 def paginate_statement(

@@ -3,13 +3,14 @@
 import uuid
 from functools import cache
 
-from sqlalchemy import FromClause, Uuid, bindparam, exists, or_, select
+from sqlalchemy import FromClause, Uuid, bindparam, or_, select
 from sqlalchemy.orm import Session
 
 from sallang.accounts.models import User
 from sallang.core.errors import NotFoundError
 from sallang.core.pagination import Page, PageRequest
 from sallang.core.rows import AnySelect, read_page
+from sallang.core.sql_parameters import inline_integer
 from sallang.moderation.visibility import is_visible_to
 from sallang.places.admission import DogSize
 from sallang.reviews.models import Review, Space
@@ -21,8 +22,12 @@ VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
 def select_responses(reviews: FromClause) -> AnySelect:
     """Select the `ReviewResponse` fields of `reviews`, for the `viewer_id` parameter."""
-    has_visited = exists().where(
-        Visit.place_id == reviews.c.place_id, Visit.user_id == reviews.c.author_id
+    # OFFSET keeps this an index lookup. For a busy place, PostgreSQL would hash every visit.
+    has_visited = (
+        select(Visit.id)
+        .where(Visit.place_id == reviews.c.place_id, Visit.user_id == reviews.c.author_id)
+        .offset(inline_integer(0))
+        .exists()
     )
     return select(
         reviews,
