@@ -32,7 +32,7 @@ test.describe('on an empty part of the map', () => {
 
     await expect(page.getByRole('heading', { name: '새싹 멍카페' })).toBeVisible();
     await expect(page.getByText('Pending', { exact: true })).toBeVisible();
-    await expect(page.getByText('User report', { exact: true })).toBeVisible();
+    await expect(page.getByText('Report', { exact: true })).toBeVisible();
     await pressButton(page, 'Back');
     await expect(page.getByRole('button', { name: '새싹 멍카페, Café' })).toBeVisible();
   });

@@ -13,7 +13,7 @@ export const places: Translation<typeof source> = {
   badges: {
     official: 'Official',
     public: 'Public data',
-    report: 'User report',
+    report: 'Report',
     ownerVerified: 'Verified owner',
     pending: 'Pending',
     closed: 'Closed down',
