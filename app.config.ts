@@ -34,7 +34,7 @@ const withDefaultWidgetStrings: ConfigPlugin = (baseConfig) =>
 const config: ExpoConfig = {
   name: 'Sallang',
   slug: 'sallang',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'sallang',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
