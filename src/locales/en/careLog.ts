@@ -42,7 +42,7 @@ export const careLog: Translation<typeof source> = {
   },
   form: {
     addTitle: 'New entry',
-    editTitle: 'Edit: {{type}}',
+    editTitle: '{{type}} entry',
     dogs: 'Dogs',
     dogRequired: 'Choose a dog',
     type: 'Type',

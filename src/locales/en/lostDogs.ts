@@ -14,7 +14,7 @@ export const lostDogs: Translation<typeof source> = {
   statuses: { found: 'Found', closed: 'Closed' },
   outcomes: {
     found: 'Safely back home. Thank you for looking.',
-    closed: 'It no longer takes sightings, and its flyer and contact are gone.',
+    closed: 'The flyer and contact details have been taken down.',
   },
   card: {
     sighting: 'Seen',
@@ -43,7 +43,7 @@ export const lostDogs: Translation<typeof source> = {
     contactHint: 'Anyone can see this until the report ends.',
     preview: 'Preview',
     noDogTitle: 'Add your dog first',
-    noDogDescription: 'A name and a size are all it takes to report.',
+    noDogDescription: "All you need is your dog's name and size.",
     addDog: 'Add a dog',
     alreadyOpen: '{{name}} already has an open report.',
     editTitle: 'Edit report',
@@ -69,7 +69,8 @@ export const lostDogs: Translation<typeof source> = {
     markFoundTitle: 'Is {{name}} back?',
     close: 'Close report',
     closeTitle: 'Close this report?',
-    endMessage: 'The flyer and your contact come down, and sightings stop.',
+    endMessage:
+      'The flyer and your contact details will be taken down, and no more sightings can be sent.',
   },
   flyer: {
     label: 'Flyer for {{name}}',
@@ -83,7 +84,7 @@ export const lostDogs: Translation<typeof source> = {
   sightings: {
     title: 'Sightings',
     map: 'The last known spot and the sightings',
-    empty: 'No sightings yet. Share the flyer so that more people are looking.',
+    empty: 'No sightings yet. Share the flyer to get more people looking.',
     errorTitle: "Couldn't load the sightings",
     showMore: 'Show earlier sightings',
     directions: 'Directions to this sighting',

@@ -3,13 +3,13 @@ import type { Translation } from '../translation';
 
 export const referrals: Translation<typeof source> = {
   ownCode: 'My referral code',
-  description: 'A friend who enters it at sign-up counts as your invite.',
+  description: 'Each friend who signs up with it counts as your referral.',
   copy: 'Copy referral code',
   share: 'Share referral code',
   message:
     "Let's find places our dogs can go, on Sallang! Enter my referral code when you sign up: {{code}}\n{{link}}",
   joined: 'Joined {{date}}',
-  empty: 'No friend has joined yet',
+  empty: 'No friends have joined yet',
   emptyDescription: 'Send your code to a walking mate.',
   field: {
     label: 'Referral code',

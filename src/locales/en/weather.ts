@@ -107,7 +107,7 @@ export const weather: Translation<typeof source> = {
   offlineDescription: "We'll suggest a time to walk once you're online.",
   credit: 'Weather data by Open-Meteo.com',
   comparison: {
-    title: 'Forecast comparison',
+    title: 'Forecasts',
     period: 'Next {{count}} hours',
     rainTitle: 'It may rain at {{hour}}',
     precipitationTitle: 'It may rain or snow at {{hour}}',

@@ -101,7 +101,7 @@ export const dogs = {
     birthday_in_future: '생일은 오늘까지만 고를 수 있어요',
     care_team_full: '돌봄 팀은 20명까지 참여할 수 있어요',
     dog_limit_reached: '강아지는 20마리까지 돌볼 수 있어요',
-    dog_not_found: '삭제됐거나 더 이상 돌봄 팀이 아닌 강아지예요',
+    dog_not_found: '삭제됐거나 더 이상 함께 돌보지 않는 강아지예요',
     dog_owner_required: '대표 보호자만 할 수 있어요',
     invite_expired: '48시간이 지난 코드예요. 새 코드를 받아 주세요',
     invite_not_found: '없는 코드예요. 다시 확인해 주세요',

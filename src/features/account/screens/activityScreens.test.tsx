@@ -35,7 +35,7 @@ test('one of my reviews opens its place', async () => {
 test.each([
   ['/me/places', MyPlacesScreen, "You haven't registered a place"],
   ['/me/reviews', MyReviewsScreen, "You haven't written a review"],
-  ['/me/referrals', SentInvitationsScreen, 'No friend has joined yet'],
+  ['/me/referrals', SentInvitationsScreen, 'No friends have joined yet'],
 ] as const)('an empty %s is explained', async (route, Screen, expectedText) => {
   fakeApi.on('get', route, { items: [], nextCursor: null });
 

@@ -30,9 +30,11 @@ export function TimelineRow({ entry, dogName }: TimelineRowProps): ReactElement 
 
   const content = (
     <>
-      <Text variant="caption" color="textSecondary" style={styles.time}>
-        {formatTime(entry.at)}
-      </Text>
+      <View style={styles.time}>
+        <Text variant="caption" color="textSecondary">
+          {formatTime(entry.at)}
+        </Text>
+      </View>
       <IconDisc {...entryStyles[entry.type]} size={DISC_SIZE} />
       <View style={styles.texts}>
         <View style={styles.titleRow}>
@@ -114,7 +116,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  time: { minWidth: TIME_WIDTH, marginTop: 7 },
+  time: { minWidth: TIME_WIDTH, minHeight: DISC_SIZE, justifyContent: 'center' },
   texts: { flex: 1, marginLeft: spacing.xs },
   titleRow: {
     flexDirection: 'row',

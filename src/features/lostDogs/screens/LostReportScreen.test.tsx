@@ -142,6 +142,12 @@ test('closes the report from its menu', async () => {
   expect(await screen.findByText('The report for Bori has closed')).toBeOnTheScreen();
 });
 
+test('offers a way back from an ended report', async () => {
+  await renderScreen(LostReportScreen, { params: stubLostReport({ status: 'found' }) });
+
+  expect(await screen.findByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+});
+
 test('says that a removed report is gone', async () => {
   fakeApi.fail('get', '/lost-reports/{report_id}', 404, 'lost_report_not_found');
   await renderScreen(LostReportScreen, { params: { reportId: 'removed' } });

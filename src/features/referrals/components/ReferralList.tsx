@@ -15,6 +15,7 @@ export function ReferralList(): ReactElement {
   return (
     <PagedList
       query={referralsQuery}
+      errorTitle={t('account.invitations.loadFailed')}
       itemGap={0}
       header={
         <View style={styles.header}>
