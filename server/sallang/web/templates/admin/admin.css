@@ -95,6 +95,12 @@ time, .number { font-variant-numeric: tabular-nums; white-space: nowrap; }
   .account small { display: none; }
   nav { grid-column: 1 / -1; margin: 0 -16px; }
   nav h2 { display: none; }
-  nav ul { display: flex; padding: 0 6px; overflow-x: auto; white-space: nowrap; }
+  nav ul { display: flex; flex-wrap: wrap; padding: 0 10px; font-size: 13px; }
+  nav a { gap: 4px; padding: 0 8px; }
+  .audit-table { min-width: 0; }
+  .audit-table thead, .audit-table td:empty { display: none; }
+  .audit-table tr { display: flex; flex-wrap: wrap; gap: 2px 8px; padding: 12px 0; border-bottom: 1px solid var(--card-border); }
+  .audit-table td { padding: 0; border: none; overflow-wrap: anywhere; }
+  .audit-table td:nth-child(n + 3) { flex-basis: 100%; }
   main { padding: 20px 18px 48px; }
 }

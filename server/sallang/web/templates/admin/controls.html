@@ -75,7 +75,7 @@
 {% macro audit_table(entries) %}
 {% if entries %}
 <div class="table" tabindex="0">
-  <table>
+  <table class="audit-table">
     <thead>
       <tr>
         <th>{{ t("시각", "Time") }}</th><th>{{ t("운영자", "Moderator") }}</th><th>{{ t("처리", "Decision") }}</th>
