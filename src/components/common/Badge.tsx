@@ -10,9 +10,12 @@ type BadgeProps = { label: string; tone?: Tone; icon?: IconName };
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { background, foreground } = tones[tone];
+  const backgroundColor = colors[background];
+  // The neutral background equals a card's, so only a border shows the badge on one.
+  const borderColor = tone === 'neutral' ? colors.controlBorder : backgroundColor;
   return (
     <View style={styles.row}>
-      <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      <View style={[styles.badge, { backgroundColor, borderColor }]}>
         {icon && <Icon name={icon} size={13} color={foreground} />}
         <Text variant="caption" weight="bold" color={foreground} style={styles.label}>
           {label}
@@ -30,8 +33,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexShrink: 1,
     gap: spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: 3,
+    paddingHorizontal: 9,
+    paddingVertical: 2,
+    borderWidth: 1,
     borderRadius: radii.full,
   },
   label: { flexShrink: 1 },

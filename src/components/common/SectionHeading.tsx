@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -53,6 +53,10 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { flex: 1 },
-  offlineBanner: { marginHorizontal: spacing.gutter, marginBottom: spacing.sm },
+  offlineBanner: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 });
