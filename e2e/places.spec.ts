@@ -133,7 +133,7 @@ test('after a restart offline, the last view and a viewed place come from the ca
   await setClock('2027-01-13T16:00:00+09:00');
   await page.goto('/map');
 
-  await expect(page.getByText("You're offline. Showing what was saved.")).toBeVisible();
+  await expect(page.getByText("You're offline. Updates are paused.")).toBeVisible();
   await getCafeMarker(page).click();
   await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByText('Free parking')).toBeVisible();

@@ -38,8 +38,7 @@ export const account: Translation<typeof source> = {
       title: 'What is deleted',
       dog: "{{name}}'s profile, log and medications",
       items: {
-        profile:
-          'Your nickname, neighbourhood, notifications, referral code and running event ranks',
+        profile: 'Your nickname, neighbourhood, notifications, referral code and current ranks',
         places: 'Your visits, walk pins and saved places',
         reports: 'Your log photos, lost-dog reports, sightings and owner claims',
       },

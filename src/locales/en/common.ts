@@ -13,6 +13,7 @@ export const common: Translation<typeof source> = {
   deletedUser: 'deleted user',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   loading: 'Loading',
   next: 'Next',
   no: 'No',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const components: Translation<typeof source> = {
   rating: '{{rating}} out of 5 stars',
   optional: 'Optional',
-  offlineBanner: "You're offline. Showing what was saved.",
+  offlineBanner: "You're offline. Updates are paused.",
   offlineFormBanner: 'No internet connection',
   offlineTitle: "You're offline",
   offlineDescription: "This will load as soon as you're connected.",

@@ -28,7 +28,7 @@ export const dogs: Translation<typeof source> = {
     name: 'Name',
     namePlaceholder: 'e.g. Koko',
     weight: 'Weight',
-    weightHint: 'Lets us answer for places with a weight limit',
+    weightHint: "Used to check a place's weight limit",
     invalidWeight: 'Enter a number from {{min}} to {{max}}',
     size: 'Size',
     sizeHint: 'Small is under 10 kg, medium under 25 kg',

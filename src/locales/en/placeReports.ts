@@ -35,10 +35,10 @@ export const placeReports: Translation<typeof source> = {
     send: 'Send report',
     sent: 'Thanks for letting us know',
     note: 'Note',
-    notePlaceholder: 'Saying how you know helps us check it sooner',
+    notePlaceholder: 'Tell us how you know, so we can check it sooner',
     process: 'A moderator checks it before anything changes. Your name is not shown.',
     descriptions: {
-      value: 'Change it to the right value to send your report',
+      value: 'Correct it below to send your report',
       closed: 'It has shut for good, or another business has replaced it',
       no_dogs: 'It is in business, but dogs are turned away',
     },
@@ -53,7 +53,7 @@ export const placeReports: Translation<typeof source> = {
     name: 'The name is wrong',
     category: 'The category is wrong',
     phone: 'The phone number is wrong',
-    parking: 'The parking is wrong',
+    parking: 'The parking details are wrong',
   },
   apiErrors: {
     place_already_confirmed:

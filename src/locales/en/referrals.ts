@@ -14,7 +14,7 @@ export const referrals: Translation<typeof source> = {
   field: {
     label: 'Referral code',
     placeholder: '8 characters from a friend',
-    hint: 'It can only be entered now',
+    hint: "You can't add it after signing up",
     malformed: 'A referral code has 8 letters and digits',
   },
   apiErrors: {

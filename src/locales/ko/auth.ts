@@ -23,7 +23,7 @@ export const auth = {
     replacementNotice: '새 코드를 받으면 이전 코드는 쓸 수 없어요.',
     issue: '복구 코드 받기',
     issuedTitle: '안전한 곳에 보관해 주세요',
-    issuedDescription: '지금만 볼 수 있어요. 휴대폰 밖에도 적어 두세요.',
+    issuedDescription: '지금만 볼 수 있어요. 종이 등 다른 곳에도 적어 두세요.',
     warning: '코드를 아는 사람은 누구나 내 계정을 쓸 수 있어요.',
     confirm: '보관했어요',
   },
@@ -44,7 +44,7 @@ export const auth = {
     confirmMessage: '복구 코드가 없으면 이 계정으로 돌아올 수 없어요.',
   },
   apiErrors: {
-    nickname_taken: '이미 쓰고 있는 닉네임이에요',
+    nickname_taken: '이미 사용 중인 닉네임이에요',
     invalid_recovery_code: '맞지 않거나 이미 사용한 코드예요',
   },
 };

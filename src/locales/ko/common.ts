@@ -10,6 +10,7 @@ export const common = {
   deletedUser: '탈퇴한 사용자',
   done: '완료',
   edit: '수정',
+  goBack: '돌아가기',
   loading: '불러오는 중',
   next: '다음',
   no: '아니요',

@@ -1,7 +1,7 @@
 export const components = {
   rating: '별점 {{rating}}점',
   optional: '선택',
-  offlineBanner: '오프라인 · 저장된 내용을 보여 드려요',
+  offlineBanner: '오프라인 · 업데이트가 멈췄어요',
   offlineFormBanner: '인터넷에 연결되어 있지 않아요',
   offlineTitle: '오프라인이에요',
   offlineDescription: '인터넷에 연결되면 바로 불러올게요.',

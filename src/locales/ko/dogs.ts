@@ -1,5 +1,5 @@
 export const dogs = {
-  title: '강아지와 돌봄 팀',
+  title: '강아지와 돌봄\u00A0팀',
   add: '강아지 등록',
   edit: '프로필 수정',
   loadFailed: '강아지 정보를 불러오지 못했어요',

@@ -12,7 +12,7 @@ export const legal = {
     subject: '살랑 문의',
     noMailApp: '메일 앱이 없어서 주소를 복사했어요',
     noAddress: '운영자가 아직 문의 주소를 등록하지 않았어요.',
-    warning: '닉네임을 함께 적어 주세요. 복구 코드는 적지 마세요. 메일로는 묻지 않아요.',
+    warning: '닉네임을 함께 적어 주세요. 복구 코드는 운영자도 묻지 않으니 적지 마세요.',
     loadFailed: '문의 주소를 불러오지 못했어요',
   },
   attribution: {

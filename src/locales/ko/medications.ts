@@ -7,11 +7,11 @@ export const medications = {
   loadFailed: '약 일정을 불러오지 못했어요',
   empty: {
     title: '등록한 약이 없어요',
-    description: '시간 맞춰 알려 드리고, 두 번 먹이지 않게 챙겨요',
+    description: '시간 맞춰 알려 드리고, 두 번 먹이지 않게 챙겨요.',
   },
   noneToday: '오늘은 먹일 약이 없어요',
   next: '다음: {{time}} {{name}}',
-  nextDose: '다음 {{time}}',
+  nextDose: '{{time}} 예정',
   until: '{{date}}까지',
   paused: '쉬는 중',
   ended: '일정이 끝났어요',

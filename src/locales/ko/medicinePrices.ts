@@ -39,7 +39,7 @@ export const medicinePrices = {
     weightBandHint: '딱 10kg이면 10–20kg을 골라 주세요',
     prescription: '처방전이 필요했나요?',
     quantity: '수량',
-    quantityHint: '6정들이 한 상자는 6이에요',
+    quantityHint: '6알짜리 한 상자면 6을 입력해요',
     price: '전체 가격',
     currency: '원',
     priceFormat: '15,000처럼 숫자로 입력해 주세요',

@@ -22,7 +22,7 @@ export function DogBoundary({ dogId, children }: DogBoundaryProps): ReactElement
         {() => (
           <StateMessage
             title={t('dogs.apiErrors.dog_not_found')}
-            action={{ label: t('common.back'), onPress: navigation.goBack }}
+            action={{ label: t('common.goBack'), onPress: navigation.goBack }}
           />
         )}
       </QueryBoundary>

@@ -29,7 +29,7 @@ export function MedicationBoundary({
         {() => (
           <StateMessage
             title={t('medications.apiErrors.medication_not_found')}
-            action={{ label: t('common.back'), onPress: navigation.goBack }}
+            action={{ label: t('common.goBack'), onPress: navigation.goBack }}
           />
         )}
       </QueryBoundary>

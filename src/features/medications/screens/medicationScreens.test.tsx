@@ -90,7 +90,7 @@ test('the editor creates a schedule for every three months', async () => {
     'confirm',
     new Date('2027-01-13T19:00+09:00'),
   );
-  await pressControl('By month', 'radio');
+  await pressControl('Every few months', 'radio');
   await enterText('Every', '3');
   await pressControl('Save');
 
