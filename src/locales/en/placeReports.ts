@@ -46,7 +46,7 @@ export const placeReports: Translation<typeof source> = {
   fields: {
     closed: 'It has closed down',
     no_dogs: 'It no longer admits dogs',
-    pet_policy: 'The pet policy is wrong',
+    pet_policy: 'The dog policy is wrong',
     hours: 'The hours are wrong',
     location: 'The pin is in the wrong spot',
     address: 'The address is wrong',
