@@ -96,7 +96,7 @@ time, .number { font-variant-numeric: tabular-nums; white-space: nowrap; }
   nav { grid-column: 1 / -1; margin: 0 -16px; }
   nav h2 { display: none; }
   nav ul { display: flex; flex-wrap: wrap; padding: 0 10px; font-size: 13px; }
-  nav a { gap: 4px; padding: 0 8px; }
+  nav a { gap: 4px; padding: 0 6px; }
   .audit-table { min-width: 0; }
   .audit-table thead, .audit-table td:empty { display: none; }
   .audit-table tr { display: flex; flex-wrap: wrap; gap: 2px 8px; padding: 12px 0; border-bottom: 1px solid var(--card-border); }
